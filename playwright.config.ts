@@ -1,0 +1,19 @@
+import { defineConfig } from '@playwright/test';
+
+import { chromiumOptions, PHONE } from './tools/browser/chromium';
+
+export default defineConfig({
+  testDir: 'tests/browser',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    ...PHONE,
+    timezoneId: 'Europe/Lisbon',
+    actionTimeout: 15_000,
+    launchOptions: chromiumOptions(),
+    screenshot: 'only-on-failure',
+  },
+});

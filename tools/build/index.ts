@@ -1,0 +1,3 @@
+import { runExpo } from '../run';
+
+runExpo(['export', '--platform', 'web', '--output-dir', 'dist']);
