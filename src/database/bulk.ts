@@ -1,0 +1,33 @@
+import { BULK_ROWS } from '@/config/limits';
+
+import type { Sql, SqlValue } from './connection';
+
+export type BulkRow = readonly (SqlValue | boolean | undefined)[];
+
+/**
+ * Runs a statement whose `?1` is a JSON list, a chunk of `values` at a time, and gives all result rows. One statement
+ * per row is twenty times slower through expo-sqlite. Further parameters are `?2` onward. An empty list runs nothing.
+ */
+export async function inBulk<Row = never>(
+  sql: Sql,
+  statement: string,
+  values: readonly (BulkRow | SqlValue)[],
+  ...params: SqlValue[]
+): Promise<Row[]> {
+  const chunks: Row[][] = [];
+  for (let start = 0; start < values.length; start += BULK_ROWS) {
+    chunks.push(await sql.all<Row>(statement, JSON.stringify(values.slice(start, start + BULK_ROWS)), ...params));
+  }
+  return chunks.flat();
+}
+
+/** A subquery that gives `?1`, a JSON list of rows, as a table with these column names. */
+export function jsonRows(columns: string): string {
+  const fields = columns.split(/,\s*/).map((name, index) => `value ->> ${index} AS ${name}`);
+  return `(SELECT ${fields.join(', ')} FROM json_each(?1))`;
+}
+
+/** The keys from `INSERT … RETURNING id`, in the order of the inserted rows. SQLite hands keys out in that order, but may return them in any. */
+export function insertedIds(rows: readonly { id: number }[]): number[] {
+  return rows.map((row) => row.id).sort((a, b) => a - b);
+}

@@ -1,0 +1,94 @@
+import { messageOf } from '@/shared/utils/errors';
+
+export type SqlValue = string | number | null;
+
+/** One open SQLite connection: expo-sqlite in the app, sql.js in tests and tools. */
+export interface SqlDriver {
+  /** Runs one statement, and gives its rows. */
+  query(sql: string, params: readonly SqlValue[]): Promise<unknown[]>;
+  /** Runs several statements, without parameters or results. */
+  script(sql: string): Promise<void>;
+}
+
+/** The connection, lent to one piece of work at a time. */
+export interface Sql {
+  all<Row>(sql: string, ...params: SqlValue[]): Promise<Row[]>;
+  first<Row>(sql: string, ...params: SqlValue[]): Promise<Row | null>;
+  run(sql: string, ...params: SqlValue[]): Promise<void>;
+  script(sql: string): Promise<void>;
+}
+
+export interface Database {
+  /** Runs `work` in its turn. No write can come between its statements. */
+  read<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
+  /** Runs `work` in its turn, as one transaction. */
+  write<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
+  /** Calls `listener` after each commit. Gives the way to stop. */
+  onChange(listener: () => void): () => void;
+}
+
+/** SQLite failed. The message names the cause. */
+export class StorageError extends Error {
+  constructor(cause: unknown) {
+    const detail = messageOf(cause);
+    // Android garbles SQLite's error code, so the text is the only sign of a full disk.
+    const advice = /disk is full|quota/i.test(detail)
+      ? 'The storage is full. Free some space and try again.'
+      : 'The storage reported a fault.';
+    super(`${advice} (${detail})`, { cause });
+    this.name = 'StorageError';
+  }
+}
+
+function lend(driver: SqlDriver): Sql {
+  const fail = (cause: unknown): never => {
+    throw new StorageError(cause);
+  };
+  const all = <Row>(sql: string, ...params: SqlValue[]) => driver.query(sql, params).catch(fail) as Promise<Row[]>;
+  return {
+    all,
+    first: async <Row>(sql: string, ...params: SqlValue[]) => (await all<Row>(sql, ...params))[0] ?? null,
+    run: async (sql, ...params) => void (await all(sql, ...params)),
+    script: (sql) => driver.script(sql).catch(fail),
+  };
+}
+
+/** Puts all work on one queue. expo-sqlite's own transaction helpers let overlapping calls into each other's transactions. */
+export function connect(driver: SqlDriver): Database {
+  const sql = lend(driver);
+  const listeners = new Set<() => void>();
+  let queue: Promise<unknown> = Promise.resolve();
+
+  function inTurn<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+    const result = queue.then(() => work(sql));
+    queue = result.catch(() => undefined);
+    return result;
+  }
+
+  async function inTransaction<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+    try {
+      await sql.script('BEGIN IMMEDIATE');
+      const result = await work(sql);
+      await sql.script('COMMIT');
+      return result;
+    } catch (error) {
+      // On a full disk SQLite rolls back by itself; the "cannot rollback" that follows must not hide the cause.
+      await sql.script('ROLLBACK').catch(() => undefined);
+      throw error;
+    }
+  }
+
+  return {
+    read: inTurn,
+    async write(work) {
+      const result = await inTurn(() => inTransaction(work));
+      // Each listener runs on its own, so that its failure cannot make a stored change look failed.
+      for (const listener of listeners) void Promise.resolve().then(listener);
+      return result;
+    },
+    onChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

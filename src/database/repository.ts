@@ -1,0 +1,32 @@
+import { localDay } from '@/shared/utils/day';
+import type { Clock, Ledger, NewId, StockRepository } from '@/stock/ports';
+
+import type { Database, Sql } from './connection';
+import { countStore } from './stores/counts';
+import { itemStore } from './stores/items';
+import { journalStore } from './stores/journal';
+import { lotStore } from './stores/lots';
+
+export function repositoryOn(sql: Sql): StockRepository {
+  return { items: itemStore(sql), lots: lotStore(sql), journal: journalStore(sql), counts: countStore(sql) };
+}
+
+/** The ledger that commands take, with the database that reads take. */
+export interface SqlLedger extends Ledger {
+  database: Database;
+  clock: Clock;
+  newId: NewId;
+}
+
+export function ledgerOn(database: Database, clock: Clock, newId: NewId): SqlLedger {
+  return {
+    database,
+    clock,
+    newId,
+    transact: (work) =>
+      database.write((sql) => {
+        const now = clock.now();
+        return work({ ...repositoryOn(sql), now: now.toISOString(), today: localDay(now), newId });
+      }),
+  };
+}

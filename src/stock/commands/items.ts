@@ -1,0 +1,65 @@
+import { required } from '@/shared/utils/errors';
+import { formatNumber } from '@/shared/utils/numbers';
+
+import type { Ledger, Transaction } from '../ports';
+import { accepted, found, Refusal } from '../refusal';
+import { gtinsOf } from '../rules/gtin';
+import { checkItemDetails, ITEM_DEFAULTS } from '../rules/itemDetails';
+import { isBlankLot, lotName } from '../rules/lotIdentity';
+import type { ItemDetails } from '../types';
+
+async function refuseTakenCodes(tx: Transaction, details: ItemDetails, ownId?: number): Promise<void> {
+  const holders = await tx.items.activeByCodes(details.sku === null ? [] : [details.sku], gtinsOf(details));
+  const other = holders.find((item) => item.id !== ownId);
+  if (!other) return;
+  const field =
+    details.sku !== null && other.sku === details.sku ? 'sku' : gtinsOf(other).includes(`0${details.ean13}`) ? 'ean13' : 'gtin14';
+  throw new Refusal('duplicate', `${other.name} already has the ${field === 'sku' ? 'SKU' : 'barcode'} ${details[field]}.`, {
+    field,
+  });
+}
+
+/** Gives the new item's id. */
+export function addItem(ledger: Ledger, given: Partial<ItemDetails> & { name: string }): Promise<number> {
+  return ledger.transact(async (tx) => {
+    const details = accepted(checkItemDetails({ ...ITEM_DEFAULTS, ...given }));
+    await refuseTakenCodes(tx, details);
+    const [id] = await tx.items.add([{ ...details, uuid: tx.newId(), isSample: false }], tx.now);
+    return required(id, 'new item');
+  });
+}
+
+export function editItem(ledger: Ledger, id: number, changes: Partial<ItemDetails>): Promise<void> {
+  return ledger.transact(async (tx) => {
+    const item = found(await tx.items.byId(id), 'item');
+    const details = accepted(checkItemDetails({ ...item, ...changes }));
+    if (!item.archived) await refuseTakenCodes(tx, details, id);
+    if (item.lotTracking && !details.lotTracking) {
+      const held = (await tx.lots.inStock(id, 2)).find((lot) => !isBlankLot(lot));
+      if (held) {
+        throw new Refusal('has-stock', `Lot tracking must stay on while ${lotName(held)} holds stock.`, { field: 'lotTracking' });
+      }
+    }
+    await tx.items.update([{ ...details, id }], tx.now);
+  });
+}
+
+export function archiveItem(ledger: Ledger, id: number): Promise<void> {
+  return ledger.transact(async (tx) => {
+    const item = found(await tx.items.byId(id), 'item');
+    if (item.onHand > 0) {
+      throw new Refusal(
+        'has-stock',
+        `${item.name} still has ${formatNumber(item.onHand)} ${item.unit} in stock. Ship it or write it off first.`,
+      );
+    }
+    await tx.items.setArchived(id, true, tx.now);
+  });
+}
+
+export function bringBackItem(ledger: Ledger, id: number): Promise<void> {
+  return ledger.transact(async (tx) => {
+    await refuseTakenCodes(tx, found(await tx.items.byId(id), 'item'), id);
+    await tx.items.setArchived(id, false, tx.now);
+  });
+}

@@ -1,0 +1,32 @@
+import type { Day } from '@/shared/utils/day';
+
+import type { CountStore } from './ports/counts';
+import type { ItemStore } from './ports/items';
+import type { JournalStore } from './ports/journal';
+import type { LotStore } from './ports/lots';
+
+export interface Clock {
+  now(): Date;
+}
+
+/** Makes a fresh UUID. */
+export type NewId = () => string;
+
+export interface StockRepository {
+  items: ItemStore;
+  lots: LotStore;
+  journal: JournalStore;
+  counts: CountStore;
+}
+
+/** What a command works with. The time is read once, after the transaction has begun. */
+export interface Transaction extends StockRepository {
+  now: string;
+  today: Day;
+  newId: NewId;
+}
+
+export interface Ledger {
+  /** Runs `work` alone, as one transaction: all of it is stored, or none. */
+  transact<T>(work: (tx: Transaction) => Promise<T>): Promise<T>;
+}

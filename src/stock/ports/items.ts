@@ -1,0 +1,24 @@
+import type { Item, ItemDetails } from '../types';
+
+export interface NewItem extends ItemDetails {
+  uuid: string;
+  isSample: boolean;
+}
+
+export interface ItemStore {
+  byId(id: number): Promise<Item | null>;
+  /** Those of `ids` that are archived or have lot tracking off. */
+  restricted(ids: readonly number[]): Promise<Item[]>;
+  /** Active items that have one of these SKUs, or one of these GTINs as either barcode. */
+  activeByCodes(skus: readonly string[], gtins: readonly string[]): Promise<Item[]>;
+  /** Gives the new ids, in the order of `items`. */
+  add(items: readonly NewItem[], at: string): Promise<number[]>;
+  update(items: readonly (ItemDetails & { id: number })[], at: string): Promise<void>;
+  setArchived(id: number, archived: boolean, at: string): Promise<void>;
+  /** Sample items, each with whether the user has edited it or booked on it. */
+  samples(): Promise<(Item & { used: boolean })[]>;
+  /** Makes sample items the user's own, with their lots and movements. */
+  adoptSamples(ids: readonly number[]): Promise<void>;
+  /** Deletes every sample item, with all that refers to it. */
+  deleteSamples(): Promise<void>;
+}

@@ -1,0 +1,55 @@
+export type RefusalCode =
+  | 'invalid-quantity'
+  | 'invalid-date'
+  | 'invalid-input'
+  | 'check-digit'
+  | 'malformed'
+  | 'not-found'
+  | 'duplicate'
+  | 'archived'
+  | 'untracked'
+  | 'has-stock'
+  | 'insufficient'
+  | 'total-differs'
+  | 'expired'
+  | 'unconfirmed'
+  | 'stale'
+  | 'already-undone'
+  | 'settled'
+  | 'already-used'
+  | 'count-open'
+  | 'no-count'
+  | 'moved'
+  | 'recount';
+
+interface RefusalDetails {
+  /** With `insufficient`: how much there is. */
+  available?: number;
+  /** The input at fault, where a form has several. */
+  field?: string;
+}
+
+/**
+ * A rule saying no, in words for the owner. Rules return one, so that a screen can preview it;
+ * commands throw it, so that their transaction rolls back.
+ */
+export class Refusal extends Error {
+  constructor(
+    readonly code: RefusalCode,
+    message: string,
+    readonly details: RefusalDetails = {},
+  ) {
+    super(message);
+    this.name = 'Refusal';
+  }
+}
+
+/** The value of a rule that agreed. Throws the refusal of one that did not. */
+export function accepted<T>(result: T | Refusal): T {
+  if (result instanceof Refusal) throw result;
+  return result;
+}
+
+export function found<T>(record: T | null | undefined, what: 'item' | 'lot' | 'entry'): T {
+  return accepted(record ?? new Refusal('not-found', `This ${what} no longer exists.`));
+}

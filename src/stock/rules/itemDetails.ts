@@ -1,0 +1,60 @@
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_SKU_LENGTH, MAX_UNIT_LENGTH } from '@/config/limits';
+import { cleanLine, cleanText } from '@/shared/utils/text';
+
+import { Refusal } from '../refusal';
+import type { ItemDetails } from '../types';
+import { readEan13, readGtin } from './gtin';
+import { checkQuantity } from './quantity';
+
+export const ITEM_DEFAULTS: Omit<ItemDetails, 'name'> = {
+  sku: null,
+  ean13: null,
+  gtin14: null,
+  unit: 'ea',
+  unitsPerBox: null,
+  safetyStock: 0,
+  lotTracking: true,
+  photo: null,
+  note: null,
+};
+
+function within(text: string, most: number, what: string): string | null | Refusal {
+  return [...text].length > most
+    ? new Refusal('invalid-input', `The ${what} can have at most ${most} characters.`)
+    : text || null;
+}
+
+/** A movement's memo as it is stored; blank is null. */
+export function checkMemo(memo: string | null | undefined): string | null | Refusal {
+  return within(cleanText(memo ?? ''), MAX_NOTE_LENGTH, 'memo');
+}
+
+type FieldRules = { [Field in keyof ItemDetails]: (value: ItemDetails[Field]) => ItemDetails[Field] | Refusal };
+
+/** Each field's rule, declared once for the form, the importer and the command. A rule gives the value as it is stored. */
+export const ITEM_RULES: FieldRules = {
+  name: (name) => within(cleanLine(name), MAX_NAME_LENGTH, 'name') ?? new Refusal('invalid-input', 'The item needs a name.'),
+  sku: (sku) => within(cleanLine(sku ?? ''), MAX_SKU_LENGTH, 'SKU'),
+  ean13: (code) => (code?.trim() ? readEan13(code) : null),
+  gtin14: (code) => (code?.trim() ? readGtin(code) : null),
+  unit: (unit) => within(cleanLine(unit), MAX_UNIT_LENGTH, 'unit') ?? ITEM_DEFAULTS.unit,
+  unitsPerBox: (units) => (units === null ? null : checkQuantity(units)),
+  safetyStock: (qty) => checkQuantity(qty, 0),
+  lotTracking: (on) => on,
+  photo: (photo) => photo,
+  note: (note) => within(cleanText(note ?? ''), MAX_NOTE_LENGTH, 'note'),
+};
+
+export function checkItemDetails(details: ItemDetails): ItemDetails | Refusal {
+  const checked = { ...details };
+  const check = <Field extends keyof ItemDetails>(field: Field): Refusal | undefined => {
+    const value = ITEM_RULES[field](details[field]);
+    if (value instanceof Refusal) return new Refusal(value.code, value.message, { field });
+    checked[field] = value;
+  };
+  for (const field of Object.keys(ITEM_RULES) as (keyof ItemDetails)[]) {
+    const refusal = check(field);
+    if (refusal) return refusal;
+  }
+  return checked;
+}
