@@ -1,0 +1,26 @@
+import type { Sql } from '@/database/connection';
+import { IS_LOW } from '@/features/items/data/items.repository';
+import type { Day } from '@/shared/utils/day';
+import { required } from '@/shared/utils/errors';
+import { lastDueDay } from '@/stock/rules/expiry';
+
+export interface HomeCounts {
+  expiredLots: number;
+  dueLots: number;
+  lowItems: number;
+  hasItems: 0 | 1;
+  hasSamples: 0 | 1;
+}
+
+export async function readHomeCounts(sql: Sql, today: Day, warnDays: number): Promise<HomeCounts> {
+  const counts = await sql.first<HomeCounts>(
+    `SELECT (SELECT count(*) FROM lots WHERE qty > 0 AND due < ?1) AS expiredLots,
+       (SELECT count(*) FROM lots WHERE qty > 0 AND due BETWEEN ?1 AND ?2) AS dueLots,
+       (SELECT count(*) FROM items i INDEXED BY items_low WHERE ${IS_LOW}) AS lowItems,
+       EXISTS (SELECT 1 FROM items) AS hasItems,
+       EXISTS (SELECT 1 FROM items WHERE is_sample = 1) AS hasSamples`,
+    today,
+    lastDueDay(today, warnDays),
+  );
+  return required(counts, 'counts');
+}

@@ -1,0 +1,60 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useToday } from '@/providers/CalendarProvider';
+import { usePages } from '@/providers/reads';
+import { SearchField } from '@/shared/components/Field';
+import { PagedList } from '@/shared/components/PagedList';
+import { pageStyles } from '@/shared/components/Screen';
+import { Blank } from '@/shared/components/states';
+import type { Item } from '@/stock/types';
+
+import { readItemPage, type ListedItem } from '../data/items.repository';
+import { ItemRow } from './ItemRow';
+
+interface Props {
+  onChoose(item: Item): void;
+  /** Beside the search field. */
+  accessory?: ReactNode;
+  /** Above the items. */
+  header?: ReactNode;
+}
+
+/** Search and choose an active item. It fills a `Screen` or a `Sheet` that has `list` set. */
+export function ItemChooser({ onChoose, accessory, header }: Props) {
+  const today = useToday();
+  const [search, setSearch] = useState('');
+  const items = usePages<ListedItem>(['items', 'active', search, today], (sql, after) =>
+    readItemPage(sql, { filter: 'active', search, today }, after),
+  );
+  return (
+    <>
+      <View style={[pageStyles.content, styles.search]}>
+        <SearchField
+          label="Search items"
+          placeholder="Name, SKU or barcode"
+          value={search}
+          onChangeText={setSearch}
+          accessory={accessory}
+        />
+      </View>
+      <PagedList
+        {...items}
+        header={header}
+        keyOf={(item) => item.id}
+        renderRow={(item) => <ItemRow item={item} onPress={() => onChoose(item)} />}
+        empty={
+          <Blank
+            icon="magnify"
+            title="No items found"
+            message={search ? 'Try another name, SKU or barcode.' : 'Add an item first.'}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingBottom: 0 },
+});

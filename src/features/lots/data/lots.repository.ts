@@ -1,0 +1,67 @@
+import { PAGE_SIZE, RECENT_EXPIRIES } from '@/config/limits';
+import type { Sql } from '@/database/connection';
+import { itemStore } from '@/database/stores/items';
+import { LOT_COLUMNS, lotStore } from '@/database/stores/lots';
+import type { Day } from '@/shared/utils/day';
+import { required } from '@/shared/utils/errors';
+import { foldText } from '@/shared/utils/text';
+import type { Item, Lot } from '@/stock/types';
+
+/** A lot in a list that mixes items. */
+export interface NamedLot extends Lot {
+  itemName: string;
+  unit: string;
+}
+
+/** Selects a `NamedLot`; it goes on with a WHERE. */
+export const NAMED_LOTS = `SELECT ${LOT_COLUMNS}, i.name AS itemName, i.unit FROM lots l CROSS JOIN items i ON i.id = l.item_id`;
+
+export async function readLot(sql: Sql, lotId: number): Promise<{ lot: Lot; item: Item } | null> {
+  const [lot] = await lotStore(sql).byIds([lotId]);
+  return lot ? { lot, item: required(await itemStore(sql).byId(lot.itemId), 'item of the lot') } : null;
+}
+
+/** The lot that holds this one's stock now: itself, unless it was merged away. */
+export async function readSuccessor(sql: Sql, lot: Lot): Promise<Lot> {
+  if (lot.mergedInto === null) return lot;
+  return readSuccessor(sql, required((await lotStore(sql).byIds([lot.mergedInto]))[0], 'merged lot'));
+}
+
+/** The lots that were ever merged into this one. Their own movements are part of its trace. */
+export function readPredecessors(sql: Sql, lot: Lot): Promise<Lot[]> {
+  return sql.all(
+    `SELECT ${LOT_COLUMNS} FROM lots l WHERE l.id IN (
+       SELECT c.lot_id FROM lot_corrections c JOIN operations o ON o.id = c.operation_id
+       WHERE c.item_id = ? AND c.merged_into = ? AND o.undone_by IS NULL)`,
+    lot.itemId,
+    lot.id,
+  );
+}
+
+/** The dates last received for an item, newest first. */
+export async function readRecentExpiries(sql: Sql, itemId: number): Promise<Day[]> {
+  const rows = await sql.all<{ expiry: Day }>(
+    `SELECT expiry FROM lots WHERE item_id = ? AND expiry IS NOT NULL AND last_receipt_id > 0
+     GROUP BY expiry ORDER BY max(last_receipt_id) DESC LIMIT ${RECENT_EXPIRIES}`,
+    itemId,
+  );
+  return rows.map((row) => row.expiry);
+}
+
+/** Lots whose number holds `search`, emptied ones included, in order of number. Those that start with it come first. */
+export async function searchLots(sql: Sql, search: string, after: NamedLot | null): Promise<NamedLot[]> {
+  const key = foldText(search);
+  if (key === '') return [];
+  const afterKey = foldText(after?.lotNo ?? '');
+  const page = (match: string, from: string, fromId: number, limit: number) =>
+    sql.all<NamedLot>(
+      `${NAMED_LOTS} WHERE l.id IN (SELECT id FROM lots WHERE (lot_key, id) > (?2, ?3) AND ${match} ORDER BY lot_key, id LIMIT ?4)
+       ORDER BY l.lot_key, l.id`,
+      ...[key, from, fromId, limit],
+    );
+  if (after && !afterKey.startsWith(key)) return page('instr(lot_key, ?1) > 1', afterKey, after.id, PAGE_SIZE);
+  const starting = await page('lot_key < ?1 || char(1114111)', after ? afterKey : key, after?.id ?? 0, PAGE_SIZE);
+  return starting.length === PAGE_SIZE
+    ? starting
+    : [...starting, ...(await page('instr(lot_key, ?1) > 1', '', 0, PAGE_SIZE - starting.length))];
+}

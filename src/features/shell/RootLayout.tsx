@@ -1,0 +1,23 @@
+import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+
+import { AppProviders } from '@/providers/AppProviders';
+import { FailureScreen } from '@/providers/FailureScreen';
+import { DialogHost } from '@/shared/components/dialog';
+
+export function RootLayout() {
+  return (
+    <AppProviders>
+      <StatusBar style="light" />
+      <Stack screenOptions={{ headerShown: false }} />
+      <DialogHost />
+    </AppProviders>
+  );
+}
+
+export function RootFailure({ error }: ErrorBoundaryProps) {
+  return <FailureScreen title="This screen could not be shown" error={error} />;
+}
+
+/** A link that opens a screen directly still has the tabs under it, so Back has somewhere to go. */
+export const ROOT_SETTINGS = { anchor: '(tabs)' };

@@ -1,0 +1,36 @@
+import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
+import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
+import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
+import { loadAsync } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import type { SqlLedger } from '@/database/repository';
+import { ICON_FONT } from '@/shared/components/Icon';
+
+import { CalendarProvider } from './CalendarProvider';
+import { FailureScreen } from './FailureScreen';
+import { LedgerProvider } from './LedgerProvider';
+import { openLedger } from './openLedger';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Holds the splash until the database is open, so that no screen can show figures that are not yet there. */
+export function AppProviders({ children }: { children: ReactNode }) {
+  const [opened, setOpened] = useState<PromiseSettledResult<SqlLedger>>();
+  useEffect(() => {
+    const fonts = loadAsync({ Figtree_400Regular, Figtree_600SemiBold, Figtree_700Bold, ...ICON_FONT });
+    void Promise.allSettled([openLedger(), fonts]).then(([ledger]) => {
+      setOpened(ledger);
+      SplashScreen.hide();
+    });
+  }, []);
+
+  if (!opened) return null;
+  if (opened.status === 'rejected') return <FailureScreen title="Your stock could not be opened" error={opened.reason} />;
+  return (
+    <LedgerProvider ledger={opened.value}>
+      <CalendarProvider>{children}</CalendarProvider>
+    </LedgerProvider>
+  );
+}

@@ -1,0 +1,26 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+
+import type { SqlLedger } from '@/database/repository';
+import { required } from '@/shared/utils/errors';
+
+const LedgerContext = createContext<SqlLedger | null>(null);
+
+export function useLedger(): SqlLedger {
+  return required(use(LedgerContext), 'LedgerProvider');
+}
+
+// Reads are local: they never wait for a network, never go stale unless the ledger changes, and are not kept once
+// their screen has gone. One that fails takes its screen down, which is better than a figure that may be old.
+const READ_OPTIONS = { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false, throwOnError: true } as const;
+
+/** Gives screens the open ledger, and reads their data again after every change to it. */
+export function LedgerProvider({ ledger, children }: { ledger: SqlLedger; children: ReactNode }) {
+  const [reads] = useState(() => new QueryClient({ defaultOptions: { queries: READ_OPTIONS } }));
+  useEffect(() => ledger.database.onChange(() => void reads.invalidateQueries()), [ledger, reads]);
+  return (
+    <LedgerContext value={ledger}>
+      <QueryClientProvider client={reads}>{children}</QueryClientProvider>
+    </LedgerContext>
+  );
+}

@@ -1,0 +1,17 @@
+import { uuid } from 'expo-modules-core';
+
+import { openExpoDriver } from '@/database/expoDriver';
+import { openDatabase } from '@/database/migrations';
+import { ledgerOn, type SqlLedger } from '@/database/repository';
+
+const systemClock = { now: () => new Date() };
+
+let opening: Promise<SqlLedger> | undefined;
+
+/** The app's one ledger. Every caller shares the first call's connection. */
+export function openLedger(): Promise<SqlLedger> {
+  opening ??= openExpoDriver()
+    .then(openDatabase)
+    .then((database) => ledgerOn(database, systemClock, uuid.v4));
+  return opening;
+}

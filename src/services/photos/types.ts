@@ -1,0 +1,11 @@
+/** The folder of item photos. Items store a file name only, since the folder's path changes when iOS updates the app. */
+export interface PhotoFolder {
+  names(): Promise<string[]>;
+  read(name: string): Promise<Uint8Array>;
+  write(name: string, bytes: Uint8Array): Promise<void>;
+  /** Copies in the file that the image tools wrote at `uri`. */
+  copyIn(name: string, uri: string): Promise<void>;
+  remove(name: string): Promise<void>;
+  /** An address that an `Image` can show. */
+  uriOf(name: string): Promise<string>;
+}

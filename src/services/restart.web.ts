@@ -1,0 +1,3 @@
+export function restartApp(): void {
+  location.assign('/');
+}

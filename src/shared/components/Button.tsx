@@ -1,0 +1,110 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { COLOR, HUES, ROUND, SIZE, SPACE, TONES, type HueName } from '../constants/theme';
+import { HueContext, useHue } from '../hooks/useHue';
+import { Gradient } from './Gradient';
+import { Icon, type IconName } from './Icon';
+import { Tap } from './Tap';
+import { Txt } from './Txt';
+
+interface Props {
+  label: string;
+  onPress(): void;
+  /** A screen has one primary button. A quiet one has no outline. */
+  variant?: 'primary' | 'secondary' | 'quiet' | 'danger';
+  icon?: IconName;
+  /** For a button that leads to another section. */
+  hue?: HueName;
+  /** 44 high in place of 52. */
+  compact?: boolean;
+  /** Shares a `Cluster` with its siblings. */
+  grow?: boolean;
+  disabled?: boolean;
+  busy?: boolean;
+  /** What a screen reader says, where the label needs its surroundings to make sense. */
+  spoken?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  hue: hueName,
+  compact,
+  grow,
+  disabled,
+  busy,
+  spoken,
+}: Props) {
+  const screenHue = useHue();
+  const hue = hueName ? HUES[hueName] : screenHue;
+  const filled = variant === 'primary' && !disabled;
+  const ink = disabled ? COLOR.secondary : filled ? COLOR.white : variant === 'danger' ? TONES.danger.ink : hue.ink;
+  const outlined = !disabled && (variant === 'secondary' || variant === 'danger');
+  return (
+    <Tap
+      onPress={onPress}
+      disabled={disabled || busy}
+      aria-label={spoken ?? label}
+      style={[
+        styles.button,
+        compact && styles.compact,
+        grow && styles.grow,
+        filled && { backgroundColor: hue.gradient[0] },
+        outlined && [styles.outlined, { borderColor: ink }],
+        disabled && variant !== 'quiet' && styles.disabled,
+      ]}>
+      {filled && (
+        <HueContext value={hue}>
+          <Gradient style={styles.fill} />
+        </HueContext>
+      )}
+      {busy ? <ActivityIndicator color={ink} aria-hidden /> : icon && <Icon name={icon} color={ink} />}
+      <Txt variant={compact ? 'label' : 'heading'} color={ink} centered>
+        {label}
+      </Txt>
+    </Tap>
+  );
+}
+
+/** A round 44 button that shows only an icon. */
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  onHeader,
+}: {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+  onHeader?: boolean;
+}) {
+  const hue = useHue();
+  return (
+    <Tap onPress={onPress} aria-label={label} style={[styles.round, { backgroundColor: onHeader ? COLOR.glass : hue.soft }]}>
+      <Icon name={icon} color={onHeader ? COLOR.white : hue.ink} size={22} />
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: SIZE.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.xs,
+    borderRadius: ROUND.card,
+    overflow: 'hidden',
+    maxWidth: '100%',
+  },
+  compact: { minHeight: SIZE.target, paddingHorizontal: SPACE.md, borderRadius: ROUND.control },
+  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  fill: { position: 'absolute', inset: 0, zIndex: -1 },
+  outlined: { borderWidth: 1.5, backgroundColor: COLOR.white },
+  disabled: { backgroundColor: COLOR.hairline },
+  round: { width: SIZE.target, height: SIZE.target, borderRadius: ROUND.full, alignItems: 'center', justifyContent: 'center' },
+});

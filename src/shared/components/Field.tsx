@@ -1,0 +1,134 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { COLOR, FONT, ROUND, SIZE, SPACE, TONES } from '../constants/theme';
+import { useHue } from '../hooks/useHue';
+import { Icon } from './Icon';
+import { Column, Line } from './layout';
+import { Tap } from './Tap';
+import { Txt } from './Txt';
+
+export interface FieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** Keeps the label for screen readers only, where the surroundings already show it. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string | null;
+  /** For figures that are read at arm's length. */
+  large?: boolean;
+  /** Inside the box, before and after the text. */
+  prefix?: ReactNode;
+  suffix?: ReactNode;
+  /** Beside the box: an `IconButton`, mostly. */
+  accessory?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+/** A text input with its label above and its error below. Give numbers `inputMode="numeric"`. */
+export function Field({
+  label,
+  hideLabel,
+  hint,
+  error,
+  large,
+  prefix,
+  suffix,
+  accessory,
+  onFocus,
+  onBlur,
+  ...input
+}: FieldProps) {
+  const hue = useHue();
+  const [focused, setFocused] = useState(false);
+  const borderColor = error ? TONES.danger.ink : focused ? hue.ink : COLOR.outline;
+  return (
+    <Column gap="xs">
+      {!hideLabel && (
+        <Txt variant="label" aria-hidden>
+          {label}
+        </Txt>
+      )}
+      <Line gap="sm">
+        <View style={[styles.box, { borderColor }, focused && { boxShadow: `0 0 0 1px ${borderColor}` }]}>
+          {prefix}
+          <TextInput
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            placeholderTextColor={COLOR.placeholder}
+            autoCorrect={false}
+            autoComplete="off"
+            {...input}
+            onFocus={(event) => {
+              setFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setFocused(false);
+              onBlur?.(event);
+            }}
+            style={[styles.input, large && styles.large, input.multiline && styles.multiline]}
+          />
+          {typeof suffix === 'string' ? <Txt variant="meta">{suffix}</Txt> : suffix}
+        </View>
+        {accessory}
+      </Line>
+      {error ? <FieldError>{error}</FieldError> : hint ? <Txt variant="meta">{hint}</Txt> : null}
+    </Column>
+  );
+}
+
+export function FieldError({ children }: { children: string }) {
+  return (
+    <Txt variant="label" color={TONES.danger.ink} role="alert">
+      {children}
+    </Txt>
+  );
+}
+
+export function SearchField({ value, onChangeText, ...rest }: FieldProps & { value: string; onChangeText(text: string): void }) {
+  const clear = (
+    <Tap onPress={() => onChangeText('')} aria-label="Clear search" style={styles.clear}>
+      <Icon name="close-circle" color={COLOR.placeholder} />
+    </Tap>
+  );
+  return (
+    <Field
+      hideLabel
+      autoCapitalize="none"
+      enterKeyHint="search"
+      prefix={<Icon name="magnify" color={COLOR.placeholder} />}
+      suffix={value !== '' && clear}
+      value={value}
+      onChangeText={onChangeText}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    borderWidth: 1,
+    borderRadius: ROUND.control,
+    backgroundColor: COLOR.white,
+  },
+  input: {
+    flex: 1,
+    minWidth: SIZE.badge,
+    minHeight: SIZE.control - 2,
+    padding: 0,
+    fontFamily: FONT.regular,
+    fontSize: 16,
+    fontVariant: ['tabular-nums'],
+    color: COLOR.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  large: { fontFamily: FONT.bold, fontSize: 20 },
+  multiline: { minHeight: 88, paddingVertical: SPACE.md, textAlignVertical: 'top' },
+  clear: { alignItems: 'center', justifyContent: 'center', marginRight: -SPACE.md },
+});

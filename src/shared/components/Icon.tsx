@@ -1,0 +1,29 @@
+// By its own path: the package's index would bundle every icon font.
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { StyleSheet, View } from 'react-native';
+
+import { ROUND, SIZE, type Tone } from '../constants/theme';
+import { useTint } from '../hooks/useHue';
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+export const ICON_FONT = MaterialCommunityIcons.font;
+
+/** Icons only decorate: the control that holds one carries the label. */
+export function Icon({ name, color, size = 20 }: { name: IconName; color: string; size?: number }) {
+  return <MaterialCommunityIcons name={name} color={color} size={size} aria-hidden />;
+}
+
+/** The soft-tint square that starts a row. */
+export function IconTile({ name, tone, size = SIZE.badge }: { name: IconName; tone?: Tone; size?: number }) {
+  const { ink, soft } = useTint(tone);
+  return (
+    <View style={[styles.tile, { backgroundColor: soft, width: size, height: size }]}>
+      <Icon name={name} color={ink} size={size * 0.55} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { borderRadius: ROUND.control, alignItems: 'center', justifyContent: 'center' },
+});

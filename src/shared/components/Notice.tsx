@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ROUND, SPACE, type Tone } from '../constants/theme';
+import { useTint } from '../hooks/useHue';
+import { Icon, type IconName } from './Icon';
+import { Cluster, Column, Line } from './layout';
+import { Txt } from './Txt';
+
+const TONE_ICONS: Record<Tone, IconName> = {
+  danger: 'alert-circle-outline',
+  warning: 'alert-outline',
+  good: 'check-circle-outline',
+  neutral: 'information-outline',
+};
+
+interface Props {
+  message: string;
+  detail?: string;
+  /** `danger` is a refusal and `warning` is advice. Without a tone it takes the screen's hue. */
+  tone?: Tone;
+  icon?: IconName;
+  /** Compact buttons that answer the message. */
+  children?: ReactNode;
+}
+
+export function Notice({ message, detail, tone, icon, children }: Props) {
+  const { ink, soft } = useTint(tone);
+  return (
+    <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={[styles.notice, { backgroundColor: soft }]}>
+      <Line gap="sm" style={styles.text}>
+        <Icon name={icon ?? TONE_ICONS[tone ?? 'neutral']} color={ink} />
+        <Column gap="xxs" grow>
+          <Txt variant="label" color={ink}>
+            {message}
+          </Txt>
+          {detail ? (
+            <Txt variant="meta" color={ink}>
+              {detail}
+            </Txt>
+          ) : null}
+        </Column>
+      </Line>
+      {children ? <Cluster>{children}</Cluster> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: SPACE.md, gap: SPACE.sm, borderRadius: ROUND.control },
+  text: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { SPACE } from '../constants/theme';
+import { CardSlice, Column } from './layout';
+import { pageStyles } from './Screen';
+import { Busy } from './states';
+
+interface Props<Entry> {
+  /** Undefined while the first page is being read. */
+  rows: readonly Entry[] | undefined;
+  loadMore?(): void;
+  keyOf(row: Entry): string | number;
+  renderRow(row: Entry, index: number): ReactElement;
+  /** Neighbours with the same group share a card. Without this, all rows share one. */
+  groupOf?(row: Entry): string | number;
+  /** Above a group's card, given its first row. */
+  renderGroupTitle?(row: Entry): ReactNode;
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty?: ReactElement;
+  ref?: Ref<FlatList<Entry>>;
+}
+
+/** Rows in cards, of which only about a screenful exists at a time. Rows are never recycled. */
+export function PagedList<Entry>({
+  rows,
+  loadMore,
+  keyOf,
+  renderRow,
+  groupOf,
+  renderGroupTitle,
+  header,
+  footer,
+  empty,
+  ref,
+}: Props<Entry>) {
+  const sameCard = (row: Entry, other: Entry | undefined) => other !== undefined && groupOf?.(row) === groupOf?.(other);
+  return (
+    <FlatList
+      ref={ref}
+      data={rows}
+      keyExtractor={(row) => String(keyOf(row))}
+      renderItem={({ item: row, index }) => {
+        const first = !sameCard(row, rows?.[index - 1]);
+        const last = !sameCard(row, rows?.[index + 1]);
+        return (
+          <Column gap="sm" style={last && styles.spaced}>
+            {first && renderGroupTitle?.(row)}
+            <CardSlice first={first} last={last}>
+              {renderRow(row, index)}
+            </CardSlice>
+          </Column>
+        );
+      }}
+      ListHeaderComponent={header ? <Column style={styles.spaced}>{header}</Column> : null}
+      ListFooterComponent={footer ? <Column>{footer}</Column> : null}
+      ListEmptyComponent={rows ? empty : <Busy />}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1.5}
+      initialNumToRender={10}
+      windowSize={5}
+      removeClippedSubviews={false}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      contentContainerStyle={pageStyles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  spaced: { marginBottom: SPACE.md },
+});

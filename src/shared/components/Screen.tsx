@@ -1,0 +1,76 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { HUES, SIZE, SPACE, type HueName } from '../constants/theme';
+import { HueContext } from '../hooks/useHue';
+import { goBack } from '../utils/navigation';
+import { Banner, type BannerProps } from './Banner';
+import { Notice } from './Notice';
+import { ToastSlot } from './toast';
+
+export interface ScreenProps extends BannerProps {
+  hue: HueName;
+  /** A tab has no back button, and the tab bar keeps it clear of the home bar. */
+  tab?: boolean;
+  /** The children scroll by themselves, as a `PagedList` does. */
+  list?: boolean;
+  /** Stays under the header while the rest scrolls: a search field, mostly. */
+  toolbar?: ReactNode;
+  /** The main buttons: in thumb reach, above the keyboard and the tab bar. */
+  footer?: ReactNode;
+  /** Why the main action failed, shown beside its button. */
+  error?: string | null;
+  children?: ReactNode;
+}
+
+export function Screen({ hue, tab, list, toolbar, footer, error, children, onBack = goBack, ...banner }: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const focused = useIsFocused();
+  return (
+    <HueContext value={HUES[hue]}>
+      <View
+        style={[
+          styles.fill,
+          { backgroundColor: HUES[hue].page, paddingBottom: tab ? 0 : insets.bottom },
+          !focused && styles.inert,
+        ]}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <Banner {...banner} onBack={tab ? undefined : onBack} />
+          {toolbar ? <View style={[pageStyles.content, styles.toolbar]}>{toolbar}</View> : null}
+          {list ? (
+            <View style={styles.fill}>{children}</View>
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              tabIndex={0}
+              contentContainerStyle={[pageStyles.content, styles.spaced]}>
+              {children}
+            </ScrollView>
+          )}
+          {focused && <ToastSlot />}
+          {footer || error ? (
+            <View style={[pageStyles.content, styles.footer]}>
+              {error ? <Notice tone="danger" message={error} /> : null}
+              {footer}
+            </View>
+          ) : null}
+        </KeyboardAvoidingView>
+      </View>
+    </HueContext>
+  );
+}
+
+export const pageStyles = StyleSheet.create({
+  content: { padding: SPACE.lg, width: '100%', maxWidth: SIZE.page, alignSelf: 'center' },
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // A second tap on Save must not land on a screen that is already on its way out.
+  inert: { pointerEvents: 'none' },
+  spaced: { gap: SPACE.md },
+  toolbar: { paddingBottom: SPACE.xs, gap: SPACE.sm },
+  footer: { paddingVertical: SPACE.sm, gap: SPACE.sm },
+});

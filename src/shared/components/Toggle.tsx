@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+
+import { COLOR, ROUND, SPACE } from '../constants/theme';
+import { useHue } from '../hooks/useHue';
+import { Column } from './layout';
+import { Tap } from './Tap';
+import { Txt } from './Txt';
+
+interface Props {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+/** A switch whose whole row is the target. */
+export function Toggle({ label, hint, value, onChange }: Props) {
+  const hue = useHue();
+  return (
+    <Tap role="switch" aria-checked={value} onPress={() => onChange(!value)} style={styles.row}>
+      <Column gap="xxs" grow>
+        <Txt variant="strong">{label}</Txt>
+        {hint ? <Txt variant="meta">{hint}</Txt> : null}
+      </Column>
+      <View style={[styles.track, value && { backgroundColor: hue.ink, alignItems: 'flex-end' }]}>
+        <View style={styles.thumb} />
+      </View>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  track: { width: 52, padding: 3, borderRadius: ROUND.full, backgroundColor: COLOR.outline },
+  thumb: { width: 26, height: 26, borderRadius: ROUND.full, backgroundColor: COLOR.white },
+});

@@ -1,0 +1,84 @@
+import { useEffect, useId } from 'react';
+import { Keyboard } from 'react-native';
+import { create } from 'zustand';
+
+import { messageOf } from '../utils/errors';
+import { Button } from './Button';
+import { SheetFrame } from './SheetFrame';
+import { Txt } from './Txt';
+
+interface Question<Value> {
+  title: string;
+  message: string;
+  /** The first is the primary button, unless it is dangerous. */
+  choices: readonly { value: Value; label: string; danger?: boolean }[];
+  cancel?: string;
+}
+
+interface Pending extends Question<unknown> {
+  settle(choice: number): void;
+}
+
+const useDialogs = create<{ pending: Pending[]; hosts: string[] }>(() => ({ pending: [], hosts: [] }));
+
+/** Gives the chosen value, or null where the user backs out. */
+export function ask<const Value>(question: Question<Value>): Promise<Value | null> {
+  Keyboard.dismiss();
+  return new Promise((resolve) => {
+    const dialog: Pending = {
+      ...question,
+      settle(choice) {
+        useDialogs.setState(({ pending }) => ({ pending: pending.filter((other) => other !== dialog) }));
+        resolve(question.choices[choice]?.value ?? null);
+      },
+    };
+    useDialogs.setState(({ pending }) => ({ pending: [...pending, dialog] }));
+  });
+}
+
+export async function confirm({
+  action,
+  danger,
+  ...question
+}: Omit<Question<never>, 'choices'> & { action: string; danger?: boolean }): Promise<boolean> {
+  return (await ask({ ...question, choices: [{ value: true, label: action, danger }] })) ?? false;
+}
+
+export async function tell(title: string, message: string): Promise<void> {
+  await ask({ title, message, choices: [], cancel: 'OK' });
+}
+
+/** Runs work that has no form to show its failure in, and tells the user the cause under `failureTitle`. */
+export function attempt(failureTitle: string, work: () => Promise<unknown>): Promise<unknown> {
+  return work().catch((error) => tell(failureTitle, messageOf(error)));
+}
+
+/** The app has one host and each sheet another: iOS presents a modal only from inside the one that is showing. */
+export function DialogHost() {
+  const id = useId();
+  useEffect(() => {
+    useDialogs.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+    return () => useDialogs.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
+  }, [id]);
+  const dialog = useDialogs(({ pending, hosts }) => (hosts.at(-1) === id ? pending[0] : undefined));
+  if (!dialog) return null;
+  const cancel = () => dialog.settle(-1);
+  const buttons = (
+    <>
+      {dialog.choices.map(({ label, danger }, index) => (
+        <Button
+          key={label}
+          label={label}
+          variant={danger ? 'danger' : index === 0 ? 'primary' : 'secondary'}
+          onPress={() => dialog.settle(index)}
+        />
+      ))}
+      <Button label={dialog.cancel ?? 'Cancel'} variant={dialog.choices.length > 0 ? 'quiet' : 'primary'} onPress={cancel} />
+    </>
+  );
+  return (
+    <SheetFrame title={dialog.title} onClose={cancel} footer={buttons}>
+      <Txt>{dialog.message}</Txt>
+    </SheetFrame>
+  );
+}

@@ -1,0 +1,79 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { test as base, expect } from '@playwright/test';
+
+import { readStoredDatabase, replaceStoredDatabase } from '../../tools/browser/storedDatabase';
+import { serve } from '../../tools/serve/server.mjs';
+import { openShop, TODAY } from '../support/shop';
+import { expectSoundScreen } from './soundScreen';
+
+export { expect };
+
+const isLocal = (url) => ['127.0.0.1', ''].includes(url.hostname);
+
+function driverOf(page, appUrl, today, testInfo) {
+  // Screens under the current one stay in the page, hidden; roles skip them, and so must text.
+  const shown = (locator) => locator.and(page.locator(':visible:not([aria-hidden="true"] *)'));
+  const exactly = (name) => ({ name, exact: typeof name === 'string' });
+  const app = {
+    url: appUrl,
+    async open(route = '/') {
+      await page.goto(appUrl + route);
+      await page.getByRole('heading').first().waitFor();
+    },
+    /** Starts the app's storage from a ledger that `fill(shop)` builds with the app's own commands. Gives what `fill` gives. */
+    async seed(fill) {
+      const shop = await openShop({ today });
+      const result = await fill(shop);
+      const file = testInfo.outputPath('seed.db');
+      writeFileSync(file, shop.driver.exportBytes());
+      await replaceStoredDatabase(page, appUrl, file);
+      return result;
+    },
+    /** A copy of what the app has stored, as `openShop` gives it. */
+    stored: async () => openShop({ today, bytes: await readStoredDatabase(page) }),
+    button: (name) => page.getByRole('button', exactly(name)),
+    field: (name) => page.getByRole('textbox', exactly(name)),
+    heading: (name) => page.getByRole('heading', exactly(name)),
+    text: (text) => shown(page.getByText(text)),
+    toast: () => page.getByTestId('toast'),
+    tap: (name) => app.button(name).click(),
+    choose: (name) => page.getByRole('radio', exactly(name)).click(),
+    tab: (name) => page.getByRole('tab', { name }).click(),
+    /** Checks the screen for accessibility faults and for clipping at 320 wide. With SHOTS=folder, also saves its picture there. */
+    async check(name) {
+      if (process.env.SHOTS) await page.screenshot({ path: path.join(process.env.SHOTS, `${name}.png`) });
+      await expectSoundScreen(page, name);
+    },
+  };
+  return app;
+}
+
+/** Every test gets the built app with empty storage. It fails if the page throws, or tries to reach anything beyond loopback. */
+export const test = base.extend({
+  today: [TODAY, { option: true }],
+  appUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern
+    async ({}, use) => {
+      const server = await serve(path.resolve('dist'), 0);
+      await use(server.url);
+      server.close();
+    },
+    { scope: 'worker' },
+  ],
+  app: async ({ page, context, appUrl, today }, use, testInfo) => {
+    const faults = [];
+    await context.route(
+      (url) => !isLocal(url),
+      (route) => {
+        faults.push(`request to ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+    page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
+    await context.clock.install({ time: new Date(`${today}T12:00:00Z`) });
+    await use(driverOf(page, appUrl, today, testInfo));
+    expect(faults).toEqual([]);
+  },
+});

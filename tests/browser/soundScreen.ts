@@ -1,0 +1,34 @@
+import { expect } from '@playwright/test';
+import axe from 'axe-core';
+
+const NARROW = { width: 320, height: 640 };
+
+/** Runs in the page: text that leaves the screen sideways or is cut by its own box, and targets too small for a thumb. */
+function layoutFaults() {
+  const faults = [];
+  for (const element of document.querySelectorAll('body *')) {
+    const box = element.getBoundingClientRect();
+    if (box.width === 0 || element.closest('[aria-hidden="true"], svg')) continue;
+    const name = element.getAttribute('aria-label') ?? element.textContent;
+    const hasText = [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE && node.textContent.trim());
+    const isTarget = element.matches('button, [role=button], [role=radio], [role=switch], [role=tab], [role=checkbox]');
+    if ((hasText || isTarget) && (box.left < -1 || box.right > innerWidth + 1)) faults.push(`off screen: ${name}`);
+    if (hasText && element.clientWidth > 0 && element.scrollWidth > element.clientWidth + 1) faults.push(`cut short: ${name}`);
+    if (isTarget && Math.min(box.width, box.height) < 43.5) faults.push(`small target: ${name}`);
+  }
+  return faults;
+}
+
+export async function expectSoundScreen(page, name) {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => window.axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'] }));
+  expect(
+    violations.flatMap((rule) => rule.nodes.map((node) => `${rule.id}: ${node.html.slice(0, 200)}`)),
+    `${name}: accessibility`,
+  ).toEqual([]);
+
+  const usual = page.viewportSize();
+  await page.setViewportSize(NARROW);
+  await expect.poll(() => page.evaluate(layoutFaults), { message: `${name}: layout at 320`, timeout: 3000 }).toEqual([]);
+  await page.setViewportSize(usual);
+}
