@@ -3,12 +3,19 @@ import type { Clock, Ledger, NewId, StockRepository } from '@/stock/ports';
 
 import type { Database, Sql } from './connection';
 import { countStore } from './stores/counts';
+import { importStore } from './stores/imports';
 import { itemStore } from './stores/items';
 import { journalStore } from './stores/journal';
 import { lotStore } from './stores/lots';
 
 export function repositoryOn(sql: Sql): StockRepository {
-  return { items: itemStore(sql), lots: lotStore(sql), journal: journalStore(sql), counts: countStore(sql) };
+  return {
+    items: itemStore(sql),
+    lots: lotStore(sql),
+    journal: journalStore(sql),
+    counts: countStore(sql),
+    imports: importStore(sql),
+  };
 }
 
 /** The ledger that commands take, with the database that reads take. */

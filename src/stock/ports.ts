@@ -1,6 +1,7 @@
 import type { Day } from '@/shared/utils/day';
 
 import type { CountStore } from './ports/counts';
+import type { ImportStore } from './ports/imports';
 import type { ItemStore } from './ports/items';
 import type { JournalStore } from './ports/journal';
 import type { LotStore } from './ports/lots';
@@ -17,6 +18,7 @@ export interface StockRepository {
   lots: LotStore;
   journal: JournalStore;
   counts: CountStore;
+  imports: ImportStore;
 }
 
 /** What a command works with. The time is read once, after the transaction has begun. */

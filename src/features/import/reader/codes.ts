@@ -1,0 +1,40 @@
+import { Refusal } from '@/stock/refusal';
+
+import type { Cell } from './types';
+
+const SCIENTIFIC = /^(\d)(?:[.,](\d+))?E\+(\d\d)$/i;
+/** A spreadsheet keeps 15 digits of a number, and turns the rest into zeros. */
+const LARGEST_EXACT = 1e15;
+/** An EAN-8 that has lost one leading zero. */
+const SHORTEST_BARCODE = 7;
+
+const lostDigits = (shown: string) =>
+  new Refusal(
+    'malformed',
+    `The spreadsheet made this the number ${shown}, and its digits are lost. Format the column as text and enter it again.`,
+  );
+
+/** A SKU or lot number, as it was typed. */
+export function readCode(cell: Cell): string | Refusal {
+  if (typeof cell === 'string') {
+    const [, first, rest = '', exponent] = SCIENTIFIC.exec(cell.trim()) ?? [];
+    if (first === undefined) return cell;
+    return rest.length === Number(exponent) ? first + rest : lostDigits(cell.trim());
+  }
+  const { value, shown, isDate } = cell;
+  if (isDate) {
+    return new Refusal('malformed', `The spreadsheet made this the date ${shown}. Format the column as text and enter it again.`);
+  }
+  // Typing 1E5 gives 100000 in a scientific format. A long barcode in that format still has all its digits.
+  if (value >= LARGEST_EXACT || (SCIENTIFIC.test(shown) && value % 1000 === 0)) return lostDigits(shown);
+  // A format such as 000 is part of the code. Grouping and decimals are not.
+  return Number.isInteger(value) && /[.,]/.test(shown) ? String(value) : shown;
+}
+
+/** A barcode with the leading zeros that it lost as a number. Its check digit is tested afterwards. */
+export function readBarcode(cell: Cell): string | Refusal {
+  const code = readCode(cell);
+  if (code instanceof Refusal) return code;
+  const digits = /^(\d+)(?:[.,]0+)?$/.exec(code.trim())?.[1];
+  return digits && digits.length >= SHORTEST_BARCODE ? digits.padStart(13, '0') : code;
+}

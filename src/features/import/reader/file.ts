@@ -1,0 +1,52 @@
+import { MAX_IMPORT_MB } from '@/config/import';
+import type { PickedFile } from '@/services/files/types';
+import { accepted, Refusal } from '@/stock/refusal';
+
+import { readPart } from '../transfer/readPart';
+import { readDelimited } from './delimited';
+import { readTransfer } from './transfer';
+import type { Table } from './types';
+import { readWorkbook } from './workbook';
+
+/** The first bytes of a zip (xlsx, ods) and of an older or password-protected Excel file. */
+const WORKBOOK_SIGNATURES = [
+  [0x50, 0x4b, 0x03, 0x04],
+  [0xd0, 0xcf, 0x11, 0xe0],
+];
+
+const notUtf8 = () =>
+  new Refusal('malformed', 'This file is not UTF-8 text. In your spreadsheet, save it as “CSV UTF-8” or as xlsx.');
+
+function textOf(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw notUtf8();
+  }
+}
+
+function readToolFile(text: string): Table {
+  const part = accepted(
+    readPart(text) ?? new Refusal('malformed', 'This is not a whole file of the PC tool. Save it again there.'),
+  );
+  if (part.parts > 1) {
+    throw new Refusal(
+      'malformed',
+      `This file holds only part ${part.part} of ${part.parts}. Save the whole list in the PC tool.`,
+    );
+  }
+  return readTransfer(part);
+}
+
+/** A workbook, delimited text or a file of the PC tool, told apart by content: a file from another app may have no name. */
+export async function readTable(file: Pick<PickedFile, 'size' | 'bytes'>): Promise<Table> {
+  if (file.size > MAX_IMPORT_MB * 2 ** 20) {
+    throw new Refusal('invalid-input', `This file is larger than ${MAX_IMPORT_MB} MB, the limit for one import. Split it.`);
+  }
+  const bytes = await file.bytes();
+  if (WORKBOOK_SIGNATURES.some((signature) => signature.every((byte, index) => bytes[index] === byte)))
+    return readWorkbook(bytes);
+  const text = textOf(bytes);
+  if (text.trim() === '') throw new Refusal('malformed', 'This file is empty.');
+  return /^\s*\{/.test(text) ? readToolFile(text) : readDelimited(text);
+}

@@ -1,0 +1,90 @@
+import { MAX_IMPORT_ROWS } from '@/config/import';
+import type { Day } from '@/shared/utils/day';
+import { countOf } from '@/shared/utils/numbers';
+import { mapInSteps, type OnProgress } from '@/stock/import/steps';
+import type { ImportList } from '@/stock/import/types';
+import { Refusal } from '@/stock/refusal';
+
+import { columnName, FIELDS, findColumns, isOnHand, RECEIPT_FIELDS, type Columns } from './columns';
+import { findDateStyle } from './dateStyle';
+import { findDecimalMark } from './numbers';
+import { rowReader } from './row';
+import { tooManyRows } from './table';
+import { Question, shownText, type Answers, type Table, type TableRow } from './types';
+
+export interface ReadList extends ImportList {
+  /** What was left unread, in words for the owner. */
+  notes: string[];
+}
+
+const TOTALS_LABEL = /^((grand |sub[- ]?)?totals?|sum)(\W|\d|items?|units?|lines?|rows?|qty|quantity|stock)*$/i;
+const LISTED_AT_MOST = 12;
+
+function listed(things: readonly (string | number)[]): string {
+  const more = things.length - LISTED_AT_MOST;
+  return things.slice(0, LISTED_AT_MOST).join(', ') + (more > 0 ? ` and ${more} more` : '');
+}
+
+/** "Total" is also a yoghurt, so a row counts as totals only if it has nothing else that an item or a lot has. */
+function isTotals({ cells }: TableRow, { name, sku, ean13, gtin14, lotNo, expiry }: Columns): boolean {
+  const isLabel = (text: string) => TOTALS_LABEL.test(text);
+  const own = [name, sku, ean13, gtin14, lotNo, expiry].map((column) => shownText(cells[column ?? -1])).filter(Boolean);
+  return own.length > 0 ? own.every(isLabel) : cells.map(shownText).some(isLabel);
+}
+
+const repeatsHeader = ({ cells }: TableRow, headings: readonly string[]) =>
+  headings.length > 1 && headings.every((heading, index) => shownText(cells[index]) === heading);
+
+function ignoredColumns({ headings, rows, separator }: Table, columns: Columns): string[] {
+  const ignored = new Set(headings.flatMap((heading, index) => (heading ? [index] : [])));
+  for (const { cells } of rows) cells.forEach((cell, index) => shownText(cell) && ignored.add(index));
+  for (const index of Object.values(columns)) ignored.delete(index);
+  return [...ignored]
+    .filter((index) => !separator || index < headings.length)
+    .sort((a, b) => a - b)
+    .map((index) => columnName(headings[index], index));
+}
+
+function columnsOf({ headings, kind }: Table, answers: Answers) {
+  const quantity = findColumns(headings, kind === 'ITEMS' ? [] : ['qty'], answers);
+  if (quantity instanceof Question) return quantity;
+  const receiving = kind === 'RECEIPTS' || quantity.qty !== undefined;
+  const columns = findColumns(headings, receiving ? FIELDS : FIELDS.filter((field) => !RECEIPT_FIELDS.includes(field)), answers);
+  return columns instanceof Question ? columns : { columns, receiving, opening: isOnHand(headings[columns.qty ?? -1] ?? '') };
+}
+
+/** The one row reader, for files, pasted lists and QR transfers. Gives the next open question, until `answers` settles all. */
+export async function readList(
+  table: Table,
+  { today, answers = {}, onProgress }: { today: Day; answers?: Answers; onProgress?: OnProgress },
+): Promise<ReadList | Question> {
+  const found = columnsOf(table, answers);
+  if (found instanceof Question) return found;
+  const { columns, receiving, opening } = found;
+  // A transfer holds only rows that were meant as data.
+  const passedOver = new Set(
+    table.kind ? [] : table.rows.filter((row) => isTotals(row, columns) || repeatsHeader(row, table.headings)),
+  );
+  const rows = table.rows.filter((row) => !passedOver.has(row));
+  if (rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
+  if (rows.length === 0) throw new Refusal('invalid-input', 'This list has no rows under its header.');
+
+  const mark = findDecimalMark(table.rows, columns, answers);
+  if (mark instanceof Question) return mark;
+  const dates = findDateStyle(rows, columns.expiry ?? -1, today, answers);
+  if (dates instanceof Question) return dates;
+
+  const readRow = rowReader(table, { columns, mark, dates, needsQty: receiving, leastQty: opening ? 0 : 1 });
+  const ignored = ignoredColumns(table, columns);
+  const lines = [...passedOver].map((row) => row.line);
+  return {
+    kind: receiving ? 'RECEIPTS' : 'ITEMS',
+    opening,
+    rows: await mapInSteps(rows, readRow, onProgress),
+    notes: [
+      ...(table.notes ?? []),
+      ...(ignored.length > 0 ? [`${countOf(ignored.length, 'column')} ignored: ${listed(ignored)}.`] : []),
+      ...(lines.length > 0 ? [`Passed over as totals or a repeated header: row ${listed(lines)}.`] : []),
+    ],
+  };
+}
