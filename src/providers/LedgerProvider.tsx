@@ -24,3 +24,9 @@ export function LedgerProvider({ ledger, children }: { ledger: SqlLedger; childr
     </LedgerContext>
   );
 }
+
+/** The key with which a form books, made once for its life. However often Save is tapped, the form books once. */
+export function useBookingKey(): string {
+  const { newId } = useLedger();
+  return useState(() => newId())[0];
+}

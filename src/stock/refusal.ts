@@ -53,3 +53,8 @@ export function accepted<T>(result: T | Refusal): T {
 export function found<T>(record: T | null | undefined, what: 'item' | 'lot' | 'entry'): T {
   return accepted(record ?? new Refusal('not-found', `This ${what} no longer exists.`));
 }
+
+/** A rule's result as a form needs it: the value, or else the message to show beside the field. */
+export function valueOrFault<T>(result: T | Refusal): [value: T | null, fault: string | null] {
+  return result instanceof Refusal ? [null, result.message] : [result, null];
+}

@@ -1,25 +1,64 @@
+import { router } from 'expo-router';
+
+import { MoveButtons } from '@/features/items/components/MoveButtons';
+import { SampleBanner } from '@/features/sample/SampleBanner';
+import { useSettings, useToday } from '@/providers/CalendarProvider';
+import { Cluster } from '@/shared/components/layout';
 import { Screen } from '@/shared/components/Screen';
 import { Busy } from '@/shared/components/states';
-import { SummaryStrip } from '@/shared/components/SummaryStrip';
-import { formatNumber } from '@/shared/utils/numbers';
+import { formatDay } from '@/shared/utils/day';
 
+import { CountTile } from './components/CountTile';
+import { SellFirst } from './components/SellFirst';
+import { Welcome } from './components/Welcome';
+import type { HomeCounts } from './data/home.repository';
 import { useHomeCounts } from './hooks/useHomeCounts';
 
+function Overview({ counts }: { counts: HomeCounts }) {
+  const { warnDays } = useSettings();
+  return (
+    <>
+      <Cluster>
+        <CountTile
+          label="Expired lots"
+          count={counts.expiredLots}
+          icon="alert-octagon-outline"
+          alarm="danger"
+          onPress={() => router.navigate('/expiring?group=expired')}
+        />
+        <CountTile
+          label={`Due in ${warnDays} days`}
+          count={counts.dueLots}
+          icon="clock-alert-outline"
+          alarm="warning"
+          onPress={() => router.navigate('/expiring?group=due')}
+        />
+        <CountTile
+          label="Low stock"
+          count={counts.lowItems}
+          icon="trending-down"
+          alarm="warning"
+          onPress={() => router.navigate('/items?filter=low')}
+        />
+      </Cluster>
+      {counts.hasSamples === 1 && <SampleBanner />}
+      <SellFirst />
+    </>
+  );
+}
+
 export function HomeScreen() {
+  const today = useToday();
   const counts = useHomeCounts();
   return (
-    <Screen tab hue="indigo" icon="storefront-outline" title="Lot Tracker" subtitle="Your stock today">
-      {counts ? (
-        <SummaryStrip
-          figures={[
-            { label: 'Expired', value: formatNumber(counts.expiredLots) },
-            { label: 'Due', value: formatNumber(counts.dueLots) },
-            { label: 'Low', value: formatNumber(counts.lowItems) },
-          ]}
-        />
-      ) : (
-        <Busy />
-      )}
+    <Screen
+      tab
+      hue="indigo"
+      icon="storefront-outline"
+      title="Lot Tracker"
+      subtitle={formatDay(today, 'dddd D MMMM YYYY')}
+      footer={counts?.hasItems === 1 && <MoveButtons />}>
+      {!counts ? <Busy /> : counts.hasItems ? <Overview counts={counts} /> : <Welcome />}
     </Screen>
   );
 }

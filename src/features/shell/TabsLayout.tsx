@@ -1,8 +1,28 @@
 import { Tabs } from 'expo-router/js-tabs';
 
+import { useHomeCounts } from '@/features/home/hooks/useHomeCounts';
 import { FloatingTabs, type TabLook } from '@/shared/components/FloatingTabs';
 
 export function TabsLayout() {
-  const looks: TabLook[] = [{ route: 'index', label: 'Home', hue: 'indigo', icon: 'home-outline', activeIcon: 'home' }];
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <FloatingTabs {...bar} looks={looks} />} />;
+  const counts = useHomeCounts();
+  const looks: TabLook[] = [
+    { route: 'index', label: 'Home', hue: 'indigo', icon: 'home-outline', activeIcon: 'home' },
+    { route: 'items', label: 'Items', hue: 'sky', icon: 'archive-outline', activeIcon: 'archive', badge: counts?.lowItems },
+    {
+      route: 'expiring',
+      label: 'Expiring',
+      hue: 'orange',
+      icon: 'clock-alert-outline',
+      activeIcon: 'clock-alert',
+      badge: counts && counts.expiredLots + counts.dueLots,
+    },
+    { route: 'settings', label: 'Settings', hue: 'blue', icon: 'cog-outline', activeIcon: 'cog' },
+  ];
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <FloatingTabs {...bar} looks={looks} />}>
+      {looks.map(({ route }) => (
+        <Tabs.Screen key={route} name={route} />
+      ))}
+    </Tabs>
+  );
 }

@@ -37,7 +37,7 @@ interface ChoiceProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value | null;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** One choice among a few. */

@@ -57,6 +57,8 @@ export function Field({
             placeholderTextColor={COLOR.placeholder}
             autoCorrect={false}
             autoComplete="off"
+            // The web build knows only this older name for `submitBehavior`.
+            blurOnSubmit={input.submitBehavior === 'submit' ? false : undefined}
             {...input}
             onFocus={(event) => {
               setFocused(true);

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { SPACE } from '../constants/theme';
@@ -19,7 +19,9 @@ interface Props<Entry> {
   header?: ReactNode;
   footer?: ReactNode;
   empty?: ReactElement;
-  ref?: Ref<FlatList<Entry>>;
+  /** The list returns to its top whenever this changes: give it the search or filter. */
+  startOver?: string;
+  ref?: Ref<FlatList<Entry> | null>;
 }
 
 /** Rows in cards, of which only about a screenful exists at a time. Rows are never recycled. */
@@ -33,12 +35,16 @@ export function PagedList<Entry>({
   header,
   footer,
   empty,
+  startOver,
   ref,
 }: Props<Entry>) {
+  const list = useRef<FlatList<Entry>>(null);
+  useImperativeHandle<FlatList<Entry> | null, FlatList<Entry> | null>(ref, () => list.current);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [startOver]);
   const sameCard = (row: Entry, other: Entry | undefined) => other !== undefined && groupOf?.(row) === groupOf?.(other);
   return (
     <FlatList
-      ref={ref}
+      ref={list}
       data={rows}
       keyExtractor={(row) => String(keyOf(row))}
       renderItem={({ item: row, index }) => {

@@ -22,10 +22,12 @@ interface Props {
   /** In place of the amount. */
   trailing?: ReactNode;
   onPress?(): void;
+  /** A second control, beside the row's own target. */
+  aside?: ReactNode;
 }
 
 /** A row of a flush `Card` or a `CardSlice`. */
-export function Row({ title, meta, children, icon, tone, leading, amount, unit, trailing, onPress }: Props) {
+export function Row({ title, meta, children, icon, tone, leading, amount, unit, trailing, onPress, aside }: Props) {
   const content = (
     <>
       {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
@@ -50,25 +52,31 @@ export function Row({ title, meta, children, icon, tone, leading, amount, unit, 
       )}
     </>
   );
-  return onPress ? (
-    <Tap onPress={onPress} style={styles.row}>
-      {content}
-    </Tap>
-  ) : (
-    <View style={styles.row}>{content}</View>
+  return (
+    <View style={[styles.frame, aside ? styles.withAside : null]}>
+      {onPress ? (
+        <Tap onPress={onPress} style={styles.row}>
+          {content}
+        </Tap>
+      ) : (
+        <View style={styles.row}>{content}</View>
+      )}
+      {aside}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderBottomColor: COLOR.hairline },
+  withAside: { paddingRight: SPACE.md },
   row: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
-    borderBottomWidth: 1,
-    borderBottomColor: COLOR.hairline,
   },
   amount: { alignItems: 'flex-end', flexShrink: 0 },
-  unit: { maxWidth: 88, textAlign: 'right' },
+  unit: { maxWidth: 104, textAlign: 'right' },
 });

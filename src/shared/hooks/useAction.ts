@@ -8,6 +8,8 @@ export interface Action<Args extends unknown[]> {
   busy: boolean;
   /** Why the last run failed. Show it: `Screen` has an `error` place for it. */
   error: string | null;
+  /** Forgets the failure, once the user has changed what caused it. */
+  clear(): void;
 }
 
 export function useAction<Args extends unknown[]>(work: (...args: Args) => Promise<unknown>): Action<Args> {
@@ -21,5 +23,5 @@ export function useAction<Args extends unknown[]>(work: (...args: Args) => Promi
     running.current = false;
     setState({ busy: false, error });
   }
-  return { run, ...state };
+  return { run, ...state, clear: () => setState((current) => (current.error ? { ...current, error: null } : current)) };
 }

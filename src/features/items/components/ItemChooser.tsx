@@ -40,6 +40,7 @@ export function ItemChooser({ onChoose, accessory, header }: Props) {
       </View>
       <PagedList
         {...items}
+        startOver={search}
         header={header}
         keyOf={(item) => item.id}
         renderRow={(item) => <ItemRow item={item} onPress={() => onChoose(item)} />}

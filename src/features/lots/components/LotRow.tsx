@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { Cluster } from '@/shared/components/layout';
 import { Row } from '@/shared/components/Row';
 import { Txt } from '@/shared/components/Txt';
@@ -15,17 +17,19 @@ interface Props {
   itemName?: string;
   note?: string;
   onPress?(): void;
+  aside?: ReactNode;
 }
 
-export function LotRow({ lot, unit, itemName, note, onPress }: Props) {
+export function LotRow({ lot, unit, itemName, note, onPress, aside }: Props) {
   return (
     <Row
       title={itemName ?? lotTitle(lot)}
       meta={itemName && lotTitle(lot)}
       amount={formatNumber(lot.qty)}
       unit={unit}
-      onPress={onPress}>
-      <Cluster>
+      onPress={onPress}
+      aside={aside}>
+      <Cluster gap="xs">
         <Txt variant="label">{formatExpiry(lot.expiry)}</Txt>
         <ExpiryPill expiry={lot.expiry} />
       </Cluster>

@@ -1,0 +1,1 @@
+export { ExpiringScreen as default } from '@/features/expiring/ExpiringScreen';

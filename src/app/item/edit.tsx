@@ -1,0 +1,1 @@
+export { ItemEditScreen as default } from '@/features/items/ItemEditScreen';

@@ -1,0 +1,1 @@
+export { CorrectLotScreen as default } from '@/features/lots/CorrectLotScreen';

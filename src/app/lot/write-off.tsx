@@ -1,0 +1,1 @@
+export { WriteOffScreen as default } from '@/features/lots/WriteOffScreen';

@@ -1,0 +1,1 @@
+export { WriteOffExpiredScreen as default } from '@/features/expiring/WriteOffExpiredScreen';

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+
+import { usePages } from '@/providers/reads';
+import { Button } from '@/shared/components/Button';
+import { SectionTitle } from '@/shared/components/layout';
+import { PagedList } from '@/shared/components/PagedList';
+import { Pill } from '@/shared/components/Pill';
+import { Row } from '@/shared/components/Row';
+import { Txt } from '@/shared/components/Txt';
+import { formatInstant } from '@/shared/utils/day';
+
+import { readHistoryPage, type HistoryLine, type HistoryScope } from '../data/history.repository';
+import { useUndo } from '../hooks/useUndo';
+import { OPERATION_LOOKS } from '../operationLooks';
+import { HistoryLineRow } from './HistoryLineRow';
+
+function OperationHead({ line }: { line: HistoryLine }) {
+  const { askToUndo } = useUndo();
+  const { title, noun, icon, tone } = OPERATION_LOOKS[line.kind];
+  const undo = () => askToUndo({ id: line.operationId, kind: line.kind, itemId: line.itemId });
+  const undoable = line.kind !== 'UNDO' && line.undoneBy === null;
+  return (
+    <Row
+      icon={icon}
+      tone={tone}
+      title={line.undoneKind ? `Undo of ${OPERATION_LOOKS[line.undoneKind].noun}` : title}
+      meta={formatInstant(line.at) + (line.source === 'SCAN' && line.kind !== 'UNDO' ? ' · scanned' : '')}
+      trailing={line.undoneBy !== null && <Pill tone="neutral" label="Undone" />}
+      aside={undoable && <Button compact variant="quiet" label="Undo" spoken={`Undo this ${noun}`} onPress={undo} />}
+    />
+  );
+}
+
+interface Props {
+  scope: HistoryScope;
+  title: string;
+  /** The rest of the screen, which scrolls away above the history. */
+  children: ReactNode;
+  onOpenLot?(lotId: number): void;
+}
+
+/** Movements, newest first, a card to each operation. */
+export function HistoryList({ scope, title, children, onOpenLot }: Props) {
+  const history = usePages<HistoryLine>(['history', scope], (sql, after) => readHistoryPage(sql, scope, after));
+  return (
+    <PagedList
+      {...history}
+      header={
+        <>
+          {children}
+          <SectionTitle>{title}</SectionTitle>
+        </>
+      }
+      keyOf={(line) => `${line.operationId} ${line.movementId}`}
+      groupOf={(line) => line.operationId}
+      renderRow={(line, index) => (
+        <>
+          {history.rows?.[index - 1]?.operationId !== line.operationId && <OperationHead line={line} />}
+          <HistoryLineRow line={line} onPress={onOpenLot && (() => onOpenLot(line.lotId))} />
+        </>
+      )}
+      empty={<Txt variant="meta">Nothing has been booked yet.</Txt>}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+
+import { SAMPLE_STOCK } from '@/features/sample/sampleStock';
+import { useLedger } from '@/providers/LedgerProvider';
+import { Button } from '@/shared/components/Button';
+import { attempt } from '@/shared/components/dialog';
+import { Blank } from '@/shared/components/states';
+import { loadSamples } from '@/stock/commands/samples';
+
+/** Home before there is any item. */
+export function Welcome() {
+  const ledger = useLedger();
+  return (
+    <Blank
+      icon="basket-outline"
+      title="Start your stock ledger"
+      message="Each delivery is kept as a lot, and the earliest expiry ships first. It all stays on this phone, with no account.">
+      <Button icon="plus" label="Add item" onPress={() => router.push('/item/edit')} />
+      <Button
+        variant="secondary"
+        icon="flask-outline"
+        label="Load sample stock"
+        onPress={() => attempt('The sample stock was not loaded', () => loadSamples(ledger, SAMPLE_STOCK))}
+      />
+    </Blank>
+  );
+}

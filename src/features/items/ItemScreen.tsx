@@ -1,0 +1,99 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { HistoryList } from '@/features/history/components/HistoryList';
+import { LotRow } from '@/features/lots/components/LotRow';
+import { readLot, readSuccessor } from '@/features/lots/data/lots.repository';
+import { Pending, type ScreenLook } from '@/features/shell/Pending';
+import { useToday } from '@/providers/CalendarProvider';
+import { useLedger } from '@/providers/LedgerProvider';
+import { useRead } from '@/providers/reads';
+import { Button, IconButton } from '@/shared/components/Button';
+import { attempt } from '@/shared/components/dialog';
+import { Card, SectionTitle } from '@/shared/components/layout';
+import { Screen } from '@/shared/components/Screen';
+import { Txt } from '@/shared/components/Txt';
+import { useAction } from '@/shared/hooks/useAction';
+import { useParams } from '@/shared/hooks/useParams';
+import { formatDay, localDay } from '@/shared/utils/day';
+import { idParam } from '@/shared/utils/navigation';
+import { bringBackItem } from '@/stock/commands/items';
+import { found } from '@/stock/refusal';
+
+import { ItemSummary } from './components/ItemSummary';
+import { MoveButtons } from './components/MoveButtons';
+import { readItemStock } from './data/items.repository';
+
+const LOOK: ScreenLook = { hue: 'sky', icon: 'package-variant-closed', title: 'Item' };
+const LOTS_AT_FIRST = 6;
+const LOTS_PER_TAP = 30;
+
+export function ItemScreen() {
+  const itemId = idParam(useParams<'id'>().id) ?? 0;
+  return <ItemPage key={itemId} itemId={itemId} />;
+}
+
+function ItemPage({ itemId }: { itemId: number }) {
+  const ledger = useLedger();
+  const today = useToday();
+  const [lotLimit, setLotLimit] = useState(LOTS_AT_FIRST);
+  const stock = useRead(['itemStock', itemId, today, lotLimit], (sql) => readItemStock(sql, itemId, today, lotLimit), {
+    keepPrevious: true,
+  });
+  const bringBack = useAction(() => bringBackItem(ledger, itemId));
+  if (!stock) return <Pending record={stock} what="item" look={LOOK} />;
+  const { item, lots, hasMoreLots } = stock;
+
+  // The history of a lot that was merged away leads to the lot that took it over.
+  const openLot = (lotId: number) =>
+    attempt('The lot could not be opened', async () => {
+      const lot = await ledger.database.read(async (sql) => readSuccessor(sql, found(await readLot(sql, lotId), 'lot').lot));
+      router.push(`/lot/${lot.id}`);
+    });
+
+  return (
+    <Screen
+      list
+      {...LOOK}
+      subtitle={item.name}
+      action={
+        <IconButton
+          onHeader
+          icon="pencil-outline"
+          label="Edit item"
+          onPress={() => router.push({ pathname: '/item/edit', params: { id: itemId } })}
+        />
+      }
+      error={bringBack.error}
+      footer={
+        item.archived ? (
+          <Button label="Bring back" icon="restore" onPress={bringBack.run} busy={bringBack.busy} />
+        ) : (
+          <MoveButtons itemId={itemId} canShip={item.onHand > 0} />
+        )
+      }>
+      <HistoryList scope={{ of: 'item', id: itemId }} title="History" onOpenLot={openLot}>
+        <ItemSummary item={item} />
+        <SectionTitle>Lots</SectionTitle>
+        {lots.length === 0 ? (
+          <Txt variant="meta">{item.archived ? 'No stock.' : 'No stock. Tap Receive to book a delivery.'}</Txt>
+        ) : (
+          <Card flush testID="lots">
+            {lots.map((lot) => (
+              <LotRow
+                key={lot.id}
+                lot={lot}
+                unit={item.unit}
+                note={`Received ${formatDay(localDay(lot.receivedAt))}`}
+                onPress={() => router.push(`/lot/${lot.id}`)}
+              />
+            ))}
+          </Card>
+        )}
+        {hasMoreLots && (
+          <Button compact variant="quiet" label="Show more lots" onPress={() => setLotLimit(lotLimit + LOTS_PER_TAP)} />
+        )}
+      </HistoryList>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { Card, Column, Line } from '@/shared/components/layout';
+import { Notice } from '@/shared/components/Notice';
+import { SummaryStrip } from '@/shared/components/SummaryStrip';
+import { Txt } from '@/shared/components/Txt';
+import { SPACE } from '@/shared/constants/theme';
+import { formatNumber } from '@/shared/utils/numbers';
+import { isLow } from '@/stock/rules/safetyStock';
+
+import type { ListedItem } from '../data/items.repository';
+import { ItemPhoto } from './ItemPhoto';
+
+/** What an item is and how much there is of it. */
+export function ItemSummary({ item }: { item: ListedItem }) {
+  const facts = [
+    item.sku && `SKU ${item.sku}`,
+    item.ean13 && `Barcode ${item.ean13}`,
+    item.gtin14 && `Case ${item.gtin14}`,
+    item.unitsPerBox && `${formatNumber(item.unitsPerBox)} per box`,
+    !item.lotTracking && 'Lot tracking off',
+    item.isSample && 'Sample item',
+  ].filter(Boolean);
+  return (
+    <>
+      <SummaryStrip
+        figures={[
+          { label: `In stock (${item.unit})`, value: formatNumber(item.onHand) },
+          { label: 'Expired', value: formatNumber(item.expiredQty), tone: item.expiredQty > 0 ? 'danger' : undefined },
+          { label: 'Safety', value: formatNumber(item.safetyStock) },
+        ]}
+      />
+      {item.archived && <Notice tone="neutral" message="This item is archived. Its history is kept." />}
+      {isLow(item) && (
+        <Notice tone="warning" message={`${formatNumber(item.safetyStock - item.onHand)} ${item.unit} below safety stock.`} />
+      )}
+      {(facts.length > 0 || item.photo || item.note) && (
+        <Card>
+          <Line>
+            {item.photo && <ItemPhoto photo={item.photo} size={SPACE.vast} />}
+            <Column gap="xxs" grow>
+              <Txt variant="strong">{item.name}</Txt>
+              {facts.length > 0 && <Txt variant="meta">{facts.join(' · ')}</Txt>}
+              {item.note && <Txt variant="meta">{item.note}</Txt>}
+            </Column>
+          </Line>
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { pickPhoto } from '@/services/photos/pickPhoto';
+import { Chip } from '@/shared/components/Chip';
+import { attempt } from '@/shared/components/dialog';
+import { Cluster, Column, Line } from '@/shared/components/layout';
+import { Txt } from '@/shared/components/Txt';
+import { SPACE } from '@/shared/constants/theme';
+
+import type { PhotoDraft } from '../saveItem';
+import { ItemPhoto } from './ItemPhoto';
+
+export function PhotoField({ value, onChange }: { value: PhotoDraft; onChange(value: PhotoDraft): void }) {
+  const pick = (source: 'camera' | 'library') =>
+    attempt('No photo was added', async () => {
+      const pendingUri = await pickPhoto(source);
+      if (pendingUri) onChange({ stored: null, pendingUri });
+    });
+  return (
+    <Column gap="xs">
+      <Txt variant="label">Photo</Txt>
+      <Line>
+        <ItemPhoto photo={value.stored} pendingUri={value.pendingUri} size={SPACE.vast} />
+        <Column grow>
+          <Cluster>
+            <Chip icon="camera-outline" label="Camera" onPress={() => pick('camera')} />
+            <Chip icon="image-outline" label="Library" onPress={() => pick('library')} />
+            {(value.stored ?? value.pendingUri) && (
+              <Chip icon="close" label="Remove photo" onPress={() => onChange({ stored: null, pendingUri: null })} />
+            )}
+          </Cluster>
+        </Column>
+      </Line>
+    </Column>
+  );
+}

@@ -1,0 +1,51 @@
+import { useRef, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
+
+import { Field } from '@/shared/components/Field';
+
+import type { ExpiryDraft } from '../expiryDraft';
+import { ExpiryField } from './ExpiryField';
+
+export interface IdentityDraft {
+  lotNo: string;
+  expiry: ExpiryDraft;
+}
+
+interface Props {
+  itemId: number;
+  value: IdentityDraft;
+  onChange(changes: Partial<IdentityDraft>): void;
+  /** The expiry has been given: move the focus on. */
+  onDone?(): void;
+  autoFocus?: boolean;
+  /** Beside the lot number. */
+  accessory?: ReactNode;
+}
+
+/** A lot's number and expiry, asked for in the same way wherever a lot is named. */
+export function LotIdentityFields({ itemId, value, onChange, onDone, autoFocus, accessory }: Props) {
+  const expiry = useRef<TextInput>(null);
+  return (
+    <>
+      <Field
+        label="Lot number"
+        placeholder="As on the pack, if it has one"
+        autoCapitalize="characters"
+        autoFocus={autoFocus}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        value={value.lotNo}
+        onChangeText={(lotNo) => onChange({ lotNo })}
+        onSubmitEditing={() => expiry.current?.focus()}
+        accessory={accessory}
+      />
+      <ExpiryField
+        ref={expiry}
+        itemId={itemId}
+        value={value.expiry}
+        onChange={(draft) => onChange({ expiry: draft })}
+        onDone={onDone}
+      />
+    </>
+  );
+}

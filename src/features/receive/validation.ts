@@ -1,0 +1,17 @@
+import type { IdentityDraft } from '@/features/lots/components/LotIdentityFields';
+import type { QuantityDraft } from '@/features/lots/components/QuantityField';
+import { expiryOfDraft } from '@/features/lots/expiryDraft';
+import { readBoxes, readQuantity, readUnitCost } from '@/stock/rules/quantity';
+import { valueOrFault } from '@/stock/refusal';
+
+export interface ReceiptDraft extends IdentityDraft, QuantityDraft {
+  unitCost: string;
+  memo: string;
+}
+
+/** What each field says so far. A quantity of null has not been given, and nor has an undefined expiry. */
+export function readReceiptDraft(draft: ReceiptDraft) {
+  const [qty, qtyError] = valueOrFault(draft.boxes ? readBoxes(draft.boxes) : readQuantity(draft.qty));
+  const [unitCost, unitCostError] = valueOrFault(readUnitCost(draft.unitCost));
+  return { expiry: expiryOfDraft(draft.expiry), qty, qtyError, unitCost, unitCostError };
+}

@@ -1,0 +1,40 @@
+import { WARNING_WINDOWS } from '@/config/limits';
+import { changeSettings } from '@/database/stores/settings';
+import { useSettings } from '@/providers/CalendarProvider';
+import { useLedger } from '@/providers/LedgerProvider';
+import { ChipChoice } from '@/shared/components/Chip';
+import { attempt } from '@/shared/components/dialog';
+import { Card, Column, SectionTitle } from '@/shared/components/layout';
+import { Screen } from '@/shared/components/Screen';
+import { Txt } from '@/shared/components/Txt';
+
+const WINDOWS = WARNING_WINDOWS.map((days) => ({ value: days as number, label: `${days} days` }));
+
+const NOT_PROVIDED = ['Food manufacturing or raw-material management', 'Fridge or freezer temperature logs', 'Accounting'];
+
+export function SettingsScreen() {
+  const { database } = useLedger();
+  const { warnDays } = useSettings();
+  return (
+    <Screen tab hue="blue" icon="cog-outline" title="Settings" subtitle="Warnings, files and backups">
+      <SectionTitle>Warnings</SectionTitle>
+      <Card>
+        <Column gap="xxs">
+          <Txt variant="strong">Warning window</Txt>
+          <Txt variant="meta">A lot counts as due this long before it expires.</Txt>
+        </Column>
+        <ChipChoice
+          label="Warning window"
+          options={WINDOWS}
+          value={warnDays}
+          onChange={(days) => attempt('The setting was not saved', () => changeSettings(database, { warnDays: days }))}
+        />
+      </Card>
+      <SectionTitle>What this app does not do</SectionTitle>
+      <Card>
+        <Txt variant="meta">{NOT_PROVIDED.map((thing) => `• ${thing}`).join('\n')}</Txt>
+        <Txt variant="meta">It is a record-keeping aid, and does not replace your legal obligations as a food business.</Txt>
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+
+import { LotRow } from '@/features/lots/components/LotRow';
+import { SearchField } from '@/shared/components/Field';
+import { PagedList } from '@/shared/components/PagedList';
+import { Sheet } from '@/shared/components/Sheet';
+import { Txt } from '@/shared/components/Txt';
+import { foldText } from '@/shared/utils/text';
+import { lotCaption } from '@/stock/rules/lotIdentity';
+import type { Lot } from '@/stock/types';
+
+/** More lots than fit on a screen. */
+const WORTH_SEARCHING = 7;
+
+interface Props {
+  title: string;
+  lots: readonly Lot[];
+  unit: string;
+  onChoose(lot: Lot): void;
+  onClose(): void;
+}
+
+export function LotChooser({ title, lots, unit, onChoose, onClose }: Props) {
+  const [search, setSearch] = useState('');
+  const key = foldText(search);
+  return (
+    <Sheet list title={title} onClose={onClose}>
+      <PagedList
+        rows={key === '' ? lots : lots.filter((lot) => foldText(lotCaption(lot)).includes(key))}
+        header={
+          lots.length > WORTH_SEARCHING && (
+            <SearchField label="Search lots" placeholder="Lot number or date" value={search} onChangeText={setSearch} />
+          )
+        }
+        keyOf={(lot) => lot.id}
+        renderRow={(lot) => <LotRow lot={lot} unit={unit} onPress={() => onChoose(lot)} />}
+        empty={<Txt variant="meta">No lot in stock matches.</Txt>}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,142 @@
+import { useState } from 'react';
+
+import { Button } from '@/shared/components/Button';
+import { Chip } from '@/shared/components/Chip';
+import { Field } from '@/shared/components/Field';
+import { Card, Cluster } from '@/shared/components/layout';
+import { Notice } from '@/shared/components/Notice';
+import { PagedList } from '@/shared/components/PagedList';
+import { Screen } from '@/shared/components/Screen';
+import { Txt } from '@/shared/components/Txt';
+import { formatNumber } from '@/shared/utils/numbers';
+import type { Lot } from '@/stock/types';
+
+import { useShipment, type ShipmentOptions } from '../hooks/useShipment';
+import type { SplitRow } from '../splitView';
+import { ExpiredChoice } from './ExpiredChoice';
+import { LockNotice } from './LockNotice';
+import { LotChooser } from './LotChooser';
+import { SplitRowPanel } from './SplitRowPanel';
+
+export const SHIP_LOOK = { hue: 'orange', icon: 'tray-arrow-up', title: 'Ship' } as const;
+
+export function ShipForm(options: ShipmentOptions) {
+  const { item, lots } = options;
+  const shipment = useShipment(options);
+  const { draft, view, confirm } = shipment;
+  const [choosing, setChoosing] = useState<SplitRow | 'extra' | null>(null);
+  const [addedLotId, setAddedLotId] = useState<number>();
+  const qtyFrom = (lot: Lot) => view.rows.find((row) => row.lot.id === lot.id)?.qty ?? 0;
+  const steerable = !draft.locked && lots.length > 1;
+  const leftOut = !draft.includeExpired && view.expiredQty > 0 && view.refusal?.code === 'insufficient';
+
+  function choose(lot: Lot) {
+    if (choosing === 'extra') {
+      draft.setRow(lot.id, String(qtyFrom(lot) || ''));
+      setAddedLotId(lot.id);
+    } else if (view.qty === null) {
+      draft.change({ firstLotId: lot.id });
+    } else if (choosing) {
+      draft.swap(choosing.lot, choosing.qty, lot, qtyFrom(lot));
+    }
+    setChoosing(null);
+  }
+
+  const quantity = (
+    <Field
+      large
+      autoFocus
+      selectTextOnFocus
+      label="Quantity"
+      inputMode="numeric"
+      enterKeyHint="done"
+      suffix={`of ${formatNumber(view.available)} ${item.unit}`}
+      value={draft.qty}
+      error={view.qtyError}
+      onChangeText={(qty) => draft.change({ qty })}
+    />
+  );
+
+  const footer = (
+    <>
+      {view.refusal && (
+        <Notice
+          tone="danger"
+          message={view.refusal.message}
+          detail={leftOut ? `${formatNumber(view.expiredQty)} more expired, and left out.` : undefined}
+        />
+      )}
+      <Cluster>
+        <Button
+          grow
+          variant="secondary"
+          label="Confirm and next item"
+          disabled={!view.takes}
+          onPress={() => confirm.run('nextItem')}
+        />
+        <Button grow label="Confirm" disabled={!view.takes} busy={confirm.busy} onPress={() => confirm.run('finish')} />
+      </Cluster>
+    </>
+  );
+
+  return (
+    <Screen
+      list
+      {...SHIP_LOOK}
+      subtitle={item.name}
+      toolbar={quantity}
+      footer={footer}
+      error={view.refusal ? null : confirm.error}>
+      <PagedList
+        rows={view.rows}
+        header={draft.locked && <LockNotice shipment={shipment} lots={lots} />}
+        keyOf={(row) => row.lot.id}
+        renderRow={(row) => (
+          <SplitRowPanel
+            row={row}
+            unit={item.unit}
+            autoFocus={row.lot.id === addedLotId}
+            onType={(text) => draft.setRow(row.lot.id, text)}
+            onTakeAll={() => draft.takeAllFrom(row.lot, view.qty)}
+            onSwap={steerable ? () => setChoosing(row) : undefined}
+          />
+        )}
+        empty={
+          draft.locked ? undefined : (
+            <Txt variant="meta">
+              {lots.length === 0 ? 'There is no stock to ship. Receive some first.' : 'All the stock has expired.'}
+            </Txt>
+          )
+        }
+        footer={
+          <>
+            <Cluster>
+              {steerable && <Chip icon="plus" label="Add a lot" onPress={() => setChoosing('extra')} />}
+              {view.rows.some((row) => row.setByUser) && (
+                <Chip icon="restore" label="Back to the proposal" onPress={() => draft.change({ setRows: {} })} />
+              )}
+            </Cluster>
+            {view.expiredQty > 0 && <ExpiredChoice shipment={shipment} item={item} lots={lots} />}
+            <Card>
+              <Field
+                label="Memo"
+                placeholder="Who got the goods"
+                value={draft.memo}
+                onChangeText={(memo) => draft.change({ memo })}
+              />
+            </Card>
+          </>
+        }
+      />
+      {choosing && (
+        <LotChooser
+          title={choosing === 'extra' ? 'Add a lot' : 'Take it from'}
+          lots={lots.filter((lot) => choosing === 'extra' || lot.id !== choosing.lot.id)}
+          unit={item.unit}
+          onChoose={choose}
+          onClose={() => setChoosing(null)}
+        />
+      )}
+    </Screen>
+  );
+}

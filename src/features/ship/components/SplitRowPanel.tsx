@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ExpiryPill } from '@/features/lots/components/ExpiryPill';
+import { Chip } from '@/shared/components/Chip';
+import { Field, FieldError } from '@/shared/components/Field';
+import { Cluster, Column } from '@/shared/components/layout';
+import { Panel } from '@/shared/components/Panel';
+import { Pill } from '@/shared/components/Pill';
+import { Txt } from '@/shared/components/Txt';
+import { formatNumber } from '@/shared/utils/numbers';
+import { formatExpiry } from '@/stock/rules/expiry';
+import { lotName, lotTitle } from '@/stock/rules/lotIdentity';
+
+import type { SplitRow } from '../splitView';
+
+interface Props {
+  row: SplitRow;
+  unit: string;
+  autoFocus: boolean;
+  onType(text: string): void;
+  onTakeAll(): void;
+  onSwap?(): void;
+}
+
+/** One lot of the split. Its date is the largest thing on it, since that is what the owner looks for on the shelf. */
+export function SplitRowPanel({ row, unit, autoFocus, onType, onTakeAll, onSwap }: Props) {
+  const { lot } = row;
+  return (
+    <Panel testID="split-row">
+      <Cluster>
+        <Column gap="xxs" style={styles.lot}>
+          <Txt variant="title">{formatExpiry(lot.expiry)}</Txt>
+          <Txt variant="meta">{`${lotTitle(lot)} · ${formatNumber(lot.qty)} ${unit}`}</Txt>
+          <Cluster gap="xs">
+            <ExpiryPill expiry={lot.expiry} />
+            {row.setByUser && <Pill label="Set by you" />}
+          </Cluster>
+        </Column>
+        <View style={row.text.length > 5 ? styles.longInput : styles.input}>
+          <Field
+            large
+            hideLabel
+            selectTextOnFocus
+            autoFocus={autoFocus}
+            label={`Take from ${lotName(lot)}, ${formatExpiry(lot.expiry)}`}
+            placeholder="0"
+            inputMode="numeric"
+            enterKeyHint="done"
+            value={row.text}
+            onChangeText={onType}
+          />
+        </View>
+      </Cluster>
+      {row.error && <FieldError>{row.error}</FieldError>}
+      <Cluster>
+        <Chip label="Take all from this lot" onPress={onTakeAll} />
+        {onSwap && <Chip icon="swap-horizontal" label="Change lot" onPress={onSwap} />}
+      </Cluster>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  lot: { flexGrow: 1, flexBasis: 150 },
+  input: { width: 92 },
+  longInput: { width: 148 },
+});
