@@ -1,0 +1,53 @@
+import { router, useIsFocused, type Href } from 'expo-router';
+import { useState } from 'react';
+
+import { useToday } from '@/providers/CalendarProvider';
+import { useLedger } from '@/providers/LedgerProvider';
+import type { ScannedCode } from '@/services/scanner/types';
+import { Screen } from '@/shared/components/Screen';
+
+import { LotSheet } from './components/LotSheet';
+import { ScanPanel } from './components/ScanPanel';
+import { UnknownBarcodeSheet } from './components/UnknownBarcodeSheet';
+import { goodsDestination } from './destinations';
+import type { ScanReply } from './hooks/useCodes';
+import { lookUp, type Match } from './lookUp';
+
+export function ScanScreen() {
+  const { database } = useLedger();
+  const today = useToday();
+  const focused = useIsFocused();
+  /** A code that needs a choice. */
+  const [match, setMatch] = useState<Match | null>(null);
+  /** From a code's choice of screen until this one is out of view, when no other code may choose a second. */
+  const [leaving, setLeaving] = useState(false);
+  if (!focused && (leaving || match)) {
+    setLeaving(false);
+    setMatch(null);
+  }
+
+  function go(destination: Href) {
+    setMatch(null);
+    setLeaving(true);
+    router.push(destination);
+  }
+
+  async function act(code: ScannedCode): Promise<ScanReply | void> {
+    const next = await database.read((sql) => lookUp(sql, code, today));
+    const needsChoice = next.kind === 'label' || (next.gtin !== null && (!next.item || next.item.archived));
+    if (needsChoice) setMatch(next);
+    else go(goodsDestination(next, next.item?.id));
+  }
+
+  const sheet = { onGo: go, onClose: () => setMatch(null) };
+  return (
+    <Screen tab list hue="emerald" icon="barcode-scan" title="Scan" subtitle="A barcode, a case code or a lot label">
+      <ScanPanel active={focused} paused={leaving || match !== null} onCode={act} />
+      {match?.kind === 'label' ? (
+        <LotSheet match={match} {...sheet} />
+      ) : (
+        match?.gtin && <UnknownBarcodeSheet match={match} gtin={match.gtin} {...sheet} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { MAX_CODE_LENGTH } from '@/config/scan';
+import { uuidOfLotCode } from '@/features/labels/lotCode';
+import type { ScannedCode } from '@/services/scanner/types';
+import type { Day } from '@/shared/utils/day';
+import { Refusal } from '@/stock/refusal';
+import { readGtin } from '@/stock/rules/gtin';
+
+import { readGs1, type GoodsCode } from './gs1';
+import { fieldsOfLink, fieldsOfPrint, fieldsOfSymbol, GS, isPrintedForm, malformed, type Gs1Field } from './gs1Fields';
+
+/** A `product` code is a bare GTIN; a `gs1` code has fields. */
+export type CodeReading = { kind: 'label'; uuid: string } | ({ kind: 'product' | 'gs1' } & GoodsCode);
+
+const PRODUCT_TYPES = ['ean13', 'ean8', 'upc_a', 'itf14'];
+/** How a scanner may announce GS1-128, GS1 DataMatrix and GS1 QR. */
+const GS1_MARK = /^\](C1|d2|Q3)/;
+/** An SSCC, a GTIN or an expiry. Text that starts with one was meant as GS1, so its fault is worth naming. */
+const GS1_START = /^(00\d{18}|0[12]\d{14}|1[57]\d{6})/;
+
+const foreign = () => malformed('It is not a product barcode, a GS1 code or a lot label.');
+
+function asGs1(fields: Gs1Field[] | Refusal, today: Day): CodeReading | Refusal {
+  const goods = fields instanceof Refusal ? fields : readGs1(fields, today);
+  return goods instanceof Refusal ? goods : { kind: 'gs1', ...goods };
+}
+
+function asProduct(text: string): CodeReading | Refusal {
+  const gtin = readGtin(text);
+  return gtin instanceof Refusal ? gtin : { kind: 'product', gtin, lotNo: null, expiry: null };
+}
+
+/** iOS and browsers do not say whether a symbol is GS1, and any number that starts with 10 would pass for a lot. */
+function readUnmarked({ type, text }: ScannedCode, today: Day): CodeReading | Refusal {
+  const product = asProduct(text);
+  const hasGtinLength = !(product instanceof Refusal && product.code === 'malformed');
+  if (type === 'typed' && hasGtinLength) return product;
+  const gs1 = asGs1(fieldsOfSymbol(text), today);
+  if (!(gs1 instanceof Refusal) && gs1.kind === 'gs1' && (gs1.gtin ?? gs1.expiry) !== null) return gs1;
+  if (!(product instanceof Refusal) || GS1_START.test(text)) return product instanceof Refusal ? gs1 : product;
+  return type === 'typed' && /^\d+$/.test(text) ? product : foreign();
+}
+
+/** What a code says, before any of it is looked up. Any text gives a reading or a refusal. */
+export function readCode(code: ScannedCode, today: Day): CodeReading | Refusal {
+  if (code.text.length > MAX_CODE_LENGTH) return foreign();
+  const text = (code.type === 'typed' ? code.text.normalize('NFKC') : code.text).trim();
+  if (PRODUCT_TYPES.includes(code.type)) return asProduct(text);
+  const uuid = uuidOfLotCode(text);
+  if (uuid !== null) return { kind: 'label', uuid };
+  const link = fieldsOfLink(text);
+  if (link) return asGs1(link, today);
+  const body = text.replace(GS1_MARK, '');
+  if (isPrintedForm(body)) return asGs1(fieldsOfPrint(body), today);
+  if (body !== text || text.includes(GS)) return asGs1(fieldsOfSymbol(body), today);
+  return readUnmarked({ type: code.type, text }, today);
+}

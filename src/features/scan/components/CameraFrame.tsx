@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Scanner, ViewfinderProps } from '@/services/scanner/types';
+import { Icon } from '@/shared/components/Icon';
+import { Tap } from '@/shared/components/Tap';
+import { COLOR, ROUND, SIZE, SPACE } from '@/shared/constants/theme';
+
+interface Props extends Omit<ViewfinderProps, 'torch'> {
+  scanner: Scanner;
+  /** Over the top of the picture. */
+  children?: ReactNode;
+}
+
+/** The running camera, with its torch. */
+export function CameraFrame({ scanner: { Viewfinder }, children, ...events }: Props) {
+  const [torch, setTorch] = useState(false);
+  return (
+    <View style={styles.frame}>
+      <View aria-hidden style={styles.picture}>
+        <Viewfinder torch={torch} {...events} />
+        <View style={styles.guide} />
+      </View>
+      {children}
+      <Tap
+        role="switch"
+        aria-label="Torch"
+        aria-checked={torch}
+        onPress={() => setTorch(!torch)}
+        style={[styles.torch, torch && styles.lit]}>
+        <Icon name={torch ? 'flashlight' : 'flashlight-off'} color={torch ? COLOR.text : COLOR.white} size={24} />
+      </Tap>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, padding: SPACE.md, borderRadius: ROUND.panel, overflow: 'hidden', backgroundColor: COLOR.text },
+  picture: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  guide: { width: '80%', height: '50%', borderWidth: 2, borderColor: COLOR.white, borderRadius: ROUND.card, opacity: 0.8 },
+  torch: {
+    position: 'absolute',
+    right: SPACE.md,
+    bottom: SPACE.md,
+    width: SIZE.control,
+    height: SIZE.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: ROUND.full,
+    borderWidth: 1,
+    borderColor: COLOR.white,
+    backgroundColor: COLOR.text,
+  },
+  lit: { backgroundColor: COLOR.white },
+});

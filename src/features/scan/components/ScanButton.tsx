@@ -1,0 +1,50 @@
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { Sql } from '@/database/connection';
+import { useToday } from '@/providers/CalendarProvider';
+import { useLedger } from '@/providers/LedgerProvider';
+import type { ScannedCode } from '@/services/scanner/types';
+import { IconButton } from '@/shared/components/Button';
+import { Sheet } from '@/shared/components/Sheet';
+
+import { lookUp, type Match } from '../lookUp';
+import { ScanPanel } from './ScanPanel';
+
+interface Props<Result> {
+  label: string;
+  /** What the form needs from a code. A refusal is shown in the sheet, which stays open for another try. */
+  resolve(sql: Sql, match: Match): Promise<Result>;
+  onResult(result: Result): void;
+}
+
+/** A round button that scans one code for the form that it is in. It only reads the ledger. */
+export function ScanButton<Result>({ label, resolve, onResult }: Props<Result>) {
+  const { database } = useLedger();
+  const today = useToday();
+  const focused = useIsFocused();
+  const [open, setOpen] = useState(false);
+
+  async function take(code: ScannedCode) {
+    const result = await database.read(async (sql) => resolve(sql, await lookUp(sql, code, today)));
+    setOpen(false);
+    onResult(result);
+  }
+
+  function start() {
+    Keyboard.dismiss();
+    setOpen(true);
+  }
+
+  return (
+    <>
+      <IconButton icon="barcode-scan" label={label} onPress={start} />
+      {open && focused && (
+        <Sheet list title={label} onClose={() => setOpen(false)}>
+          <ScanPanel active onCode={take} />
+        </Sheet>
+      )}
+    </>
+  );
+}

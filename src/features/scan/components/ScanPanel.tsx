@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+
+import { MAX_CODE_LENGTH } from '@/config/scan';
+import { openSystemSettings } from '@/services/systemSettings';
+import { Button, IconButton } from '@/shared/components/Button';
+import { attempt } from '@/shared/components/dialog';
+import { Field } from '@/shared/components/Field';
+import { Column } from '@/shared/components/layout';
+import { Notice } from '@/shared/components/Notice';
+import { pageStyles } from '@/shared/components/Screen';
+import { Blank, Busy } from '@/shared/components/states';
+import { SPACE } from '@/shared/constants/theme';
+
+import { useCodes, type CodeAction } from '../hooks/useCodes';
+import { useScanner, type CameraState } from '../hooks/useScanner';
+import { CameraFrame } from './CameraFrame';
+
+interface Props {
+  /** The camera runs only while this is true. */
+  active: boolean;
+  /** Codes are not acted on: the last one's sheet is open. */
+  paused?: boolean;
+  onCode: CodeAction;
+}
+
+/** The camera, and a field for a code that will not scan. It fills a `Screen` or a `Sheet` that has `list` set. */
+export function ScanPanel({ active, paused = false, onCode }: Props) {
+  const [camera, reportFault] = useScanner(active);
+  const scanner = active && camera.status === 'allowed' ? camera.scanner : null;
+  const { reply, held, submit, forget, onCameraReady } = useCodes(scanner, paused, onCode);
+  const [typed, setTyped] = useState('');
+  if (!active && (reply || held)) forget();
+
+  async function enter() {
+    if (typed.trim() === '') return;
+    Keyboard.dismiss();
+    if (await submit({ type: 'typed', text: typed })) setTyped('');
+  }
+
+  return (
+    <Column grow style={[pageStyles.content, styles.panel]}>
+      {scanner ? (
+        <CameraFrame scanner={scanner} onReady={onCameraReady} onFault={reportFault}>
+          {held && (
+            <Notice message="This code was just scanned.">
+              <Button compact label="Use it again" onPress={() => submit(held)} />
+            </Notice>
+          )}
+        </CameraFrame>
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+          <NoCamera camera={camera} />
+        </ScrollView>
+      )}
+      {reply && <Notice {...reply} />}
+      <Field
+        label="Type a code"
+        placeholder="Barcode, or (01)…(10)…(17)…"
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={enter}
+        maxLength={MAX_CODE_LENGTH}
+        autoCapitalize="none"
+        enterKeyHint="go"
+        accessory={<IconButton icon="arrow-right" label="Look up" onPress={enter} />}
+      />
+    </Column>
+  );
+}
+
+function NoCamera({ camera }: { camera: CameraState }) {
+  if (camera.status === 'failed') {
+    return (
+      <Blank icon="camera-off-outline" title="The camera did not start" message={`Type the code below. (${camera.cause})`} />
+    );
+  }
+  if (camera.status !== 'denied') return <Busy />;
+  return (
+    <Blank icon="camera-off-outline" title="The camera is not allowed" message="Allow it to scan, or type the code below.">
+      <Button label="Open system settings" onPress={() => attempt('Settings could not be opened', openSystemSettings)} />
+    </Blank>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingTop: SPACE.md, paddingBottom: SPACE.sm },
+});

@@ -1,0 +1,66 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import type { ScannedCode, Scanner } from '@/services/scanner/types';
+import type { Tone } from '@/shared/constants/theme';
+import { messageOf } from '@/shared/utils/errors';
+import { Refusal, type RefusalCode } from '@/stock/refusal';
+
+import { codeWatcher } from '../watchCodes';
+
+/** What the scanner says about a code that did not lead anywhere yet. */
+export interface ScanReply {
+  tone: Tone;
+  message: string;
+  detail?: string;
+}
+
+/** Acts on a code. What it throws is shown, and scanning goes on. */
+export type CodeAction = (code: ScannedCode) => Promise<ScanReply | void>;
+
+const HEADINGS: Partial<Record<RefusalCode, string>> = {
+  malformed: 'Unrecognised code',
+  'check-digit': 'Unrecognised code',
+  'not-found': 'Unrecognised code',
+  'invalid-date': 'Invalid date',
+};
+
+function replyTo(error: unknown): ScanReply {
+  const heading = error instanceof Refusal ? HEADINGS[error.code] : undefined;
+  return { tone: 'danger', message: heading ?? messageOf(error), detail: heading && messageOf(error) };
+}
+
+/** Runs `action` once for each code that `scanner` sees, one at a time, and not while `paused`. */
+export function useCodes(scanner: Scanner | null, paused: boolean, action: CodeAction) {
+  const [watcher] = useState(() => codeWatcher(Date.now));
+  const [reply, setReply] = useState<ScanReply | null>(null);
+  const [held, setHeld] = useState<ScannedCode | null>(null);
+  const acting = useRef(false);
+
+  /** Tells whether the code was dealt with. */
+  async function submit(code: ScannedCode): Promise<boolean> {
+    if (acting.current) return false;
+    acting.current = true;
+    const outcome = await action(code).catch(replyTo);
+    acting.current = false;
+    setHeld(null);
+    setReply(outcome ?? null);
+    return outcome?.tone !== 'danger';
+  }
+
+  const isFree = useEffectEvent(() => !paused && !acting.current);
+  const onNew = useEffectEvent((code: ScannedCode) => void submit(code));
+  const onHeld = useEffectEvent((code: ScannedCode) => {
+    if (isFree() && !reply && held?.text !== code.text) setHeld(code);
+  });
+  useEffect(() => {
+    if (!scanner) return;
+    return watcher.watch(scanner, { isFree: () => isFree(), onNew: (code) => onNew(code), onHeld: (code) => onHeld(code) });
+  }, [scanner, watcher]);
+
+  function forget() {
+    setReply(null);
+    setHeld(null);
+  }
+
+  return { reply, held, submit, forget, onCameraReady: watcher.holdLatest };
+}

@@ -1,0 +1,49 @@
+import type { Sql } from '@/database/connection';
+import type { ScannedCode } from '@/services/scanner/types';
+import type { Day } from '@/shared/utils/day';
+import { accepted, Refusal } from '@/stock/refusal';
+import { checkDigit } from '@/stock/rules/gtin';
+import type { Item, Lot } from '@/stock/types';
+
+import type { GoodsCode } from './codes/gs1';
+import { readCode } from './codes/readCode';
+import { readItemByGtin, readLabelledLot } from './data/scan.repository';
+
+export interface LabelMatch {
+  kind: 'label';
+  item: Item;
+  lot: Lot;
+}
+
+export interface GoodsMatch extends GoodsCode {
+  kind: 'product' | 'gs1';
+  /** The item that has the GTIN. It may be archived. */
+  item: Item | null;
+  /** For an unknown case barcode: the item whose own barcode it seems to be built from. */
+  likelyItem: Item | null;
+}
+
+export type Match = LabelMatch | GoodsMatch;
+
+/** Cases are often numbered with a first digit from 1 to 8 before the product's own digits. It is a habit, not a rule. */
+async function likelyContents(sql: Sql, gtin: string): Promise<Item | null> {
+  if (!/^[1-8]/.test(gtin)) return null;
+  const digits = gtin.slice(1, 13);
+  const item = await readItemByGtin(sql, `0${digits}${checkDigit(digits)}`);
+  return item?.archived ? null : item;
+}
+
+/** Reads a code and finds what it names in the ledger. Throws a refusal for one that cannot be used. */
+export async function lookUp(sql: Sql, code: ScannedCode, today: Day): Promise<Match> {
+  const reading = accepted(readCode(code, today));
+  if (reading.kind === 'label') {
+    const labelled = await readLabelledLot(sql, reading.uuid);
+    if (!labelled || labelled.item.archived) {
+      throw new Refusal('not-found', 'The lot on this label was deleted, or was never in this ledger.');
+    }
+    return { kind: 'label', ...labelled };
+  }
+  if (reading.gtin === null) return { ...reading, item: null, likelyItem: null };
+  const item = await readItemByGtin(sql, reading.gtin);
+  return { ...reading, item, likelyItem: item ? null : await likelyContents(sql, reading.gtin) };
+}

@@ -1,0 +1,42 @@
+import { Camera, CameraView, type BarcodeScanningResult, type BarcodeSettings } from 'expo-camera';
+import { StyleSheet } from 'react-native';
+
+import { signal } from '@/shared/utils/signal';
+
+import type { ScannedCode, Scanner, ViewfinderProps } from './types';
+
+// Android reports an EAN-13 that starts with 0 as a UPC-A.
+const SETTINGS: BarcodeSettings = { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'itf14', 'code128', 'datamatrix', 'qr'] };
+
+const seen = signal<ScannedCode>();
+
+// One handler for good: the web keeps the first that it gets, and Android restarts the camera when it is taken away.
+function report({ type, raw, data }: BarcodeScanningResult): void {
+  // Android's `data` is display text that can lose the GS1 separator, and it writes a missing value as "null".
+  const text = [raw, data].find((value) => value && value !== 'null');
+  // A glance across part of an ITF symbol reads as a shorter one.
+  if (text && (type !== 'itf14' || text.length === 14)) seen.send({ type, text });
+}
+
+function Viewfinder({ torch, onReady, onFault }: ViewfinderProps) {
+  return (
+    <CameraView
+      style={StyleSheet.absoluteFill}
+      facing="back"
+      enableTorch={torch}
+      barcodeScannerSettings={SETTINGS}
+      onBarcodeScanned={report}
+      onCameraReady={onReady}
+      onMountError={({ message }) => onFault(message)}
+    />
+  );
+}
+
+export const cameraScanner: Scanner = {
+  async isAllowed(ask) {
+    const { granted, canAskAgain } = await Camera.getCameraPermissionsAsync();
+    return granted || (ask && canAskAgain && (await Camera.requestCameraPermissionsAsync()).granted);
+  },
+  Viewfinder,
+  onCode: seen.listen,
+};
