@@ -1,10 +1,12 @@
 import { router, useIsFocused, type Href } from 'expo-router';
 import { useState } from 'react';
 
+import { offerTransferPart } from '@/features/import/transfer/collect';
 import { useToday } from '@/providers/CalendarProvider';
 import { useLedger } from '@/providers/LedgerProvider';
 import type { ScannedCode } from '@/services/scanner/types';
 import { Screen } from '@/shared/components/Screen';
+import { accepted } from '@/stock/refusal';
 
 import { LotSheet } from './components/LotSheet';
 import { ScanPanel } from './components/ScanPanel';
@@ -33,6 +35,11 @@ export function ScanScreen() {
   }
 
   async function act(code: ScannedCode): Promise<ScanReply | void> {
+    const transfer = accepted(offerTransferPart(code.text));
+    if (transfer?.complete) return go('/import?from=qr');
+    if (transfer)
+      return { tone: 'good', message: `${transfer.have} of ${transfer.of}`, detail: 'Keep scanning the other parts.' };
+
     const next = await database.read((sql) => lookUp(sql, code, today));
     const needsChoice = next.kind === 'label' || (next.gtin !== null && (!next.item || next.item.archived));
     if (needsChoice) setMatch(next);

@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { Card, Column, Line } from '@/shared/components/layout';
+import { Txt } from '@/shared/components/Txt';
+import { lotTitle } from '@/stock/rules/lotIdentity';
+
+import type { LabelLot } from '../data/labels.repository';
+import { expiryLine } from '../labelPages';
+import { lotCode } from '../lotCode';
+
+const QR_SIDE = 88;
+
+/** One label as it will read. Its QR scans from the screen too. */
+export function LabelPreview({ itemName, lot }: { itemName: string; lot: LabelLot }) {
+  return (
+    <Card role="group" aria-label="Label preview">
+      <Line gap="lg">
+        <View aria-hidden>
+          <QRCode value={lotCode(lot.uuid)} size={QR_SIDE} />
+        </View>
+        <Column gap="xs" grow>
+          <Txt variant="heading">{itemName}</Txt>
+          <Txt variant="label">{lotTitle(lot)}</Txt>
+          <Txt variant="heading">{expiryLine(lot)}</Txt>
+        </Column>
+      </Line>
+    </Card>
+  );
+}

@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { useToday } from '@/providers/CalendarProvider';
+import { usePages } from '@/providers/reads';
+import { printer } from '@/services/print/printer';
+import { Button } from '@/shared/components/Button';
+import { Cluster, SectionTitle } from '@/shared/components/layout';
+import { PagedList } from '@/shared/components/PagedList';
+import { Screen } from '@/shared/components/Screen';
+import { Blank } from '@/shared/components/states';
+import { useAction } from '@/shared/hooks/useAction';
+import { countOf } from '@/shared/utils/numbers';
+import { accepted, Refusal } from '@/stock/refusal';
+import type { Item } from '@/stock/types';
+
+import { readLabelLots, type LabelLot } from '../data/labels.repository';
+import { labelPages } from '../labelPages';
+import { readLabelRun } from '../labelRun';
+import { LABELS_BANNER } from '../look';
+import { LABELS_PER_SHEET, sheetsNeeded, type LabelSheet } from '../sheets';
+import { CopiesRow } from './CopiesRow';
+import { LabelPreview } from './LabelPreview';
+import { PaperCard } from './PaperCard';
+
+export function LabelsForm({ item, sheet }: { item: Item; sheet: LabelSheet }) {
+  const today = useToday();
+  const pages = usePages<LabelLot>(['labelLots', item.id], (sql, after) => readLabelLots(sql, item.id, after));
+  const lots = pages.rows ?? [];
+  const [copies, setCopies] = useState<{ typed: Record<number, string>; cleared?: true }>({ typed: {} });
+  const [used, setUsed] = useState('');
+  // One each, unless that would print lots which have not been on the screen.
+  const usual = copies.cleared || lots.length > LABELS_PER_SHEET ? '' : '1';
+  const copiesOf = (lot: LabelLot) => copies.typed[lot.id] ?? usual;
+  const run = readLabelRun(lots, copiesOf, used);
+  const ready = run instanceof Refusal || run.total === 0 ? null : run;
+  const previewed = ready?.lots[0]?.lot ?? lots[0];
+
+  const print = useAction(async () =>
+    printer.offer(`labels-${today}`, labelPages({ ...accepted(run), itemName: item.name, sheet })),
+  );
+  const printLabel = ready
+    ? `Print ${countOf(ready.total, 'label')} on ${countOf(sheetsNeeded(ready.total, ready.skipped), 'sheet')}`
+    : 'Print labels';
+
+  return (
+    <Screen
+      {...LABELS_BANNER}
+      list
+      subtitle={item.name}
+      error={run instanceof Refusal ? run.message : print.error}
+      footer={
+        previewed && <Button icon="printer-outline" label={printLabel} disabled={!ready} busy={print.busy} onPress={print.run} />
+      }>
+      <PagedList
+        {...pages}
+        keyOf={(lot) => lot.id}
+        header={
+          previewed && (
+            <>
+              <LabelPreview itemName={item.name} lot={previewed} />
+              <PaperCard sheet={sheet} used={used} onUsedChange={setUsed} />
+              <Cluster spread>
+                <SectionTitle>Lots and copies</SectionTitle>
+                <Button compact variant="quiet" label="Clear all" onPress={() => setCopies({ typed: {}, cleared: true })} />
+              </Cluster>
+            </>
+          )
+        }
+        renderRow={(lot) => (
+          <CopiesRow
+            lot={lot}
+            unit={item.unit}
+            typed={copiesOf(lot)}
+            onChange={(text) => setCopies((last) => ({ ...last, typed: { ...last.typed, [lot.id]: text } }))}
+          />
+        )}
+        empty={
+          <Blank icon="tag-off-outline" title="No lots in stock" message="A label belongs to a lot, so receive some stock first.">
+            {!item.archived && (
+              <Button
+                hue="emerald"
+                label="Receive"
+                onPress={() => router.replace({ pathname: '/receive', params: { itemId: item.id } })}
+              />
+            )}
+          </Blank>
+        }
+      />
+    </Screen>
+  );
+}

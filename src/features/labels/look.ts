@@ -1,0 +1,1 @@
+export const LABELS_BANNER = { hue: 'sky', icon: 'qrcode', title: 'Labels' } as const;

@@ -1,0 +1,52 @@
+import { NAMES_PER_LINE } from '@/config/notifications';
+import type { PhoneNotice } from '@/services/notifications/types';
+import type { Day } from '@/shared/utils/day';
+import { countOf, formatNumber, sumOf } from '@/shared/utils/numbers';
+import { dValue } from '@/stock/rules/expiry';
+
+import type { DroppedItem, LotGroup, NoticedLot } from './data/notices.repository';
+
+/** "A, B, C and 4 more". */
+function listed(names: readonly string[], count: number): string {
+  return names.join(', ') + (count > names.length ? ` and ${formatNumber(count - names.length)} more` : '');
+}
+
+const lotWords = ({ itemName, lotNo }: NoticedLot) => (lotNo === '' ? itemName : `${itemName} (${lotNo})`);
+
+export interface DayGroups {
+  expiring?: LotGroup;
+  arrived?: LotGroup;
+  warned?: LotGroup;
+}
+
+/** One day's notice, nearest expiry first. */
+export function expiryNotice(day: Day, warnDays: number, { expiring, arrived, warned }: DayGroups): PhoneNotice {
+  const line = (lead: string, group: LotGroup | undefined, words = lotWords) =>
+    group?.count ? [`${lead}: ${listed(group.named.map(words), group.count)}`] : [];
+  const lines = [
+    ...line('Today', expiring),
+    ...line('Newly in stock', arrived, (lot) => `${lotWords(lot)} ${dValue(lot.expiry, day)}`),
+    ...line(`In ${warnDays} days`, warned),
+  ];
+  const title = expiring
+    ? `${countOf(expiring.count, 'lot expires', 'lots expire')} today`
+    : `${countOf(
+        sumOf([arrived, warned], (group) => group?.count ?? 0),
+        'lot is',
+        'lots are',
+      )} near expiry`;
+  return { title, body: lines.join('\n'), list: 'expiring' };
+}
+
+export const LAST_NOTICE_LINE = 'Open the app to keep these notices coming.';
+
+export function lowStockNotice(items: readonly DroppedItem[]): PhoneNotice {
+  const names = items
+    .slice(0, NAMES_PER_LINE)
+    .map(({ name, onHand, safetyStock, unit }) => `${name} (${formatNumber(onHand)} of ${formatNumber(safetyStock)} ${unit})`);
+  return {
+    title: `${countOf(items.length, 'item is', 'items are')} below safety stock`,
+    body: listed(names, items.length),
+    list: 'low',
+  };
+}
