@@ -1,0 +1,5 @@
+/** The chart has a pair of bars per day up to this many days, then per week, and per month beyond a year. */
+export const MAX_DAILY_BARS = 31;
+export const MAX_WEEKLY_BARS = 53;
+/** A longer period has more months than a phone can draw. */
+export const MAX_REPORT_YEARS = 10;

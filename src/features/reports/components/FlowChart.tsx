@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Line as Rule, Rect, Text } from 'react-native-svg';
+
+import { COLOR, FONT, HUES, ROUND, SPACE } from '@/shared/constants/theme';
+import { Cluster, Line } from '@/shared/components/layout';
+import { Txt } from '@/shared/components/Txt';
+import { formatDay } from '@/shared/utils/day';
+import { formatNumber } from '@/shared/utils/numbers';
+
+import type { Bar } from '../figures';
+import type { Step } from '../periods';
+
+// The hues of Receive and Ship. Inbound is always the left bar, so the two can be told apart without colour.
+const SERIES = [
+  { key: 'inbound', label: 'In', color: HUES.emerald.gradient[0] },
+  { key: 'outbound', label: 'Out', color: HUES.orange.gradient[0] },
+] as const;
+
+const PLOT = { top: 8, height: 144, labels: 22 };
+const TEXT = { fontFamily: FONT.regular, fontSize: 12, fill: COLOR.secondary };
+const CHARACTER_WIDTH = 7;
+const WIDEST_BAR = 14;
+/** The least quantity still shows beside the greatest. */
+const LOWEST_BAR = 2;
+
+/** A round number at or above `most`, whose half is whole too. */
+function scaleTop(most: number): number {
+  const magnitude = 10 ** Math.floor(Math.log10(Math.max(most, 1)));
+  const tops = [1, 1.2, 1.6, 2, 3, 4, 6, 8, 10].map((factor) => Math.round(factor * magnitude));
+  return tops.find((top) => top >= most && top % 2 === 0) ?? most;
+}
+
+function Plot({ bars, step, width }: { bars: readonly Bar[]; step: Step; width: number }) {
+  const top = scaleTop(Math.max(...bars.flatMap((bar) => [bar.inbound, bar.outbound])));
+  const left = formatNumber(top).length * CHARACTER_WIDTH + SPACE.sm;
+  const slot = (width - left) / bars.length;
+  const barWidth = Math.min(WIDEST_BAR, slot * 0.38);
+  const base = PLOT.top + PLOT.height;
+  const pattern = step === 'month' ? 'MMM YYYY' : step === 'day' && bars.length <= 7 ? 'ddd' : 'D MMM';
+  const labelWidth = (pattern.length + 1) * CHARACTER_WIDTH;
+  const labelEvery = Math.ceil(labelWidth / slot);
+  return (
+    <Svg width={width} height={base + PLOT.labels}>
+      {[0, 0.5, 1].map((share) => (
+        <G key={share} transform={`translate(0, ${base - share * PLOT.height})`}>
+          <Rule x1={left} x2={width} stroke={COLOR.hairline} />
+          <Text {...TEXT} x={left - SPACE.xs} y={4} textAnchor="end">
+            {formatNumber(share * top)}
+          </Text>
+        </G>
+      ))}
+      {bars.flatMap((bar, index) => {
+        const centre = left + (index + 0.5) * slot;
+        const shapes = SERIES.filter(({ key }) => bar[key] > 0).map(({ key, color }) => {
+          const height = Math.max(LOWEST_BAR, (bar[key] / top) * PLOT.height);
+          const box = { x: key === 'inbound' ? centre - barWidth : centre, y: base - height, width: barWidth, height };
+          return <Rect key={bar.from + key} {...box} rx={Math.min(barWidth, height) / 2} fill={color} />;
+        });
+        if (index % labelEvery !== 0 || centre + labelWidth / 2 > width + 1) return shapes;
+        return [
+          ...shapes,
+          <Text
+            key={bar.from}
+            {...TEXT}
+            x={Math.max(centre, labelWidth / 2)}
+            y={base + PLOT.labels - SPACE.xs}
+            textAnchor="middle">
+            {formatDay(bar.from, pattern)}
+          </Text>,
+        ];
+      })}
+    </Svg>
+  );
+}
+
+/** Inbound and outbound as a pair of bars for each part of the period. */
+export function FlowChart({ bars, step }: { bars: readonly Bar[]; step: Step }) {
+  const [width, setWidth] = useState(0);
+  return (
+    <>
+      <Cluster spread>
+        <Txt variant="heading" role="heading" aria-level={2}>{`In and out per ${step}`}</Txt>
+        <Line>
+          {SERIES.map(({ key, label, color }) => (
+            <Line key={key} gap="xs">
+              <View style={[styles.swatch, { backgroundColor: color }]} />
+              <Txt variant="small">{label}</Txt>
+            </Line>
+          ))}
+        </Line>
+      </Cluster>
+      <View
+        accessible
+        role="img"
+        aria-label={`Bar chart of quantities in and out per ${step}. Show figures lists them.`}
+        style={styles.plot}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        {width > 0 && <Plot bars={bars} step={step} width={width} />}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  swatch: { width: SPACE.md, height: SPACE.md, borderRadius: ROUND.full },
+  plot: { height: PLOT.top + PLOT.height + PLOT.labels, overflow: 'hidden' },
+});

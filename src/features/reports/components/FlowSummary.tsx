@@ -1,0 +1,57 @@
+import { useState } from 'react';
+
+import { REASON_WORDS } from '@/features/history/operationLooks';
+import { Button } from '@/shared/components/Button';
+import { FigureTable } from '@/shared/components/FigureTable';
+import { Card } from '@/shared/components/layout';
+import { SummaryStrip } from '@/shared/components/SummaryStrip';
+import { formatNumber } from '@/shared/utils/numbers';
+
+import type { Report } from '../data/reports.repository';
+import { amountsOf, barsOf } from '../figures';
+import { formatPeriod, stepOf } from '../periods';
+import { FlowChart } from './FlowChart';
+
+/** The period's totals, its chart, and its waste by reason. */
+export function FlowSummary({ report }: { report: Report }) {
+  const [showFigures, setShowFigures] = useState(false);
+  const { inbound, outbound, waste } = amountsOf(report.flows);
+  const bars = barsOf(report);
+  const reasons = Object.entries(REASON_WORDS)
+    .map(([reason, words]) => ({ words, ...amountsOf(report.flows.filter((flow) => flow.reason === reason)) }))
+    .filter((reason) => reason.waste > 0);
+  return (
+    <>
+      <SummaryStrip
+        figures={[
+          { label: 'In', value: formatNumber(inbound) },
+          { label: 'Out', value: formatNumber(outbound) },
+          { label: 'Waste', value: formatNumber(waste), tone: waste > 0 ? 'danger' : undefined },
+        ]}
+      />
+      <Card>
+        <FlowChart bars={bars} step={stepOf(report.period)} />
+        <Button
+          label={showFigures ? 'Hide figures' : 'Show figures'}
+          variant="quiet"
+          compact
+          onPress={() => setShowFigures(!showFigures)}
+        />
+      </Card>
+      {showFigures && (
+        <FigureTable
+          label="In and out"
+          columns={['When', 'In', 'Out']}
+          rows={bars.map((bar) => [formatPeriod(bar), formatNumber(bar.inbound), formatNumber(bar.outbound)])}
+        />
+      )}
+      {reasons.length > 0 && (
+        <FigureTable
+          label="Waste"
+          columns={['Waste by reason', 'Written off']}
+          rows={reasons.map((reason) => [reason.words, formatNumber(reason.waste)])}
+        />
+      )}
+    </>
+  );
+}
