@@ -1,3 +1,10 @@
+import { writeFileSync } from 'node:fs';
+
+import { runCommand } from '../command';
+import { companionPage } from '../companion/build';
 import { runExpo } from '../run';
 
-runExpo(['export', '--platform', 'web', '--output-dir', 'dist']);
+runCommand(async () => {
+  runExpo(['export', '--platform', 'web', '--output-dir', 'dist']);
+  writeFileSync('dist/pc-tool.html', await companionPage());
+});

@@ -1,8 +1,9 @@
 import { Refusal } from '@/stock/refusal';
 
-import type { Cell } from './types';
+import { shownText, type Cell } from './types';
 
 const SCIENTIFIC = /^(\d)(?:[.,](\d+))?E\+(\d\d)$/i;
+const WHOLE_NUMBER = /^(\d{1,3}(?:[,.' ]\d{3})+|\d+)(?:[.,]0+)?$/;
 /** A spreadsheet keeps 15 digits of a number, and turns the rest into zeros. */
 const LARGEST_EXACT = 1e15;
 /** An EAN-8 that has lost one leading zero. */
@@ -14,13 +15,16 @@ const lostDigits = (shown: string) =>
     `The spreadsheet made this the number ${shown}, and its digits are lost. Format the column as text and enter it again.`,
   );
 
+/** Writes 8.801234567893E+12 out. Where the exponent has swallowed digits, they cannot be had back. Other text stays as it is. */
+export function withoutExponent(text: string): string | Refusal {
+  const [, first, rest = '', exponent] = SCIENTIFIC.exec(text) ?? [];
+  if (first === undefined) return text;
+  return rest.length === Number(exponent) ? first + rest : lostDigits(text);
+}
+
 /** A SKU or lot number, as it was typed. */
 export function readCode(cell: Cell): string | Refusal {
-  if (typeof cell === 'string') {
-    const [, first, rest = '', exponent] = SCIENTIFIC.exec(cell.trim()) ?? [];
-    if (first === undefined) return cell;
-    return rest.length === Number(exponent) ? first + rest : lostDigits(cell.trim());
-  }
+  if (typeof cell === 'string') return withoutExponent(shownText(cell));
   const { value, shown, isDate } = cell;
   if (isDate) {
     return new Refusal('malformed', `The spreadsheet made this the date ${shown}. Format the column as text and enter it again.`);
@@ -35,6 +39,6 @@ export function readCode(cell: Cell): string | Refusal {
 export function readBarcode(cell: Cell): string | Refusal {
   const code = readCode(cell);
   if (code instanceof Refusal) return code;
-  const digits = /^(\d+)(?:[.,]0+)?$/.exec(code.trim())?.[1];
+  const digits = WHOLE_NUMBER.exec(code.normalize('NFKC'))?.[1]?.replace(/\D/g, '');
   return digits && digits.length >= SHORTEST_BARCODE ? digits.padStart(13, '0') : code;
 }

@@ -8,32 +8,22 @@ import { Refusal } from '@/stock/refusal';
 import { columnName, FIELDS, findColumns, isOnHand, RECEIPT_FIELDS, type Columns } from './columns';
 import { findDateStyle } from './dateStyle';
 import { findDecimalMark } from './numbers';
+import { rowsWithoutData } from './passedOver';
 import { rowReader } from './row';
 import { tooManyRows } from './table';
-import { Question, shownText, type Answers, type Table, type TableRow } from './types';
+import { Question, shownText, type Answers, type Table } from './types';
 
 export interface ReadList extends ImportList {
   /** What was left unread, in words for the owner. */
   notes: string[];
 }
 
-const TOTALS_LABEL = /^((grand |sub[- ]?)?totals?|sum)(\W|\d|items?|units?|lines?|rows?|qty|quantity|stock)*$/i;
 const LISTED_AT_MOST = 12;
 
 function listed(things: readonly (string | number)[]): string {
   const more = things.length - LISTED_AT_MOST;
   return things.slice(0, LISTED_AT_MOST).join(', ') + (more > 0 ? ` and ${more} more` : '');
 }
-
-/** "Total" is also a yoghurt, so a row counts as totals only if it has nothing else that an item or a lot has. */
-function isTotals({ cells }: TableRow, { name, sku, ean13, gtin14, lotNo, expiry }: Columns): boolean {
-  const isLabel = (text: string) => TOTALS_LABEL.test(text);
-  const own = [name, sku, ean13, gtin14, lotNo, expiry].map((column) => shownText(cells[column ?? -1])).filter(Boolean);
-  return own.length > 0 ? own.every(isLabel) : cells.map(shownText).some(isLabel);
-}
-
-const repeatsHeader = ({ cells }: TableRow, headings: readonly string[]) =>
-  headings.length > 1 && headings.every((heading, index) => shownText(cells[index]) === heading);
 
 function ignoredColumns({ headings, rows, separator }: Table, columns: Columns): string[] {
   const ignored = new Set(headings.flatMap((heading, index) => (heading ? [index] : [])));
@@ -61,10 +51,7 @@ export async function readList(
   const found = columnsOf(table, answers);
   if (found instanceof Question) return found;
   const { columns, receiving, opening } = found;
-  // A transfer holds only rows that were meant as data.
-  const passedOver = new Set(
-    table.kind ? [] : table.rows.filter((row) => isTotals(row, columns) || repeatsHeader(row, table.headings)),
-  );
+  const passedOver = rowsWithoutData(table, columns);
   const rows = table.rows.filter((row) => !passedOver.has(row));
   if (rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
   if (rows.length === 0) throw new Refusal('invalid-input', 'This list has no rows under its header.');
@@ -84,7 +71,7 @@ export async function readList(
     notes: [
       ...(table.notes ?? []),
       ...(ignored.length > 0 ? [`${countOf(ignored.length, 'column')} ignored: ${listed(ignored)}.`] : []),
-      ...(lines.length > 0 ? [`Passed over as totals or a repeated header: row ${listed(lines)}.`] : []),
+      ...(lines.length > 0 ? [`Passed over as totals, headings or remarks: row ${listed(lines)}.`] : []),
     ],
   };
 }

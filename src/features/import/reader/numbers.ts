@@ -1,5 +1,6 @@
 import { Refusal } from '@/stock/refusal';
 
+import { withoutExponent } from './codes';
 import type { Columns, Field } from './columns';
 import { Question, type Answers, type Cell, type TableRow } from './types';
 
@@ -60,7 +61,8 @@ function numberIn(cell: Cell, text: (cell: string) => string, listMark: DecimalM
       ? new Refusal('invalid-quantity', `${cell.shown} is a date, not a number.`)
       : Number(cell.value.toPrecision(15));
   }
-  const digits = text(cell);
+  const digits = withoutExponent(text(cell));
+  if (digits instanceof Refusal) return digits;
   const mark = ([listMark, '.', ','] as const).find((candidate) => SHAPES[candidate].test(digits));
   if (!mark) return new Refusal('invalid-quantity', `“${cell.trim()}” is not a number. Use digits only.`);
   return Number(digits.replace(mark === '.' ? /[ ',]/g : /[ '.]/g, '').replace(',', '.')) || 0;

@@ -45,4 +45,8 @@ export class Question {
 /** The chosen option's value, by the question's id. */
 export type Answers = Readonly<Record<string, string>>;
 
-export const shownText = (cell: Cell | undefined): string => (typeof cell === 'object' ? cell.shown : (cell ?? '')).trim();
+/** Without the no-break and zero-width spaces that come with text copied from a web page, and would spoil a match. */
+export function shownText(cell: Cell | undefined): string {
+  const text = typeof cell === 'object' ? cell.shown : (cell ?? '');
+  return text.replace(/[\u00A0\u202F\u200B\uFEFF]/g, (space) => (space === '\u00A0' || space === '\u202F' ? ' ' : '')).trim();
+}

@@ -1,0 +1,19 @@
+import { required } from '@/shared/utils/errors';
+
+export function byId<Found extends HTMLElement = HTMLElement>(id: string): Found {
+  return required(document.getElementById(id), id) as Found;
+}
+
+/** Children that are strings become text, never markup. */
+export function element<Tag extends keyof HTMLElementTagNameMap>(
+  tag: Tag,
+  properties: Partial<HTMLElementTagNameMap[Tag]>,
+  ...children: (Node | string)[]
+): HTMLElementTagNameMap[Tag] {
+  const made = Object.assign(document.createElement(tag), properties);
+  made.append(...children);
+  return made;
+}
+
+export const notice = (tone: 'info' | 'warning' | 'danger', ...children: (Node | string)[]) =>
+  element('div', { className: `notice ${tone}`, role: tone === 'danger' ? 'alert' : 'status' }, ...children);

@@ -1,0 +1,39 @@
+import { FIELDS } from '@/features/import/reader/columns';
+import { formatNumber } from '@/shared/utils/numbers';
+import { FIELD_NAMES, type ImportRow, type RowValues } from '@/stock/import/types';
+import { formatExpiry } from '@/stock/rules/expiry';
+
+import { element } from './dom';
+
+const SHOWN_ROWS = 200;
+
+function cellText(values: RowValues, field: keyof RowValues): string {
+  return field === 'expiry' && values.expiry !== undefined ? formatExpiry(values.expiry) : String(values[field] ?? '');
+}
+
+/** The rows as they were understood, bad ones first. */
+export function rowsTable(rows: readonly ImportRow[]): HTMLElement {
+  const fields = FIELDS.filter((field) => field === 'name' || rows.some((row) => 'values' in row && field in row.values));
+  const shown = [...rows.filter((row) => 'error' in row), ...rows.filter((row) => 'values' in row)].slice(0, SHOWN_ROWS);
+  const body = shown.map((row) =>
+    element(
+      'tr',
+      { className: 'error' in row ? 'danger' : '' },
+      element('th', { scope: 'row' }, String(row.line)),
+      ...('error' in row
+        ? [element('td', { colSpan: fields.length }, [row.label, row.error].filter(Boolean).join(' — '))]
+        : fields.map((field) => element('td', {}, cellText(row.values, field)))),
+    ),
+  );
+  const headings = ['Row', ...fields.map((field) => FIELD_NAMES[field])].map((name) => element('th', { scope: 'col' }, name));
+  const caption =
+    shown.length < rows.length ? `${SHOWN_ROWS} of ${formatNumber(rows.length)} rows, as understood` : 'The rows, as understood';
+  const table = element(
+    'table',
+    {},
+    element('caption', {}, caption),
+    element('thead', {}, element('tr', {}, ...headings)),
+    element('tbody', {}, ...body),
+  );
+  return element('div', { className: 'rows', tabIndex: 0 }, table);
+}
