@@ -19,7 +19,7 @@ export const test = base.extend({
     // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern
     async ({}, use) => {
       await camera.reset();
-      await use({ show: camera.show, showCode: async (symbology, text) => camera.show(await barcodePicture(symbology, text)) });
+      await use({ show: camera.show, showCode: async (...code) => camera.show(await barcodePicture(...code)) });
       rmSync(FILM);
     },
     { auto: true },

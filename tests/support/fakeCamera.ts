@@ -14,8 +14,8 @@ const FRAME_BYTES = FRAME_MARK.length + WIDTH * HEIGHT * 1.5;
 const FRAMES_PER_PICTURE = 4;
 
 /** A PNG of a barcode. `symbology` is bwip-js's name: `ean13`, `gs1-128`, `gs1datamatrix`, `qrcode` and so on. */
-export function barcodePicture(symbology: string, text: string): Promise<Buffer> {
-  return toBuffer({ bcid: symbology, text, scale: 2 });
+export function barcodePicture(symbology: string, text: string, options: object = {}): Promise<Buffer> {
+  return toBuffer({ bcid: symbology, text, scale: 2, ...options });
 }
 
 /** One grey frame, with the picture in the middle of white paper. */

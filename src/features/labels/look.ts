@@ -1,1 +1,1 @@
-export const LABELS_BANNER = { hue: 'sky', icon: 'qrcode', title: 'Labels' } as const;
+export const LABELS_LOOK = { hue: 'sky', icon: 'qrcode', title: 'Labels' } as const;

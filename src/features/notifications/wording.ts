@@ -25,7 +25,7 @@ export function expiryNotice(day: Day, warnDays: number, { expiring, arrived, wa
     group?.count ? [`${lead}: ${listed(group.named.map(words), group.count)}`] : [];
   const lines = [
     ...line('Today', expiring),
-    ...line('Newly in stock', arrived, (lot) => `${lotWords(lot)} ${dValue(lot.expiry, day)}`),
+    ...line('Newly booked', arrived, (lot) => `${lotWords(lot)} ${dValue(lot.expiry, day)}`),
     ...line(`In ${warnDays} days`, warned),
   ];
   const title = expiring

@@ -17,7 +17,7 @@ import type { Item } from '@/stock/types';
 import { readLabelLots, type LabelLot } from '../data/labels.repository';
 import { labelPages } from '../labelPages';
 import { readLabelRun } from '../labelRun';
-import { LABELS_BANNER } from '../look';
+import { LABELS_LOOK } from '../look';
 import { LABELS_PER_SHEET, sheetsNeeded, type LabelSheet } from '../sheets';
 import { CopiesRow } from './CopiesRow';
 import { LabelPreview } from './LabelPreview';
@@ -45,7 +45,7 @@ export function LabelsForm({ item, sheet }: { item: Item; sheet: LabelSheet }) {
 
   return (
     <Screen
-      {...LABELS_BANNER}
+      {...LABELS_LOOK}
       list
       subtitle={item.name}
       error={run instanceof Refusal ? run.message : print.error}

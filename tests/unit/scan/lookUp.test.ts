@@ -1,0 +1,108 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+
+import { fillFrom, lotFrom } from '@/features/scan/inForms';
+import { barcodeLink } from '@/features/scan/linkBarcode';
+import { lookUp } from '@/features/scan/lookUp';
+import { correctLot } from '@/stock/commands/correctLot';
+import { archiveItem } from '@/stock/commands/items';
+import { ship } from '@/stock/commands/ship';
+
+import { openShop, TODAY } from '../../support/shop';
+
+const OIL = '09521234543213';
+const SALT = '00036000291452';
+const CASE_OF_OIL = '19521234543210';
+
+let shop, oil, salt;
+beforeEach(async () => {
+  shop = await openShop();
+  oil = await shop.stock({ name: 'Olive oil', ean13: OIL }, ['A1', '2027-05-31', 5], ['B7', '2027-08-01', 9]);
+  salt = await shop.stock({ name: 'Salt', gtin14: SALT, lotTracking: false }, ['', null, 3]);
+});
+
+const labelOf = async (lotNo) => `lot:v1:${(await shop.rows('SELECT uuid FROM lots WHERE lot_no = ?', lotNo))[0].uuid}`;
+const scan = (text, then = (_, match) => match) =>
+  shop.read(async (sql) => then(sql, await lookUp(sql, { type: 'typed', text }, TODAY)));
+const pick = (text, options = {}) => scan(text, (sql, match) => lotFrom(sql, match, options));
+const fill = (text, itemId) => scan(text, (sql, match) => fillFrom(sql, match, itemId));
+
+describe('looking up', () => {
+  test('a GTIN finds its item by either barcode', async () => {
+    expect((await scan(`(01)${OIL}`)).item.id).toBe(oil);
+    expect((await scan('036000291452')).item.id).toBe(salt);
+  });
+
+  test('a case barcode only suggests its product', async () => {
+    expect(await scan(CASE_OF_OIL)).toMatchObject({ item: null, likelyItem: { id: oil } });
+  });
+
+  test('the label of a merged lot leads to the lot that took it over', async () => {
+    const label = await labelOf('A1');
+    await correctLot(shop.ledger, { lotId: await shop.lotId('A1'), to: { lotNo: 'B7', expiry: '2027-08-01' }, confirmed: true });
+    expect((await scan(label)).lot).toMatchObject({ lotNo: 'B7', qty: 14 });
+    expect(await pick(`(01)${OIL}(17)270531(10)A1`)).toMatchObject({ lotNo: 'B7' });
+  });
+
+  test('an archived item is found by its barcode until an active one takes that, and its labels are not', async () => {
+    await ship(shop.ledger, { itemId: oil, qty: 14 });
+    await archiveItem(shop.ledger, oil);
+    expect((await scan(OIL)).item).toMatchObject({ id: oil, archived: true });
+    await expect(scan(await labelOf('A1'))).rejects.toMatchObject({ code: 'not-found' });
+    await expect(fill(OIL)).rejects.toThrow('Olive oil is archived');
+    const successor = await shop.stock({ name: 'New oil', ean13: OIL });
+    expect((await scan(OIL)).item.id).toBe(successor);
+  });
+
+  test("another ledger's label is not recognised", async () => {
+    await expect(scan("lot:v1:' OR 1=1 --")).rejects.toMatchObject({ code: 'not-found' });
+  });
+});
+
+describe('picking a lot', () => {
+  test('by label, by all of a GS1 code, or by the part that it has', async () => {
+    const before = await shop.dump();
+    for (const code of [await labelOf('B7'), `(01)${OIL}(17)270801(10)B7`, `(01)${OIL}(10)B7`, '(17)270801', '(10)B7']) {
+      expect(await pick(code, { itemId: oil })).toMatchObject({ lotNo: 'B7', qty: 9 });
+      expect(await pick(code)).toMatchObject({ lotNo: 'B7', qty: 9 });
+    }
+    expect(await shop.dump()).toEqual(before);
+  });
+
+  test('by product barcode only where one lot is in stock', async () => {
+    await expect(pick(OIL)).rejects.toThrow('Several lots');
+    await ship(shop.ledger, { itemId: oil, qty: 5 });
+    expect(await pick(OIL)).toMatchObject({ lotNo: 'B7' });
+    expect(await pick(`(01)${OIL}(17)270531(10)A1`)).toMatchObject({ lotNo: 'A1', qty: 0 });
+  });
+
+  test('an item without lot tracking gives its one lot, whatever the code says', async () => {
+    expect(await pick(`(01)${SALT}(17)270801(10)Z`, { allowUnknown: true })).toMatchObject({ itemId: salt, lotNo: '', qty: 3 });
+  });
+
+  test("another item's code is refused by name", async () => {
+    await expect(pick(await labelOf('A1'), { itemId: salt })).rejects.toThrow('This code belongs to Olive oil, not Salt.');
+    await expect(pick(`(01)${CASE_OF_OIL}(10)B7`, { itemId: oil })).rejects.toThrow('No item has this barcode');
+  });
+
+  test('a lot that is not in the ledger is refused, or handed on as found', async () => {
+    const code = `(01)${OIL}(17)270901(10)B7`;
+    await expect(pick(code)).rejects.toThrow('Olive oil has no stock of lot B7 dated 1 Sep 2027.');
+    expect(await pick(code, { allowUnknown: true })).toEqual({ itemId: oil, lotNo: 'B7', expiry: '2027-09-01' });
+    await expect(pick('(10)b7', { allowUnknown: true })).rejects.toThrow('There is no stock of lot b7.');
+  });
+});
+
+test('a code fills only the parts of a receipt that it carries', async () => {
+  expect(await fill('(17)270531(10)N1', oil)).toStrictEqual({ itemId: oil, lotNo: 'N1', expiry: '2027-05-31' });
+  expect(await fill('(10)N1')).toStrictEqual({ lotNo: 'N1' });
+  expect(await fill(OIL)).toStrictEqual({ itemId: oil });
+  await expect(fill(OIL, oil)).rejects.toThrow('no lot or date');
+  await expect(fill(`(01)${OIL}(10)N1`, salt)).rejects.toThrow('belongs to Olive oil');
+});
+
+test('linking a barcode uses a free place before replacing one', () => {
+  expect(barcodeLink(OIL)).toEqual({ field: 'ean13', value: OIL.slice(1) });
+  expect(barcodeLink(CASE_OF_OIL)).toEqual({ field: 'gtin14', value: CASE_OF_OIL });
+  expect(barcodeLink(OIL, { ean13: SALT.slice(1), gtin14: null })).toEqual({ field: 'gtin14', value: OIL });
+  expect(barcodeLink(OIL, { ean13: SALT.slice(1), gtin14: CASE_OF_OIL }).field).toBe('ean13');
+});
