@@ -1,7 +1,7 @@
 import { NAMES_PER_LINE } from '@/config/notifications';
 import type { PhoneNotice } from '@/services/notifications/types';
 import type { Day } from '@/shared/utils/day';
-import { countOf, formatNumber, sumOf } from '@/shared/utils/numbers';
+import { countOf, formatNumber } from '@/shared/utils/numbers';
 import { dValue } from '@/stock/rules/expiry';
 
 import type { DroppedItem, LotGroup, NoticedLot } from './data/notices.repository';
@@ -13,7 +13,7 @@ function listed(names: readonly string[], count: number): string {
 
 const lotWords = ({ itemName, lotNo }: NoticedLot) => (lotNo === '' ? itemName : `${itemName} (${lotNo})`);
 
-export interface DayGroups {
+interface DayGroups {
   expiring?: LotGroup;
   arrived?: LotGroup;
   warned?: LotGroup;
@@ -28,13 +28,10 @@ export function expiryNotice(day: Day, warnDays: number, { expiring, arrived, wa
     ...line('Newly booked', arrived, (lot) => `${lotWords(lot)} ${dValue(lot.expiry, day)}`),
     ...line(`In ${warnDays} days`, warned),
   ];
+  const near = (arrived?.count ?? 0) + (warned?.count ?? 0);
   const title = expiring
     ? `${countOf(expiring.count, 'lot expires', 'lots expire')} today`
-    : `${countOf(
-        sumOf([arrived, warned], (group) => group?.count ?? 0),
-        'lot is',
-        'lots are',
-      )} near expiry`;
+    : `${countOf(near, 'lot is', 'lots are')} near expiry`;
   return { title, body: lines.join('\n'), list: 'expiring' };
 }
 

@@ -5,8 +5,7 @@ import { accepted, Refusal } from '@/stock/refusal';
 import { checkDigit } from '@/stock/rules/gtin';
 import type { Item, Lot } from '@/stock/types';
 
-import type { GoodsCode } from './codes/gs1';
-import { readCode } from './codes/readCode';
+import { readCode, type GoodsReading } from './codes/readCode';
 import { readItemByGtin, readLabelledLot } from './data/scan.repository';
 
 export interface LabelMatch {
@@ -15,8 +14,7 @@ export interface LabelMatch {
   lot: Lot;
 }
 
-export interface GoodsMatch extends GoodsCode {
-  kind: 'product' | 'gs1';
+export interface GoodsMatch extends GoodsReading {
   /** The item that has the GTIN. It may be archived. */
   item: Item | null;
   /** For an unknown case barcode: the item whose own barcode it seems to be built from. */

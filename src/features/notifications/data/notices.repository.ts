@@ -18,7 +18,7 @@ export interface LotGroup {
   count: number;
 }
 
-const NOTICED_LOTS = `SELECT i.name AS itemName, l.lot_no AS lotNo, l.expiry`;
+const NOTICED_LOTS = 'SELECT i.name AS itemName, l.lot_no AS lotNo, l.expiry';
 
 /** The lots in stock on each of the nearest `limit` expiry days from `from`. It reads no history. */
 export async function readExpiryDays(sql: Sql, from: Day, limit: number): Promise<Map<Day, LotGroup>> {

@@ -9,7 +9,8 @@ import { readGs1, type GoodsCode } from './gs1';
 import { fieldsOfLink, fieldsOfPrint, fieldsOfSymbol, GS, isPrintedForm, malformed, type Gs1Field } from './gs1Fields';
 
 /** A `product` code is a bare GTIN; a `gs1` code has fields. */
-export type CodeReading = { kind: 'label'; uuid: string } | ({ kind: 'product' | 'gs1' } & GoodsCode);
+export type GoodsReading = GoodsCode & { kind: 'product' | 'gs1' };
+type CodeReading = GoodsReading | { kind: 'label'; uuid: string };
 
 const PRODUCT_TYPES = ['ean13', 'ean8', 'upc_a', 'itf14'];
 /** How a scanner may announce GS1-128, GS1 DataMatrix and GS1 QR. */
@@ -19,24 +20,25 @@ const GS1_START = /^(00\d{18}|0[12]\d{14}|1[57]\d{6})/;
 
 const foreign = () => malformed('It is not a product barcode, a GS1 code or a lot label.');
 
-function asGs1(fields: Gs1Field[] | Refusal, today: Day): CodeReading | Refusal {
+function asGs1(fields: Gs1Field[] | Refusal, today: Day): GoodsReading | Refusal {
   const goods = fields instanceof Refusal ? fields : readGs1(fields, today);
   return goods instanceof Refusal ? goods : { kind: 'gs1', ...goods };
 }
 
-function asProduct(text: string): CodeReading | Refusal {
+function asProduct(text: string): GoodsReading | Refusal {
   const gtin = readGtin(text);
   return gtin instanceof Refusal ? gtin : { kind: 'product', gtin, lotNo: null, expiry: null };
 }
 
 /** iOS and browsers do not say whether a symbol is GS1, and any number that starts with 10 would pass for a lot. */
-function readUnmarked({ type, text }: ScannedCode, today: Day): CodeReading | Refusal {
+function readUnmarked({ type, text }: ScannedCode, today: Day): GoodsReading | Refusal {
   const product = asProduct(text);
   const hasGtinLength = !(product instanceof Refusal && product.code === 'malformed');
   if (type === 'typed' && hasGtinLength) return product;
   const gs1 = asGs1(fieldsOfSymbol(text), today);
-  if (!(gs1 instanceof Refusal) && gs1.kind === 'gs1' && (gs1.gtin ?? gs1.expiry) !== null) return gs1;
-  if (!(product instanceof Refusal) || GS1_START.test(text)) return product instanceof Refusal ? gs1 : product;
+  if (!(gs1 instanceof Refusal) && (gs1.gtin ?? gs1.expiry) !== null) return gs1;
+  if (!(product instanceof Refusal)) return product;
+  if (GS1_START.test(text)) return gs1;
   return type === 'typed' && /^\d+$/.test(text) ? product : foreign();
 }
 
