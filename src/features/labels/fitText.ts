@@ -8,13 +8,13 @@ export const LINE_HEIGHT = 1.15;
 const SMALLEST = 1.2;
 const STEP = 0.1;
 
-// SVG cannot wrap text, and nothing can be measured before it prints. These are upper bounds for a bold sans, in ems.
+// SVG cannot wrap text, and nothing can be measured before it prints. These widths, in ems, allow for a wide bold sans.
 const WIDTHS: [RegExp, number][] = [
-  [/[ ijlI.,'|/]/, 0.32],
-  [/[ftr!:;()-]/, 0.4],
-  [/[mwMW@%æœÆŒ]/, 1],
-  [/[a-z0-9à-ÿ]/, 0.62],
-  [/[ -ʯ]/, 0.8],
+  [/[ ijlI.,'|/]/, 0.36],
+  [/[ftr!:;()-]/, 0.48],
+  [/[mwMW@%æœÆŒ]/, 1.1],
+  [/[a-z0-9à-ÿ]/, 0.7],
+  [/[ -ʯ]/, 0.82],
   [/[Ͱ-ԯא-ת]/, 0.9],
   [/\p{Extended_Pictographic}/u, 1.4],
 ];
