@@ -1,4 +1,4 @@
-import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 
 import type { SqlDriver } from './connection';
 
@@ -6,7 +6,10 @@ const DATABASE_FILE = 'ledger.db';
 
 /** The app's SQLite, on the phone and in the web build alike. */
 export async function openExpoDriver(): Promise<SqlDriver> {
-  const database = await openDatabaseAsync(DATABASE_FILE, { useNewConnection: true });
+  return expoDriverOn(await openDatabaseAsync(DATABASE_FILE, { useNewConnection: true }));
+}
+
+export function expoDriverOn(database: SQLiteDatabase): SqlDriver {
   // Each call crosses to another thread, so keeping statements prepared halves the cost of a query.
   const prepared = new Map<string, SQLiteStatement>();
   return {

@@ -5,7 +5,7 @@ import { SETTINGS_TABLES } from './schema/v1/settings';
 import { STOCK_TABLES } from './schema/v1/stock';
 
 /** Entry n takes a database from version n to n + 1. A released entry is never edited. */
-const MIGRATIONS: readonly string[] = [STOCK_TABLES + COUNT_TABLES + IMPORT_TABLES + SETTINGS_TABLES];
+export const MIGRATIONS: readonly string[] = [STOCK_TABLES + COUNT_TABLES + IMPORT_TABLES + SETTINGS_TABLES];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

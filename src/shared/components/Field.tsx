@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { COLOR, FONT, ROUND, SIZE, SPACE, TONES } from '../constants/theme';
 import { useHue } from '../hooks/useHue';
@@ -60,7 +60,10 @@ export function Field({
             // The web build knows only this older name for `submitBehavior`.
             blurOnSubmit={input.submitBehavior === 'submit' ? false : undefined}
             {...input}
+            // The web build selects a moment after the focus, by when a fast key would be selected and typed over.
+            selectTextOnFocus={input.selectTextOnFocus && Platform.OS !== 'web'}
             onFocus={(event) => {
+              if (input.selectTextOnFocus && Platform.OS === 'web') (event.target as unknown as HTMLInputElement).select();
               setFocused(true);
               onFocus?.(event);
             }}

@@ -17,7 +17,7 @@ interface Props {
 
 export function CountTile({ label, count, icon, alarm, onPress }: Props) {
   return (
-    <Tap onPress={onPress} aria-label={`${label}: ${formatNumber(count)}`} style={styles.tile}>
+    <Tap onPress={onPress} style={styles.tile}>
       <IconTile name={count > 0 ? icon : 'check'} tone={count > 0 ? alarm : 'good'} />
       <Txt variant="title" color={count > 0 ? TONES[alarm].ink : undefined} maxFontSizeMultiplier={1.5}>
         {formatNumber(count)}

@@ -12,7 +12,6 @@ import { Notice } from '@/shared/components/Notice';
 import { Screen } from '@/shared/components/Screen';
 import { Txt } from '@/shared/components/Txt';
 import { formatNumber } from '@/shared/utils/numbers';
-import { formatExpiry } from '@/stock/rules/expiry';
 import { lotCaption, lotName } from '@/stock/rules/lotIdentity';
 import type { Item, Lot } from '@/stock/types';
 
@@ -94,7 +93,7 @@ export function ReceiptForm(options: ReceiptOptions) {
               compact
               variant="secondary"
               label="Use that lot"
-              spoken={`Use ${lotName(lot)}, ${formatExpiry(lot.expiry)}`}
+              spoken={`Use that lot: ${lotCaption(lot)}`}
               onPress={() => adopt(lot)}
             />
           </Notice>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useToday } from '@/providers/CalendarProvider';
 import { Button } from '@/shared/components/Button';
 import { Chip } from '@/shared/components/Chip';
 import { Field } from '@/shared/components/Field';
@@ -9,6 +10,7 @@ import { PagedList } from '@/shared/components/PagedList';
 import { Screen } from '@/shared/components/Screen';
 import { Txt } from '@/shared/components/Txt';
 import { formatNumber } from '@/shared/utils/numbers';
+import { isExpired } from '@/stock/rules/expiry';
 import type { Lot } from '@/stock/types';
 
 import { useShipment, type ShipmentOptions } from '../hooks/useShipment';
@@ -22,6 +24,7 @@ export const SHIP_LOOK = { hue: 'orange', icon: 'tray-arrow-up', title: 'Ship' }
 
 export function ShipForm(options: ShipmentOptions) {
   const { item, lots } = options;
+  const today = useToday();
   const shipment = useShipment(options);
   const { draft, view, confirm } = shipment;
   const [choosing, setChoosing] = useState<SplitRow | 'extra' | null>(null);
@@ -29,6 +32,10 @@ export function ShipForm(options: ShipmentOptions) {
   const qtyFrom = (lot: Lot) => view.rows.find((row) => row.lot.id === lot.id)?.qty ?? 0;
   const steerable = !draft.locked && lots.length > 1;
   const leftOut = !draft.includeExpired && view.expiredQty > 0 && view.refusal?.code === 'insufficient';
+
+  const expiredChoice = view.expiredQty > 0 && <ExpiredChoice shipment={shipment} item={item} lots={lots} />;
+  // Opened on an expired lot, the first thing to decide is whether to ship it at all.
+  const startsExpired = lots.some((lot) => lot.id === options.initial.firstLotId && isExpired(lot.expiry, today));
 
   function choose(lot: Lot) {
     if (choosing === 'extra') {
@@ -89,7 +96,14 @@ export function ShipForm(options: ShipmentOptions) {
       error={view.refusal ? null : confirm.error}>
       <PagedList
         rows={view.rows}
-        header={draft.locked && <LockNotice shipment={shipment} lots={lots} />}
+        header={
+          (draft.locked || startsExpired) && (
+            <>
+              {draft.locked && <LockNotice shipment={shipment} lots={lots} />}
+              {startsExpired && expiredChoice}
+            </>
+          )
+        }
         keyOf={(row) => row.lot.id}
         renderRow={(row) => (
           <SplitRowPanel
@@ -116,7 +130,7 @@ export function ShipForm(options: ShipmentOptions) {
                 <Chip icon="restore" label="Back to the proposal" onPress={() => draft.change({ setRows: {} })} />
               )}
             </Cluster>
-            {view.expiredQty > 0 && <ExpiredChoice shipment={shipment} item={item} lots={lots} />}
+            {!startsExpired && expiredChoice}
             <Card>
               <Field
                 label="Memo"
