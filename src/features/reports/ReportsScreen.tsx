@@ -86,7 +86,7 @@ export function ReportsScreen() {
           <Blank
             icon="chart-bar"
             title="No stock in this period"
-            message="Nothing was held, received or shipped. Choose another period or item."
+            message="Nothing was held, received or shipped. Choose another period."
           />
         }
       />

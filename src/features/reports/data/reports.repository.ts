@@ -29,7 +29,7 @@ export interface ItemFigures {
 export interface Report {
   period: Period;
   flows: Flow[];
-  /** The items that held or moved stock in the period, by name. */
+  /** The chosen item, or else all that held or moved stock in the period, by name. */
   items: ItemFigures[];
 }
 
@@ -63,7 +63,7 @@ const itemsQuery = (itemFilter: string) => `
   SELECT i.id, i.name, i.unit, i.on_hand - ifnull(since, 0) AS opening, ifnull(inbound, 0) AS inbound,
     ifnull(outbound, 0) AS outbound, ifnull(waste, 0) AS waste, i.on_hand - ifnull(after, 0) AS closing
   FROM items i LEFT JOIN moved ON moved.item_id = i.id
-  WHERE (opening OR closing OR inbound OR outbound OR waste) ${itemFilter && 'AND i.id = ?3'}
+  WHERE ${itemFilter ? 'i.id = ?3' : 'opening OR closing OR inbound OR outbound OR waste'}
   ORDER BY i.name_key, i.id`;
 
 export async function readReport(sql: Sql, period: Period, itemId?: number): Promise<Report> {
