@@ -15,8 +15,8 @@ export const photoFolder: PhotoFolder = {
     folder()
       .list()
       .map((entry) => entry.name),
-  read: (name) => fileOf(name).bytes(),
-  write: async (name, bytes) => fileOf(name).write(bytes),
+  readBase64: (name) => fileOf(name).base64(),
+  writeBase64: async (name, base64) => fileOf(name).write(base64, { encoding: 'base64' }),
   copyIn: async (name, uri) => new File(uri).copy(fileOf(name)),
   remove: async (name) => fileOf(name).delete(),
   uriOf: async (name) => fileOf(name).uri,

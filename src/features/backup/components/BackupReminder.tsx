@@ -1,0 +1,29 @@
+import { useState } from 'react';
+
+import { BACKUP_REMINDER_DAYS } from '@/config/backup';
+import { useSettings, useToday } from '@/providers/CalendarProvider';
+import { useRead } from '@/providers/reads';
+import { Button } from '@/shared/components/Button';
+import { Notice } from '@/shared/components/Notice';
+
+import { readBackupOverdue } from '../data/backup.repository';
+import { lastBackupWords } from './BackupSettings';
+import { BackupSheet } from './BackupSheet';
+
+export function BackupReminder() {
+  const today = useToday();
+  const { lastBackupAt } = useSettings();
+  const overdue = useRead(['backup overdue', lastBackupAt, today], (sql) => readBackupOverdue(sql, lastBackupAt, today));
+  const [backingUp, setBackingUp] = useState(false);
+  if (!overdue && !backingUp) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="content-save-alert-outline"
+      message={`Changes from ${BACKUP_REMINDER_DAYS} or more days ago are still only on this phone`}
+      detail={lastBackupWords(lastBackupAt)}>
+      <Button label="Create backup" variant="secondary" compact onPress={() => setBackingUp(true)} />
+      {backingUp && <BackupSheet onClose={() => setBackingUp(false)} />}
+    </Notice>
+  );
+}

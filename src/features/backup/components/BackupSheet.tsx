@@ -1,0 +1,53 @@
+import { changeSettings } from '@/database/stores/settings';
+import { useLedger } from '@/providers/LedgerProvider';
+import { Button } from '@/shared/components/Button';
+import { Notice } from '@/shared/components/Notice';
+import { Sheet } from '@/shared/components/Sheet';
+import { Progress } from '@/shared/components/states';
+import { toast } from '@/shared/components/toast';
+import { Txt } from '@/shared/components/Txt';
+import { useAction } from '@/shared/hooks/useAction';
+
+import { useBackup } from '../hooks/useBackup';
+
+/** Makes a backup while it is open. The share sheet does not say whether the file was kept, so this asks. */
+export function BackupSheet({ onClose }: { onClose(): void }) {
+  const { database } = useLedger();
+  const backup = useBackup();
+  const record = useAction(async (createdAt: string) => {
+    await changeSettings(database, { lastBackupAt: createdAt });
+    toast('Backup made');
+    onClose();
+  });
+
+  switch (backup.step) {
+    case 'write':
+      return (
+        <Sheet title="Create backup" onClose={onClose} footer={<Button label="Cancel" variant="quiet" onPress={onClose} />}>
+          <Progress label="Writing the backup" done={backup.percent} total={100} />
+        </Sheet>
+      );
+    case 'failed':
+      return (
+        <Sheet title="No backup was made" onClose={onClose} footer={<Button label="Try again" onPress={backup.again} />}>
+          <Notice tone="danger" message={backup.cause} />
+        </Sheet>
+      );
+    case 'shared':
+      return (
+        <Sheet
+          title="Did you save the file?"
+          onClose={onClose}
+          footer={
+            <>
+              <Button label="Yes, it is saved" busy={record.busy} onPress={() => void record.run(backup.createdAt)} />
+              <Button label="No, not saved" variant="quiet" onPress={onClose} />
+            </>
+          }>
+          <Txt variant="strong">{backup.name}</Txt>
+          <Txt>Keep it away from this phone, in your mail or cloud drive. Anyone who has the file can read your stock.</Txt>
+          {record.error ? <Notice tone="danger" message={record.error} /> : null}
+        </Sheet>
+      );
+  }
+}

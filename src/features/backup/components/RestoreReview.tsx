@@ -1,0 +1,55 @@
+import { useState } from 'react';
+
+import { Button } from '@/shared/components/Button';
+import { FigureTable } from '@/shared/components/FigureTable';
+import { Notice } from '@/shared/components/Notice';
+import { Busy } from '@/shared/components/states';
+import { formatInstant } from '@/shared/utils/day';
+import { formatNumber } from '@/shared/utils/numbers';
+
+import type { StagedBackup } from '../stageBackup';
+import type { Totals } from '../types';
+import { BackupSheet } from './BackupSheet';
+
+const LINES = [
+  ['Items', 'items'],
+  ['Lots in stock', 'lots'],
+  ['Movements', 'movements'],
+  ['Photos', 'photos'],
+] as const;
+
+export const holdsNothing = (totals: Totals) => totals.items + totals.movements === 0;
+
+/** The backup beside the data that it would replace. */
+export function RestoreReview({ backup, present }: { backup: StagedBackup; present: Totals | undefined }) {
+  const [backingUp, setBackingUp] = useState(false);
+  if (!present) return <Busy />;
+  const { lastEntryAt } = present;
+  return (
+    <>
+      <Notice
+        tone="good"
+        message={`Backup of ${formatInstant(backup.createdAt)}`}
+        detail="It is complete, and its figures add up."
+      />
+      <FigureTable
+        label="The backup beside this phone"
+        columns={['What', 'Backup', 'This phone']}
+        rows={LINES.map(([label, total]) => [label, formatNumber(backup.totals[total]), formatNumber(present[total])])}
+      />
+      {!holdsNothing(present) && (
+        <Notice
+          tone="warning"
+          message="Restoring replaces everything on this phone."
+          detail={
+            lastEntryAt && lastEntryAt > backup.createdAt
+              ? `Stock was booked here after the backup was made, last on ${formatInstant(lastEntryAt)}. Those entries will be lost.`
+              : undefined
+          }>
+          <Button label="Back up this phone first" variant="secondary" compact onPress={() => setBackingUp(true)} />
+        </Notice>
+      )}
+      {backingUp && <BackupSheet onClose={() => setBackingUp(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import type { Sql } from '@/database/connection';
+
+// One pass over the movements in their stored order. Summing lot by lot would jump all over the file.
+const SUM_MOVEMENTS = `
+  CREATE TEMP TABLE lot_sums (lot_id INTEGER PRIMARY KEY, item_id INTEGER, qty INTEGER, last_id INTEGER);
+  INSERT INTO lot_sums SELECT lot_id, item_id, qty, id FROM movements WHERE true ORDER BY id
+  ON CONFLICT DO UPDATE SET
+    item_id = CASE WHEN item_id = excluded.item_id THEN item_id END, qty = qty + excluded.qty, last_id = excluded.last_id;`;
+
+/** What triggers and foreign keys keep true in a live ledger. Each query finds a row that breaks its rule. */
+const FAULTS: Record<string, string> = {
+  'a record refers to another that is missing': 'SELECT 1 FROM pragma_foreign_key_check',
+  'a lot’s quantity is not the sum of its movements': `
+    SELECT 1 FROM lots l LEFT JOIN lot_sums s ON s.lot_id = l.id
+    WHERE l.qty <> ifnull(s.qty, 0) OR l.last_movement_id <> ifnull(s.last_id, 0)`,
+  'a movement names a lot of another item': `
+    SELECT 1 FROM lot_sums s CROSS JOIN lots l ON l.id = s.lot_id WHERE s.item_id IS NOT l.item_id`,
+  'an item’s total is not the sum of its lots': `
+    SELECT 1 FROM items i WHERE on_hand <> (SELECT ifnull(sum(qty), 0) FROM lots WHERE item_id = i.id AND qty > 0)`,
+  'merged lots lead round in a circle': `
+    WITH RECURSIVE reached (start, lot) AS (
+      SELECT id, merged_into FROM lots WHERE merged_into IS NOT NULL
+      UNION SELECT start, merged_into FROM reached CROSS JOIN lots ON id = lot WHERE merged_into IS NOT NULL)
+    SELECT 1 FROM reached WHERE start = lot`,
+  'the settings are missing': 'SELECT 1 WHERE NOT EXISTS (SELECT 1 FROM settings)',
+};
+
+/** The first rule that a database loaded without triggers breaks, or null. Run it once on a connection. */
+export async function findFault(sql: Sql): Promise<string | null> {
+  await sql.script(SUM_MOVEMENTS);
+  for (const [fault, query] of Object.entries(FAULTS)) {
+    if (await sql.first(`${query} LIMIT 1`)) return fault;
+  }
+  return null;
+}

@@ -1,0 +1,77 @@
+import { buf as crc32 } from 'crc-32';
+
+import { MAX_BACKUP_LINE_BYTES } from '@/config/backup';
+import type { PickedFile, WriteBytes } from '@/services/files/types';
+
+import { checksumLine } from './format';
+import { cutOff, damaged } from './refusals';
+
+const NEWLINE = 0x0a;
+
+export function lineWriter(write: WriteBytes) {
+  const encoder = new TextEncoder();
+  let crc = 0;
+  function line(text: string): Promise<void> {
+    const bytes = encoder.encode(`${text}\n`);
+    crc = crc32(bytes, crc);
+    return write(bytes);
+  }
+  return { line, finish: () => line(checksumLine(crc)) };
+}
+
+function joined(pieces: readonly Uint8Array[], length: number): Uint8Array {
+  const bytes = new Uint8Array(length);
+  let offset = 0;
+  for (const piece of pieces) {
+    bytes.set(piece, offset);
+    offset += piece.length;
+  }
+  return bytes;
+}
+
+/** Each line with its line break. */
+async function* splitLines(chunks: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array, void> {
+  let pieces: Uint8Array[] = [];
+  let length = 0;
+  for await (const chunk of chunks) {
+    for (let start = 0; start < chunk.length;) {
+      const end = chunk.indexOf(NEWLINE, start) + 1;
+      const piece = chunk.subarray(start, end || chunk.length);
+      pieces.push(piece);
+      length += piece.length;
+      start += piece.length;
+      if (length > MAX_BACKUP_LINE_BYTES) throw damaged('one of its parts is far too long');
+      if (end === 0) break;
+      yield joined(pieces, length);
+      pieces = [];
+      length = 0;
+    }
+  }
+}
+
+export type LineReader = ReturnType<typeof lineReader>;
+
+/** `onProgress` is told the bytes read so far. It may throw, to stop the reading. */
+export function lineReader(file: PickedFile, onProgress: (bytes: number) => void) {
+  const lines = splitLines(file.chunks());
+  const decoder = new TextDecoder();
+  let crc = 0;
+  let position = 0;
+  async function line(): Promise<string> {
+    const { value: bytes } = await lines.next();
+    if (!bytes) throw cutOff();
+    crc = crc32(bytes, crc);
+    position += bytes.length;
+    onProgress(position);
+    return decoder.decode(bytes.subarray(0, -1));
+  }
+  return {
+    line,
+    /** Refuses a file that does not end here, with the checksum of all that was read. */
+    async finish() {
+      const expected = checksumLine(crc);
+      if ((await line()) !== expected || position !== file.size) throw damaged('its content has changed since it was made');
+    },
+    close: () => lines.return(),
+  };
+}

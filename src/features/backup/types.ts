@@ -1,0 +1,12 @@
+/** Told how far long work has come. It may throw, to stop the work. */
+export type OnProgress = (done: number, total: number) => void;
+
+/** What a ledger holds, for telling a backup from the present data. */
+export interface Totals {
+  items: number;
+  lots: number;
+  movements: number;
+  photos: number;
+  /** When the last entry was booked. */
+  lastEntryAt: string | null;
+}

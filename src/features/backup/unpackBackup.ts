@@ -1,0 +1,53 @@
+import { StorageError, type Sql } from '@/database/connection';
+import { loadRows, quoted, type Table } from '@/database/tables';
+
+import { isPhotoName, photoLine, rowsLine, type Manifest } from './file/format';
+import type { LineReader } from './file/lines';
+import { damaged } from './file/refusals';
+
+/** SQLite's words for rows that it will not take, as against a fault of the storage. */
+const REFUSED_ROWS = /constraint|malformed JSON|datatype mismatch|cannot store|non-deterministic/i;
+
+const shapeOf = (tables: Readonly<Manifest['tables']>) => JSON.stringify(tables.map(({ name, columns }) => [name, columns]));
+
+/** Loads the rows that follow the manifest. Names in SQL come from `tables`, the app's own, and never from the file. */
+export async function unpackTables(reader: LineReader, manifest: Manifest, sql: Sql, tables: readonly Table[]): Promise<void> {
+  if (shapeOf(manifest.tables) !== shapeOf(tables)) throw damaged('its tables are not those of this app');
+  for (const [index, table] of tables.entries()) {
+    const badRows = () => damaged(`its ${table.name.replaceAll('_', ' ')} cannot be read`);
+    await sql.script(`DELETE FROM ${quoted(table.name)}`);
+    for (let missing = manifest.tables[index]?.rows ?? 0; missing !== 0;) {
+      const json = rowsLine(table.name).inside(await reader.line());
+      if (json === null) throw badRows();
+      missing -= await loadRows(sql, table, json).catch((error: unknown) => {
+        throw error instanceof StorageError && REFUSED_ROWS.test(error.message) ? badRows() : error;
+      });
+    }
+  }
+}
+
+/** Hands each photo that follows the tables to `keep`. Gives their names. */
+export async function unpackPhotos(
+  reader: LineReader,
+  manifest: Manifest,
+  keep: (name: string, base64: string) => Promise<void>,
+): Promise<string[]> {
+  const names: string[] = [];
+  while (names.length < manifest.photos) {
+    const line = await reader.line();
+    const name = line.split('"', 4)[3] ?? '';
+    const base64 = photoLine(name).inside(line);
+    if (base64 === null || !isBase64(base64)) throw damaged('a photo cannot be read');
+    checkPhotoName(name);
+    await keep(name, base64);
+    names.push(name);
+  }
+  return names;
+}
+
+export function checkPhotoName(name: string): void {
+  if (!isPhotoName(name)) throw damaged('a photo has a name that is not allowed');
+}
+
+// Searching for a wrong character, unlike matching the whole text, needs no stack however large the photo is.
+const isBase64 = (text: string) => text.length % 4 === 0 && !/[^A-Za-z0-9+/=]|=[^=]|===/.test(text);
