@@ -5,7 +5,8 @@ import type { Files } from './types';
 
 export const files: Files = {
   async pick() {
-    const file = (await getDocumentAsync({ type: '*/*' })).assets?.[0]?.file;
+    // Left to itself, the picker reads the whole file into memory as base64.
+    const file = (await getDocumentAsync({ type: '*/*', base64: false })).assets?.[0]?.file;
     return file ? blobFile(file.name, file) : null;
   },
   async open(uri) {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 
 import { MAX_BACKUP_LINE_BYTES } from '@/config/backup';
