@@ -6,22 +6,13 @@ import { readPart } from '../transfer/readPart';
 import { readDelimited } from './delimited';
 import { readTransfer } from './transfer';
 import type { Table } from './types';
-import { readWorkbook } from './workbook';
-
-/** The first bytes of a zip (xlsx, ods) and of an older or password-protected Excel file. */
-const WORKBOOK_SIGNATURES = [
-  [0x50, 0x4b, 0x03, 0x04],
-  [0xd0, 0xcf, 0x11, 0xe0],
-];
-
-const notUtf8 = () =>
-  new Refusal('malformed', 'This file is not UTF-8 text. In your spreadsheet, save it as “CSV UTF-8” or as xlsx.');
+import { isWorkbook, readWorkbook } from './workbook';
 
 function textOf(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw notUtf8();
+    throw new Refusal('malformed', 'This file is not UTF-8 text. In your spreadsheet, save it as “CSV UTF-8” or as xlsx.');
   }
 }
 
@@ -44,8 +35,7 @@ export async function readTable(file: Pick<PickedFile, 'size' | 'bytes'>): Promi
     throw new Refusal('invalid-input', `This file is larger than ${MAX_IMPORT_MB} MB, the limit for one import. Split it.`);
   }
   const bytes = await file.bytes();
-  if (WORKBOOK_SIGNATURES.some((signature) => signature.every((byte, index) => bytes[index] === byte)))
-    return readWorkbook(bytes);
+  if (isWorkbook(bytes)) return readWorkbook(bytes);
   const text = textOf(bytes);
   if (text.trim() === '') throw new Refusal('malformed', 'This file is empty.');
   return /^\s*\{/.test(text) ? readToolFile(text) : readDelimited(text);

@@ -3,7 +3,7 @@ import { sumOf } from '@/shared/utils/numbers';
 import type { Columns } from './columns';
 import { shownText, type Table, type TableRow } from './types';
 
-const TOTALS_LABEL = /^((grand |sub[- ]?)?totals?|sum)(\W|\d|items?|units?|lines?|rows?|qty|quantity|stock)*$/i;
+const TOTALS_LABEL = /^((grand |sub[- ]?)?totals?|sum)[\s:(]*((\d+ )?(items?|units?|lines?|rows?)|qty|quantity|stock)?[\s:)]*$/i;
 /** Blank, or a line ruled with dashes and the like. */
 const FILLER = /^[\s\-–—_=*.`~]*$/;
 

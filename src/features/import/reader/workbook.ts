@@ -7,9 +7,17 @@ import { Refusal } from '@/stock/refusal';
 import { findColumns } from './columns';
 import { noHeader, tableIn, withinRowLimit } from './table';
 import { Question, type Cell, type Table } from './types';
+import { checkParts, zipChecksums } from './zip';
 
+/** The first bytes of an xlsx or ods file, and of an older or password-protected Excel file. */
+const ZIP = [0x50, 0x4b, 0x03, 0x04];
+const COMPOUND_FILE = [0xd0, 0xcf, 0x11, 0xe0];
 /** Day numbers from before 2000 to after 2099, in either epoch. A date that has lost its format is still one of these. */
 const DAY_NUMBERS = { least: 35_000, most: 73_100 };
+
+const startsWith = (bytes: Uint8Array, signature: readonly number[]) => signature.every((byte, index) => bytes[index] === byte);
+
+export const isWorkbook = (bytes: Uint8Array): boolean => startsWith(bytes, ZIP) || startsWith(bytes, COMPOUND_FILE);
 
 const twoDigits = (part: number) => String(part).padStart(2, '0');
 
@@ -49,8 +57,19 @@ function tableOf(sheet: WorkSheet, date1904: boolean) {
 
 function open(bytes: Uint8Array, sheetRows: number): WorkBook {
   try {
+    const checksums = startsWith(bytes, ZIP) ? zipChecksums(bytes) : [];
     // With `nodim` and `dense`, only the cells that exist are visited, whatever range the sheet declares.
-    return read(bytes, { dense: true, nodim: true, cellNF: true, cellHTML: false, cellFormula: false, sheetRows });
+    const book = read(bytes, {
+      dense: true,
+      nodim: true,
+      cellNF: true,
+      cellHTML: false,
+      cellFormula: false,
+      bookFiles: true,
+      sheetRows,
+    });
+    checkParts(Object.values((book as { files?: object }).files ?? {}), checksums);
+    return book;
   } catch (error) {
     throw new Refusal(
       'malformed',

@@ -1,0 +1,43 @@
+import { CFB, utils, write } from 'xlsx';
+
+import { readTable } from '@/features/import/reader/file';
+import { readList } from '@/features/import/reader/list';
+import { fakeFile } from '@/services/files/fake';
+import { importList } from '@/stock/commands/importList';
+
+import { TODAY } from './shop';
+
+/** A file's list, or the question that it leaves open. */
+export async function listOf(content, answers = {}) {
+  return readList(await readTable(fakeFile('list', content)), { today: TODAY, answers });
+}
+
+/** Each row's values, or its error. */
+export const rowsOf = async (content, answers = {}) =>
+  (await listOf(content, answers)).rows.map((row) => row.values ?? row.error);
+
+export const importInto = async (shop, content, options = {}) =>
+  importList(shop.ledger, { list: await listOf(content), source: 'FILE', ...options });
+
+/** An xlsx file from rows by sheet name. A cell is a value or a SheetJS cell; `edit` may change the workbook before it is written. */
+export function workbook(sheets, edit = (_book) => {}) {
+  const book = utils.book_new();
+  for (const [name, rows] of Object.entries(sheets))
+    utils.book_append_sheet(book, utils.aoa_to_sheet(rows, { dense: true }), name);
+  edit(book);
+  return new Uint8Array(write(book, { type: 'array', compression: true }));
+}
+
+/** A workbook with the XML of its first sheet rewritten. */
+export function withSheetXml(bytes, rewrite) {
+  const zip = CFB.read(Buffer.from(bytes), { type: 'buffer' });
+  const sheet = CFB.find(zip, '/xl/worksheets/sheet1.xml');
+  sheet.content = Buffer.from(rewrite(Buffer.from(sheet.content).toString()));
+  return new Uint8Array(CFB.write(zip, { fileType: 'zip', type: 'buffer' }));
+}
+
+/** A receiving list with a lot of 2 on each row, spread over 100 items. */
+export function longList(rows) {
+  const lines = Array.from({ length: rows }, (_, row) => `Item ${row % 100},S${row % 100},L${row},2027-05-31,2`);
+  return ['name,sku,lotNo,expiry,qty', ...lines].join('\n');
+}

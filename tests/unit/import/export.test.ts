@@ -1,0 +1,91 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { read } from 'xlsx';
+
+import { shareExport } from '@/features/export/shareExport';
+import { fakeFiles } from '@/services/files/fake';
+import { undo } from '@/stock/commands/undo';
+
+import { importInto, rowsOf } from '../../support/lists';
+import { openShop } from '../../support/shop';
+
+async function exported(shop, what) {
+  const files = fakeFiles();
+  await shareExport(shop.ledger, files, what);
+  return files.shared[0].bytes();
+}
+
+const ITEMS = 'SELECT name, sku, ean13, gtin14, unit, units_per_box, safety_stock, on_hand FROM items ORDER BY name, sku';
+
+async function stockedShop() {
+  const shop = await openShop();
+  const codes = { sku: '007', ean13: '036000291452', gtin14: '19521234543210' };
+  await shop.stock(
+    { name: '=SUM(A1)', ...codes, unit: '@box', unitsPerBox: 12, safetyStock: 1200 },
+    ['1E5', '2028-02-29', 1200],
+    ['03-04', null, 3],
+  );
+  await shop.stock({ name: '김치', sku: '+1' }, ['', '2027-01-02', 5]);
+  await shop.stock('김치', ['K', '2027-01-02', 6]);
+  await shop.stock('Total', ['T', null, 1]);
+  return shop;
+}
+
+test('exported stock becomes the same items and lots in an empty ledger', async () => {
+  const [shop, empty] = [await stockedShop(), await openShop()];
+  await importInto(empty, await exported(shop, 'stock'));
+  expect(await empty.rows(ITEMS)).toEqual(await shop.rows(ITEMS));
+  expect((await empty.lots()).sort()).toEqual((await shop.lots()).sort());
+});
+
+test('exported items read back unchanged, with no stock', async () => {
+  const [shop, empty] = [await stockedShop(), await openShop()];
+  await importInto(empty, await exported(shop, 'items'));
+  expect(await empty.rows(ITEMS)).toEqual((await shop.rows(ITEMS)).map((item) => ({ ...item, on_hand: 0 })));
+});
+
+test('opening stock goes only to items without history, and can come again after an undo', async () => {
+  const shop = await openShop();
+  await shop.stock('Oil', ['A', null, 5]);
+  await shop.stock('Miso');
+  await expect(importInto(shop, await exported(shop, 'stock'))).rejects.toThrow('No row is left');
+
+  const opening = 'name,lotNo,expiry,onHand\nOil,B,none,9\nMiso,M1,none,2\nMiso,M2,none,3\nHalva,,,0';
+  const { rows, operationId } = await importInto(shop, opening);
+  expect(rows.map((row) => row.status)).toEqual(['leftOut', 'new', 'new', 'new']);
+  await undo(shop.ledger, operationId);
+  await importInto(shop, opening);
+  expect(await shop.lots()).toEqual([
+    ['A', null, 5],
+    ['M1', null, 2],
+    ['M2', null, 3],
+  ]);
+});
+
+test('no cell is a formula, codes are formatted as text, and an expiry is a date', async () => {
+  const sheet = read(await exported(await stockedShop(), 'stock'), { dense: true, cellNF: true }).Sheets.Stock['!data'];
+  expect(sheet.flat().filter((cell) => cell.f)).toEqual([]);
+  expect(sheet[0].at(-1).v).toBe('onHand');
+  expect(sheet[1].slice(0, 2)).toMatchObject([
+    { t: 's', v: '=SUM(A1)', z: '@' },
+    { t: 's', v: '007', z: '@' },
+  ]);
+  expect(sheet[1].at(-2)).toMatchObject({ t: 'n', w: '2028-02-29' });
+});
+
+test('any name and SKU survive the workbook', async () => {
+  const pieces = fc.constantFrom(...'<>&"\'=+-@,;\\0 é김', '🍅', '_x0041_', '_x005F_', '&amp;', '<![CDATA[', '</t>');
+  const texts = fc
+    .sample(fc.array(pieces, { maxLength: 5 }), { seed: 5, numRuns: 200 })
+    .map((parts, index) => `${parts.join('')}${index}`);
+  const shop = await openShop();
+  for (const text of texts) await shop.stock({ name: text, sku: text });
+  const pairs = (rows) => rows.map(({ name, sku }) => [name, sku]).sort();
+  expect(pairs(await rowsOf(await exported(shop, 'items')))).toEqual(pairs(await shop.rows(ITEMS)));
+});
+
+test('an empty export says what to do, and shares nothing', async () => {
+  const files = fakeFiles();
+  await expect(shareExport((await openShop()).ledger, files, 'stock')).rejects.toThrow('Receive some first');
+  expect(files.shared).toEqual([]);
+});
