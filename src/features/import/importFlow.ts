@@ -1,6 +1,9 @@
+import { router } from 'expo-router';
 import { create } from 'zustand';
 
 import type { SqlLedger } from '@/database/repository';
+import { FORMAT } from '@/features/backup/file/format';
+import { checkBackup } from '@/features/backup/restoreFlow';
 import type { PickedFile } from '@/services/files/types';
 import { localDay } from '@/shared/utils/day';
 import { messageOf } from '@/shared/utils/errors';
@@ -65,9 +68,20 @@ async function settle(ledger: SqlLedger, show: Show, origin: Pick<OpenList, 'tit
   }
 }
 
+async function isBackup(file: PickedFile): Promise<boolean> {
+  const opening = `{"format":"${FORMAT}"`;
+  for await (const chunk of file.chunks()) return String.fromCharCode(...chunk.subarray(0, opening.length)) === opening;
+  return false;
+}
+
+/** A backup is handed on to Restore: a file from another app may come without its name. */
 export function openFile(ledger: SqlLedger, getFile: () => Promise<PickedFile>): void {
   start(async (show) => {
     const file = await getFile();
+    if (await isBackup(file)) {
+      checkBackup(ledger.database, async () => file);
+      return router.replace('/restore');
+    }
     const { readTable } = await import('./sheetWork');
     await settle(ledger, show, { title: file.name, source: 'FILE' }, await readTable(file), {});
   });
