@@ -8,9 +8,11 @@ import { onlyAvailable } from './rules/fefo';
 import { identityKey, isBlankLot, lotName } from './rules/lotIdentity';
 import type { Booking, Item, ItemLotIdentity, Lot, MovementDetails, OperationKind } from './types';
 
+type StoredLot = ItemLotIdentity & Pick<Lot, 'id' | 'qty'>;
+
 /** A movement to write: on a lot as read in this transaction, or on an identity that no lot has yet. */
 export interface Entry extends MovementDetails {
-  lot: Lot | ItemLotIdentity;
+  lot: StoredLot | ItemLotIdentity;
 }
 
 export interface OperationDraft extends Booking {
@@ -18,7 +20,7 @@ export interface OperationDraft extends Booking {
   isSample?: boolean;
 }
 
-const isStored = (lot: Entry['lot']): lot is Lot => 'id' in lot;
+const isStored = (lot: Entry['lot']): lot is StoredLot => 'id' in lot;
 
 /** Runs a command's transaction, unless its key has been booked already. Gives the operation's id. */
 export function book(ledger: Ledger, { key }: Booking, work: (tx: Transaction) => Promise<number>): Promise<number> {

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 
+import { OpenCountCard } from '@/features/count/components/OpenCountCard';
 import { MoveButtons } from '@/features/items/components/MoveButtons';
 import { SampleBanner } from '@/features/sample/SampleBanner';
 import { useSettings, useToday } from '@/providers/CalendarProvider';
-import { Cluster } from '@/shared/components/layout';
+import { Card, Cluster, SectionTitle } from '@/shared/components/layout';
+import { Row } from '@/shared/components/Row';
 import { Screen } from '@/shared/components/Screen';
 import { Busy } from '@/shared/components/states';
 import { formatDay } from '@/shared/utils/day';
@@ -42,7 +44,18 @@ function Overview({ counts }: { counts: HomeCounts }) {
         />
       </Cluster>
       {counts.hasSamples === 1 && <SampleBanner />}
+      <OpenCountCard />
       <SellFirst />
+      <SectionTitle>Check</SectionTitle>
+      <Card flush>
+        <Row
+          icon="clipboard-check-outline"
+          title="Count all items"
+          meta="Bring the book in line with the shelves"
+          onPress={() => router.push('/count')}
+        />
+        <Row icon="history" title="Past counts" onPress={() => router.push('/count/past')} />
+      </Card>
     </>
   );
 }

@@ -10,7 +10,7 @@ import { useLedger } from '@/providers/LedgerProvider';
 import { useRead } from '@/providers/reads';
 import { Button, IconButton } from '@/shared/components/Button';
 import { attempt } from '@/shared/components/dialog';
-import { Card, SectionTitle } from '@/shared/components/layout';
+import { Card, Cluster, SectionTitle } from '@/shared/components/layout';
 import { Screen } from '@/shared/components/Screen';
 import { Txt } from '@/shared/components/Txt';
 import { useAction } from '@/shared/hooks/useAction';
@@ -74,6 +74,18 @@ function ItemPage({ itemId }: { itemId: number }) {
       }>
       <HistoryList scope={{ of: 'item', id: itemId }} title="History" onOpenLot={openLot}>
         <ItemSummary item={item} />
+        {!item.archived && (
+          <Cluster>
+            <Button
+              compact
+              grow
+              variant="secondary"
+              icon="clipboard-check-outline"
+              label="Count"
+              onPress={() => router.push({ pathname: '/count', params: { itemId } })}
+            />
+          </Cluster>
+        )}
         <SectionTitle>Lots</SectionTitle>
         {lots.length === 0 ? (
           <Txt variant="meta">{item.archived ? 'No stock.' : 'No stock. Tap Receive to book a delivery.'}</Txt>

@@ -32,7 +32,7 @@ function confirmPlan({ lot, to, target, clearedEntries }: CorrectionPlan): Promi
       ? `${lotCaption(to)} already exists. This lot's stock moves there: ${sum}.`
       : `The open count has found ${lotCaption(to)}.`,
     ...clearedEntries.map(
-      (entry) => `The open count forgets the ${formatNumber(entry.counted)} counted for ${lotCaption(entry.lot)}.`,
+      (entry) => `The open count forgets the ${entry.counted ?? entry.unreadable} counted for ${lotCaption(entry)}.`,
     ),
   ];
   return confirm({

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { LastCountedRow } from '@/features/count/components/LastCountedRow';
 import { HistoryList } from '@/features/history/components/HistoryList';
 import { MoveButtons } from '@/features/items/components/MoveButtons';
 import { Pending } from '@/features/shell/Pending';
@@ -41,6 +42,7 @@ function LotPage({ lot, item }: { lot: Lot; item: Item }) {
       <HistoryList scope={{ of: 'lot', id: lot.id }} title="Trace">
         <Card flush>
           <LotRow lot={lot} unit={`${item.unit} left`} note={`Received ${formatDay(localDay(lot.receivedAt))}`} />
+          <LastCountedRow lotId={lot.id} />
           <Row
             icon="package-variant-closed"
             title={item.name}
@@ -74,6 +76,14 @@ function LotPage({ lot, item }: { lot: Lot; item: Item }) {
         ))}
         {inUse && (
           <Cluster>
+            <Button
+              compact
+              grow
+              variant="secondary"
+              icon="clipboard-check-outline"
+              label="Count"
+              onPress={() => router.push({ pathname: '/count', params: { itemId: item.id, lotId: lot.id } })}
+            />
             {item.lotTracking && (
               <Button
                 compact

@@ -1,7 +1,7 @@
 import type { IdentityDraft } from '@/features/lots/components/LotIdentityFields';
-import type { QuantityDraft } from '@/features/lots/components/QuantityField';
+import { readQuantityDraft, type QuantityDraft } from '@/features/lots/components/QuantityField';
 import { expiryOfDraft } from '@/features/lots/expiryDraft';
-import { readBoxes, readQuantity, readUnitCost } from '@/stock/rules/quantity';
+import { readUnitCost } from '@/stock/rules/quantity';
 import { valueOrFault } from '@/stock/refusal';
 
 export interface ReceiptDraft extends IdentityDraft, QuantityDraft {
@@ -11,7 +11,7 @@ export interface ReceiptDraft extends IdentityDraft, QuantityDraft {
 
 /** What each field says so far. A quantity of null has not been given, and nor has an undefined expiry. */
 export function readReceiptDraft(draft: ReceiptDraft) {
-  const [qty, qtyError] = valueOrFault(draft.boxes ? readBoxes(draft.boxes) : readQuantity(draft.qty));
+  const [qty, qtyError] = valueOrFault(readQuantityDraft(draft));
   const [unitCost, unitCostError] = valueOrFault(readUnitCost(draft.unitCost));
   return { expiry: expiryOfDraft(draft.expiry), qty, qtyError, unitCost, unitCostError };
 }

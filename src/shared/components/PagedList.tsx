@@ -62,6 +62,8 @@ export function PagedList<Entry>({
       ListHeaderComponent={header ? <Column style={styles.spaced}>{header}</Column> : null}
       ListFooterComponent={footer ? <Column>{footer}</Column> : null}
       ListEmptyComponent={rows ? empty : <Busy />}
+      // Only a row that is already drawn is ever scrolled to.
+      onScrollToIndexFailed={() => undefined}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
       initialNumToRender={10}

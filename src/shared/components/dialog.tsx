@@ -44,6 +44,11 @@ export async function confirm({
   return (await ask({ ...question, choices: [{ value: true, label: action, danger }] })) ?? false;
 }
 
+export function confirmLeaving(): Promise<boolean> {
+  const message = 'What you typed here will be lost.';
+  return confirm({ title: 'Leave without saving?', message, action: 'Leave', cancel: 'Keep editing', danger: true });
+}
+
 export async function tell(title: string, message: string): Promise<void> {
   await ask({ title, message, choices: [], cancel: 'OK' });
 }

@@ -1,6 +1,7 @@
 import type { Ledger, StockRepository } from '../ports';
 import { book, post, stockInRefusal, type Entry } from '../posting';
 import { accepted, found, Refusal } from '../refusal';
+import { hasEntry, type CountLine } from '../rules/count';
 import { checkIdentity, lotName, sameIdentity } from '../rules/lotIdentity';
 import type { Booking, ItemLotIdentity, Lot, LotIdentity } from '../types';
 
@@ -10,7 +11,7 @@ export interface CorrectionPlan {
   /** The lot that already has the new identity, and so takes the stock over. */
   target: Lot | null;
   /** Entries of the open count that the correction makes meaningless. */
-  clearedEntries: { lot: ItemLotIdentity; counted: number }[];
+  clearedEntries: CountLine[];
 }
 
 /** What correcting a lot would do. The screen confirms this, and the command works it out again. */
@@ -23,12 +24,10 @@ export async function planCorrection(repository: StockRepository, lotId: number,
   if (refusal) throw refusal;
 
   const [target = null] = await repository.lots.byIdentities([to]);
-  const entries = [
-    { lot, counted: await repository.counts.entryFor(lot) },
-    { lot: to, counted: await repository.counts.entryFor(to) },
-  ].flatMap((entry) => (entry.counted === null ? [] : { lot: entry.lot, counted: entry.counted }));
-  const joinsTwoLines = target !== null || entries.some((entry) => entry.lot === to);
-  return { lot, to, target, clearedEntries: joinsTwoLines ? entries : [] };
+  const own = await repository.counts.lineFor(lot);
+  const other = await repository.counts.lineFor(to);
+  const joinsTwoLines = target !== null || hasEntry(other);
+  return { lot, to, target, clearedEntries: joinsTwoLines ? [own, other].filter(hasEntry) : [] };
 }
 
 export function needsConfirmation(plan: CorrectionPlan): boolean {
@@ -57,7 +56,7 @@ export function correctLot(ledger: Ledger, request: CorrectionRequest): Promise<
     if (needsConfirmation(plan) && !request.confirmed) {
       throw new Refusal('unconfirmed', `This would join the lot with ${lotName(to)}, which needs your confirmation.`);
     }
-    await tx.counts.clearEntries(plan.clearedEntries.map((entry) => entry.lot));
+    await tx.counts.removeLines(needsConfirmation(plan) ? [lot, to] : [to]);
     const operationId = await post(
       tx,
       { kind: target ? 'MERGE' : 'CORRECT', key: request.key },

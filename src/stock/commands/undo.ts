@@ -53,6 +53,7 @@ async function restoreIdentity(tx: Transaction, undoId: number, correction: Corr
   if (needsConfirmation(await planCorrection(tx, lotId, from))) {
     throw new Refusal('settled', 'Another lot now has the earlier number and expiry. Correct this lot to merge the two.');
   }
+  await tx.counts.removeLines([{ itemId: lot.itemId, ...from }]);
   await tx.lots.setIdentity(lotId, from);
   await tx.journal.addCorrection(undoId, { ...correction, from: to, to: from });
 }
@@ -60,7 +61,7 @@ async function restoreIdentity(tx: Transaction, undoId: number, correction: Corr
 /** Parts two merged lots again. As with the merge, what was counted for the pair no longer fits either. */
 async function unmerge(tx: Transaction, lotId: number, targetId: number): Promise<void> {
   await tx.lots.setMergedInto(lotId, null);
-  await tx.counts.clearEntries(await tx.lots.byIds([lotId, targetId]));
+  await tx.counts.removeLines(await tx.lots.byIds([lotId, targetId]));
 }
 
 /** Takes a whole operation back with linked opposite movements. Gives the id of the undo. */

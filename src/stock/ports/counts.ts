@@ -1,10 +1,40 @@
+import type { EnteredLine, UncountedLot } from '../rules/count';
 import type { ItemLotIdentity } from '../types';
 
+export interface OpenCount {
+  id: number;
+  /** Null where it covers all items. */
+  scopeItemId: number | null;
+  startedAt: string;
+  /** The ledger's newest operation. It changes whenever stock moves. */
+  newestOperation: number;
+}
+
+export type LineEntry = Omit<EnteredLine, 'id' | 'book'>;
+
+/** Every method but `open` and `start` acts on the open count. */
 export interface CountStore {
-  /** The figure entered in the open count for this identity, whether on a lot's line or a found lot's. */
-  entryFor(identity: ItemLotIdentity): Promise<number | null>;
-  /** Makes these identities "not counted" in the open count. */
-  clearEntries(identities: readonly ItemLotIdentity[]): Promise<void>;
-  /** Takes an undone operation's movements out of the baselines of open lines that were entered after it. */
+  open(): Promise<OpenCount | null>;
+  start(count: { uuid: string; scopeItemId: number | null; at: string }): Promise<void>;
+  widen(): Promise<void>;
+  discard(): Promise<void>;
+  /** Closes it as applied by this operation, and drops its blank lines. */
+  close(operationId: number, at: string): Promise<void>;
+
+  /** The line for an identity, whether a lot's or a found lot's. */
+  lineFor(identity: ItemLotIdentity): Promise<EnteredLine | null>;
+  addLines(lines: readonly LineEntry[]): Promise<void>;
+  /** With `fresh`, the lines count as entered now. */
+  updateLines(
+    lines: readonly (Pick<LineEntry, 'baseline' | 'counted' | 'unreadable'> & { id: number })[],
+    fresh: boolean,
+  ): Promise<void>;
+  removeLines(identities: readonly ItemLotIdentity[]): Promise<void>;
+  /** Takes an undone operation's movements out of the baselines of lines that were entered after it. */
   shiftBaselines(undoneOperationId: number): Promise<void>;
+
+  /** Lines that differ from the book, have moved since they were entered, or cannot be read. The rest need no work. */
+  linesToSettle(): Promise<EnteredLine[]>;
+  /** Lots in its scope that hold stock and have nothing entered. */
+  uncountedLots(): Promise<UncountedLot[]>;
 }

@@ -2,7 +2,7 @@ import type { Day } from '@/shared/utils/day';
 import { formatNumber, sumOf } from '@/shared/utils/numbers';
 
 import { Refusal } from '../refusal';
-import type { Lot } from '../types';
+import type { Lot, LotIdentity } from '../types';
 import { isExpired } from './expiry';
 import { lotName } from './lotIdentity';
 import { checkQuantity } from './quantity';
@@ -60,7 +60,7 @@ export function splitShipment(shelf: Shelf, qty: number, { fixed = [], firstLotI
   });
 }
 
-export function onlyAvailable(available: number, inLot?: Lot): Refusal {
+export function onlyAvailable(available: number, inLot?: LotIdentity): Refusal {
   const where = inLot ? ` in ${lotName(inLot)}` : '';
   return new Refusal('insufficient', `Only ${formatNumber(available)} available${where}`, { available });
 }

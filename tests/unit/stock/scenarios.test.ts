@@ -1,3 +1,4 @@
 import { testScenarios } from '../../support/scenarios';
 
 testScenarios('lots.json');
+testScenarios('counts.json');

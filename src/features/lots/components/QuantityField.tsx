@@ -6,6 +6,7 @@ import { Field, FieldError } from '@/shared/components/Field';
 import { Cluster, Column } from '@/shared/components/layout';
 import { Txt } from '@/shared/components/Txt';
 import { formatNumber } from '@/shared/utils/numbers';
+import { readBoxes, readQuantity } from '@/stock/rules/quantity';
 import type { Item } from '@/stock/types';
 
 import { BoxFields, emptyBoxes, type BoxDraft } from './BoxFields';
@@ -14,6 +15,10 @@ export interface QuantityDraft {
   qty: string;
   /** Set while the quantity is worked out from boxes. */
   boxes: BoxDraft | null;
+}
+
+export function readQuantityDraft({ qty, boxes }: QuantityDraft, least: 0 | 1 = 1) {
+  return boxes ? readBoxes(boxes, least) : readQuantity(qty, least);
 }
 
 interface Props {

@@ -1,0 +1,1 @@
+export { CountRecordScreen as default } from '@/features/count/CountRecordScreen';

@@ -1,0 +1,1 @@
+export { PastCountsScreen as default } from '@/features/count/PastCountsScreen';

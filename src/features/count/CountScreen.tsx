@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+
+import { Pending } from '@/features/shell/Pending';
+import { Button } from '@/shared/components/Button';
+import { Screen } from '@/shared/components/Screen';
+import { Blank } from '@/shared/components/states';
+import { useParams } from '@/shared/hooks/useParams';
+import { idParam } from '@/shared/utils/navigation';
+
+import { CountSheet } from './components/CountSheet';
+import { CountStart } from './components/CountStart';
+import { useCountProgress } from './hooks/useCountProgress';
+import { COUNT_LOOK } from './types';
+
+/** `/count?itemId=&lotId=` asks for a count of that item, or of all. With `sheet`, it only shows the open one, so a reload never starts another. */
+export function CountScreen() {
+  const params = useParams<'itemId' | 'lotId' | 'sheet'>();
+  const progress = useCountProgress();
+  const lotId = idParam(params.lotId);
+  if (progress === undefined) return <Pending record={progress} what="count" look={COUNT_LOOK} />;
+  if (!params.sheet) {
+    return (
+      <CountStart
+        open={progress}
+        itemId={idParam(params.itemId) ?? null}
+        lotId={lotId}
+        onReady={() => router.setParams({ sheet: 'open' })}
+      />
+    );
+  }
+  return progress ? <CountSheet key={progress.id} progress={progress} firstLotId={lotId} /> : <NoOpenCount />;
+}
+
+export function NoOpenCount() {
+  return (
+    <Screen {...COUNT_LOOK} footer={<Button label="Count all items" onPress={() => router.replace('/count')} />}>
+      <Blank icon={COUNT_LOOK.icon} title="No count is open" message="It has been applied or discarded.">
+        <Button variant="secondary" label="Past counts" onPress={() => router.replace('/count/past')} />
+      </Blank>
+    </Screen>
+  );
+}

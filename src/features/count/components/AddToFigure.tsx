@@ -1,0 +1,60 @@
+import { useState } from 'react';
+
+import { BoxFields, emptyBoxes } from '@/features/lots/components/BoxFields';
+import { Button } from '@/shared/components/Button';
+import { FieldError } from '@/shared/components/Field';
+import { Sheet } from '@/shared/components/Sheet';
+import { Txt } from '@/shared/components/Txt';
+import { formatNumber } from '@/shared/utils/numbers';
+import { valueOrFault } from '@/stock/refusal';
+import { lotCaption } from '@/stock/rules/lotIdentity';
+import { checkQuantity, readBoxes } from '@/stock/rules/quantity';
+
+import type { SheetLine } from '../data/sheet.repository';
+
+interface Props {
+  line: SheetLine;
+  onCount(total: number): void;
+  onClose(): void;
+}
+
+/** For a lot that sits in two places: 7 on the shelf + 2 × 12 in the back. */
+export function AddToFigure({ line, onCount, onClose }: Props) {
+  const [draft, setDraft] = useState(emptyBoxes(line.unitsPerBox));
+  const [added, addedFault] = valueOrFault(readBoxes(draft, 0));
+  const [total, totalFault] = added === null ? [null, null] : valueOrFault(checkQuantity((line.counted ?? 0) + added, 0));
+  const fault = addedFault ?? totalFault;
+  const terms = [
+    line.counted !== null && formatNumber(line.counted),
+    draft.boxes.trim() && `${draft.boxes} × ${draft.perBox}`,
+    draft.loose.trim(),
+  ];
+
+  function count() {
+    if (total !== null) onCount(total);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={line.counted === null ? 'Count in boxes' : `Add to ${formatNumber(line.counted)}`}
+      onClose={onClose}
+      footer={
+        <Button
+          label={total === null ? 'Count' : `Count ${formatNumber(total)} ${line.unit}`}
+          disabled={total === null}
+          onPress={count}
+        />
+      }>
+      <Txt variant="meta">{`${line.itemName} · ${lotCaption(line)}`}</Txt>
+      <BoxFields value={draft} onChange={setDraft} />
+      {fault ? (
+        <FieldError>{fault}</FieldError>
+      ) : (
+        <Txt variant="figure" aria-live="polite">
+          {total === null ? ' ' : `${terms.filter(Boolean).join(' + ')} = ${formatNumber(total)}`}
+        </Txt>
+      )}
+    </Sheet>
+  );
+}

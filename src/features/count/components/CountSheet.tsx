@@ -1,0 +1,141 @@
+import { router } from 'expo-router';
+import { useRef, useState } from 'react';
+import { Keyboard, type FlatList, type TextInput } from 'react-native';
+
+import { useLedger } from '@/providers/LedgerProvider';
+import { Button, IconButton } from '@/shared/components/Button';
+import { ChipChoice } from '@/shared/components/Chip';
+import { attempt } from '@/shared/components/dialog';
+import { SearchField } from '@/shared/components/Field';
+import { Cluster, SectionTitle } from '@/shared/components/layout';
+import { PagedList } from '@/shared/components/PagedList';
+import { Screen } from '@/shared/components/Screen';
+import { Blank, Progress } from '@/shared/components/states';
+import { toast } from '@/shared/components/toast';
+import { goBack } from '@/shared/utils/navigation';
+import { removeLine } from '@/stock/commands/countEntry';
+import { discardCount } from '@/stock/commands/countSession';
+import { identityKey } from '@/stock/rules/lotIdentity';
+
+import { confirmDiscard } from '../confirmDiscard';
+import type { CountProgress, SheetFilter, SheetLine } from '../data/sheet.repository';
+import { progressWords } from '../hooks/useCountProgress';
+import { useSheet } from '../hooks/useSheet';
+import { COUNT_LOOK } from '../types';
+import { AddToFigure } from './AddToFigure';
+import { FoundLot, type FoundLotStart } from './FoundLot';
+import { SheetRow } from './SheetRow';
+
+const FILTERS: { value: SheetFilter; label: string }[] = [
+  { value: 'all', label: 'All' },
+  { value: 'uncounted', label: 'Not counted' },
+  { value: 'differences', label: 'Differences' },
+];
+
+const BLANKS: Record<SheetFilter | 'search', { title: string; message: string }> = {
+  all: { title: 'No lot holds stock', message: 'If there is stock on the shelf, add it as a found lot.' },
+  uncounted: { title: 'Every lot is counted', message: 'Tap Review to see the differences.' },
+  differences: { title: 'No differences so far', message: 'Lots whose count differs from the book show here.' },
+  search: { title: 'Nothing found', message: 'If it is on the shelf, add it as a found lot.' },
+};
+
+export function CountSheet({ progress, firstLotId }: { progress: CountProgress; firstLotId?: number }) {
+  const ledger = useLedger();
+  const { view, setView, pages, unsaved, showStored, type, countAnew } = useSheet(progress, firstLotId);
+  const [adding, setAdding] = useState<SheetLine | null>(null);
+  const [finding, setFinding] = useState<FoundLotStart | null>(null);
+  const list = useRef<FlatList<SheetLine>>(null);
+  const inputs = useRef(new Map<string, TextInput>());
+  const { filter, search, atLotId } = view;
+
+  function focusAfter(index: number) {
+    const next = pages.rows?.[index + 1];
+    if (!next) return Keyboard.dismiss();
+    inputs.current.get(identityKey(next))?.focus();
+    list.current?.scrollToIndex({ index: index + 1, viewPosition: 0.4, animated: false });
+  }
+
+  function review() {
+    Keyboard.dismiss();
+    router.push('/count/review');
+  }
+
+  const discard = () =>
+    attempt('The count was not discarded', async () => {
+      if (!(await confirmDiscard(progress))) return;
+      await discardCount(ledger);
+      toast('The count was discarded.');
+      goBack();
+    });
+
+  return (
+    <Screen
+      list
+      {...COUNT_LOOK}
+      subtitle={progress.scopeName ?? 'All items'}
+      action={<IconButton onHeader icon="delete-outline" label="Discard count" onPress={discard} />}
+      toolbar={
+        <SearchField
+          label="Search the sheet"
+          placeholder="Item, barcode or lot"
+          value={search}
+          onChangeText={(text) => setView({ filter, search: text })}
+        />
+      }
+      error={Object.values(unsaved).find(Boolean)}
+      footer={
+        <>
+          <Progress label={progressWords(progress)} done={progress.countedLots} total={progress.sheetLots} />
+          <Cluster>
+            <Button
+              grow
+              variant="secondary"
+              icon="plus"
+              label="Found lot"
+              onPress={() => setFinding({ itemId: progress.scopeItemId })}
+            />
+            <Button grow label="Review" onPress={review} />
+          </Cluster>
+        </>
+      }>
+      <PagedList<SheetLine>
+        {...pages}
+        ref={list}
+        startOver={`${filter} ${atLotId} ${search}`}
+        header={
+          <>
+            <ChipChoice label="Show" options={FILTERS} value={filter} onChange={(next) => setView({ filter: next, search })} />
+            {atLotId !== undefined && (pages.rows?.length ?? Infinity) < progress.sheetLots && (
+              <Button
+                compact
+                variant="quiet"
+                icon="arrow-up"
+                label="Show the sheet from its top"
+                onPress={() => setView({ filter, search })}
+              />
+            )}
+          </>
+        }
+        keyOf={identityKey}
+        groupOf={(line) => line.itemId}
+        renderGroupTitle={(line) => <SectionTitle>{line.itemName}</SectionTitle>}
+        renderRow={(line, index) => (
+          <SheetRow
+            line={line}
+            unsaved={unsaved[identityKey(line)] !== undefined}
+            wanted={line.lotId === atLotId}
+            inputs={inputs}
+            onType={(text) => type(line, text)}
+            onMatch={() => countAnew(line, line.book)}
+            onAdd={() => setAdding(line)}
+            onRemove={() => attempt('The lot was not removed', () => removeLine(ledger, line))}
+            onNext={() => focusAfter(index)}
+          />
+        )}
+        empty={<Blank icon={COUNT_LOOK.icon} {...BLANKS[search.trim() ? 'search' : filter]} />}
+      />
+      {adding && <AddToFigure line={adding} onCount={(total) => type(adding, String(total))} onClose={() => setAdding(null)} />}
+      {finding && <FoundLot start={finding} onCounted={showStored} onClose={() => setFinding(null)} />}
+    </Screen>
+  );
+}

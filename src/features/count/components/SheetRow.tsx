@@ -1,0 +1,114 @@
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import { IconButton } from '@/shared/components/Button';
+import { Field, FieldError } from '@/shared/components/Field';
+import { Cluster, Column, Line } from '@/shared/components/layout';
+import { Panel } from '@/shared/components/Panel';
+import { Pill } from '@/shared/components/Pill';
+import { Txt } from '@/shared/components/Txt';
+import { formatNumber, formatSigned } from '@/shared/utils/numbers';
+import { valueOrFault } from '@/stock/refusal';
+import { movedSince } from '@/stock/rules/count';
+import { identityKey, lotCaption } from '@/stock/rules/lotIdentity';
+import { readQuantity } from '@/stock/rules/quantity';
+
+import type { SheetLine } from '../data/sheet.repository';
+import { DifferencePill } from './DifferencePill';
+
+/** Longer than any quantity, so that an oversized one is told so and not cut short. */
+const MAX_TYPED = 20;
+
+interface Props {
+  line: SheetLine;
+  /** What the row shows could not be stored. */
+  unsaved: boolean;
+  /** The sheet was opened at this lot. */
+  wanted: boolean;
+  /** The inputs on the sheet, by lot, so that Next can find the following one. */
+  inputs: RefObject<Map<string, TextInput>>;
+  onType(text: string): void;
+  onMatch(): void;
+  onAdd(): void;
+  onRemove(): void;
+  onNext(): void;
+}
+
+export function SheetRow({ line, unsaved, wanted, inputs, onType, onMatch, onAdd, onRemove, onNext }: Props) {
+  // Keys show at once, ahead of the database. Once the field is left and the stored line has changed, that takes over.
+  const [typed, setTyped] = useState<{ text: string; over: SheetLine; editing: boolean } | null>(null);
+  const text = typed && (typed.editing || typed.over === line) ? typed.text : (line.unreadable ?? String(line.counted ?? ''));
+  const [counted, fault] = valueOrFault(readQuantity(text, 0));
+  const moved = counted === null ? 0 : movedSince(line);
+  const name = `${line.itemName}, ${lotCaption(line)}`;
+
+  const key = identityKey(line);
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    const known = inputs.current;
+    if (input.current) known.set(key, input.current);
+    return () => void known.delete(key);
+  }, [inputs, key]);
+  useEffect(() => void (wanted && input.current?.focus()), [wanted]);
+
+  const instead = (action: () => void) => () => {
+    setTyped(null);
+    action();
+  };
+
+  return (
+    <Panel testID="count-row">
+      <Cluster spread gap="xs">
+        <Txt variant="strong">{lotCaption(line)}</Txt>
+        {unsaved ? (
+          <Pill tone="danger" label="Not saved" />
+        ) : moved !== 0 ? (
+          <Pill tone="warning" label={`Moved ${formatSigned(moved)} since counted`} />
+        ) : (
+          counted !== null && <DifferencePill difference={counted - line.book} />
+        )}
+      </Cluster>
+      <Cluster>
+        <Column gap="xxs" style={styles.book}>
+          <Txt variant="meta">{line.lotId === null ? 'Found lot' : `Book ${formatNumber(line.book)} ${line.unit}`}</Txt>
+          {line.changed === 1 && moved === 0 && <Txt variant="small">Changed since the count began</Txt>}
+        </Column>
+        <Line gap="sm">
+          <IconButton icon="calculator-variant-outline" label={`Add boxes or units: ${name}`} onPress={instead(onAdd)} />
+          {line.lotId === null ? (
+            <IconButton icon="close" label={`Remove: ${name}`} onPress={onRemove} />
+          ) : (
+            <IconButton icon="check" label={`Matches the book: ${name}`} onPress={instead(onMatch)} />
+          )}
+          <View style={text.length > 5 ? styles.longInput : styles.input}>
+            <Field
+              large
+              hideLabel
+              selectTextOnFocus
+              ref={input}
+              label={`Counted: ${name}`}
+              inputMode="numeric"
+              enterKeyHint="next"
+              submitBehavior="submit"
+              maxLength={MAX_TYPED}
+              value={text}
+              onChangeText={(next) => {
+                setTyped({ text: next, over: line, editing: true });
+                onType(next);
+              }}
+              onBlur={() => setTyped((current) => current && { ...current, editing: false })}
+              onSubmitEditing={onNext}
+            />
+          </View>
+        </Line>
+      </Cluster>
+      {fault && <FieldError>{fault}</FieldError>}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  book: { flexGrow: 1, flexBasis: 56, minWidth: 'auto' },
+  input: { width: 88 },
+  longInput: { width: 148 },
+});

@@ -1,0 +1,71 @@
+import { cleanLine } from '@/shared/utils/text';
+
+import type { Ledger } from '../ports';
+import { stockInRefusal } from '../posting';
+import { accepted, found, Refusal } from '../refusal';
+import { hasEntry, type CountLine, type EnteredLine } from '../rules/count';
+import { checkIdentity } from '../rules/lotIdentity';
+import { checkQuantity, readQuantity } from '../rules/quantity';
+import type { ItemLotIdentity } from '../types';
+import { inOpenCount } from './countSession';
+
+type Figure = Pick<CountLine, 'counted' | 'unreadable'>;
+
+/** Stores a line's figure. An identity that no lot has is a found lot. Only a `fresh` count, or one after a blank, takes a new baseline. */
+function enter(ledger: Ledger, given: ItemLotIdentity, figure: Figure, fresh: boolean): Promise<CountLine> {
+  return inOpenCount(ledger, async (tx) => {
+    if (figure.counted !== null) accepted(checkQuantity(figure.counted, 0));
+    const identity = { itemId: given.itemId, ...accepted(checkIdentity(given)) };
+    const [lot] = await tx.lots.byIdentities([identity]);
+    const book = lot?.qty ?? 0;
+    const refusal = stockInRefusal(found(await tx.items.byId(identity.itemId), 'item'), identity);
+    if (refusal && (figure.counted ?? 0) > book) throw refusal;
+
+    const earlier = await tx.counts.lineFor(identity);
+    const kept = !fresh && hasEntry(earlier) ? earlier : null;
+    const line = { ...identity, ...figure, lotId: lot?.id ?? null, book, baseline: kept?.baseline ?? book };
+    if (earlier) await tx.counts.updateLines([{ ...line, id: earlier.id }], kept === null);
+    else await tx.counts.addLines([line]);
+    return line;
+  });
+}
+
+/** A new count of the lot, made now. Null makes it "not counted". */
+export function enterCount(ledger: Ledger, lot: ItemLotIdentity, counted: number | null): Promise<CountLine> {
+  return enter(ledger, lot, { counted, unreadable: null }, true);
+}
+
+/**
+ * Stores a row's text as it is typed, keeping the line's baseline. Text that is no quantity is stored too, in place of
+ * the figure: otherwise "1.5" would leave the 1 that was typed on the way to it.
+ */
+export function typeCount(ledger: Ledger, lot: ItemLotIdentity, text: string): Promise<CountLine> {
+  const reading = readQuantity(text, 0);
+  const figure =
+    reading instanceof Refusal ? { counted: null, unreadable: cleanLine(text) } : { counted: reading, unreadable: null };
+  return enter(ledger, lot, figure, false);
+}
+
+/** "Count again": blanks these lines, and leaves them on the sheet. */
+export function blankLines(ledger: Ledger, lines: readonly EnteredLine[]): Promise<void> {
+  return inOpenCount(ledger, (tx) =>
+    tx.counts.updateLines(
+      lines.map(({ id, book }) => ({ id, baseline: book, counted: null, unreadable: null })),
+      true,
+    ),
+  );
+}
+
+/** Takes a found lot off the sheet. */
+export function removeLine(ledger: Ledger, lot: ItemLotIdentity): Promise<void> {
+  return inOpenCount(ledger, (tx) => tx.counts.removeLines([lot]));
+}
+
+/** Makes sure that a lot is on the sheet, though it is empty or outside the count's scope. */
+export function listLot(ledger: Ledger, lotId: number): Promise<void> {
+  return inOpenCount(ledger, async (tx) => {
+    const lot = found((await tx.lots.byIds([lotId]))[0], 'lot');
+    if (await tx.counts.lineFor(lot)) return;
+    await tx.counts.addLines([{ ...lot, lotId, baseline: lot.qty, counted: null, unreadable: null }]);
+  });
+}
