@@ -27,14 +27,16 @@ export interface Database {
   onChange(listener: () => void): () => void;
 }
 
-/** SQLite failed. The message names the cause. */
+/** SQLite or a file failed. The message names the cause. */
 export class StorageError extends Error {
   constructor(cause: unknown) {
     const detail = messageOf(cause);
     // Android garbles SQLite's error code, so the text is the only sign of a full disk.
-    const advice = /disk is full|quota/i.test(detail)
+    const advice = /disk is full|quota|no space left|out of space|enough space/i.test(detail)
       ? 'The storage is full. Free some space and try again.'
-      : 'The storage reported a fault.';
+      : /disk I\/O error/.test(detail)
+        ? 'The storage could not be written, and may be full. Free some space and try again.'
+        : 'The storage reported a fault.';
     super(`${advice} (${detail})`, { cause });
     this.name = 'StorageError';
   }

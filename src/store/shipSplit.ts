@@ -19,6 +19,8 @@ export interface SplitActions {
   setRow(lotId: number, text: string): void;
   /** Takes the whole shipment from one lot, as far as the lot goes. Without a quantity yet, ships all of the lot. */
   takeAllFrom(lot: Lot, qty: number | null): void;
+  /** A scanned lot is filled first. One that was scanned before it keeps what it gave, unless that was everything. */
+  putFirst(lot: Lot, earlier?: { lot: Lot; qty: number }): void;
   /** Moves a row's quantity onto another lot, which already gives `toQty`. */
   swap(from: Lot, fromQty: number, to: Lot, toQty: number): void;
 }
@@ -31,6 +33,12 @@ export function createSplitStore(initial: SplitDraft) {
     setRow: (lotId, text) => set(({ setRows }) => ({ setRows: { ...setRows, [lotId]: text } })),
     takeAllFrom: (lot, qty) =>
       set({ qty: String(qty ?? lot.qty), setRows: { [lot.id]: String(Math.min(qty ?? lot.qty, lot.qty)) } }),
+    putFirst: (lot, earlier) =>
+      set(({ setRows, qty }) => {
+        const kept = earlier && earlier.qty > 0 && earlier.qty < Number(qty) ? { [earlier.lot.id]: String(earlier.qty) } : {};
+        const { [lot.id]: _, ...others } = { ...kept, ...setRows };
+        return { firstLotId: lot.id, setRows: others, scanned: true };
+      }),
     swap: (from, fromQty, to, toQty) =>
       set(({ setRows }) => ({ setRows: { ...setRows, [from.id]: '0', [to.id]: String(Math.min(fromQty + toQty, to.qty)) } })),
   }));

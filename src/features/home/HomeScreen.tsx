@@ -55,6 +55,7 @@ function Overview({ counts }: { counts: HomeCounts }) {
           onPress={() => router.push('/count')}
         />
         <Row icon="history" title="Past counts" onPress={() => router.push('/count/past')} />
+        <Row icon="chart-bar" title="Reports" meta="In, out, waste and turnover" onPress={() => router.push('/reports')} />
       </Card>
     </>
   );

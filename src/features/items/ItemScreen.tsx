@@ -11,6 +11,7 @@ import { useRead } from '@/providers/reads';
 import { Button, IconButton } from '@/shared/components/Button';
 import { attempt } from '@/shared/components/dialog';
 import { Card, Cluster, SectionTitle } from '@/shared/components/layout';
+import { Row } from '@/shared/components/Row';
 import { Screen } from '@/shared/components/Screen';
 import { Txt } from '@/shared/components/Txt';
 import { useAction } from '@/shared/hooks/useAction';
@@ -84,6 +85,15 @@ function ItemPage({ itemId }: { itemId: number }) {
               label="Count"
               onPress={() => router.push({ pathname: '/count', params: { itemId } })}
             />
+            <Button
+              compact
+              grow
+              variant="secondary"
+              icon="qrcode"
+              label="Print labels"
+              disabled={lots.length === 0}
+              onPress={() => router.push({ pathname: '/labels', params: { itemId } })}
+            />
           </Cluster>
         )}
         <SectionTitle>Lots</SectionTitle>
@@ -105,6 +115,13 @@ function ItemPage({ itemId }: { itemId: number }) {
         {hasMoreLots && (
           <Button compact variant="quiet" label="Show more lots" onPress={() => setLotLimit(lotLimit + LOTS_PER_TAP)} />
         )}
+        <Card flush>
+          <Row
+            icon="chart-bar"
+            title="Report for this item"
+            onPress={() => router.push({ pathname: '/reports', params: { itemId } })}
+          />
+        </Card>
       </HistoryList>
     </Screen>
   );

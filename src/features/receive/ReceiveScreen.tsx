@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { ChooseItemScreen } from '@/features/items/ChooseItemScreen';
 import { draftOfExpiry, UNSET_EXPIRY } from '@/features/lots/expiryDraft';
+import { ScanFillButton } from '@/features/scan/components/ScanFillButton';
 import { Pending } from '@/features/shell/Pending';
 import { useRead } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';
@@ -36,6 +37,13 @@ export function ReceiveScreen() {
     <ChooseItemScreen
       look={RECEIVE_LOOK}
       onChoose={(item) => router.setParams({ itemId: item.id })}
+      accessory={
+        <ScanFillButton
+          onFill={({ itemId: scanned, lotNo, expiry }) =>
+            router.setParams({ itemId: scanned, lotNo, expiry: expiry ?? undefined, source: 'SCAN' })
+          }
+        />
+      }
       header={
         <Button
           compact

@@ -1,5 +1,8 @@
 import { WARNING_WINDOWS } from '@/config/limits';
 import { changeSettings } from '@/database/stores/settings';
+import { ImportExportSettings } from '@/features/import/components/ImportExportSettings';
+import { NoticeSettings } from '@/features/notifications/components/NoticeSettings';
+import { PrivacyNote } from '@/features/privacy/PrivacyNote';
 import { useSettings } from '@/providers/CalendarProvider';
 import { useLedger } from '@/providers/LedgerProvider';
 import { ChipChoice } from '@/shared/components/Chip';
@@ -30,6 +33,11 @@ export function SettingsScreen() {
           onChange={(days) => attempt('The setting was not saved', () => changeSettings(database, { warnDays: days }))}
         />
       </Card>
+      <NoticeSettings />
+      <SectionTitle>Spreadsheets</SectionTitle>
+      <ImportExportSettings />
+      <SectionTitle>Privacy</SectionTitle>
+      <PrivacyNote />
       <SectionTitle>What this app does not do</SectionTitle>
       <Card>
         <Txt variant="meta">{NOT_PROVIDED.map((thing) => `• ${thing}`).join('\n')}</Txt>

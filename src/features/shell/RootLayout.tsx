@@ -1,6 +1,7 @@
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 
+import { NoticeKeeper } from '@/features/notifications/NoticeKeeper';
 import { AppProviders } from '@/providers/AppProviders';
 import { FailureScreen } from '@/providers/FailureScreen';
 import { DialogHost } from '@/shared/components/dialog';
@@ -10,6 +11,7 @@ export function RootLayout() {
     <AppProviders>
       <StatusBar style="light" />
       <Stack screenOptions={{ headerShown: false }} />
+      <NoticeKeeper />
       <DialogHost />
     </AppProviders>
   );

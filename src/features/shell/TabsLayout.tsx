@@ -8,6 +8,7 @@ export function TabsLayout() {
   const looks: TabLook[] = [
     { route: 'index', label: 'Home', hue: 'indigo', icon: 'home-outline', activeIcon: 'home' },
     { route: 'items', label: 'Items', hue: 'sky', icon: 'archive-outline', activeIcon: 'archive', badge: counts?.lowItems },
+    { route: 'scan', label: 'Scan', hue: 'emerald', icon: 'line-scan', activeIcon: 'barcode-scan' },
     {
       route: 'expiring',
       label: 'Expiring',

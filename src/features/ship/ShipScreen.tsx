@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import type { BookedLine } from '@/features/history/data/history.repository';
 import { ChooseItemScreen } from '@/features/items/ChooseItemScreen';
+import { ScanFillButton } from '@/features/scan/components/ScanFillButton';
 import { Pending } from '@/features/shell/Pending';
 import { useToday } from '@/providers/CalendarProvider';
 import { useRead } from '@/providers/reads';
@@ -35,7 +36,13 @@ export function ShipScreen() {
   const params: Params = useParams();
   const itemId = idParam(params.itemId);
   if (itemId !== undefined) return <Shipment key={itemId} itemId={itemId} params={params} />;
-  return <ChooseItemScreen look={SHIP_LOOK} onChoose={(item) => router.setParams({ itemId: item.id })} />;
+  return (
+    <ChooseItemScreen
+      look={SHIP_LOOK}
+      onChoose={(item) => router.setParams({ itemId: item.id })}
+      accessory={<ScanFillButton onFill={(code) => router.setParams({ itemId: code.itemId, source: 'SCAN' })} />}
+    />
+  );
 }
 
 function Shipment({ itemId, params }: { itemId: number; params: Params }) {

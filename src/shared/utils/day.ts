@@ -20,8 +20,10 @@ export function startOfDay(day: Day): Date {
 
 /** The day with these parts, or null where the calendar has none. Months count from 1. */
 export function calendarDay(year: number, month: number, date: number): Day | null {
-  const day = `${String(year).padStart(4, '0')}-${String(month).padStart(2, '0')}-${String(date).padStart(2, '0')}`;
-  return dayjs.utc(day).format(DAY_FORMAT) === day ? day : null;
+  // A date that the month lacks rolls over into another. An import checks thousands, so this does without dayjs.
+  const instant = new Date(Date.UTC(year, month - 1, date));
+  const exists = instant.getUTCFullYear() === year && instant.getUTCMonth() === month - 1 && instant.getUTCDate() === date;
+  return exists && year <= 9999 ? instant.toISOString().slice(0, 10) : null;
 }
 
 export function lastDayOfMonth(year: number, month: number): Day | null {

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { Keyboard, type FlatList, type TextInput } from 'react-native';
 
+import { ScanLotButton } from '@/features/scan/components/ScanLotButton';
 import { useLedger } from '@/providers/LedgerProvider';
 import { Button, IconButton } from '@/shared/components/Button';
 import { ChipChoice } from '@/shared/components/Chip';
@@ -13,9 +14,10 @@ import { Screen } from '@/shared/components/Screen';
 import { Blank, Progress } from '@/shared/components/states';
 import { toast } from '@/shared/components/toast';
 import { goBack } from '@/shared/utils/navigation';
-import { removeLine } from '@/stock/commands/countEntry';
+import { listLot, removeLine } from '@/stock/commands/countEntry';
 import { discardCount } from '@/stock/commands/countSession';
 import { identityKey } from '@/stock/rules/lotIdentity';
+import type { Lot } from '@/stock/types';
 
 import { confirmDiscard } from '../confirmDiscard';
 import type { CountProgress, SheetFilter, SheetLine } from '../data/sheet.repository';
@@ -60,6 +62,12 @@ export function CountSheet({ progress, firstLotId }: { progress: CountProgress; 
     router.push('/count/review');
   }
 
+  const openAt = (lot: Lot) =>
+    attempt('The lot could not be opened', async () => {
+      await listLot(ledger, lot.id);
+      setView({ filter: 'all', search: '', atLotId: lot.id });
+    });
+
   const discard = () =>
     attempt('The count was not discarded', async () => {
       if (!(await confirmDiscard(progress))) return;
@@ -80,6 +88,7 @@ export function CountSheet({ progress, firstLotId }: { progress: CountProgress; 
           placeholder="Item, barcode or lot"
           value={search}
           onChangeText={(text) => setView({ filter, search: text })}
+          accessory={<ScanLotButton onLot={openAt} onUnknownLot={setFinding} />}
         />
       }
       error={Object.values(unsaved).find(Boolean)}

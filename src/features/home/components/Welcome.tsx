@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { useImportFile } from '@/features/import/hooks/useImportFile';
 import { SAMPLE_STOCK } from '@/features/sample/sampleStock';
 import { useLedger } from '@/providers/LedgerProvider';
 import { Button } from '@/shared/components/Button';
@@ -10,12 +11,14 @@ import { loadSamples } from '@/stock/commands/samples';
 /** Home before there is any item. */
 export function Welcome() {
   const ledger = useLedger();
+  const importFile = useImportFile();
   return (
     <Blank
       icon="basket-outline"
       title="Start your stock ledger"
       message="Each delivery is kept as a lot, and the earliest expiry ships first. It all stays on this phone, with no account.">
       <Button icon="plus" label="Add item" onPress={() => router.push('/item/edit')} />
+      <Button variant="secondary" icon="file-import-outline" label="Import file" onPress={importFile} />
       <Button
         variant="secondary"
         icon="flask-outline"

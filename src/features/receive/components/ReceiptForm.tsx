@@ -5,6 +5,7 @@ import { LotIdentityFields } from '@/features/lots/components/LotIdentityFields'
 import { LotRow } from '@/features/lots/components/LotRow';
 import { QuantityField } from '@/features/lots/components/QuantityField';
 import { draftOfExpiry } from '@/features/lots/expiryDraft';
+import { ScanFillButton } from '@/features/scan/components/ScanFillButton';
 import { Button } from '@/shared/components/Button';
 import { Field } from '@/shared/components/Field';
 import { Card, Cluster } from '@/shared/components/layout';
@@ -27,7 +28,7 @@ function outcomeOf(item: Item, exact: Lot | null, qty: number | null): string {
 
 export function ReceiptForm(options: ReceiptOptions) {
   const { item, lockedLot, initial } = options;
-  const { draft, change, reading, matches, save, fromScan } = useReceipt(options);
+  const { draft, change, reading, matches, save, fromScan, fill } = useReceipt(options);
   const quantity = useRef<TextInput>(null);
   const asksForLot = item.lotTracking && !lockedLot;
   const startsAtLot = asksForLot && initial.lotNo === '' && initial.expiry.digits === '' && !initial.expiry.none;
@@ -84,6 +85,7 @@ export function ReceiptForm(options: ReceiptOptions) {
             value={draft}
             onChange={change}
             autoFocus={startsAtLot}
+            accessory={<ScanFillButton itemId={item.id} onFill={fill} />}
             onDone={() => quantity.current?.focus()}
           />
         )}

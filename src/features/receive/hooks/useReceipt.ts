@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { useUndo } from '@/features/history/hooks/useUndo';
+import { draftOfExpiry } from '@/features/lots/expiryDraft';
+import type { ScannedFill } from '@/features/scan/inForms';
 import { useBookingKey, useLedger } from '@/providers/LedgerProvider';
 import { useRead } from '@/providers/reads';
 import { useAction } from '@/shared/hooks/useAction';
@@ -63,5 +65,11 @@ export function useReceipt({ item, initial, scanned, onAnotherLot }: ReceiptOpti
     save.clear();
   }
 
-  return { draft, change, reading, matches, save, fromScan, markScanned: () => setFromScan(true) };
+  /** Takes what a code holds, and leaves the rest as typed. */
+  function fill(code: ScannedFill) {
+    change({ lotNo: code.lotNo ?? lotNo, expiry: code.expiry === undefined ? draft.expiry : draftOfExpiry(code.expiry) });
+    setFromScan(true);
+  }
+
+  return { draft, change, reading, matches, save, fromScan, fill };
 }

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 
+import { ScanLotButton } from '@/features/scan/components/ScanLotButton';
 import { useToday } from '@/providers/CalendarProvider';
 import { Button } from '@/shared/components/Button';
 import { Chip } from '@/shared/components/Chip';
+import { tell } from '@/shared/components/dialog';
 import { Field } from '@/shared/components/Field';
 import { Card, Cluster } from '@/shared/components/layout';
 import { Notice } from '@/shared/components/Notice';
@@ -11,6 +13,7 @@ import { Screen } from '@/shared/components/Screen';
 import { Txt } from '@/shared/components/Txt';
 import { formatNumber } from '@/shared/utils/numbers';
 import { isExpired } from '@/stock/rules/expiry';
+import { lotName } from '@/stock/rules/lotIdentity';
 import type { Lot } from '@/stock/types';
 
 import { useShipment, type ShipmentOptions } from '../hooks/useShipment';
@@ -49,6 +52,15 @@ export function ShipForm(options: ShipmentOptions) {
     setChoosing(null);
   }
 
+  function pickScanned(lot: Lot) {
+    if (lot.qty === 0)
+      return void tell('This lot is empty', `The book has no stock in ${lotName(lot)}. If it is on the shelf, count it first.`);
+    draft.putFirst(
+      lot,
+      view.rows.find((row) => row.lot.id === draft.firstLotId),
+    );
+  }
+
   const quantity = (
     <Field
       large
@@ -61,6 +73,7 @@ export function ShipForm(options: ShipmentOptions) {
       value={draft.qty}
       error={view.qtyError}
       onChangeText={(qty) => draft.change({ qty })}
+      accessory={!draft.locked && <ScanLotButton itemId={item.id} onLot={pickScanned} />}
     />
   );
 
