@@ -1,0 +1,106 @@
+import assert from 'node:assert/strict';
+
+import { StorageError } from '@/database/connection';
+import { readProgress, readSheetPage } from '@/features/count/data/sheet.repository';
+import { localDay } from '@/shared/utils/day';
+import { Refusal } from '@/stock/refusal';
+
+import { seededRandom } from '../../../tools/seededRandom';
+import { faultInjector, openShop } from '../shop';
+import { drawCommand, RUN } from './commands';
+import { createModel } from './model';
+
+const BROKEN_INVARIANTS = `
+  SELECT 'lot is not the sum of its movements' AS fault, id FROM lots l WHERE qty <> (SELECT total(qty) FROM movements WHERE lot_id = l.id)
+  UNION ALL SELECT 'item is not the sum of its lots', id FROM items i WHERE on_hand <> (SELECT total(qty) FROM lots WHERE item_id = i.id)
+  UNION ALL SELECT 'two lots share an identity', min(id) FROM lots GROUP BY item_id, lot_no, expiry HAVING count(*) > 1
+  UNION ALL SELECT 'stock where none may be', l.id FROM lots l JOIN items i ON i.id = l.item_id
+    WHERE l.qty > 0 AND (i.archived OR (NOT i.lot_tracking AND (l.lot_no <> '' OR l.expiry IS NOT NULL)))`;
+
+async function compare(shop, model) {
+  assert.deepEqual(await shop.rows(BROKEN_INVARIANTS), []);
+  assert.deepEqual(
+    (await shop.rows('SELECT id, item_id, lot_no, expiry, qty, merged_into FROM lots ORDER BY id')).map(Object.values),
+    model.lots.map((lot) => [lot.id, lot.itemId, lot.lotNo, lot.expiry, lot.qty, lot.mergedInto]),
+  );
+  const last = model.operations.at(-1);
+  if (last?.proposed) {
+    const stored = await shop.rows(
+      'SELECT proposed_lot_id AS id FROM movements WHERE operation_id = ? ORDER BY movements.id',
+      last.id,
+    );
+    assert.deepEqual(
+      stored.map((row) => row.id),
+      last.proposed,
+    );
+  }
+  const progress = await shop.read(readProgress);
+  assert.deepEqual(
+    progress && { countedLots: progress.countedLots, sheetLots: progress.sheetLots },
+    model.count && model.progress(),
+  );
+  if (!progress) return;
+  const query = { scopeItemId: progress.scopeItemId, filter: 'all', search: '' };
+  const sheet = [];
+  for (let page; page?.length !== 0; sheet.push(...page))
+    page = await shop.read((sql) => readSheetPage(sql, query, sheet.at(-1) ?? null));
+  assert.equal(sheet.length, progress.sheetLots);
+}
+
+const outcomeOf = (running) =>
+  running.then(
+    () => undefined,
+    (error) => (error instanceof Refusal ? error.code : Promise.reject(error)),
+  );
+
+/** Fails the command at its first statement, then its second and so on, until it gets through. Each failure must change nothing. */
+async function runThroughFaults(shop, faults, run, seen) {
+  const before = await shop.dump();
+  for (let statement = 0; ; statement++) {
+    faults.failAfter(statement);
+    const outcome = await outcomeOf(run()).catch((error) => error);
+    faults.heal();
+    if (!(outcome instanceof Error)) return outcome;
+    assert.ok(outcome instanceof StorageError && /storage is full/.test(outcome.message), outcome);
+    assert.deepEqual(await shop.dump(), before);
+    seen.add('failed write');
+  }
+}
+
+/** Runs random commands through the app and the model, and throws where they disagree. `seen` names each outcome that came up. */
+export async function runSimulation({ seed, steps }) {
+  const random = seededRandom(seed);
+  const faults = faultInjector();
+  const shop = await openShop({ wrapDriver: faults.wrap });
+  const model = createModel();
+  const seen = new Set();
+  for (const name of ['Olive oil', 'Tahini', 'Kimchi', 'Miso', 'Feta'])
+    model.items.push({ id: await shop.stock(name), tracked: true, archived: false });
+
+  for (let step = 0; step < steps;) {
+    shop.clock.set(new Date(shop.clock.now().getTime() + 1000 + random(12 * 3_600_000)));
+    model.today = localDay(shop.clock.now());
+    // The model runs ahead, so several commands can be sent at once without waiting for each other.
+    const batch = Array.from({ length: random(4) === 0 ? 2 + random(3) : 1 }, () => {
+      const [name, request] = drawCommand(model, random);
+      return { name, request, refusal: model.rules[name](request), run: () => RUN[name](shop.ledger, request) };
+    });
+    step += batch.length;
+    try {
+      const faulty = batch.length === 1 && random(20) === 0;
+      const outcomes = faulty
+        ? [await runThroughFaults(shop, faults, batch[0].run, seen)]
+        : await Promise.all(batch.map(({ run }) => outcomeOf(run())));
+      assert.deepEqual(
+        outcomes,
+        batch.map(({ refusal }) => refusal),
+      );
+      await compare(shop, model);
+    } catch (error) {
+      error.message = `Seed ${seed}, step ${step}: ${JSON.stringify(batch)}\n${error.message}`;
+      throw error;
+    }
+    for (const { name, refusal } of batch) seen.add(`${name} ${refusal ?? 'done'}`);
+  }
+  return { shop, seen };
+}
