@@ -23,8 +23,9 @@ export async function inBulk<Row = never>(
 
 /** A subquery that gives `?1`, a JSON list of rows, as a table with these column names. */
 export function jsonRows(columns: string): string {
-  const fields = columns.split(/,\s*/).map((name, index) => `value ->> ${index} AS ${name}`);
-  return `(SELECT ${fields.join(', ')} FROM json_each(?1))`;
+  const fields = columns.split(/,\s*/).map((name, index) => `row ->> '$[${index}]' AS ${name}`);
+  // The OFFSET keeps SQLite from folding the two queries into one, which would parse the row again for every column.
+  return `(SELECT ${fields.join(', ')} FROM (SELECT jsonb(value) AS row FROM json_each(?1) LIMIT -1 OFFSET 0))`;
 }
 
 /** The keys from `INSERT … RETURNING id`, in the order of the inserted rows. SQLite hands keys out in that order, but may return them in any. */

@@ -15,16 +15,23 @@ import { openLedger } from './openLedger';
 
 void SplashScreen.preventAutoHideAsync();
 
+interface Props {
+  /** Runs once the database is open, before any screen shows. */
+  prepare(ledger: SqlLedger): Promise<unknown>;
+  children: ReactNode;
+}
+
 /** Holds the splash until the database is open, so that no screen can show figures that are not yet there. */
-export function AppProviders({ children }: { children: ReactNode }) {
+export function AppProviders({ prepare, children }: Props) {
   const [opened, setOpened] = useState<PromiseSettledResult<SqlLedger>>();
   useEffect(() => {
     const fonts = loadAsync({ Figtree_400Regular, Figtree_600SemiBold, Figtree_700Bold, ...ICON_FONT });
-    void Promise.allSettled([openLedger(), fonts]).then(([ledger]) => {
+    const opening = openLedger().then((ledger) => prepare(ledger).then(() => ledger));
+    void Promise.allSettled([opening, fonts]).then(([ledger]) => {
       setOpened(ledger);
       SplashScreen.hide();
     });
-  }, []);
+  }, [prepare]);
 
   if (!opened) return null;
   if (opened.status === 'rejected') return <FailureScreen title="Your stock could not be opened" error={opened.reason} />;

@@ -3,6 +3,7 @@ import { uuid } from 'expo-modules-core';
 import { openExpoDriver } from '@/database/expoDriver';
 import { openDatabase } from '@/database/migrations';
 import { ledgerOn, type SqlLedger } from '@/database/repository';
+import { keepStorage } from '@/services/keepStorage';
 
 const systemClock = { now: () => new Date() };
 
@@ -10,6 +11,7 @@ let opening: Promise<SqlLedger> | undefined;
 
 /** The app's one ledger. Every caller shares the first call's connection. */
 export function openLedger(): Promise<SqlLedger> {
+  keepStorage();
   opening ??= openExpoDriver()
     .then(openDatabase)
     .then((database) => ledgerOn(database, systemClock, uuid.v4));

@@ -1,6 +1,6 @@
-import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { PAGE_SIZE } from '@/config/limits';
 import type { Sql } from '@/database/connection';
@@ -44,12 +44,14 @@ function usePageQuery<Row>(key: ReadKey, readPage: PageReader<Row>, staleTime: n
     enabled,
     staleTime,
   });
-  async function loadMore() {
-    // Asking for a page in the middle of a refresh would cancel the refresh and leave old figures, so this waits for it.
-    if (isFetching) await fetchNextPage({ cancelRefetch: false });
-    await fetchNextPage({ cancelRefetch: false });
-  }
-  return { pages: { rows: data?.pages.flat(), loadMore: () => void (hasNextPage && enabled && loadMore()) }, refetch, enabled };
+  // The wish for another page is kept until it is met. Fetching at once could cancel a refresh and leave old figures,
+  // or be cancelled by one and leave the list cut short.
+  const reached = `${JSON.stringify(key)} ${data?.pages.length}`;
+  const [wantedAfter, setWantedAfter] = useState<string>();
+  useEffect(() => {
+    if (enabled && hasNextPage && !isFetching && wantedAfter === reached) void fetchNextPage();
+  }, [enabled, hasNextPage, isFetching, wantedAfter, reached, fetchNextPage]);
+  return { pages: { rows: data?.pages.flat(), loadMore: () => setWantedAfter(reached) }, refetch, enabled };
 }
 
 /** As `useRead`, for a list. `readPage` gives up to `PAGE_SIZE` rows that follow the row `after`. */
@@ -59,25 +61,28 @@ export function usePages<Row>(key: ReadKey, readPage: PageReader<Row>): Pages<Ro
 
 /**
  * As `usePages`, for a list that is typed into. Reading every loaded page again after each key would cost more the further
- * the user has scrolled, so it is read again only when `revision` changes or its screen comes back; `patch` does the rest.
+ * the user has scrolled, so that happens only when `revision` changes, its screen comes back or `refresh` is called.
+ * In between, `replace` shows a row as it has just been stored.
  */
-export function useEditedPages<Row>(key: ReadKey, readPage: PageReader<Row>, revision: string) {
-  const reads = useQueryClient();
+export function useEditedPages<Row>(key: ReadKey, readPage: PageReader<Row>, revision: string, keyOf: (row: Row) => string) {
   const { pages, refetch, enabled } = usePageQuery(key, readPage, 'static');
-  const current = useRef<string | null>(revision);
-  useEffect(() => {
-    if (enabled && current.current !== revision) void refetch();
-    current.current = enabled ? revision : null;
-  }, [enabled, revision, refetch]);
+  const [edited, setEdited] = useState<ReadonlyMap<string, Row>>(new Map());
 
-  function patch(change: (row: Row) => Row) {
-    // A read that is under way may have passed the row already, and would put its old figure back.
-    const racing = reads.isFetching({ queryKey: [key[0]] }) > 0;
-    reads.setQueriesData<InfiniteData<Row[]>>(
-      { queryKey: [key[0]] },
-      (data) => data && { ...data, pages: data.pages.map((page) => page.map(change)) },
-    );
-    if (racing) void refetch();
+  async function refresh() {
+    await refetch();
+    // Rows that were stored while the pages were being read may have been passed already, so those stay.
+    setEdited((now) => new Map([...now].filter(([rowKey, row]) => edited.get(rowKey) !== row)));
   }
-  return { ...pages, patch };
+  const onRevision = useEffectEvent(refresh);
+  const lastRead = useRef<string | null>(revision);
+  useEffect(() => {
+    if (enabled && lastRead.current !== revision) void onRevision();
+    lastRead.current = enabled ? revision : null;
+  }, [enabled, revision]);
+
+  return {
+    pages: { ...pages, rows: pages.rows?.map((row) => edited.get(keyOf(row)) ?? row) },
+    replace: (row: Row) => setEdited((now) => new Map(now).set(keyOf(row), row)),
+    refresh,
+  };
 }

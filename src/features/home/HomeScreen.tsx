@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { BackupReminder } from '@/features/backup/components/BackupReminder';
 import { OpenCountCard } from '@/features/count/components/OpenCountCard';
 import { MoveButtons } from '@/features/items/components/MoveButtons';
 import { SampleBanner } from '@/features/sample/SampleBanner';
@@ -44,6 +45,7 @@ function Overview({ counts }: { counts: HomeCounts }) {
         />
       </Cluster>
       {counts.hasSamples === 1 && <SampleBanner />}
+      <BackupReminder />
       <OpenCountCard />
       <SellFirst />
       <SectionTitle>Check</SectionTitle>

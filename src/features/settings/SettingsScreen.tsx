@@ -1,5 +1,6 @@
 import { WARNING_WINDOWS } from '@/config/limits';
 import { changeSettings } from '@/database/stores/settings';
+import { BackupSettings } from '@/features/backup/components/BackupSettings';
 import { ImportExportSettings } from '@/features/import/components/ImportExportSettings';
 import { NoticeSettings } from '@/features/notifications/components/NoticeSettings';
 import { PrivacyNote } from '@/features/privacy/PrivacyNote';
@@ -34,6 +35,8 @@ export function SettingsScreen() {
         />
       </Card>
       <NoticeSettings />
+      <SectionTitle>Backup</SectionTitle>
+      <BackupSettings />
       <SectionTitle>Spreadsheets</SectionTitle>
       <ImportExportSettings />
       <SectionTitle>Privacy</SectionTitle>

@@ -12,16 +12,22 @@ import { inOpenCount } from './countSession';
 type Figure = Pick<CountLine, 'counted' | 'unreadable'>;
 
 /** Stores a line's figure. An identity that no lot has is a found lot. Only a `fresh` count, or one after a blank, takes a new baseline. */
-function enter(ledger: Ledger, given: ItemLotIdentity, figure: Figure, fresh: boolean): Promise<CountLine> {
+function enter(
+  ledger: Ledger,
+  given: ItemLotIdentity,
+  figureAfter: (earlier: number) => Figure,
+  fresh: boolean,
+): Promise<CountLine> {
   return inOpenCount(ledger, async (tx) => {
-    if (figure.counted !== null) accepted(checkQuantity(figure.counted, 0));
     const identity = { itemId: given.itemId, ...accepted(checkIdentity(given)) };
     const [lot] = await tx.lots.byIdentities([identity]);
     const book = lot?.qty ?? 0;
+    const earlier = await tx.counts.lineFor(identity);
+    const figure = figureAfter(earlier?.counted ?? 0);
+    if (figure.counted !== null) accepted(checkQuantity(figure.counted, 0));
     const refusal = stockInRefusal(found(await tx.items.byId(identity.itemId), 'item'), identity);
     if (refusal && (figure.counted ?? 0) > book) throw refusal;
 
-    const earlier = await tx.counts.lineFor(identity);
     const kept = !fresh && hasEntry(earlier) ? earlier : null;
     const line = { ...identity, ...figure, lotId: lot?.id ?? null, book, baseline: kept?.baseline ?? book };
     if (earlier) await tx.counts.updateLines([{ ...line, id: earlier.id }], kept === null);
@@ -32,7 +38,12 @@ function enter(ledger: Ledger, given: ItemLotIdentity, figure: Figure, fresh: bo
 
 /** A new count of the lot, made now. Null makes it "not counted". */
 export function enterCount(ledger: Ledger, lot: ItemLotIdentity, counted: number | null): Promise<CountLine> {
-  return enter(ledger, lot, { counted, unreadable: null }, true);
+  return enter(ledger, lot, () => ({ counted, unreadable: null }), true);
+}
+
+/** Adds to the lot's figure, as for a second place where it sits, and keeps the line's baseline. */
+export function addToCount(ledger: Ledger, lot: ItemLotIdentity, more: number): Promise<CountLine> {
+  return enter(ledger, lot, (earlier) => ({ counted: earlier + more, unreadable: null }), false);
 }
 
 /**
@@ -43,7 +54,7 @@ export function typeCount(ledger: Ledger, lot: ItemLotIdentity, text: string): P
   const reading = readQuantity(text, 0);
   const figure =
     reading instanceof Refusal ? { counted: null, unreadable: cleanLine(text) } : { counted: reading, unreadable: null };
-  return enter(ledger, lot, figure, false);
+  return enter(ledger, lot, () => figure, false);
 }
 
 /** "Count again": blanks these lines, and leaves them on the sheet. */

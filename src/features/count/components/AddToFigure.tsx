@@ -14,12 +14,12 @@ import type { SheetLine } from '../data/sheet.repository';
 
 interface Props {
   line: SheetLine;
-  onCount(total: number): void;
+  onAdd(more: number): void;
   onClose(): void;
 }
 
 /** For a lot that sits in two places: 7 on the shelf + 2 × 12 in the back. */
-export function AddToFigure({ line, onCount, onClose }: Props) {
+export function AddToFigure({ line, onAdd, onClose }: Props) {
   const [draft, setDraft] = useState(emptyBoxes(line.unitsPerBox));
   const [added, addedFault] = valueOrFault(readBoxes(draft, 0));
   const [total, totalFault] = added === null ? [null, null] : valueOrFault(checkQuantity((line.counted ?? 0) + added, 0));
@@ -31,7 +31,7 @@ export function AddToFigure({ line, onCount, onClose }: Props) {
   ];
 
   function count() {
-    if (total !== null) onCount(total);
+    if (added !== null) onAdd(added);
     onClose();
   }
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
-import { Keyboard, type FlatList, type TextInput } from 'react-native';
+import { Keyboard, type FlatList } from 'react-native';
 
 import { ScanLotButton } from '@/features/scan/components/ScanLotButton';
 import { useLedger } from '@/providers/LedgerProvider';
@@ -22,11 +22,15 @@ import type { Lot } from '@/stock/types';
 import { confirmDiscard } from '../confirmDiscard';
 import type { CountProgress, SheetFilter, SheetLine } from '../data/sheet.repository';
 import { progressWords } from '../hooks/useCountProgress';
+import { useRowFocus } from '../hooks/useRowFocus';
 import { useSheet } from '../hooks/useSheet';
 import { COUNT_LOOK } from '../types';
 import { AddToFigure } from './AddToFigure';
 import { FoundLot, type FoundLotStart } from './FoundLot';
 import { SheetRow } from './SheetRow';
+
+/** Next asks for another page this many rows before it is needed. */
+const ROWS_AHEAD = 15;
 
 const FILTERS: { value: SheetFilter; label: string }[] = [
   { value: 'all', label: 'All' },
@@ -43,18 +47,24 @@ const BLANKS: Record<SheetFilter | 'search', { title: string; message: string }>
 
 export function CountSheet({ progress, firstLotId }: { progress: CountProgress; firstLotId?: number }) {
   const ledger = useLedger();
-  const { view, setView, pages, unsaved, showStored, type, countAnew } = useSheet(progress, firstLotId);
-  const [adding, setAdding] = useState<SheetLine | null>(null);
+  const { view, setView, pages, unsaved, refresh, type, add, match } = useSheet(progress, firstLotId);
+  const [addingTo, setAddingTo] = useState<string | null>(null);
+  const adding = addingTo !== null && pages.rows?.find((line) => identityKey(line) === addingTo);
   const [finding, setFinding] = useState<FoundLotStart | null>(null);
   const list = useRef<FlatList<SheetLine>>(null);
-  const inputs = useRef(new Map<string, TextInput>());
+  const { register, focusOn, forget } = useRowFocus(firstLotId);
   const { filter, search, atLotId } = view;
 
   function focusAfter(index: number) {
-    const next = pages.rows?.[index + 1];
-    if (!next) return Keyboard.dismiss();
-    inputs.current.get(identityKey(next))?.focus();
-    list.current?.scrollToIndex({ index: index + 1, viewPosition: 0.4, animated: false });
+    const loaded = pages.rows?.length ?? 0;
+    if (index + ROWS_AHEAD >= loaded) pages.loadMore();
+    focusOn((_, place) => place === index + 1);
+    list.current?.scrollToIndex({ index: Math.min(index + 1, loaded - 1), viewPosition: 0.4, animated: false });
+  }
+
+  function show(next: typeof view) {
+    forget();
+    setView(next);
   }
 
   function review() {
@@ -66,6 +76,7 @@ export function CountSheet({ progress, firstLotId }: { progress: CountProgress; 
     attempt('The lot could not be opened', async () => {
       await listLot(ledger, lot.id);
       setView({ filter: 'all', search: '', atLotId: lot.id });
+      focusOn((line) => line.lotId === lot.id);
     });
 
   const discard = () =>
@@ -87,7 +98,7 @@ export function CountSheet({ progress, firstLotId }: { progress: CountProgress; 
           label="Search the sheet"
           placeholder="Item, barcode or lot"
           value={search}
-          onChangeText={(text) => setView({ filter, search: text })}
+          onChangeText={(text) => show({ filter, search: text })}
           accessory={<ScanLotButton onLot={openAt} onUnknownLot={setFinding} />}
         />
       }
@@ -113,14 +124,14 @@ export function CountSheet({ progress, firstLotId }: { progress: CountProgress; 
         startOver={`${filter} ${atLotId} ${search}`}
         header={
           <>
-            <ChipChoice label="Show" options={FILTERS} value={filter} onChange={(next) => setView({ filter: next, search })} />
+            <ChipChoice label="Show" options={FILTERS} value={filter} onChange={(next) => show({ filter: next, search })} />
             {atLotId !== undefined && (pages.rows?.length ?? Infinity) < progress.sheetLots && (
               <Button
                 compact
                 variant="quiet"
                 icon="arrow-up"
                 label="Show the sheet from its top"
-                onPress={() => setView({ filter, search })}
+                onPress={() => show({ filter, search })}
               />
             )}
           </>
@@ -132,19 +143,18 @@ export function CountSheet({ progress, firstLotId }: { progress: CountProgress; 
           <SheetRow
             line={line}
             unsaved={unsaved[identityKey(line)] !== undefined}
-            wanted={line.lotId === atLotId}
-            inputs={inputs}
+            register={(input) => register(input, line, index)}
             onType={(text) => type(line, text)}
-            onMatch={() => countAnew(line, line.book)}
-            onAdd={() => setAdding(line)}
+            onMatch={() => match(line)}
+            onAdd={() => setAddingTo(identityKey(line))}
             onRemove={() => attempt('The lot was not removed', () => removeLine(ledger, line))}
             onNext={() => focusAfter(index)}
           />
         )}
         empty={<Blank icon={COUNT_LOOK.icon} {...BLANKS[search.trim() ? 'search' : filter]} />}
       />
-      {adding && <AddToFigure line={adding} onCount={(total) => type(adding, String(total))} onClose={() => setAdding(null)} />}
-      {finding && <FoundLot start={finding} onCounted={showStored} onClose={() => setFinding(null)} />}
+      {adding && <AddToFigure line={adding} onAdd={(more) => add(adding, more)} onClose={() => setAddingTo(null)} />}
+      {finding && <FoundLot start={finding} onCounted={refresh} onClose={() => setFinding(null)} />}
     </Screen>
   );
 }

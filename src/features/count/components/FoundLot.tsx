@@ -19,9 +19,8 @@ import { Txt } from '@/shared/components/Txt';
 import { useAction } from '@/shared/hooks/useAction';
 import type { Day } from '@/shared/utils/day';
 import { formatNumber } from '@/shared/utils/numbers';
-import { enterCount, typeCount } from '@/stock/commands/countEntry';
+import { addToCount, enterCount } from '@/stock/commands/countEntry';
 import { accepted, valueOrFault } from '@/stock/refusal';
-import type { CountLine } from '@/stock/rules/count';
 import { BLANK_LOT, checkIdentity, lotCaption } from '@/stock/rules/lotIdentity';
 
 /** What is known of a found lot when its form opens: from the count's scope, or from a scanned code. */
@@ -33,7 +32,7 @@ export interface FoundLotStart {
 
 interface Props {
   start: FoundLotStart;
-  onCounted(line: CountLine): void;
+  onCounted(): void;
   onClose(): void;
 }
 
@@ -60,9 +59,9 @@ export function FoundLot({ start, onCounted, onClose }: Props) {
     const earlier = (await ledger.database.read((sql) => countStore(sql).lineFor(lot)))?.counted ?? null;
     const how = earlier === null ? 'replace' : await askHowToJoin(lotCaption(lot), earlier, qty);
     if (how === null) return;
-    const line = await (how === 'add' ? typeCount(ledger, lot, String((earlier ?? 0) + qty)) : enterCount(ledger, lot, qty));
-    onCounted(line);
-    toast(`${item.name}, ${lotCaption(lot)}: ${line.counted ?? line.unreadable} counted.`);
+    const line = await (how === 'add' ? addToCount : enterCount)(ledger, lot, qty);
+    onCounted();
+    toast(`${item.name}, ${lotCaption(lot)}: ${formatNumber(line.counted ?? 0)} counted.`);
     onClose();
   });
 

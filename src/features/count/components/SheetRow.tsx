@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { IconButton } from '@/shared/components/Button';
@@ -10,7 +10,7 @@ import { Txt } from '@/shared/components/Txt';
 import { formatNumber, formatSigned } from '@/shared/utils/numbers';
 import { valueOrFault } from '@/stock/refusal';
 import { movedSince } from '@/stock/rules/count';
-import { identityKey, lotCaption } from '@/stock/rules/lotIdentity';
+import { lotCaption } from '@/stock/rules/lotIdentity';
 import { readQuantity } from '@/stock/rules/quantity';
 
 import type { SheetLine } from '../data/sheet.repository';
@@ -23,10 +23,8 @@ interface Props {
   line: SheetLine;
   /** What the row shows could not be stored. */
   unsaved: boolean;
-  /** The sheet was opened at this lot. */
-  wanted: boolean;
-  /** The inputs on the sheet, by lot, so that Next can find the following one. */
-  inputs: RefObject<Map<string, TextInput>>;
+  /** Tells the sheet of the row's input, so that Next and a scan can find it. Gives the way to sign off. */
+  register(input: TextInput): () => void;
   onType(text: string): void;
   onMatch(): void;
   onAdd(): void;
@@ -34,7 +32,7 @@ interface Props {
   onNext(): void;
 }
 
-export function SheetRow({ line, unsaved, wanted, inputs, onType, onMatch, onAdd, onRemove, onNext }: Props) {
+export function SheetRow({ line, unsaved, register, onType, onMatch, onAdd, onRemove, onNext }: Props) {
   // Keys show at once, ahead of the database. Once the field is left and the stored line has changed, that takes over.
   const [typed, setTyped] = useState<{ text: string; over: SheetLine; editing: boolean } | null>(null);
   const text = typed && (typed.editing || typed.over === line) ? typed.text : (line.unreadable ?? String(line.counted ?? ''));
@@ -42,14 +40,8 @@ export function SheetRow({ line, unsaved, wanted, inputs, onType, onMatch, onAdd
   const moved = counted === null ? 0 : movedSince(line);
   const name = `${line.itemName}, ${lotCaption(line)}`;
 
-  const key = identityKey(line);
   const input = useRef<TextInput>(null);
-  useEffect(() => {
-    const known = inputs.current;
-    if (input.current) known.set(key, input.current);
-    return () => void known.delete(key);
-  }, [inputs, key]);
-  useEffect(() => void (wanted && input.current?.focus()), [wanted]);
+  useEffect(() => (input.current ? register(input.current) : undefined), [register]);
 
   const instead = (action: () => void) => () => {
     setTyped(null);

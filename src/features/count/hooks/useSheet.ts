@@ -3,10 +3,9 @@ import { useState } from 'react';
 import { useLedger } from '@/providers/LedgerProvider';
 import { useEditedPages } from '@/providers/reads';
 import { messageOf } from '@/shared/utils/errors';
-import { enterCount, typeCount } from '@/stock/commands/countEntry';
+import { addToCount, enterCount, typeCount } from '@/stock/commands/countEntry';
 import type { CountLine } from '@/stock/rules/count';
-import { identityKey, lotName, sameIdentity } from '@/stock/rules/lotIdentity';
-import type { ItemLotIdentity } from '@/stock/types';
+import { identityKey, lotName } from '@/stock/rules/lotIdentity';
 
 import { readPlaceBefore, readSheetPage, type CountProgress, type SheetFilter, type SheetLine } from '../data/sheet.repository';
 
@@ -24,25 +23,23 @@ export function useSheet(progress: CountProgress, firstLotId: number | undefined
   /** Entries that could not be stored, by lot, with the cause. */
   const [unsaved, setUnsaved] = useState<Record<string, string | undefined>>({});
   const query = { ...view, scopeItemId: progress.scopeItemId };
-  const { patch, ...pages } = useEditedPages<SheetLine>(
+  const { pages, replace, refresh } = useEditedPages<SheetLine>(
     ['countSheet', query],
     async (sql, after) =>
       readSheetPage(sql, query, after ?? (view.atLotId === undefined ? null : await readPlaceBefore(sql, view.atLotId))),
     `${progress.newestOperation} ${progress.extraLots}`,
+    identityKey,
   );
 
-  function showStored(line: CountLine) {
-    const key = identityKey(line);
-    patch((row) => (row.itemId === line.itemId && sameIdentity(row, line) ? { ...row, ...line } : row));
-    setUnsaved((current) => (current[key] ? { ...current, [key]: undefined } : current));
-  }
-
-  function store(lot: ItemLotIdentity, saving: Promise<CountLine>) {
-    saving.then(showStored, (error: unknown) =>
-      setUnsaved((current) => ({
-        ...current,
-        [identityKey(lot)]: `The figure for ${lotName(lot)} was not saved. ${messageOf(error)}`,
-      })),
+  function store(row: SheetLine, saving: Promise<CountLine>) {
+    const key = identityKey(row);
+    saving.then(
+      (line) => {
+        replace({ ...row, ...line });
+        setUnsaved((current) => (current[key] ? { ...current, [key]: undefined } : current));
+      },
+      (error: unknown) =>
+        setUnsaved((current) => ({ ...current, [key]: `The figure for ${lotName(row)} was not saved. ${messageOf(error)}` })),
     );
   }
 
@@ -51,10 +48,9 @@ export function useSheet(progress: CountProgress, firstLotId: number | undefined
     setView,
     pages,
     unsaved,
-    showStored,
-    /** Stores typed text, or a figure that was added to. Either keeps the line's baseline. */
-    type: (lot: ItemLotIdentity, text: string) => store(lot, typeCount(ledger, lot, text)),
-    /** Stores a count that was made just now. */
-    countAnew: (lot: ItemLotIdentity, counted: number) => store(lot, enterCount(ledger, lot, counted)),
+    refresh,
+    type: (row: SheetLine, text: string) => store(row, typeCount(ledger, row, text)),
+    add: (row: SheetLine, more: number) => store(row, addToCount(ledger, row, more)),
+    match: (row: SheetLine) => store(row, enterCount(ledger, row, row.book)),
   };
 }

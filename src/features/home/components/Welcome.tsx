@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { useRestoreFile } from '@/features/backup/hooks/useRestoreFile';
 import { useImportFile } from '@/features/import/hooks/useImportFile';
 import { SAMPLE_STOCK } from '@/features/sample/sampleStock';
 import { useLedger } from '@/providers/LedgerProvider';
@@ -12,6 +13,7 @@ import { loadSamples } from '@/stock/commands/samples';
 export function Welcome() {
   const ledger = useLedger();
   const importFile = useImportFile();
+  const restoreFile = useRestoreFile();
   return (
     <Blank
       icon="basket-outline"
@@ -25,6 +27,7 @@ export function Welcome() {
         label="Load sample stock"
         onPress={() => attempt('The sample stock was not loaded', () => loadSamples(ledger, SAMPLE_STOCK))}
       />
+      <Button variant="quiet" icon="backup-restore" label="Restore backup" onPress={restoreFile} />
     </Blank>
   );
 }

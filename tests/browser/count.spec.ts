@@ -1,0 +1,229 @@
+import { enterCount } from '@/stock/commands/countEntry';
+import { startCount } from '@/stock/commands/countSession';
+import { postReceipts, receive } from '@/stock/commands/receive';
+import { ship } from '@/stock/commands/ship';
+
+import { expect, test } from './app';
+
+const A1 = ['A1', '2027-05-31', 20];
+const B2 = ['B2', '2027-08-31', 10];
+
+const counted = (app, lotNo) => app.field(new RegExp(`^Counted: .*Lot ${lotNo} `));
+const rowOf = (page, lotNo) => page.getByTestId('count-row').filter({ hasText: `Lot ${lotNo} ` });
+const identity = (itemId, [lotNo, expiry]) => ({ itemId, lotNo, expiry });
+
+async function apply(app) {
+  await app.tap('Apply');
+  await expect(app.heading('Count result')).toBeVisible();
+  return app.stored();
+}
+
+test('acceptance 9 and 12: book 20, count 18, Apply, with no connection and the field still in focus', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.seed((shop) => shop.stock('Olive oil', A1));
+  await app.open('/item/1');
+  await context.setOffline(true);
+  await app.tap('Count');
+  await counted(app, 'A1').pressSequentially('18');
+  await app.button('Review').dispatchEvent('click');
+  await expect(app.text('Book 20 → counted 18')).toBeVisible();
+  await app.button('Apply').dblclick();
+  await expect(app.heading('Count result')).toBeVisible();
+  const stored = await app.stored();
+  expect(await stored.rows("SELECT qty, source FROM movements WHERE type = 'ADJUST'")).toEqual([{ qty: -2, source: 'COUNT' }]);
+  await app.tap('Done');
+  await page.getByTestId('lots').getByText('18').click();
+  await expect(app.text(/^18 on 10 Mar 2027/)).toBeVisible();
+});
+
+test('book 20, count 18, ship 5, reload, "I counted before" leaves 13', async ({ app, page }) => {
+  await app.seed((shop) => shop.stock('Olive oil', A1, B2));
+  await app.open();
+  await app.tap(/Count all items/);
+  await counted(app, 'A1').fill('18');
+  await expect(app.text('1 of 2 lots')).toBeVisible();
+  await app.tap('Back');
+  await app.tap('Ship');
+  await app.tap(/Olive oil/);
+  await app.field('Quantity').fill('5');
+  await app.tap('Confirm');
+  await expect(app.heading('Item')).toBeVisible();
+
+  await app.open();
+  await expect(app.text('1 of 2 lots')).toBeVisible();
+  await app.check('home-counting');
+  await app.tap('Resume');
+  await expect(counted(app, 'A1')).toHaveValue('18');
+  await expect(rowOf(page, 'A1')).toContainText('Moved −5 since counted');
+  await app.tap('Review');
+  await expect(app.button('Apply')).toBeDisabled();
+  await expect(page.getByRole('radio')).toHaveText([/Leaves 13 · adjusts by −2/, /Leaves 18 · adjusts by \+3/]);
+  await app.choose(/^I counted before/);
+  await app.check('count-moved');
+  expect(await (await apply(app)).lots()).toEqual([['A1', '2027-05-31', 13], B2]);
+});
+
+test('a whole sheet: Next, matches, boxes, a found lot, totals, a mix-up, past counts and undo', async ({ app, page }) => {
+  await app.seed(async (shop) => {
+    const itemId = await shop.stock({ name: 'Olive oil', unit: 'bottle', unitsPerBox: 12 });
+    for (const lot of [A1, B2]) await receive(shop.ledger, { ...identity(itemId, lot), qty: lot[2], unitCost: 6.4 });
+    await shop.stock({ name: 'Pesto', unit: 'jar', unitsPerBox: 12 }, ['P1', '2027-04-01', 30], ['P2', '2027-06-01', 4]);
+    await shop.stock('Tahini');
+  });
+  await app.open('/count');
+  await counted(app, 'A1').click();
+  await page.keyboard.type('17\n13\n7');
+  await expect(rowOf(page, 'A1')).toContainText('−3 short');
+  await app.tap(/^Add boxes or units: .*P1/);
+  await app.field('Boxes').fill('2');
+  await expect(app.text('7 + 2 × 12 = 31')).toBeVisible();
+  await app.check('count-add');
+  await app.tap('Count 31 jar');
+  await expect(counted(app, 'P1')).toHaveValue('31');
+  await app.tap(/^Matches the book: .*P2/);
+  await expect(counted(app, 'P2')).toHaveValue('4');
+
+  await app.tap('Found lot');
+  await app.tap(/^.?Tahini/);
+  await app.field('Lot number').fill('T9');
+  await app.field('Quantity').fill('6');
+  await expect(app.button('Add to the count')).toBeDisabled();
+  await app.field('Expiry').fill('20271001');
+  await app.check('count-found');
+  await app.tap('Add to the count');
+  await expect(counted(app, 'T9')).toHaveValue('6');
+  await expect(app.text('5 of 5 lots')).toBeVisible();
+  await app.check('count-sheet');
+
+  await app.tap('Review');
+  await expect(app.text('Short: 3 bottle')).toBeVisible();
+  await expect(app.text('Over: 3 bottle, 1 jar, 6 ea')).toBeVisible();
+  await expect(app.text(/^Value/)).toHaveText(['Value 19.20', 'Value 19.20, and 2 lots with no known cost']);
+  await expect(app.text('A mix-up? +3 on lot B2')).toBeVisible();
+  await app.check('count-review');
+  expect((await (await apply(app)).lots()).map((lot) => lot[2])).toEqual([17, 13, 31, 4, 6]);
+  await app.check('count-result');
+
+  await app.open('/count/past');
+  await app.check('count-past');
+  await app.tap(/5 lots counted · 4 differences/);
+  await app.choose('All counted lots');
+  await expect(app.text('Book 4 → counted 4')).toBeVisible();
+  await app.tap('Undo this count');
+  await app.tap('Undo count');
+  await expect(app.text(/^This count was undone/)).toBeVisible();
+  expect((await (await app.stored()).lots()).map((lot) => lot[2])).toEqual([20, 10, 30, 4, 0]);
+});
+
+test('a negative, fractional or oversized entry is named on its row, survives a reload, and holds Apply back', async ({
+  app,
+  page,
+}) => {
+  await app.seed((shop) => shop.stock('Olive oil', A1, B2));
+  await app.open('/count?itemId=1');
+  await counted(app, 'B2').fill('9');
+  for (const [text, fault] of [
+    ['-1', 'cannot be negative'],
+    ['1000000000', 'at most 999,999,999'],
+    ['1.5', 'Whole numbers only'],
+  ]) {
+    await counted(app, 'A1').clear();
+    await counted(app, 'A1').pressSequentially(text);
+    await expect(rowOf(page, 'A1')).toContainText(fault);
+  }
+  await app.tap('Review');
+  await expect(app.text(/“1.5”/)).toBeVisible();
+  await app.open('/count?sheet=open');
+  await expect(counted(app, 'A1')).toHaveValue('1.5');
+  await expect(counted(app, 'B2')).toHaveValue('9');
+  await app.tap('Review');
+  await expect(app.button('Apply')).toBeDisabled();
+  await app.tap(/^Clear/);
+  expect(await (await apply(app)).lots()).toEqual([A1, ['B2', '2027-08-31', 9]]);
+});
+
+test('in a long sheet, figures stay with their lots through scrolling, search and filters', async ({ app, page }) => {
+  await app.seed(async (shop) => {
+    const itemId = await shop.stock('Olive oil');
+    const receipts = Array.from({ length: 120 }, (_, index) => ({ itemId, lotNo: `N${index}`, expiry: null, qty: 200 }));
+    await shop.ledger.transact((tx) => postReceipts(tx, { kind: 'IMPORT' }, 'IMPORT', receipts));
+  });
+  await app.open('/count');
+  await counted(app, 'N0').click();
+  for (let index = 0; index < 50; index++) {
+    await expect(counted(app, `N${index}`)).toBeFocused();
+    await page.keyboard.type(`${100 + index}\n`);
+  }
+  await expect(app.text('50 of 120 lots')).toBeVisible();
+  await expect(counted(app, 'N20')).toHaveCount(0);
+  await expect(counted(app, 'N50')).toHaveValue('');
+  await page.mouse.move(100, 400);
+  await page.mouse.wheel(0, -50_000);
+  await expect(counted(app, 'N1')).toHaveValue('101');
+  const lines = await (await app.stored()).rows('SELECT lot_id + 99 AS expected, counted_qty AS counted FROM count_lines');
+  expect(lines.filter((line) => line.counted === line.expected)).toHaveLength(50);
+
+  await app.choose('Not counted');
+  await expect(page.getByTestId('count-row').first()).toContainText('Lot N50 ');
+  await counted(app, 'N50').pressSequentially('200');
+  await expect(rowOf(page, 'N50')).toContainText('Matches');
+  await app.choose('Differences');
+  await app.field('Search the sheet').fill('n5');
+  await expect(page.getByTestId('count-row')).toHaveText([/Lot N5 /]);
+
+  await app.open('/lot/100');
+  await app.tap('Count');
+  await expect(counted(app, 'N99')).toBeFocused();
+  await app.tap('Show the sheet from its top');
+  await expect(counted(app, 'N0')).toHaveValue('100');
+});
+
+test('asking for another count offers to resume, widen or discard', async ({ app }) => {
+  await app.seed(async (shop) => {
+    await shop.stock('Olive oil', A1);
+    await shop.stock('Tahini', B2);
+    await startCount(shop.ledger, 1);
+    await enterCount(shop.ledger, identity(1, A1), 18);
+  });
+  await app.open('/count?itemId=2');
+  await expect(app.text('A count of Olive oil is open')).toBeVisible();
+  await app.check('count-other');
+  await app.tap('Resume it');
+  await expect(app.text('1 of 1 lot')).toBeVisible();
+  await app.open('/count');
+  await app.tap('Widen it to all items');
+  await expect(app.text('1 of 2 lots')).toBeVisible();
+  await app.open('/count?itemId=2');
+  await app.tap('Discard it and start anew');
+  await app.tap('Discard');
+  await expect(app.text('0 of 1 lot')).toBeVisible();
+  await app.tap('Discard count');
+  await app.tap('Discard');
+  await expect(app.heading('Lot Tracker')).toBeVisible();
+  expect(await (await app.stored()).lots()).toEqual([A1, B2]);
+});
+
+test('uncounted lots go to zero only when asked, and moved lots take one answer for all', async ({ app, page }) => {
+  await app.seed(async (shop) => {
+    const oil = await shop.stock('Olive oil', A1, B2);
+    const pesto = await shop.stock('Pesto', ['P1', '2027-04-01', 30]);
+    await startCount(shop.ledger, null);
+    await enterCount(shop.ledger, identity(oil, A1), 0);
+    await enterCount(shop.ledger, identity(oil, B2), 7);
+    await ship(shop.ledger, { itemId: oil, qty: 22 });
+    await receive(shop.ledger, { itemId: pesto, lotNo: 'P2', expiry: null, qty: 4 });
+  });
+  await app.open('/count/review');
+  await app.tap('Answer for all');
+  await app.tap('I counted before this movement');
+  await expect(app.text(/^Count 1 lot again/)).toBeVisible();
+  await app.tap('Answer for all');
+  await app.tap('My count already includes it');
+  await page.getByRole('switch').click();
+  await expect(app.text('1 lot will be emptied.')).toBeVisible();
+  await expect(app.heading('Not set to zero: received since the count began')).toBeVisible();
+  expect((await (await apply(app)).lots()).map((lot) => lot[2])).toEqual([0, 7, 0, 4]);
+});
