@@ -1,8 +1,8 @@
 import { formatInstant } from '@/shared/utils/day';
-import { countOf, formatNumber } from '@/shared/utils/numbers';
+import { countOf, formatCost, formatNumber } from '@/shared/utils/numbers';
 import type { GoodRow, PlannedReceipt } from '@/stock/import/plan';
 import type { ImportTally } from '@/stock/import/tally';
-import { FIELD_NAMES, type ImportList } from '@/stock/import/types';
+import { FIELD_NAMES, type ImportList, type ItemValues } from '@/stock/import/types';
 import { formatExpiry } from '@/stock/rules/expiry';
 import { lotCaption, lotName } from '@/stock/rules/lotIdentity';
 
@@ -22,13 +22,19 @@ function receiptWords(receipt: PlannedReceipt, tracked: boolean): string {
   return `Adds to ${target}: ${formatNumber(before ?? 0)} → ${formatNumber((before ?? 0) + qty)}`;
 }
 
+function detailWords({ sku, ean13, gtin14, unit, unitsPerBox, safetyStock }: ItemValues): string[] {
+  const perBox = unitsPerBox && `${formatNumber(unitsPerBox)} per box`;
+  const safety = safetyStock && `safety stock ${formatNumber(safetyStock)}`;
+  return [sku && `SKU ${sku}`, ean13, gtin14 && `case ${gtin14}`, unit, perBox, safety].flatMap((words) => words || []);
+}
+
 /** What a row does, a line for each thing. */
 export function effectWords({ item, creates, changes, receipt, values }: GoodRow): string[] {
-  const codes = [values.sku && `SKU ${values.sku}`, values.ean13].filter(Boolean);
   const lines = [
-    ...(creates ? [['New item', ...codes].join(' · ')] : []),
+    ...(creates ? [['New item', ...detailWords(values)].join(' · ')] : []),
     ...changes.map(({ field, from, to }) => `${FIELD_NAMES[field]}: ${from ?? 'none'} → ${to}`),
     ...(receipt ? [receiptWords(receipt, item.lotTracking)] : []),
+    ...(values.unitCost === undefined ? [] : [`${FIELD_NAMES.unitCost}: ${formatCost(values.unitCost)}`]),
   ];
   return lines.length > 0 ? lines : ['Nothing changes'];
 }

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import dayjs from 'dayjs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { read, write } from 'xlsx';
 
