@@ -59,6 +59,15 @@ test('25 labels fill two A4 pages, and a printed one opens its lot, locked', asy
   await app.open('/scan');
   await expect(app.text('Locked to lot B7')).toBeVisible();
   await app.check('scan-lot-sheet');
+  for (const [action, sign] of [
+    ['Receive', app.text('Locked to this lot')],
+    ['Count', app.field(/Counted: .*B7/).and(page.locator(':focus'))],
+  ]) {
+    await app.tap(action);
+    await expect(sign).toBeVisible();
+    await app.tap('Back');
+    await app.tap('Use it again');
+  }
   await app.tap('Ship');
   await expect(app.text(/An earlier expiry is in stock/)).toBeVisible();
   await app.field('Quantity').fill('4');

@@ -17,7 +17,7 @@ async function expectItem(app, name) {
   await expect(app.text(name).first()).toBeVisible();
 }
 
-async function expectReceipt(app, lotNo, expiry) {
+async function expectLotFields(app, lotNo, expiry) {
   await expect(app.field('Lot number')).toHaveValue(lotNo);
   await expect(app.field('Expiry')).toHaveValue(expiry);
 }
@@ -62,7 +62,7 @@ test('a GS1-128 with month 00 is refused, and day 00 fills the end of the month'
   await expect(app.text('Invalid date')).toBeVisible();
   await app.check('scan-refused');
   await camera.showCode('gs1-128', `${OIL}(10)B7(17)270200`);
-  await expectReceipt(app, 'B7', '20270228');
+  await expectLotFields(app, 'B7', '20270228');
   await expect(app.text('This date has already passed.')).toBeVisible();
   await app.field('Quantity').fill('6');
   await app.tap('Save');
@@ -79,7 +79,7 @@ test("a DataMatrix of an unknown case links to its product, and keeps the case's
   await expect(app.text('It looks like a case of Olive oil.')).toBeVisible();
   await app.check('scan-unknown');
   await app.tap('Link to Olive oil');
-  await expectReceipt(app, 'A%41&b', '20271130');
+  await expectLotFields(app, 'A%41&b', '20271130');
   expect(await (await app.stored()).rows('SELECT gtin14 FROM items')).toEqual([{ gtin14: '19521234543210' }]);
 });
 
@@ -101,7 +101,7 @@ test('other barcodes and QRs are read, and an unknown one starts an item', async
   await expect(app.field('Barcode')).toHaveValue(EAN);
   await app.field('Name').fill('Tahini');
   await app.tap('Save and receive');
-  await expectReceipt(app, 'N1', '20271130');
+  await expectLotFields(app, 'N1', '20271130');
 });
 
 test('with the camera denied, typed codes still lead everywhere', async ({ app, page }) => {
@@ -135,7 +135,7 @@ test('with the camera denied, typed codes still lead everywhere', async ({ app, 
 
   await type(app, '(17)271130(10)N1');
   await app.tap(/Halva/);
-  await expectReceipt(app, 'N1', '20271130');
+  await expectLotFields(app, 'N1', '20271130');
   expect(await (await app.stored()).rows('SELECT ean13, archived FROM items')).toEqual([
     { ean13: '0036000291452', archived: 0 },
     { ean13: '0000096385074', archived: 0 },
@@ -151,7 +151,7 @@ test('in Receive, one code chooses the item and a second fills the lot', async (
   await app.tap('Scan a code');
   await expect(app.text('no lot or date')).toBeVisible();
   await camera.showCode('code128', '^FNC11727113010N1', { parsefnc: true });
-  await expectReceipt(app, 'N1', '20271130');
+  await expectLotFields(app, 'N1', '20271130');
   await expect(app.field('Quantity')).toHaveValue('7');
 });
 
@@ -169,6 +169,14 @@ test('in Ship and Count, a code picks its lot and books no receipt', async ({ ap
   await camera.showCode('gs1-128', `${OIL}(17)270801(10)B7`);
   await app.tap('Confirm');
   await expect(app.toast()).toBeVisible();
+
+  await app.open('/count?itemId=1');
+  await app.tap('Scan a lot');
+  await expect(app.field(/Counted: .*B7/)).toBeFocused();
+  await camera.showCode('gs1datamatrix', `${OIL}(17)271130(10)N1`);
+  await app.tap('Scan a lot');
+  await expect(app.heading('Found lot')).toBeVisible();
+  await expectLotFields(app, 'N1', '20271130');
   expect(await (await app.stored()).rows('SELECT lot_id, qty, source FROM movements WHERE id > 2')).toEqual([
     { lot_id: 2, qty: -2, source: 'SCAN' },
   ]);

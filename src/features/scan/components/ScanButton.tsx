@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 import type { Sql } from '@/database/connection';
 import { useToday } from '@/providers/CalendarProvider';
@@ -11,6 +11,8 @@ import { Sheet } from '@/shared/components/Sheet';
 
 import { lookUp, type Match } from '../lookUp';
 import { ScanPanel } from './ScanPanel';
+
+const SHEET_CLOSING_MS = 150;
 
 interface Props<Result> {
   label: string;
@@ -29,7 +31,9 @@ export function ScanButton<Result>({ label, resolve, onResult }: Props<Result>) 
   async function take(code: ScannedCode) {
     const result = await database.read(async (sql) => resolve(sql, await lookUp(sql, code, today)));
     setOpen(false);
-    onResult(result);
+    // The result may open another sheet, which iOS will not present while this one is still going.
+    if (Platform.OS === 'ios') setTimeout(() => onResult(result), SHEET_CLOSING_MS);
+    else onResult(result);
   }
 
   function start() {
