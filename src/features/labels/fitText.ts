@@ -1,4 +1,4 @@
-export interface FittedText {
+interface FittedText {
   /** The font size, in the box's unit. */
   size: number;
   lines: string[];

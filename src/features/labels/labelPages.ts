@@ -8,7 +8,7 @@ import { fitText, LINE_HEIGHT } from './fitText';
 import { lotCode } from './lotCode';
 import { COLUMNS, LABELS_PER_SHEET, sheetsNeeded, type LabelSheet } from './sheets';
 
-export interface LabelOrder {
+interface LabelOrder {
   itemName: string;
   lots: readonly { lot: LotIdentity & { uuid: string }; copies: number }[];
   sheet: LabelSheet;

@@ -16,7 +16,7 @@ function readUpTo(typed: string, most: number): number | Refusal {
 export const readCopies = (typed: string) => readUpTo(typed, MAX_LABELS);
 export const readSkipped = (typed: string) => readUpTo(typed, LABELS_PER_SHEET - 1);
 
-export interface LabelRun {
+interface LabelRun {
   lots: { lot: LabelLot; copies: number }[];
   total: number;
   skipped: number;

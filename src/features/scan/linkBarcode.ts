@@ -1,6 +1,6 @@
 import type { Item } from '@/stock/types';
 
-export interface BarcodeLink {
+interface BarcodeLink {
   field: 'ean13' | 'gtin14';
   /** As that field holds it. */
   value: string;

@@ -1,7 +1,7 @@
 import { CODE_AWAY_MS } from '@/config/scan';
 import type { ScannedCode, Scanner } from '@/services/scanner/types';
 
-export interface CodeHandlers {
+interface CodeHandlers {
   /** False while the last code is still being dealt with. A code that is seen meanwhile waits its turn. */
   isFree(): boolean;
   onNew(code: ScannedCode): void;
