@@ -44,6 +44,12 @@ const UNCOUNTED_LOTS = `
   WHERE s.state = 'OPEN' AND l.qty > 0 AND l.item_id BETWEEN ifnull(s.scope_item_id, 0) AND ifnull(s.scope_item_id, 1e18)
     AND c.counted_qty IS NULL AND c.unreadable IS NULL`;
 
+/** Statements that make the counts which meet a condition cover all items. */
+export const widening = (condition: string) => `
+  UPDATE count_lines SET extra = 0 WHERE extra = 1 AND session_id IN (SELECT id FROM count_sessions WHERE ${condition})
+    AND EXISTS (SELECT 1 FROM lots WHERE id = lot_id AND qty > 0);
+  UPDATE count_sessions SET scope_item_id = NULL WHERE ${condition}`;
+
 export function countStore(sql: Sql): CountStore {
   return {
     open: () =>
@@ -55,10 +61,7 @@ export function countStore(sql: Sql): CountStore {
          SELECT ?, ?, ?, 'OPEN', ifnull(max(id), 0) FROM movements`,
         ...[uuid, scopeItemId, at],
       ),
-    widen: () =>
-      sql.script(`UPDATE count_sessions SET scope_item_id = NULL WHERE state = 'OPEN';
-        UPDATE count_lines SET extra = 0
-        WHERE session_id = ${OPEN_SESSION} AND extra = 1 AND EXISTS (SELECT 1 FROM lots WHERE id = lot_id AND qty > 0)`),
+    widen: () => sql.script(widening("state = 'OPEN'")),
     discard: () =>
       sql.script(`DELETE FROM count_lines WHERE session_id = ${OPEN_SESSION};
         UPDATE count_sessions SET state = 'DISCARDED' WHERE state = 'OPEN'`),

@@ -4,6 +4,7 @@ import type { Item, ItemDetails } from '@/stock/types';
 
 import { inBulk, insertedIds, jsonRows, type BulkRow } from '../bulk';
 import type { Sql } from '../connection';
+import { widening } from './counts';
 
 /** Selects an `ItemRow` from `items i`. */
 export const ITEM_COLUMNS = `i.id, i.name, i.sku, i.ean13, i.gtin14, i.unit, i.units_per_box AS unitsPerBox, i.safety_stock AS safetyStock,
@@ -41,8 +42,11 @@ function detailValues(item: ItemDetails): BulkRow {
 const SAMPLE_ITEMS = '(SELECT id FROM items WHERE is_sample = 1)';
 
 // An operation goes with the sample stock only if nothing real is left in it, and no count or import stands on it.
+// A count of a sample item goes too, unless it has lines for real lots: then it becomes a count of all items.
 const DELETE_SAMPLES = `
   PRAGMA defer_foreign_keys = ON;
+  ${widening(`scope_item_id IN ${SAMPLE_ITEMS} AND EXISTS (
+    SELECT 1 FROM count_lines WHERE session_id = count_sessions.id AND item_id NOT IN ${SAMPLE_ITEMS})`)};
   CREATE TEMP TABLE touched AS
     SELECT operation_id AS id FROM movements WHERE item_id IN ${SAMPLE_ITEMS}
     UNION SELECT operation_id FROM lot_corrections WHERE item_id IN ${SAMPLE_ITEMS}

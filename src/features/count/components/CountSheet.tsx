@@ -55,6 +55,8 @@ export function CountSheet({ progress, firstLotId }: { progress: CountProgress; 
   const { register, focusOn, forget } = useRowFocus(firstLotId);
   const { filter, search, atLotId } = view;
 
+  const failure = Object.values(unsaved).find(Boolean);
+
   function focusAfter(index: number) {
     const loaded = pages.rows?.length ?? 0;
     if (index + ROWS_AHEAD >= loaded) pages.loadMore();
@@ -102,9 +104,10 @@ export function CountSheet({ progress, firstLotId }: { progress: CountProgress; 
           accessory={<ScanLotButton onLot={openAt} onUnknownLot={setFinding} />}
         />
       }
-      error={Object.values(unsaved).find(Boolean)}
+      error={failure?.message}
       footer={
         <>
+          {failure && <Button compact variant="secondary" label="Save it again" onPress={failure.retry} />}
           <Progress label={progressWords(progress)} done={progress.countedLots} total={progress.sheetLots} />
           <Cluster>
             <Button
@@ -114,7 +117,7 @@ export function CountSheet({ progress, firstLotId }: { progress: CountProgress; 
               label="Found lot"
               onPress={() => setFinding({ itemId: progress.scopeItemId })}
             />
-            <Button grow label="Review" onPress={review} />
+            <Button grow label="Review" disabled={failure !== undefined} onPress={review} />
           </Cluster>
         </>
       }>

@@ -21,7 +21,7 @@ export function useSheet(progress: CountProgress, firstLotId: number | undefined
   const ledger = useLedger();
   const [view, setView] = useState<SheetView>({ filter: 'all', search: '', atLotId: firstLotId });
   /** Entries that could not be stored, by lot, with the cause. */
-  const [unsaved, setUnsaved] = useState<Record<string, string | undefined>>({});
+  const [unsaved, setUnsaved] = useState<Record<string, { message: string; retry(): void } | undefined>>({});
   const query = { ...view, scopeItemId: progress.scopeItemId };
   const { pages, replace, refresh } = useEditedPages<SheetLine>(
     ['countSheet', query],
@@ -31,15 +31,17 @@ export function useSheet(progress: CountProgress, firstLotId: number | undefined
     identityKey,
   );
 
-  function store(row: SheetLine, saving: Promise<CountLine>) {
+  function store(row: SheetLine, save: () => Promise<CountLine>) {
     const key = identityKey(row);
-    saving.then(
+    save().then(
       (line) => {
         replace({ ...row, ...line });
         setUnsaved((current) => (current[key] ? { ...current, [key]: undefined } : current));
       },
-      (error: unknown) =>
-        setUnsaved((current) => ({ ...current, [key]: `The figure for ${lotName(row)} was not saved. ${messageOf(error)}` })),
+      (error: unknown) => {
+        const message = `The figure for ${lotName(row)} was not saved. ${messageOf(error)}`;
+        setUnsaved((current) => ({ ...current, [key]: { message, retry: () => store(row, save) } }));
+      },
     );
   }
 
@@ -49,8 +51,8 @@ export function useSheet(progress: CountProgress, firstLotId: number | undefined
     pages,
     unsaved,
     refresh,
-    type: (row: SheetLine, text: string) => store(row, typeCount(ledger, row, text)),
-    add: (row: SheetLine, more: number) => store(row, addToCount(ledger, row, more)),
-    match: (row: SheetLine) => store(row, enterCount(ledger, row, row.book)),
+    type: (row: SheetLine, text: string) => store(row, () => typeCount(ledger, row, text)),
+    add: (row: SheetLine, more: number) => store(row, () => addToCount(ledger, row, more)),
+    match: (row: SheetLine) => store(row, () => enterCount(ledger, row, row.book)),
   };
 }
