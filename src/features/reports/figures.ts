@@ -35,7 +35,7 @@ export function inUnit(report: Report, unit: string): Report {
   };
 }
 
-/** Outbound ÷ the average of opening and closing stock. Null where that average is zero. */
+/** Outbound ÷ the average of opening and closing stock. Null where there was none on average. */
 export function turnoverOf({ opening, outbound, closing }: ItemFigures): number | null {
   const average = (opening + closing) / 2;
   return average > 0 ? outbound / average : null;

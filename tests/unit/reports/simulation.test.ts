@@ -38,7 +38,7 @@ function expectedItem(movements, period) {
     opening,
     closing,
     ...amounts,
-    turnover: opening + closing === 0 ? null : (2 * amounts.outbound) / (opening + closing),
+    turnover: opening + closing <= 0 ? null : (2 * amounts.outbound) / (opening + closing),
   };
 }
 
@@ -69,7 +69,7 @@ test.each([1, 2, 3])('report figures equal an independent sum over simulation %i
             period,
           ),
         }))
-        .filter((row) => (itemId ? row.id === itemId : row.opening + row.closing + row.inbound + row.outbound + row.waste > 0));
+        .filter((row) => (itemId ? row.id === itemId : row.opening || row.closing || row.inbound || row.outbound || row.waste));
       expect(report.items.map((row) => ({ ...row, turnover: turnoverOf(row) }))).toMatchObject(rows);
     }
   }
