@@ -10,7 +10,7 @@ import { Refusal } from '../refusal';
 import type { Booking } from '../types';
 import { postReceipts } from './receive';
 
-export interface ImportRequest extends Booking {
+interface ImportRequest extends Booking {
   list: ImportList;
   source: ImportSource;
   keepDetails?: boolean;

@@ -17,7 +17,7 @@ export interface DraftItem extends ItemDetails {
   givenBy: Partial<Record<ItemField, number>>;
 }
 
-export interface ItemChange {
+interface ItemChange {
   field: ItemField;
   from: string | number | null;
   to: string | number;

@@ -23,14 +23,14 @@ export interface GoodRow extends RowPlace, ItemStep {
   receipt?: PlannedReceipt;
 }
 
-export interface UnusedRow extends RowPlace {
+interface UnusedRow extends RowPlace {
   status: 'error' | 'leftOut';
   reason: string;
 }
 
 export type PlannedRow = GoodRow | UnusedRow;
 
-export interface PlanOptions {
+interface PlanOptions {
   /** Leaves the details of stored items as they are, whatever the rows say. */
   keepDetails?: boolean;
   leaveOutRepeats?: boolean;

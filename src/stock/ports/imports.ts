@@ -1,7 +1,7 @@
 import type { ImportKind, ImportSource } from '../import/types';
 import type { Item, ItemLotIdentity } from '../types';
 
-export interface ImportBatch {
+interface ImportBatch {
   uuid: string;
   kind: ImportKind;
   source: ImportSource;

@@ -12,7 +12,7 @@ import { readAmount, readNumber, type DecimalMark } from './numbers';
 import { shownText, type Cell, type Table, type TableRow } from './types';
 
 /** What the list as a whole has settled about its rows. */
-export interface Layout {
+interface Layout {
   columns: Columns;
   mark: DecimalMark;
   dates: DateStyle;
