@@ -1,5 +1,7 @@
 export const MAX_IMPORT_ROWS = 10_000;
 export const MAX_IMPORT_MB = 20;
+/** What a workbook may unpack to. A full list takes about a twentieth of this. */
+export const MAX_UNPACKED_MB = 200;
 /** How far down a sheet the header may be. */
 export const HEADER_SEARCH_ROWS = 100;
 /** A larger file first has only its top read, so that one far past the row limit is refused without reading it all. */

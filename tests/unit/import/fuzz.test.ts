@@ -1,3 +1,4 @@
+import { zipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
 
 import dayjs from 'dayjs';
@@ -102,6 +103,20 @@ test('a damaged workbook is refused, or reads as before', async () => {
   await expect(listOf(Buffer.from(sound.toString('latin1').replace('<v>36</v>', '<v>96</v>'), 'latin1'))).rejects.toThrow(
     'damaged',
   );
+});
+
+test('damage inside a compressed part is refused too, and never hangs', async () => {
+  const sound = readFileSync('tests/fixtures/imports/workbook.xlsx');
+  const list = await listOf(sound);
+  for (let at = 4; at < sound.length; at += 7) {
+    const result = await listOf(Uint8Array.from(sound).fill(sound[at] ^ 0x55, at, at + 1)).catch((error) => error);
+    expect(result, `byte ${at}`).toEqual(result instanceof Refusal ? result : list);
+  }
+});
+
+test('a small workbook that unpacks to a huge one is refused before it is unpacked', async () => {
+  const bytes = zipSync({ 'xl/sharedStrings.xml': new Uint8Array(201 * 2 ** 20) }, { level: 1 });
+  await expect(listOf(bytes)).rejects.toThrow('unpacks to more than 200 MB');
 });
 
 test('whatever lists follow each other, Apply stores exactly what the preview showed', async () => {

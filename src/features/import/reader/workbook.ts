@@ -7,7 +7,7 @@ import { Refusal } from '@/stock/refusal';
 import { findColumns } from './columns';
 import { noHeader, tableIn, withinRowLimit } from './table';
 import { Question, type Cell, type Table } from './types';
-import { checkParts, zipChecksums } from './zip';
+import { checkedZip } from './zip';
 
 /** The first bytes of an xlsx or ods file, and of an older or password-protected Excel file. */
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
@@ -57,19 +57,9 @@ function tableOf(sheet: WorkSheet, date1904: boolean) {
 
 function open(bytes: Uint8Array, sheetRows: number): WorkBook {
   try {
-    const checksums = startsWith(bytes, ZIP) ? zipChecksums(bytes) : [];
     // With `nodim` and `dense`, only the cells that exist are visited, whatever range the sheet declares.
-    const book = read(bytes, {
-      dense: true,
-      nodim: true,
-      cellNF: true,
-      cellHTML: false,
-      cellFormula: false,
-      bookFiles: true,
-      sheetRows,
-    });
-    checkParts(Object.values((book as { files?: object }).files ?? {}), checksums);
-    return book;
+    const options = { dense: true, nodim: true, cellNF: true, cellHTML: false, cellFormula: false, sheetRows };
+    return read(startsWith(bytes, ZIP) ? checkedZip(bytes) : bytes, options);
   } catch (error) {
     throw new Refusal(
       'malformed',
