@@ -6,14 +6,15 @@ import { MissingScreen } from '@/features/shell/MissingScreen';
 import { useToday } from '@/providers/CalendarProvider';
 import { useRead } from '@/providers/reads';
 import { ChipChoice } from '@/shared/components/Chip';
-import { SectionTitle } from '@/shared/components/layout';
+import { Card, SectionTitle } from '@/shared/components/layout';
 import { PagedList } from '@/shared/components/PagedList';
+import { Row } from '@/shared/components/Row';
 import { Screen } from '@/shared/components/Screen';
 import { Blank, Busy } from '@/shared/components/states';
 import { Txt } from '@/shared/components/Txt';
 import { idParam } from '@/shared/utils/navigation';
 
-import { ItemFilter } from './components/ItemFilter';
+import { ItemFilterSheet } from './components/ItemFilterSheet';
 import { PeriodPicker, type PeriodChoice } from './components/PeriodPicker';
 import { TurnoverRow } from './components/TurnoverRow';
 import { readReport } from './data/reports.repository';
@@ -36,6 +37,7 @@ export function ReportsScreen() {
   const [choice, setChoice] = useState<PeriodChoice>(() => ({ kind: 'month', period: periodAround(today, 'month') }));
   const [chosenUnit, setUnit] = useState(ALL_UNITS);
   const [order, setOrder] = useState<TurnoverOrder>('fastest');
+  const [choosing, setChoosing] = useState(false);
   const item = useRead(['report item', itemId], async (sql) => (itemId === undefined ? 'all' : itemStore(sql).byId(itemId)));
   const whole = useRead(['report', choice.period, itemId], (sql) => readReport(sql, choice.period, itemId));
   if (item === null) return <MissingScreen what="item" />;
@@ -46,10 +48,9 @@ export function ReportsScreen() {
   const header = (
     <>
       <PeriodPicker choice={choice} onChange={setChoice} />
-      <ItemFilter
-        name={item === 'all' ? undefined : (item?.name ?? '')}
-        onChange={(id) => router.setParams({ itemId: id?.toString() })}
-      />
+      <Card flush>
+        <Row icon="filter-variant" title={item === 'all' ? 'All items' : (item?.name ?? '')} onPress={() => setChoosing(true)} />
+      </Card>
       {units.length > 1 && (
         <>
           <ChipChoice
@@ -90,6 +91,10 @@ export function ReportsScreen() {
           />
         }
       />
+      {/* Inside the list, the sheet's own list would count as nested, and would not scroll. */}
+      {choosing && (
+        <ItemFilterSheet onChoose={(id) => router.setParams({ itemId: id?.toString() })} onClose={() => setChoosing(false)} />
+      )}
     </Screen>
   );
 }
