@@ -1,0 +1,67 @@
+import { readFileSync } from 'node:fs';
+
+import { expect, test } from 'vitest';
+
+import { SCHEMA_VERSION } from '@/database/migrations';
+import { readSettings } from '@/database/stores/settings';
+import { fakePhotoFolder } from '@/services/photos/fake';
+import { applyCount } from '@/stock/commands/applyCount';
+import { undo } from '@/stock/commands/undo';
+
+import { otherShop, withBackups } from '../../support/backup';
+import { openShop } from '../../support/shop';
+
+// One shop, as version 1 stored it and backed it up. Users keep such files, so these are never made anew.
+const fixture = (name) => readFileSync(`tests/fixtures/v1/${name}`);
+const PHOTO = '6f1c2a52-7d0e-4b8a-9c35-0b1d5e7a9f10.jpg';
+
+async function fromDatabase() {
+  const shop = await openShop({ bytes: new Uint8Array(fixture('ledger.db')) });
+  return withBackups(shop, fakePhotoFolder({ [PHOTO]: fixture(PHOTO).toString('base64') }));
+}
+
+async function fromBackup() {
+  const shop = await otherShop();
+  await shop.restore(fixture('backup.zaego'));
+  return shop;
+}
+
+test.each([
+  ['database', fromDatabase],
+  ['backup', fromBackup],
+])('a version 1 %s opens whole, and work goes on in it', async (_, open) => {
+  const shop = await open();
+  const values = async (query) => (await shop.rows(query)).map(Object.values);
+  expect(await values('PRAGMA user_version')).toEqual([[SCHEMA_VERSION]]);
+  expect(await values('SELECT name, on_hand, photo FROM items ORDER BY id')).toEqual([
+    ['Olive oil', 33, PHOTO],
+    ['김치', 11, null],
+    ['Tahini', 24, null],
+  ]);
+  expect(await values('SELECT lot_no, expiry, qty, merged_into FROM lots ORDER BY id')).toEqual([
+    ['A1', '2027-05-31', 33, null],
+    ['a1', '2027-05-31', 0, 1],
+    ['007', null, 11, null],
+    ['T9', '2027-09-30', 24, null],
+  ]);
+  expect((await values('SELECT kind FROM operations ORDER BY id')).join(' ')).toBe(
+    'RECEIVE RECEIVE RECEIVE MERGE SHIP UNDO SHIP WRITE_OFF IMPORT COUNT',
+  );
+  expect(await values('SELECT unit_cost, memo FROM movements WHERE memo IS NOT NULL')).toEqual([[3.25, 'Han & Co']]);
+  expect(await values('SELECT state FROM count_sessions ORDER BY id')).toEqual([['APPLIED'], ['OPEN']]);
+  expect((await shop.read(readSettings)).warnDays).toBe(30);
+
+  const [[imported]] = await values('SELECT operation_id FROM import_batches');
+  await undo(shop.ledger, imported);
+  await applyCount(shop.ledger);
+  expect((await shop.lots()).slice(2)).toEqual([
+    ['007', null, 10],
+    ['T9', '2027-09-30', 0],
+    ['F1', '2027-07-01', 2],
+  ]);
+});
+
+// The restored side is built by today's migrations, so this also fails if a released one has been edited.
+test('the two give the same schema, rows and photo', async () => {
+  expect(await (await fromBackup()).content()).toEqual(await (await fromDatabase()).content());
+});
