@@ -47,7 +47,10 @@ export const files: Files = {
     const source = new File(uri);
     const kept = onlyFileIn('incoming', 'file');
     await source.copy(kept);
-    return pickedFile(kept, source.name);
+    const picked = pickedFile(kept, source.name);
+    // iOS hands over a copy in the app's own Inbox, and never clears it.
+    if (uri.startsWith('file:') && uri.includes('/Documents/Inbox/')) source.delete();
+    return picked;
   },
   async share(name, mimeType, produce) {
     const file = onlyFileIn('outgoing', name);

@@ -6,6 +6,7 @@ import { COLOR, ROUND, SHADOW, SIZE, SPACE } from '../constants/theme';
 import { IconButton } from './Button';
 import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
+import { useCramped } from './KeyboardRoom';
 import { Column, Line } from './layout';
 import { Txt } from './Txt';
 
@@ -21,19 +22,27 @@ export interface BannerProps {
 /** A screen's header. It never scrolls away, so its text grows less than the body's. */
 export function Banner({ title, subtitle, icon, onBack, action }: BannerProps) {
   const insets = useSafeAreaInsets();
+  // With little room, one line says what the screen is about.
+  const brief = useCramped() && Boolean(subtitle?.trim());
   return (
-    <Gradient style={[styles.banner, { paddingTop: insets.top + SPACE.md }]}>
+    <Gradient style={[styles.banner, { paddingTop: insets.top + (brief ? SPACE.xs : SPACE.md) }, brief && styles.brief]}>
       <View style={styles.side}>{onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} onHeader />}</View>
       <Column gap="xxs" grow>
         <Line gap="sm" style={styles.titleLine}>
           <View style={styles.disc}>
             <Icon name={icon} color={COLOR.white} size={18} />
           </View>
-          <Txt variant="title" role="heading" aria-level={1} color={COLOR.white} maxFontSizeMultiplier={1.2}>
-            {title}
+          <Txt
+            variant={brief ? 'heading' : 'title'}
+            numberOfLines={brief ? 2 : undefined}
+            role="heading"
+            aria-level={1}
+            color={COLOR.white}
+            maxFontSizeMultiplier={1.2}>
+            {brief ? subtitle : title}
           </Txt>
         </Line>
-        {subtitle ? (
+        {subtitle && !brief ? (
           <Txt variant="meta" color={COLOR.white} centered numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {subtitle}
           </Txt>
@@ -56,6 +65,7 @@ const styles = StyleSheet.create({
     boxShadow: SHADOW.raised,
     zIndex: 1,
   },
+  brief: { paddingBottom: SPACE.xs },
   side: { width: SIZE.target },
   titleLine: { justifyContent: 'center' },
   disc: {

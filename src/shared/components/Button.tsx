@@ -68,22 +68,25 @@ export function Button({
   );
 }
 
-/** A round 44 button that shows only an icon. */
-export function IconButton({
-  icon,
-  label,
-  onPress,
-  onHeader,
-}: {
+interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress(): void;
   onHeader?: boolean;
-}) {
+  disabled?: boolean;
+}
+
+/** A round 44 button that shows only an icon. */
+export function IconButton({ icon, label, onPress, onHeader, disabled }: IconButtonProps) {
   const hue = useHue();
+  const { ink, soft } = disabled
+    ? { ink: COLOR.outline, soft: TONES.neutral.soft }
+    : onHeader
+      ? { ink: COLOR.white, soft: COLOR.glass }
+      : hue;
   return (
-    <Tap onPress={onPress} aria-label={label} style={[styles.round, { backgroundColor: onHeader ? COLOR.glass : hue.soft }]}>
-      <Icon name={icon} color={onHeader ? COLOR.white : hue.ink} size={22} />
+    <Tap onPress={onPress} disabled={disabled} aria-label={label} style={[styles.round, { backgroundColor: soft }]}>
+      <Icon name={icon} color={ink} size={22} />
     </Tap>
   );
 }

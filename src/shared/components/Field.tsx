@@ -1,8 +1,9 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { COLOR, FONT, ROUND, SIZE, SPACE, TONES } from '../constants/theme';
 import { useHue } from '../hooks/useHue';
+import { selectAll } from '../utils/selectAll';
 import { Icon } from './Icon';
 import { Column, Line } from './layout';
 import { Tap } from './Tap';
@@ -36,6 +37,7 @@ export function Field({
   accessory,
   onFocus,
   onBlur,
+  selectTextOnFocus,
   ...input
 }: FieldProps) {
   const hue = useHue();
@@ -60,10 +62,8 @@ export function Field({
             // The web build knows only this older name for `submitBehavior`.
             blurOnSubmit={input.submitBehavior === 'submit' ? false : undefined}
             {...input}
-            // The web build selects a moment after the focus, by when a fast key would be selected and typed over.
-            selectTextOnFocus={input.selectTextOnFocus && Platform.OS !== 'web'}
             onFocus={(event) => {
-              if (input.selectTextOnFocus && Platform.OS === 'web') (event.target as unknown as HTMLInputElement).select();
+              if (selectTextOnFocus && input.value) selectAll(event.currentTarget, input.value);
               setFocused(true);
               onFocus?.(event);
             }}

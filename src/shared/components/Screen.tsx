@@ -1,12 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HUES, SIZE, SPACE, type HueName } from '../constants/theme';
 import { HueContext } from '../hooks/useHue';
 import { goBack } from '../utils/navigation';
 import { Banner, type BannerProps } from './Banner';
+import { Footer } from './Footer';
+import { KeyboardRoom } from './KeyboardRoom';
 import { Notice } from './Notice';
 import { ToastSlot } from './toast';
 
@@ -36,7 +38,7 @@ export function Screen({ hue, tab, list, toolbar, footer, error, children, onBac
           { backgroundColor: HUES[hue].page, paddingBottom: tab ? 0 : insets.bottom },
           !focused && styles.inert,
         ]}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <KeyboardRoom>
           <Banner {...banner} onBack={tab ? undefined : onBack} />
           {toolbar ? <View style={[pageStyles.content, styles.toolbar]}>{toolbar}</View> : null}
           {list ? (
@@ -51,12 +53,12 @@ export function Screen({ hue, tab, list, toolbar, footer, error, children, onBac
           )}
           {focused && <ToastSlot />}
           {footer || error ? (
-            <View style={[pageStyles.content, styles.footer]}>
+            <Footer inView={focused} style={[pageStyles.content, styles.footer]}>
               {error ? <Notice tone="danger" message={error} /> : null}
               {footer}
-            </View>
+            </Footer>
           ) : null}
-        </KeyboardAvoidingView>
+        </KeyboardRoom>
       </View>
     </HueContext>
   );
@@ -72,5 +74,5 @@ const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
   spaced: { gap: SPACE.md },
   toolbar: { paddingBottom: SPACE.xs, gap: SPACE.sm },
-  footer: { paddingVertical: SPACE.sm, gap: SPACE.sm },
+  footer: { paddingVertical: SPACE.sm },
 });

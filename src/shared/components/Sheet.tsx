@@ -1,12 +1,12 @@
 import { DialogHost } from './dialog';
-import { SheetFrame, type SheetProps } from './SheetFrame';
+import { SheetFrame, SheetWindow, type SheetProps } from './SheetFrame';
 
-/** A panel over the screen, shown for as long as it is mounted. */
-export function Sheet({ children, ...frame }: SheetProps) {
+/** A panel over the screen, shown for as long as it is mounted. One that holds a list must not be mounted inside another list. */
+export function Sheet(sheet: SheetProps) {
   return (
-    <SheetFrame {...frame}>
-      {children}
+    <SheetWindow title={sheet.title} onClose={sheet.onClose}>
+      <SheetFrame {...sheet} />
       <DialogHost />
-    </SheetFrame>
+    </SheetWindow>
   );
 }

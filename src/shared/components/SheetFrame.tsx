@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLOR, ROUND, SIZE, SPACE } from '../constants/theme';
+import { useArrived } from '../hooks/useArrived';
 import { IconButton } from './Button';
+import { Footer } from './Footer';
+import { KeyboardRoom } from './KeyboardRoom';
 import { Line } from './layout';
 import { Txt } from './Txt';
 
@@ -16,36 +19,44 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-/** The white panel that sheets and dialogs share. */
-export function SheetFrame({ title, onClose, list, footer, children }: SheetProps) {
-  const insets = useSafeAreaInsets();
+/** Puts its children over the whole app. */
+export function SheetWindow({ title, onClose, children }: SheetProps) {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose} aria-label={title}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + SPACE.xl }]}>
-        <View style={[styles.sheet, list && styles.fill, { paddingBottom: insets.bottom + SPACE.lg }]}>
-          <Line style={styles.inset}>
-            <Txt variant="figure" role="heading" aria-level={2} style={styles.fill} maxFontSizeMultiplier={1.5}>
-              {title}
-            </Txt>
-            <IconButton icon="close" label="Close" onPress={onClose} />
-          </Line>
-          {list ? (
-            <View style={styles.fill}>{children}</View>
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={styles.inset}>
-              {children}
-            </ScrollView>
-          )}
-          {footer ? <View style={[styles.inset, styles.footer]}>{footer}</View> : null}
-        </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
-      </KeyboardAvoidingView>
+      {children}
     </Modal>
   );
 }
 
+/** The white panel that sheets and dialogs share. */
+export function SheetFrame({ title, onClose, list, footer, children }: SheetProps) {
+  const arrived = useArrived();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardRoom style={[styles.scrim, { paddingTop: insets.top + SPACE.xl }]}>
+      <View style={[styles.sheet, list && styles.fill, { paddingBottom: insets.bottom + SPACE.lg }]}>
+        <Line style={styles.inset}>
+          <Txt variant="figure" role="heading" aria-level={2} style={styles.fill} maxFontSizeMultiplier={1.5}>
+            {title}
+          </Txt>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </Line>
+        {list ? (
+          <View style={styles.fill}>{children}</View>
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={styles.inset}>
+            {children}
+          </ScrollView>
+        )}
+        {footer ? <Footer style={styles.inset}>{footer}</Footer> : null}
+      </View>
+      <Pressable aria-hidden tabIndex={-1} onPress={arrived ? onClose : undefined} style={styles.outside} />
+    </KeyboardRoom>
+  );
+}
+
 const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: COLOR.scrim },
+  scrim: { justifyContent: 'flex-end', backgroundColor: COLOR.scrim },
   outside: { position: 'absolute', inset: 0, zIndex: -1 },
   sheet: {
     flexShrink: 1,
@@ -60,5 +71,4 @@ const styles = StyleSheet.create({
   },
   fill: { flex: 1 },
   inset: { paddingHorizontal: SPACE.lg, gap: SPACE.md },
-  footer: { gap: SPACE.sm },
 });

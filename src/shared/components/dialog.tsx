@@ -1,10 +1,10 @@
 import { useEffect, useId } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
 import { messageOf } from '../utils/errors';
 import { Button } from './Button';
-import { SheetFrame } from './SheetFrame';
+import { SheetFrame, SheetWindow } from './SheetFrame';
 import { Txt } from './Txt';
 
 interface Question<Value> {
@@ -58,7 +58,7 @@ export function attempt(failureTitle: string, work: () => Promise<unknown>): Pro
   return work().catch((error) => tell(failureTitle, messageOf(error)));
 }
 
-/** The app has one host and each sheet another: iOS presents a modal only from inside the one that is showing. */
+/** The app has one host and each sheet another, so that a dialog always shows over the topmost window. */
 export function DialogHost() {
   const id = useId();
   useEffect(() => {
@@ -81,9 +81,19 @@ export function DialogHost() {
       <Button label={dialog.cancel ?? 'Cancel'} variant={dialog.choices.length > 0 ? 'quiet' : 'primary'} onPress={cancel} />
     </>
   );
-  return (
-    <SheetFrame title={dialog.title} onClose={cancel} footer={buttons}>
+  const panel = (
+    <SheetFrame key={dialog.title} title={dialog.title} onClose={cancel} footer={buttons}>
       <Txt>{dialog.message}</Txt>
     </SheetFrame>
+  );
+  // iOS can lose a modal that is presented or dismissed right after another, and dialogs often follow each other.
+  return Platform.OS === 'ios' ? (
+    <View accessibilityViewIsModal onAccessibilityEscape={cancel} style={StyleSheet.absoluteFill}>
+      {panel}
+    </View>
+  ) : (
+    <SheetWindow title={dialog.title} onClose={cancel}>
+      {panel}
+    </SheetWindow>
   );
 }

@@ -1,8 +1,10 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { COLOR, HUES, ROUND, SIZE, SPACE } from '../constants/theme';
 import { Icon } from './Icon';
+import { useCramped } from './KeyboardRoom';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
 
@@ -15,11 +17,11 @@ const SHOWN_MS = 10_000;
 
 const useToast = create<{ current: Toast | null }>(() => ({ current: null }));
 
-export function dismissToast(): void {
+function dismissToast(): void {
   useToast.setState({ current: null });
 }
 
-/** Says that something was done. It follows the user to the next screen, and never covers a button. */
+/** Says that something was done. It follows the user to the next screen, and never covers a field or a main button. */
 export function toast(message: string, action?: Toast['action']): void {
   const current = { message, action };
   useToast.setState({ current });
@@ -29,12 +31,14 @@ export function toast(message: string, action?: Toast['action']): void {
 
 export function ToastSlot() {
   const current = useToast((state) => state.current);
+  const cramped = useCramped();
+  const { top } = useSafeAreaInsets();
   if (!current) return null;
   const { message, action } = current;
   return (
-    <View style={styles.frame}>
+    <View style={cramped ? [styles.overHeader, { top: top + SPACE.xs }] : styles.frame}>
       <View role="status" testID="toast" style={styles.toast}>
-        <Txt variant="label" color={COLOR.white} numberOfLines={3} style={styles.message}>
+        <Txt variant="label" color={COLOR.white} numberOfLines={cramped ? 2 : 3} style={styles.message}>
           {message}
         </Txt>
         {action && (
@@ -59,6 +63,7 @@ export function ToastSlot() {
 
 const styles = StyleSheet.create({
   frame: { width: '100%', maxWidth: SIZE.page, alignSelf: 'center', paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
+  overHeader: { position: 'absolute', left: SPACE.vast, right: SPACE.sm, zIndex: 2 },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -66,6 +71,6 @@ const styles = StyleSheet.create({
     borderRadius: ROUND.control,
     backgroundColor: COLOR.text,
   },
-  message: { flex: 1, paddingVertical: SPACE.sm },
+  message: { flex: 1, paddingVertical: SPACE.xs },
   button: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACE.sm },
 });

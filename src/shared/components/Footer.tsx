@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { SPACE } from '../constants/theme';
+import { useArrived } from '../hooks/useArrived';
+
+/** The main buttons of a screen or a sheet. A cover takes the touches until it has arrived. */
+export function Footer({ inView, style, children }: { inView?: boolean; style: StyleProp<ViewStyle>; children: ReactNode }) {
+  const arrived = useArrived(inView);
+  return (
+    <View style={[style, styles.footer]}>
+      {children}
+      {!arrived && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: SPACE.sm },
+});
