@@ -25,8 +25,14 @@ export function LedgerProvider({ ledger, children }: { ledger: SqlLedger; childr
   );
 }
 
-/** The key with which a form books, made once for its life. However often Save is tapped, the form books once. */
-export function useBookingKey(): string {
+/**
+ * The key with which a form books `content`. However often Save is tapped, the same content books once; other content
+ * gets another key, so that it can never be taken for a repeat and dropped.
+ */
+export function useBookingKey(content?: unknown): string {
   const { newId } = useLedger();
-  return useState(() => newId())[0];
+  const text = JSON.stringify(content);
+  const [booking, setBooking] = useState(() => ({ text, key: newId() }));
+  if (booking.text !== text) setBooking({ text, key: newId() });
+  return booking.key;
 }

@@ -116,6 +116,12 @@ test('a whole sheet: Next, matches, boxes, a found lot, totals, a mix-up, past c
   await app.tap('Undo count');
   await expect(app.text(/^This count was undone/)).toBeVisible();
   expect((await (await app.stored()).lots()).map((lot) => lot[2])).toEqual([20, 10, 30, 4, 0]);
+
+  await app.tap('Reopen with these figures');
+  await expect(app.button(/^Matches the book: .*A1/)).toBeDisabled();
+  await counted(app, 'A1').fill('19');
+  await app.tap('Review');
+  expect((await (await apply(app)).lots()).map((lot) => lot[2])).toEqual([19, 13, 31, 4, 6]);
 });
 
 test('a negative, fractional or oversized entry is named on its row, survives a reload, and holds Apply back', async ({

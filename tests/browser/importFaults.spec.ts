@@ -1,9 +1,10 @@
 import { readStoredDatabase } from '../../tools/browser/storedDatabase';
 import { longList } from '../support/lists';
 import { openShop } from '../support/shop';
-import { expect, test } from './app';
+import { expect } from './app';
 import { chooseList } from './importing';
 import { killAt } from './killing';
+import { test } from './onDisk';
 
 const ROWS = 3000;
 

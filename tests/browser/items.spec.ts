@@ -76,6 +76,16 @@ test('an item is archived only without stock, and can be brought back', async ({
   await expect(app.button('Receive')).toBeVisible();
 });
 
+test('changing the unit of an item with stock says that nothing is converted', async ({ app }) => {
+  await app.seed((shop) => shop.stock({ name: 'Tahini', unit: 'jar' }, ['T1', null, 50]));
+  await app.open('/item/edit?id=1');
+  await app.field('Unit').fill('kg');
+  await app.tap('Save');
+  await expect(app.text(/50 jar becomes 50 kg/)).toBeVisible();
+  await app.tap('Cancel');
+  expect(await (await app.stored()).rows('SELECT unit FROM items')).toEqual([{ unit: 'jar' }]);
+});
+
 test('turning lot tracking on offers to name the blank lot', async ({ app, page }) => {
   await app.seed((shop) => shop.stock({ name: 'Sea salt', lotTracking: false }, ['', null, 9]));
   await app.open('/item/1');

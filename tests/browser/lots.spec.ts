@@ -53,7 +53,7 @@ test('a lot is corrected in place, then merged, and the old one leads to the new
   await app.open('/item/1');
   await app.button('Undo this receipt').first().click();
   await app.tap('Undo receipt');
-  await expect(app.text(/lot Al was merged into another lot/)).toBeVisible();
+  await expect(app.text(/lot Al of Olive oil was merged into another lot/)).toBeVisible();
   await app.tap('OK');
   await app.tap(/^Lot Al.*\+12/);
   await expect(app.text('Took over Lot Al · 31 May 2027.')).toBeVisible();

@@ -20,19 +20,20 @@ test('a drop and an expiry are announced, and each opens its list', async ({ app
   await standIn(page, 'default');
   const shown = () => page.evaluate(() => window.notices.map(({ text }) => text));
   const tapLatest = () => page.evaluate(() => window.notices.at(-1).onclick());
-  await app.open('/item/1');
+  // The time is set first: the notice of the drop then shows that the plan has been made with it.
+  await app.open('/settings');
+  await page.locator('input[type=time]').fill('18:30');
+  await expect(app.text('Notify at 18:30')).toBeVisible();
+  await app.check('settings-notifications');
+  await app.tab('Home');
   await app.tap('Ship');
+  await app.tap(/Feta/);
   await app.field('Quantity').fill('4');
   await app.tap('Confirm');
   await expect.poll(shown).toEqual(['1 item is below safety stock. Feta (8 of 10 ea)']);
   await tapLatest();
   await expect(page.getByRole('radio', { name: 'Low stock' })).toBeChecked();
 
-  await app.tab('Settings');
-  await page.locator('input[type=time]').fill('18:30');
-  await expect(app.text('Notify at 18:30')).toBeVisible();
-  await app.check('settings-notifications');
-  await page.clock.runFor(5000);
   await expect(async () => {
     await page.clock.fastForward('07:00:00');
     expect((await shown()).slice(1)).toEqual(['1 lot is near expiry. Newly booked: Feta (F1) D-5']);

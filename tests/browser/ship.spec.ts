@@ -43,6 +43,7 @@ test('acceptance 5, 7 and 12: earliest expiry first, never more than there is, w
   await app.field('Quantity').fill('8');
   await expect(take(app, 'P')).toHaveValue('5');
   await expect(take(app, 'Q')).toHaveValue('3');
+  await expect(app.text('5 from lot P + 3 from lot Q')).toBeVisible();
   await app.check('ship');
   expect(await confirm(app)).toEqual([
     ['P', -5, null],
@@ -132,6 +133,7 @@ test('a locked lot is the only one until the user lets FEFO take the rest', asyn
   await expect(app.text('An earlier expiry is in stock: lot P, 1 Aug 2026.')).toBeVisible();
   await app.field('Quantity').fill('12');
   await expect(page.getByRole('alert')).toContainText('Only 10 available in lot Q');
+  await expect(app.text('of 10 ea')).toBeVisible();
   await app.check('ship-locked');
   await app.tap('Take the rest by earliest expiry');
   expect(await confirm(app)).toEqual([

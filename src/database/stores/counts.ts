@@ -1,3 +1,4 @@
+import { required } from '@/shared/utils/errors';
 import type { CountStore } from '@/stock/ports/counts';
 import type { EnteredLine } from '@/stock/rules/count';
 
@@ -5,7 +6,7 @@ import { inBulk, jsonRows } from '../bulk';
 import type { Sql } from '../connection';
 import { GIVEN_IDENTITIES, HAS_GIVEN_IDENTITY, identityValues } from './lots';
 
-export const OPEN_SESSION = "(SELECT id FROM count_sessions WHERE state = 'OPEN')";
+const OPEN_SESSION = "(SELECT id FROM count_sessions WHERE state = 'OPEN')";
 const NEWEST_OPERATION = '(SELECT ifnull(max(id), 0) FROM operations)';
 
 /** Selects a `CountLine` from `count_lines c` and `lots l`, either of which may be missing. */
@@ -51,7 +52,7 @@ export const widening = (condition: string) => `
   UPDATE count_sessions SET scope_item_id = NULL WHERE ${condition}`;
 
 export function countStore(sql: Sql): CountStore {
-  return {
+  const store: CountStore = {
     open: () =>
       sql.first(`SELECT id, scope_item_id AS scopeItemId, started_at AS startedAt, ${NEWEST_OPERATION} AS newestOperation
         FROM count_sessions WHERE state = 'OPEN'`),
@@ -61,6 +62,15 @@ export function countStore(sql: Sql): CountStore {
          SELECT ?, ?, ?, 'OPEN', ifnull(max(id), 0) FROM movements`,
         ...[uuid, scopeItemId, at],
       ),
+    async startFrom(operationId, { uuid, at }) {
+      const applied = await sql.first<{ id: number; scopeItemId: number | null }>(
+        'SELECT id, scope_item_id AS scopeItemId FROM count_sessions WHERE operation_id = ?',
+        operationId,
+      );
+      const { id, scopeItemId } = required(applied, 'applied count');
+      await store.start({ uuid, scopeItemId, at });
+      await store.addLines(await sql.all(`${ENTERED_LINES} WHERE c.session_id = ?`, id));
+    },
     widen: () => sql.script(widening("state = 'OPEN'")),
     discard: () =>
       sql.script(`DELETE FROM count_lines WHERE session_id = ${OPEN_SESSION};
@@ -108,4 +118,5 @@ export function countStore(sql: Sql): CountStore {
     linesToSettle: () => sql.all(`${ENTERED_LINES} WHERE c.session_id = ${OPEN_SESSION} AND ${NEEDS_SETTLING}`),
     uncountedLots: () => sql.all(UNCOUNTED_LOTS),
   };
+  return store;
 }

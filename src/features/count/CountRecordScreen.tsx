@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { useUndo } from '@/features/history/hooks/useUndo';
 import { Pending } from '@/features/shell/Pending';
+import { useLedger } from '@/providers/LedgerProvider';
 import { usePages, useRead } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';
 import { ChipChoice } from '@/shared/components/Chip';
@@ -11,10 +13,12 @@ import { PagedList } from '@/shared/components/PagedList';
 import { Screen } from '@/shared/components/Screen';
 import { Blank } from '@/shared/components/states';
 import { SummaryStrip } from '@/shared/components/SummaryStrip';
+import { useAction } from '@/shared/hooks/useAction';
 import { useParams } from '@/shared/hooks/useParams';
 import { formatInstant } from '@/shared/utils/day';
 import { goBack, idParam } from '@/shared/utils/navigation';
 import { formatNumber } from '@/shared/utils/numbers';
+import { reopenCount } from '@/stock/commands/countSession';
 
 import { ResultRow } from './components/ResultRow';
 import { Totals } from './components/Totals';
@@ -48,9 +52,16 @@ function RecordPage({ record }: { record: CountRecord }) {
     readRecordedLinePage(sql, record, after),
   );
   const differences = useRead(['countDifferences', record.sessionId], (sql) => readRecordedDifferences(sql, record));
+  const ledger = useLedger();
+  const reopen = useAction(async () => {
+    await reopenCount(ledger, record.operationId);
+    router.replace('/count?sheet=open');
+  });
   const footer = (
     <Cluster>
-      {record.undoneBy === null && (
+      {record.undoneBy !== null ? (
+        <Button grow variant="secondary" label="Reopen with these figures" busy={reopen.busy} onPress={reopen.run} />
+      ) : (
         <Button
           grow
           variant="secondary"
@@ -62,7 +73,12 @@ function RecordPage({ record }: { record: CountRecord }) {
     </Cluster>
   );
   return (
-    <Screen list {...LOOK} subtitle={`${record.scopeName ?? 'All items'} · ${formatInstant(record.appliedAt)}`} footer={footer}>
+    <Screen
+      list
+      {...LOOK}
+      subtitle={`${record.scopeName ?? 'All items'} · ${formatInstant(record.appliedAt)}`}
+      error={reopen.error}
+      footer={footer}>
       <PagedList
         {...(shown === 'all' ? lines : { rows: differences })}
         header={

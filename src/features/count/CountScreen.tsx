@@ -24,7 +24,7 @@ export function CountScreen() {
         open={progress}
         itemId={idParam(params.itemId) ?? null}
         lotId={lotId}
-        onReady={() => router.setParams({ sheet: 'open' })}
+        onReady={(atLotId) => router.setParams({ sheet: 'open', lotId: atLotId })}
       />
     );
   }

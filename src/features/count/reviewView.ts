@@ -9,12 +9,10 @@ import {
   type EnteredLine,
 } from '@/stock/rules/count';
 import { identityKey } from '@/stock/rules/lotIdentity';
+import { questionKey, type GivenAnswers } from '@/store/countAnswers';
 
 import type { ReviewFacts } from './data/review.repository';
 import type { CountResult } from './types';
-
-/** An answer holds for the book that it was given against. If the lot moves again, the question is asked again. */
-export type GivenAnswers = Record<number, { answer: Answer; book: number } | undefined>;
 
 interface Named {
   key: string;
@@ -39,7 +37,7 @@ export interface ReviewView {
 /** Everything that the review shows, worked out by the rule that Apply runs. */
 export function viewReview(facts: ReviewFacts, given: GivenAnswers): ReviewView {
   const moved = facts.lines.filter((line) => movedSince(line) !== 0);
-  const answers = Object.fromEntries(moved.map(({ id, book }) => [id, given[id]?.book === book ? given[id].answer : undefined]));
+  const answers = Object.fromEntries(moved.map((line) => [line.id, given[questionKey(facts.progress, line)]]));
   const reconciliation = reconcile(facts.lines, facts.uncounted, { answers, zeroUncounted: facts.zeroing });
 
   const orderOf = (line: CountLine) => facts.items[line.itemId]?.order ?? 0;

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { CountButton } from '@/features/count/components/CountButton';
 import { HistoryList } from '@/features/history/components/HistoryList';
 import { LotRow } from '@/features/lots/components/LotRow';
 import { readLot, readSuccessor } from '@/features/lots/data/lots.repository';
@@ -77,14 +78,7 @@ function ItemPage({ itemId }: { itemId: number }) {
         <ItemSummary item={item} />
         {!item.archived && (
           <Cluster>
-            <Button
-              compact
-              grow
-              variant="secondary"
-              icon="clipboard-check-outline"
-              label="Count"
-              onPress={() => router.push({ pathname: '/count', params: { itemId } })}
-            />
+            <CountButton itemId={itemId} />
             <Button
               compact
               grow

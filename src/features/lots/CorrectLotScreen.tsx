@@ -49,11 +49,11 @@ export function CorrectLotScreen() {
 
 function CorrectionForm({ lot, item }: { lot: Lot; item: Item }) {
   const ledger = useLedger();
-  const key = useBookingKey();
   const { announce } = useUndo();
   const [draft, setDraft] = useState<IdentityDraft>({ lotNo: lot.lotNo, expiry: draftOfExpiry(lot.expiry) });
   const expiry = expiryOfDraft(draft.expiry);
   const changed = draft.lotNo !== lot.lotNo || expiry !== lot.expiry;
+  const key = useBookingKey(draft);
   const release = useLeaveGuard(changed);
 
   const save = useAction(async () => {

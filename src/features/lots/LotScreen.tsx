@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { CountButton } from '@/features/count/components/CountButton';
 import { LastCountedRow } from '@/features/count/components/LastCountedRow';
 import { HistoryList } from '@/features/history/components/HistoryList';
 import { MoveButtons } from '@/features/items/components/MoveButtons';
@@ -76,14 +77,7 @@ function LotPage({ lot, item }: { lot: Lot; item: Item }) {
         ))}
         {inUse && (
           <Cluster>
-            <Button
-              compact
-              grow
-              variant="secondary"
-              icon="clipboard-check-outline"
-              label="Count"
-              onPress={() => router.push({ pathname: '/count', params: { itemId: item.id, lotId: lot.id } })}
-            />
+            <CountButton itemId={item.id} lotId={lot.id} />
             {item.lotTracking && (
               <Button
                 compact

@@ -35,13 +35,13 @@ export function WriteOffScreen() {
 
 function WriteOffForm({ lot, item }: { lot: Lot; item: Item }) {
   const ledger = useLedger();
-  const key = useBookingKey();
   const today = useToday();
   const { announce } = useUndo();
   const [typed, setTyped] = useState(String(lot.qty));
   const [reason, setReason] = useState<WriteOffReason | null>(isExpired(lot.expiry, today) ? 'EXPIRED' : null);
   const [memo, setMemo] = useState('');
   const [qty, qtyError] = valueOrFault(readQuantity(typed));
+  const key = useBookingKey([qty, reason, memo]);
   const release = useLeaveGuard(memo !== '' || typed !== String(lot.qty));
 
   const save = useAction(async () => {

@@ -3,7 +3,6 @@ import { useState } from 'react';
 
 import { ChooseItemScreen } from '@/features/items/ChooseItemScreen';
 import { draftOfExpiry, UNSET_EXPIRY } from '@/features/lots/expiryDraft';
-import { ScanFillButton } from '@/features/scan/components/ScanFillButton';
 import { Pending } from '@/features/shell/Pending';
 import { useRead } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';
@@ -12,6 +11,7 @@ import { idParam } from '@/shared/utils/navigation';
 import { BLANK_LOT } from '@/stock/rules/lotIdentity';
 
 import { ReceiptForm, RECEIVE_LOOK } from './components/ReceiptForm';
+import { ScanForItem } from './components/ScanForItem';
 import { readReceiveStart, type ReceiveStart } from './data/receive.repository';
 import type { ReceiptDraft } from './validation';
 
@@ -37,13 +37,7 @@ export function ReceiveScreen() {
     <ChooseItemScreen
       look={RECEIVE_LOOK}
       onChoose={(item) => router.setParams({ itemId: item.id })}
-      accessory={
-        <ScanFillButton
-          onFill={({ itemId: scanned, lotNo, expiry }) =>
-            router.setParams({ itemId: scanned, lotNo, expiry: expiry ?? undefined, source: 'SCAN' })
-          }
-        />
-      }
+      accessory={<ScanForItem memo={params.memo} />}
       header={
         <Button
           compact

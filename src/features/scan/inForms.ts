@@ -62,10 +62,23 @@ export async function lotFrom(
     const [exact] = await lotStore(sql).byIdentities([{ itemId: item.id, lotNo: lotNo ?? '', expiry }]);
     if (exact) return readSuccessor(sql, exact);
   }
+  const namesLot = (lotNo ?? expiry) !== null;
+  // In a count, an item's own barcode leads to the top of its lots, or to a found lot if it has none.
+  if (item && allowUnknown && !namesLot) return (await lotStore(sql).inStock(item.id, 1))[0] ?? { itemId: item.id, ...BLANK_LOT };
   const [lot, another] = await readMatchingLots(sql, item?.id ?? null, { lotNo, expiry });
   if (another) throw unusable('Several lots in stock fit this code. Scan a lot label, or choose the lot from the list.');
   if (lot) return lot;
-  if (item && allowUnknown && (lotNo ?? expiry) !== null) return { itemId: item.id, lotNo: lotNo ?? '', expiry };
+  if (item && allowUnknown) return { itemId: item.id, lotNo: lotNo ?? '', expiry };
   const wanted = [lotNo && ` of ${lotName({ lotNo })}`, expiry && ` dated ${formatExpiry(expiry)}`].join('');
   throw unusable(item ? `${item.name} has no stock${wanted}.` : `There is no stock${wanted}.`);
+}
+
+/** For a Ship that has no item yet: the item, and the lot to take first where the code names one. */
+export async function shipmentFrom(sql: Sql, match: Match): Promise<{ itemId: number; firstLotId?: number }> {
+  const item = await itemMeant(sql, match, undefined);
+  if (item && match.kind !== 'label' && (match.lotNo ?? match.expiry) === null) return { itemId: item.id };
+  const lot = await lotFrom(sql, match, {});
+  if (!('id' in lot) || lot.qty === 0)
+    throw unusable(`The book has no stock in ${lotName(lot)}. If it is on the shelf, count it first.`);
+  return { itemId: lot.itemId, firstLotId: lot.id };
 }

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 
 import type { BookedLine } from '@/features/history/data/history.repository';
 import { ChooseItemScreen } from '@/features/items/ChooseItemScreen';
-import { ScanFillButton } from '@/features/scan/components/ScanFillButton';
+import { ScanButton } from '@/features/scan/components/ScanButton';
+import { shipmentFrom } from '@/features/scan/inForms';
 import { Pending } from '@/features/shell/Pending';
 import { useToday } from '@/providers/CalendarProvider';
 import { useRead } from '@/providers/reads';
@@ -40,7 +41,13 @@ export function ShipScreen() {
     <ChooseItemScreen
       look={SHIP_LOOK}
       onChoose={(item) => router.setParams({ itemId: item.id })}
-      accessory={<ScanFillButton onFill={(code) => router.setParams({ itemId: code.itemId, source: 'SCAN' })} />}
+      accessory={
+        <ScanButton
+          label="Scan a code"
+          resolve={shipmentFrom}
+          onResult={(scanned) => router.setParams({ ...scanned, source: 'SCAN' })}
+        />
+      }
     />
   );
 }

@@ -67,7 +67,7 @@ export function viewSplit(lots: readonly Lot[], today: Day, draft: SplitDraft): 
     qty,
     qtyError,
     rows,
-    available: availableOn(shelf),
+    available: availableOn(draft.locked ? { ...shelf, lots: next ? [next] : [] } : shelf),
     expiredQty: sumOf(lots, (lot) => (isExpired(lot.expiry, today) ? lot.qty : 0)),
     refusal,
     takes: qty === null || refusal ? null : takes,

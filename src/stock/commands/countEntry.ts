@@ -11,12 +11,15 @@ import { inOpenCount } from './countSession';
 
 type Figure = Pick<CountLine, 'counted' | 'unreadable'>;
 
-/** Stores a line's figure. An identity that no lot has is a found lot. Only a `fresh` count, or one after a blank, takes a new baseline. */
+/** When an entry keeps its line's baseline: never, where the line has an entry, or even where it is blank for the moment. */
+type Keeping = 'never' | 'ifEntered' | 'always';
+
+/** Stores a line's figure. An identity that no lot has is a found lot. */
 function enter(
   ledger: Ledger,
   given: ItemLotIdentity,
   figureAfter: (earlier: number) => Figure,
-  fresh: boolean,
+  keeping: Keeping,
 ): Promise<CountLine> {
   return inOpenCount(ledger, async (tx) => {
     const identity = { itemId: given.itemId, ...accepted(checkIdentity(given)) };
@@ -28,7 +31,7 @@ function enter(
     const refusal = stockInRefusal(found(await tx.items.byId(identity.itemId), 'item'), identity);
     if (refusal && (figure.counted ?? 0) > book) throw refusal;
 
-    const kept = !fresh && hasEntry(earlier) ? earlier : null;
+    const kept = keeping === 'always' || (keeping === 'ifEntered' && hasEntry(earlier)) ? earlier : null;
     const line = { ...identity, ...figure, lotId: lot?.id ?? null, book, baseline: kept?.baseline ?? book };
     if (earlier) await tx.counts.updateLines([{ ...line, id: earlier.id }], kept === null);
     else await tx.counts.addLines([line]);
@@ -38,23 +41,24 @@ function enter(
 
 /** A new count of the lot, made now. Null makes it "not counted". */
 export function enterCount(ledger: Ledger, lot: ItemLotIdentity, counted: number | null): Promise<CountLine> {
-  return enter(ledger, lot, () => ({ counted, unreadable: null }), true);
+  return enter(ledger, lot, () => ({ counted, unreadable: null }), 'never');
 }
 
 /** Adds to the lot's figure, as for a second place where it sits, and keeps the line's baseline. */
 export function addToCount(ledger: Ledger, lot: ItemLotIdentity, more: number): Promise<CountLine> {
-  return enter(ledger, lot, (earlier) => ({ counted: earlier + more, unreadable: null }), false);
+  return enter(ledger, lot, (earlier) => ({ counted: earlier + more, unreadable: null }), 'ifEntered');
 }
 
 /**
  * Stores a row's text as it is typed, keeping the line's baseline. Text that is no quantity is stored too, in place of
- * the figure: otherwise "1.5" would leave the 1 that was typed on the way to it.
+ * the figure: otherwise "1.5" would leave the 1 that was typed on the way to it. With `midEdit`, the field has not been
+ * left since the last key, so a blank on the way from 18 to 19 is an edit and not "Count again".
  */
-export function typeCount(ledger: Ledger, lot: ItemLotIdentity, text: string): Promise<CountLine> {
+export function typeCount(ledger: Ledger, lot: ItemLotIdentity, text: string, { midEdit = false } = {}): Promise<CountLine> {
   const reading = readQuantity(text, 0);
   const figure =
     reading instanceof Refusal ? { counted: null, unreadable: cleanLine(text) } : { counted: reading, unreadable: null };
-  return enter(ledger, lot, () => figure, false);
+  return enter(ledger, lot, () => figure, midEdit ? 'always' : 'ifEntered');
 }
 
 /** "Count again": blanks these lines, and leaves them on the sheet. */

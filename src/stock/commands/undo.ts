@@ -11,7 +11,8 @@ import { needsConfirmation, planCorrection } from './correctLot';
 async function refuseIfSettled(tx: Transaction, operationId: number): Promise<void> {
   const settlement = await tx.journal.settlementAfter(operationId);
   if (!settlement) return;
-  const name = lotName(found((await tx.lots.byIds([settlement.lotId]))[0], 'lot'));
+  const lot = found((await tx.lots.byIds([settlement.lotId]))[0], 'lot');
+  const name = `${lotName(lot)} of ${found(await tx.items.byId(lot.itemId), 'item').name}`;
   throw new Refusal(
     'settled',
     settlement.by === 'COUNT'
@@ -27,10 +28,11 @@ async function oppositesOf(tx: Transaction, movements: readonly Movement[]): Pro
   for (const lot of lots.values()) {
     const added = net.get(lot.id) ?? 0;
     if (added > lot.qty) {
+      const { name } = found(await tx.items.byId(lot.itemId), 'item');
       throw new Refusal(
         'already-used',
-        `This added ${formatNumber(added)} to ${lotName(lot)}, which has only ${formatNumber(lot.qty)} left. ` +
-          'Undo what took the rest, or book the right receipt first.',
+        `This added ${formatNumber(added)} to ${lotName(lot)} of ${name}, which has only ${formatNumber(lot.qty)} left. ` +
+          'First undo what took the rest. If only the quantity was wrong, first receive the right quantity, then undo this.',
       );
     }
   }

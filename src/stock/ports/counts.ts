@@ -12,10 +12,12 @@ export interface OpenCount {
 
 export type LineEntry = Omit<EnteredLine, 'id' | 'book'>;
 
-/** Every method but `open` and `start` acts on the open count. */
+/** Every method but `open` and the two that start one acts on the open count. */
 export interface CountStore {
   open(): Promise<OpenCount | null>;
   start(count: { uuid: string; scopeItemId: number | null; at: string }): Promise<void>;
+  /** Opens a new count with the scope and figures of the one that this operation applied. */
+  startFrom(operationId: number, count: { uuid: string; at: string }): Promise<void>;
   widen(): Promise<void>;
   discard(): Promise<void>;
   /** Closes it as applied by this operation, and drops its blank lines. */

@@ -20,6 +20,8 @@ export function readQuantity(typed: string, least: 0 | 1 = 1): number | null | R
   const text = typed.normalize('NFKC').trim().replace('−', '-');
   if (text === '') return null;
   if (/^-?(\d+|\d{1,3}( \d{3})+)$/.test(text)) return checkQuantity(Number(text.replaceAll(' ', '')) || 0, least);
+  if (/^[1-9]\d{0,2}([.,]\d{3})+$/.test(text))
+    return invalid(`Whole numbers only, without separators: ${text.replace(/\D/g, '')}.`);
   return invalid(/^-?[\d.,]+$/.test(text) ? NOT_WHOLE : 'Type the quantity in digits.');
 }
 

@@ -5,12 +5,13 @@ import { readReviewFacts } from '@/features/count/data/review.repository';
 import { viewReview } from '@/features/count/reviewView';
 import { applyCount } from '@/stock/commands/applyCount';
 import { addToCount, blankLines, enterCount, typeCount } from '@/stock/commands/countEntry';
-import { startCount } from '@/stock/commands/countSession';
+import { reopenCount, startCount } from '@/stock/commands/countSession';
 import { archiveItem } from '@/stock/commands/items';
 import { receive } from '@/stock/commands/receive';
 import { ship } from '@/stock/commands/ship';
 import { undo } from '@/stock/commands/undo';
 import { writeOff } from '@/stock/commands/writeOff';
+import { questionKey } from '@/store/countAnswers';
 
 import { faultInjector, openShop } from '../../support/shop';
 
@@ -63,8 +64,10 @@ test('each moved line takes its own answer, which lapses if the lot moves again'
       { lotId: 2, qty: 2 },
     ],
   });
-  const given = { 1: { answer: 'before', book: 15 }, 2: { answer: 'after', book: 8 } };
   const reviewed = await facts();
+  const given = Object.fromEntries(
+    reviewed.lines.map((line) => [questionKey(reviewed.progress, line), line.lotId === 1 ? 'before' : 'after']),
+  );
   const view = viewReview(reviewed, given);
   expect(view.results.map((result) => result.difference)).toEqual([-2]);
 
@@ -105,6 +108,17 @@ test('zeroing the uncounted lots takes blanked ones too, and skips those receive
   expect(view.rows.filter((row) => row.section === 'skipped').map((row) => row.line.lotNo)).toEqual(['B2', 'T1']);
   await applyCount(ledger, { zeroUncounted: true });
   expect(await quantities()).toEqual([0, 11, 4]);
+});
+
+test('an undone count is not reopened once stock has moved, nor one that still stands', async () => {
+  const { ledger, facts } = await counting();
+  await enterCount(ledger, A1, 18);
+  const count = await applyCount(ledger);
+  await expect(reopenCount(ledger, count)).rejects.toMatchObject({ code: 'stale' });
+  await undo(ledger, count);
+  await ship(ledger, { itemId: 1, qty: 1 });
+  await expect(reopenCount(ledger, count)).rejects.toMatchObject({ code: 'stale' });
+  expect(await facts()).toBeNull();
 });
 
 test('a count of one item zeroes no other', async () => {

@@ -7,11 +7,10 @@ import { useLedger } from '@/providers/LedgerProvider';
 import { Button, IconButton } from '@/shared/components/Button';
 import { ChipChoice } from '@/shared/components/Chip';
 import { attempt } from '@/shared/components/dialog';
-import { SearchField } from '@/shared/components/Field';
-import { Cluster, SectionTitle } from '@/shared/components/layout';
+import { Line, SectionTitle } from '@/shared/components/layout';
 import { PagedList } from '@/shared/components/PagedList';
 import { Screen } from '@/shared/components/Screen';
-import { Blank, Progress } from '@/shared/components/states';
+import { Blank } from '@/shared/components/states';
 import { toast } from '@/shared/components/toast';
 import { goBack } from '@/shared/utils/navigation';
 import { listLot, removeLine } from '@/stock/commands/countEntry';
@@ -28,6 +27,7 @@ import { COUNT_LOOK } from '../types';
 import { AddToFigure } from './AddToFigure';
 import { FoundLot, type FoundLotStart } from './FoundLot';
 import { SheetRow } from './SheetRow';
+import { SheetSearch } from './SheetSearch';
 
 /** Next asks for another page this many rows before it is needed. */
 const ROWS_AHEAD = 15;
@@ -43,6 +43,12 @@ const BLANKS: Record<SheetFilter | 'search', { title: string; message: string }>
   uncounted: { title: 'Every lot is counted', message: 'Tap Review to see the differences.' },
   differences: { title: 'No differences so far', message: 'Lots whose count differs from the book show here.' },
   search: { title: 'Nothing found', message: 'If it is on the shelf, add it as a found lot.' },
+};
+
+/** On a phone a tap on a button leaves the focus where it is, and a row that has it goes on showing what was typed there. */
+const leavingField = (action: () => void) => () => {
+  Keyboard.dismiss();
+  action();
 };
 
 export function CountSheet({ progress, firstLotId }: { progress: CountProgress; firstLotId?: number }) {
@@ -69,11 +75,6 @@ export function CountSheet({ progress, firstLotId }: { progress: CountProgress; 
     setView(next);
   }
 
-  function review() {
-    Keyboard.dismiss();
-    router.push('/count/review');
-  }
-
   const openAt = (lot: Lot) =>
     attempt('The lot could not be opened', async () => {
       await listLot(ledger, lot.id);
@@ -93,32 +94,28 @@ export function CountSheet({ progress, firstLotId }: { progress: CountProgress; 
     <Screen
       list
       {...COUNT_LOOK}
-      subtitle={progress.scopeName ?? 'All items'}
+      subtitle={`${progress.scopeName ?? 'All items'} · ${progressWords(progress)}`}
       action={<IconButton onHeader icon="delete-outline" label="Discard count" onPress={discard} />}
-      toolbar={
-        <SearchField
-          label="Search the sheet"
-          placeholder="Item, barcode or lot"
-          value={search}
-          onChangeText={(text) => show({ filter, search: text })}
-          accessory={<ScanLotButton onLot={openAt} onUnknownLot={setFinding} />}
-        />
-      }
+      toolbar={<SheetSearch value={search} onChange={(text) => show({ filter, search: text })} />}
       error={failure?.message}
       footer={
         <>
           {failure && <Button compact variant="secondary" label="Save it again" onPress={failure.retry} />}
-          <Progress label={progressWords(progress)} done={progress.countedLots} total={progress.sheetLots} />
-          <Cluster>
+          <Line gap="sm">
+            <ScanLotButton onLot={openAt} onUnknownLot={setFinding} />
             <Button
               grow
               variant="secondary"
-              icon="plus"
               label="Found lot"
-              onPress={() => setFinding({ itemId: progress.scopeItemId })}
+              onPress={leavingField(() => setFinding({ itemId: progress.scopeItemId }))}
             />
-            <Button grow label="Review" disabled={failure !== undefined} onPress={review} />
-          </Cluster>
+            <Button
+              grow
+              label="Review"
+              disabled={failure !== undefined}
+              onPress={leavingField(() => router.push('/count/review'))}
+            />
+          </Line>
         </>
       }>
       <PagedList<SheetLine>
@@ -147,9 +144,9 @@ export function CountSheet({ progress, firstLotId }: { progress: CountProgress; 
             line={line}
             unsaved={unsaved[identityKey(line)] !== undefined}
             register={(input) => register(input, line, index)}
-            onType={(text) => type(line, text)}
+            onType={(text, midEdit) => type(line, text, midEdit)}
             onMatch={() => match(line)}
-            onAdd={() => setAddingTo(identityKey(line))}
+            onAdd={leavingField(() => setAddingTo(identityKey(line)))}
             onRemove={() => attempt('The lot was not removed', () => removeLine(ledger, line))}
             onNext={() => focusAfter(index)}
           />

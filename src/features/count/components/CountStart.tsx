@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { lotStore } from '@/database/stores/lots';
 import { useLedger } from '@/providers/LedgerProvider';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/layout';
@@ -21,7 +22,8 @@ interface Props {
   /** The item asked for; null for all. */
   itemId: number | null;
   lotId?: number;
-  onReady(): void;
+  /** Gives the lot at which the sheet is to open. */
+  onReady(atLotId?: number): void;
 }
 
 /** Starts the count that was asked for, or resumes it. Where a different one is open, the user decides what becomes of that. */
@@ -37,7 +39,9 @@ export function CountStart({ open, itemId, lotId, onReady }: Props) {
     if (how === 'widen') await widenCount(ledger);
     else if (how !== 'resume') await startCount(ledger, itemId, { discardOpen: how === 'replace' });
     if (lotId !== undefined) await listLot(ledger, lotId);
-    onReady();
+    const [firstLot] =
+      how === 'widen' && itemId !== null ? await ledger.database.read((sql) => lotStore(sql).inStock(itemId, 1)) : [];
+    onReady(lotId ?? firstLot?.id);
   });
 
   const goOn = useEffectEvent(() => other ?? proceed.run(open ? 'resume' : 'start'));

@@ -6,7 +6,9 @@ import { ItemChooser } from '@/features/items/components/ItemChooser';
 import { readItem } from '@/features/items/data/items.repository';
 import { LotIdentityFields, type IdentityDraft } from '@/features/lots/components/LotIdentityFields';
 import { QuantityField, readQuantityDraft, type QuantityDraft } from '@/features/lots/components/QuantityField';
+import { SimilarLots } from '@/features/lots/components/SimilarLots';
 import { draftOfExpiry, expiryOfDraft, UNSET_EXPIRY } from '@/features/lots/expiryDraft';
+import { useLotMatches } from '@/features/lots/hooks/useLotMatches';
 import { useLedger } from '@/providers/LedgerProvider';
 import { useRead } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';
@@ -17,10 +19,12 @@ import { Sheet } from '@/shared/components/Sheet';
 import { toast } from '@/shared/components/toast';
 import { Txt } from '@/shared/components/Txt';
 import { useAction } from '@/shared/hooks/useAction';
+import { useLeaveGuard } from '@/shared/hooks/useLeaveGuard';
 import type { Day } from '@/shared/utils/day';
 import { formatNumber } from '@/shared/utils/numbers';
 import { addToCount, enterCount } from '@/stock/commands/countEntry';
 import { accepted, valueOrFault } from '@/stock/refusal';
+import { formatExpiry } from '@/stock/rules/expiry';
 import { BLANK_LOT, checkIdentity, lotCaption } from '@/stock/rules/lotIdentity';
 
 /** What is known of a found lot when its form opens: from the count's scope, or from a scanned code. */
@@ -53,6 +57,10 @@ export function FoundLot({ start, onCounted, onClose }: Props) {
   const [qty, qtyError] = valueOrFault(readQuantityDraft(draft, 0));
   const { lotNo, expiry } = item?.lotTracking ? { lotNo: draft.lotNo, expiry: expiryOfDraft(draft.expiry) } : BLANK_LOT;
 
+  const matches = useLotMatches(itemId ?? 0, lotNo, expiry);
+  const startsAtLot = item?.lotTracking === true && initial.lotNo === '' && initial.expiry.digits === '';
+  useLeaveGuard(draft !== initial);
+
   const add = useAction(async () => {
     if (!item || qty === null || expiry === undefined) return;
     const lot = { itemId: item.id, ...accepted(checkIdentity({ lotNo, expiry })) };
@@ -72,6 +80,13 @@ export function FoundLot({ start, onCounted, onClose }: Props) {
   const footer = item && (
     <>
       {add.error && <Notice tone="danger" message={add.error} />}
+      {expiry !== undefined && matches && (
+        <Txt variant="label" centered>
+          {matches.exact
+            ? `Counts ${lotCaption(matches.exact)}, book ${formatNumber(matches.exact.qty)}`
+            : `New lot · ${formatExpiry(expiry)}`}
+        </Txt>
+      )}
       <Button label="Add to the count" disabled={qty === null || expiry === undefined} busy={add.busy} onPress={add.run} />
     </>
   );
@@ -85,9 +100,24 @@ export function FoundLot({ start, onCounted, onClose }: Props) {
             <Button compact variant="quiet" label="Another item" onPress={() => setItemId(null)} />
           </Cluster>
           {item.lotTracking && (
-            <LotIdentityFields itemId={item.id} value={draft} onChange={change} onDone={() => quantity.current?.focus()} />
+            <LotIdentityFields
+              itemId={item.id}
+              value={draft}
+              onChange={change}
+              autoFocus={startsAtLot}
+              onDone={() => quantity.current?.focus()}
+            />
           )}
-          <QuantityField ref={quantity} item={item} value={draft} onChange={change} total={qty} error={qtyError} />
+          <SimilarLots lots={matches?.near} onUse={change} />
+          <QuantityField
+            autoFocus={!startsAtLot}
+            ref={quantity}
+            item={item}
+            value={draft}
+            onChange={change}
+            total={qty}
+            error={qtyError}
+          />
         </>
       )}
     </Sheet>

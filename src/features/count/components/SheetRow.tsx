@@ -25,7 +25,7 @@ interface Props {
   unsaved: boolean;
   /** Tells the sheet of the row's input, so that Next and a scan can find it. Gives the way to sign off. */
   register(input: TextInput): () => void;
-  onType(text: string): void;
+  onType(text: string, midEdit: boolean): void;
   onMatch(): void;
   onAdd(): void;
   onRemove(): void;
@@ -65,14 +65,20 @@ export function SheetRow({ line, unsaved, register, onType, onMatch, onAdd, onRe
           <Txt variant="meta">{line.lotId === null ? 'Found lot' : `Book ${formatNumber(line.book)} ${line.unit}`}</Txt>
           {line.changed === 1 && moved === 0 && <Txt variant="small">Changed since the count began</Txt>}
         </Column>
-        <Line gap="sm">
+        <Line gap="xs" style={styles.controls}>
           <IconButton icon="calculator-variant-outline" label={`Add boxes or units: ${name}`} onPress={instead(onAdd)} />
           {line.lotId === null ? (
             <IconButton icon="close" label={`Remove: ${name}`} onPress={onRemove} />
           ) : (
-            <IconButton icon="check" label={`Matches the book: ${name}`} onPress={instead(onMatch)} />
+            // A stray touch must not turn a counted shortage into a match.
+            <IconButton
+              disabled={counted !== null && counted !== line.book}
+              icon="check"
+              label={`Matches the book: ${name}`}
+              onPress={instead(onMatch)}
+            />
           )}
-          <View style={text.length > 5 ? styles.longInput : styles.input}>
+          <View style={text.length > 4 ? styles.longInput : styles.input}>
             <Field
               large
               hideLabel
@@ -86,7 +92,7 @@ export function SheetRow({ line, unsaved, register, onType, onMatch, onAdd, onRe
               value={text}
               onChangeText={(next) => {
                 setTyped({ text: next, over: line, editing: true });
-                onType(next);
+                onType(next, typed?.editing === true);
               }}
               onBlur={() => setTyped((current) => current && { ...current, editing: false })}
               onSubmitEditing={onNext}
@@ -101,6 +107,7 @@ export function SheetRow({ line, unsaved, register, onType, onMatch, onAdd, onRe
 
 const styles = StyleSheet.create({
   book: { flexGrow: 1, flexBasis: 56, minWidth: 'auto' },
-  input: { width: 88 },
+  controls: { marginLeft: 'auto' },
+  input: { width: 84 },
   longInput: { width: 148 },
 });

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 
 import { useUndo } from '@/features/history/hooks/useUndo';
 import { useBookingKey, useLedger } from '@/providers/LedgerProvider';
@@ -10,16 +9,16 @@ import { countOf } from '@/shared/utils/numbers';
 import { applyCount } from '@/stock/commands/applyCount';
 import { blankLines } from '@/stock/commands/countEntry';
 import type { Answer, EnteredLine } from '@/stock/rules/count';
+import { questionKey, useCountAnswers } from '@/store/countAnswers';
 
 import type { ReviewFacts } from '../data/review.repository';
-import { viewReview, type GivenAnswers } from '../reviewView';
+import { viewReview } from '../reviewView';
 
 export function useReview(facts: ReviewFacts) {
   const ledger = useLedger();
   const key = useBookingKey();
   const { announce } = useUndo();
-  const [given, setGiven] = useState<GivenAnswers>({});
-  const view = viewReview(facts, given);
+  const view = viewReview(facts, useCountAnswers());
 
   const apply = useAction(async () => {
     const id = await applyCount(ledger, {
@@ -38,7 +37,7 @@ export function useReview(facts: ReviewFacts) {
     view,
     apply,
     answer: (lines: readonly EnteredLine[], answer: Answer) =>
-      setGiven((current) => ({ ...current, ...Object.fromEntries(lines.map(({ id, book }) => [id, { answer, book }])) })),
+      useCountAnswers.setState(Object.fromEntries(lines.map((line) => [questionKey(facts.progress, line), answer]))),
     countAgain: (lines: readonly EnteredLine[]) =>
       attempt('The figure was not cleared', async () => {
         await blankLines(ledger, lines);

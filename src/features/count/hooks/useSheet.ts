@@ -51,7 +51,7 @@ export function useSheet(progress: CountProgress, firstLotId: number | undefined
     pages,
     unsaved,
     refresh,
-    type: (row: SheetLine, text: string) => store(row, () => typeCount(ledger, row, text)),
+    type: (row: SheetLine, text: string, midEdit: boolean) => store(row, () => typeCount(ledger, row, text, { midEdit })),
     add: (row: SheetLine, more: number) => store(row, () => addToCount(ledger, row, more)),
     match: (row: SheetLine) => store(row, () => enterCount(ledger, row, row.book)),
   };

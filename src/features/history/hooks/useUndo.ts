@@ -20,18 +20,21 @@ const FORMS: Partial<Record<OperationKind, '/receive' | '/ship'>> = { RECEIVE: '
 export function useUndo() {
   const ledger = useLedger();
 
-  const takeBack = ({ id, kind, itemId }: Undoable) =>
+  const takeBack = ({ id, kind, itemId }: Undoable, done?: string) =>
     attempt('Not undone', async () => {
       await undo(ledger, id);
       const pathname = FORMS[kind];
       const again = pathname && itemId ? () => router.push({ pathname, params: { itemId, redo: id } }) : undefined;
-      toast(`The ${OPERATION_LOOKS[kind].noun} was undone.`, again && { label: 'Edit and redo', onPress: again });
+      toast(
+        done ? `Undone: ${done}` : `The ${OPERATION_LOOKS[kind].noun} was undone.`,
+        again && { label: 'Edit and redo', onPress: again },
+      );
     });
 
   return {
     /** Says that an operation was saved, with Undo beside it. */
     announce: (message: string, operation: Undoable) =>
-      toast(message, { label: 'Undo', onPress: () => void takeBack(operation) }),
+      toast(message, { label: 'Undo', onPress: () => void takeBack(operation, message) }),
     /** Undoes an older operation, after asking. */
     async askToUndo(operation: Undoable) {
       const { noun, undoing } = OPERATION_LOOKS[operation.kind];

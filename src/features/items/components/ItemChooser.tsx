@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
+import { PAGE_SIZE } from '@/config/limits';
 import { useToday } from '@/providers/CalendarProvider';
 import { usePages } from '@/providers/reads';
 import { SearchField } from '@/shared/components/Field';
@@ -27,10 +28,15 @@ export function ItemChooser({ onChoose, accessory, header }: Props) {
   const items = usePages<ListedItem>(['items', 'active', search, today], (sql, after) =>
     readItemPage(sql, { filter: 'active', search, today }, after),
   );
+  // Where there are too many items to look through, the keyboard comes up by itself.
+  const field = useRef<TextInput>(null);
+  const many = (items.rows?.length ?? 0) >= PAGE_SIZE;
+  useEffect(() => void (many && field.current?.focus()), [many]);
   return (
     <>
       <View style={[pageStyles.content, styles.search]}>
         <SearchField
+          ref={field}
           label="Search items"
           placeholder="Name, SKU or barcode"
           value={search}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { lotStore } from '@/database/stores/lots';
+import { readHistoryPage } from '@/features/history/data/history.repository';
 import { useLedger } from '@/providers/LedgerProvider';
 import { confirm } from '@/shared/components/dialog';
 import { toast } from '@/shared/components/toast';
@@ -48,10 +49,20 @@ export function useItemEditor(item: Item | null) {
       : null;
   }
 
+  /** A new unit relabels every figure of an item that has any. */
+  async function unitMayBe(unit: string): Promise<boolean> {
+    if (!item || item.unit === unit) return true;
+    const history = await ledger.database.read((sql) => readHistoryPage(sql, { of: 'item', id: item.id }, null));
+    const stock = formatNumber(item.onHand);
+    const message = `Quantities are not converted: ${stock} ${item.unit} becomes ${stock} ${unit}, and so does the history.`;
+    return history.length === 0 || confirm({ title: 'Change the unit?', message, action: 'Change it' });
+  }
+
   const save = useAction(async () => {
     const reading = readItemForm(draft.typed);
     setErrors('errors' in reading ? reading.errors : {});
     if ('errors' in reading) throw new Error(Object.values(reading.errors)[0]);
+    if (!(await unitMayBe(reading.details.unit))) return;
     const itemId = await saveItem(ledger, item, { ...reading.details, lotTracking: draft.lotTracking }, draft.photo).catch(
       markField,
     );

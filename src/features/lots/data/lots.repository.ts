@@ -4,7 +4,7 @@ import { itemStore } from '@/database/stores/items';
 import { LOT_COLUMNS, lotStore } from '@/database/stores/lots';
 import type { Day } from '@/shared/utils/day';
 import { required } from '@/shared/utils/errors';
-import { foldText } from '@/shared/utils/text';
+import { cleanLine, foldText } from '@/shared/utils/text';
 import type { Item, Lot } from '@/stock/types';
 
 /** A lot in a list that mixes items. */
@@ -64,4 +64,31 @@ export async function searchLots(sql: Sql, search: string, after: NamedLot | nul
   return starting.length === PAGE_SIZE
     ? starting
     : [...starting, ...(await page('instr(lot_key, ?1) > 1', '', 0, PAGE_SIZE - starting.length))];
+}
+
+const NEAR_MATCHES = 3;
+
+export interface LotMatches {
+  /** The lot that has this very identity. */
+  exact: Lot | null;
+  /** Lots in stock whose number differs only in case, or which have the same number and another date. */
+  near: Lot[];
+}
+
+/** `expiry` is undefined while it has not been given. */
+export async function readLotMatches(
+  sql: Sql,
+  itemId: number,
+  typedLotNo: string,
+  expiry: Day | null | undefined,
+): Promise<LotMatches> {
+  const lotNo = cleanLine(typedLotNo);
+  const [exact = null] = await lotStore(sql).byIdentities(expiry === undefined ? [] : [{ itemId, lotNo, expiry }]);
+  if (exact || lotNo === '') return { exact, near: [] };
+  const near = await sql.all<Lot>(
+    `SELECT ${LOT_COLUMNS} FROM lots l WHERE l.item_id = ? AND l.qty > 0 AND +l.lot_key = ? ORDER BY l.id DESC LIMIT ${NEAR_MATCHES}`,
+    itemId,
+    foldText(lotNo),
+  );
+  return { exact, near };
 }

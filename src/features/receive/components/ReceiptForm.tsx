@@ -1,75 +1,45 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { TextInput } from 'react-native';
 
-import { LotIdentityFields } from '@/features/lots/components/LotIdentityFields';
+import { ChangeItemButton } from '@/features/items/components/ChangeItemButton';
+import { LotIdentityFields, type IdentityDraft } from '@/features/lots/components/LotIdentityFields';
 import { LotRow } from '@/features/lots/components/LotRow';
 import { QuantityField } from '@/features/lots/components/QuantityField';
-import { draftOfExpiry } from '@/features/lots/expiryDraft';
+import { SimilarLots } from '@/features/lots/components/SimilarLots';
 import { ScanFillButton } from '@/features/scan/components/ScanFillButton';
-import { Button } from '@/shared/components/Button';
 import { Field } from '@/shared/components/Field';
-import { Card, Cluster } from '@/shared/components/layout';
+import { Card } from '@/shared/components/layout';
 import { Notice } from '@/shared/components/Notice';
 import { Screen } from '@/shared/components/Screen';
-import { Txt } from '@/shared/components/Txt';
-import { formatNumber } from '@/shared/utils/numbers';
-import { lotCaption, lotName } from '@/stock/rules/lotIdentity';
-import type { Item, Lot } from '@/stock/types';
 
 import { useReceipt, type ReceiptOptions } from '../hooks/useReceipt';
+import { ReceiptFooter } from './ReceiptFooter';
 
 export const RECEIVE_LOOK = { hue: 'emerald', icon: 'tray-arrow-down', title: 'Receive' } as const;
 
-function outcomeOf(item: Item, exact: Lot | null, qty: number | null): string {
-  if (!exact && item.lotTracking) return qty === null ? 'New lot' : `New lot: ${formatNumber(qty)} ${item.unit}`;
-  const before = exact?.qty ?? 0;
-  return `Adds to ${exact && item.lotTracking ? lotName(exact) : 'stock'}: ${formatNumber(before)} → ${qty === null ? '…' : formatNumber(before + qty)}`;
-}
-
 export function ReceiptForm(options: ReceiptOptions) {
   const { item, lockedLot, initial } = options;
-  const { draft, change, reading, matches, save, fromScan, fill } = useReceipt(options);
+  const receipt = useReceipt(options);
+  const { draft, change, reading, matches, save, fromScan, scans, fill } = receipt;
   const quantity = useRef<TextInput>(null);
   const asksForLot = item.lotTracking && !lockedLot;
   const startsAtLot = asksForLot && initial.lotNo === '' && initial.expiry.digits === '' && !initial.expiry.none;
-  const ready = reading.expiry !== undefined;
 
-  function adopt(lot: Lot) {
-    change({ lotNo: lot.lotNo, expiry: draftOfExpiry(lot.expiry) });
+  // In an effect, so that it comes after the closing scanner has handed the focus back.
+  useEffect(() => void (scans > 0 && quantity.current?.focus()), [scans]);
+
+  function adopt(identity: IdentityDraft) {
+    change(identity);
     quantity.current?.focus();
   }
 
-  const footer = (
-    <>
-      <Txt variant={ready ? 'strong' : 'meta'} centered aria-live="polite">
-        {ready ? (matches ? outcomeOf(item, matches.exact, reading.qty) : ' ') : 'Give the expiry, or choose No expiry.'}
-      </Txt>
-      <Cluster>
-        {item.lotTracking && (
-          <Button
-            compact
-            grow
-            variant="secondary"
-            label="Save and add another lot"
-            disabled={!ready}
-            onPress={() => save.run('anotherLot')}
-          />
-        )}
-        <Button
-          compact
-          grow
-          variant="secondary"
-          label="Save and next item"
-          disabled={!ready}
-          onPress={() => save.run('nextItem')}
-        />
-      </Cluster>
-      <Button label="Save" disabled={!ready} busy={save.busy} onPress={() => save.run('finish')} />
-    </>
-  );
-
   return (
-    <Screen {...RECEIVE_LOOK} subtitle={item.name} error={save.error} footer={footer}>
+    <Screen
+      {...RECEIVE_LOOK}
+      subtitle={item.name}
+      error={save.error}
+      footer={<ReceiptFooter item={item} receipt={receipt} />}
+      action={<ChangeItemButton form="/receive" memo={draft.memo} />}>
       {lockedLot && item.lotTracking && (
         <Card flush>
           <LotRow lot={lockedLot} unit={item.unit} note="Locked to this lot" />
@@ -89,17 +59,7 @@ export function ReceiptForm(options: ReceiptOptions) {
             onDone={() => quantity.current?.focus()}
           />
         )}
-        {matches?.near.map((lot) => (
-          <Notice key={lot.id} tone="warning" message={`A similar lot is in stock: ${lotCaption(lot)}.`}>
-            <Button
-              compact
-              variant="secondary"
-              label="Use that lot"
-              spoken={`Use that lot: ${lotCaption(lot)}`}
-              onPress={() => adopt(lot)}
-            />
-          </Notice>
-        ))}
+        <SimilarLots lots={matches?.near} onUse={adopt} />
         <QuantityField
           ref={quantity}
           item={item}

@@ -2,17 +2,17 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { useUndo } from '@/features/history/hooks/useUndo';
-import { draftOfExpiry } from '@/features/lots/expiryDraft';
+import { useFinish } from '@/features/items/hooks/useFinish';
+import { draftOfExpiry, UNSET_EXPIRY } from '@/features/lots/expiryDraft';
+import { useLotMatches } from '@/features/lots/hooks/useLotMatches';
 import type { ScannedFill } from '@/features/scan/inForms';
 import { useBookingKey, useLedger } from '@/providers/LedgerProvider';
-import { useRead } from '@/providers/reads';
 import { useAction } from '@/shared/hooks/useAction';
 import { useLeaveGuard } from '@/shared/hooks/useLeaveGuard';
 import { formatNumber } from '@/shared/utils/numbers';
 import { receive } from '@/stock/commands/receive';
 import type { Item, Lot } from '@/stock/types';
 
-import { readLotMatches } from '../data/receive.repository';
 import { readReceiptDraft, type ReceiptDraft } from '../validation';
 
 export interface ReceiptOptions {
@@ -27,17 +27,17 @@ export interface ReceiptOptions {
 
 export function useReceipt({ item, initial, scanned, onAnotherLot }: ReceiptOptions) {
   const ledger = useLedger();
-  const key = useBookingKey();
   const { announce } = useUndo();
   const [draft, setDraft] = useState(initial);
-  const [fromScan, setFromScan] = useState(scanned);
+  const key = useBookingKey(draft);
+  const leave = useFinish(item.id);
+  const [scans, setScans] = useState(0);
+  const fromScan = scanned || scans > 0;
   const release = useLeaveGuard(JSON.stringify(draft) !== JSON.stringify(initial));
   const reading = readReceiptDraft(draft);
   const { expiry, qty, unitCost } = reading;
   const { lotNo, memo } = draft;
-  const matches = useRead(['lotMatches', item.id, lotNo, String(expiry)], (sql) => readLotMatches(sql, item.id, lotNo, expiry), {
-    keepPrevious: true,
-  });
+  const matches = useLotMatches(item.id, lotNo, expiry);
 
   const save = useAction(async (then: 'finish' | 'anotherLot' | 'nextItem') => {
     if (expiry === undefined || qty === null || reading.unitCostError) {
@@ -57,7 +57,7 @@ export function useReceipt({ item, initial, scanned, onAnotherLot }: ReceiptOpti
     release();
     if (then === 'anotherLot') onAnotherLot(memo);
     else if (then === 'nextItem') router.replace({ pathname: '/receive', params: { memo } });
-    else router.dismissTo(`/item/${item.id}`);
+    else leave();
   });
 
   function change(changes: Partial<ReceiptDraft>) {
@@ -65,11 +65,15 @@ export function useReceipt({ item, initial, scanned, onAnotherLot }: ReceiptOpti
     save.clear();
   }
 
-  /** Takes what a code holds, and leaves the rest as typed. */
+  /** Takes what a code holds. A label may be split over two codes, but another lot number is another case, with its own date. */
   function fill(code: ScannedFill) {
-    change({ lotNo: code.lotNo ?? lotNo, expiry: code.expiry === undefined ? draft.expiry : draftOfExpiry(code.expiry) });
-    setFromScan(true);
+    const anotherCase = lotNo !== '' && code.lotNo !== undefined && code.lotNo !== lotNo;
+    const kept = anotherCase ? UNSET_EXPIRY : draft.expiry;
+    change({ lotNo: code.lotNo ?? lotNo, expiry: code.expiry === undefined ? kept : draftOfExpiry(code.expiry) });
+    setScans(scans + 1);
   }
 
-  return { draft, change, reading, matches, save, fromScan, fill };
+  return { draft, change, reading, matches, save, fromScan, scans, fill };
 }
+
+export type ReceiptState = ReturnType<typeof useReceipt>;

@@ -1,7 +1,7 @@
 import { fillFrom, type ScannedFill } from '../inForms';
 import { ScanButton } from './ScanButton';
 
-/** Fills Receive from a code: the lot and date where `itemId` is given, and otherwise the item too. */
-export function ScanFillButton({ itemId, onFill }: { itemId?: number; onFill(fill: ScannedFill): void }) {
+/** Fills an item's Receive form with a code's lot and date. */
+export function ScanFillButton({ itemId, onFill }: { itemId: number; onFill(fill: ScannedFill): void }) {
   return <ScanButton label="Scan a code" resolve={(sql, match) => fillFrom(sql, match, itemId)} onResult={onFill} />;
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { LotRow } from '@/features/lots/components/LotRow';
 import { SearchField } from '@/shared/components/Field';
+import { Card } from '@/shared/components/layout';
 import { PagedList } from '@/shared/components/PagedList';
 import { Sheet } from '@/shared/components/Sheet';
 import { Txt } from '@/shared/components/Txt';
@@ -23,17 +24,21 @@ interface Props {
 export function LotChooser({ title, lots, unit, onChoose, onClose }: Props) {
   const [search, setSearch] = useState('');
   const key = foldText(search);
+  const rowOf = (lot: Lot) => <LotRow key={lot.id} lot={lot} unit={unit} onPress={() => onChoose(lot)} />;
+  // A few lots sit at the bottom of the screen, in reach of the thumb.
+  if (lots.length <= WORTH_SEARCHING)
+    return (
+      <Sheet title={title} onClose={onClose}>
+        <Card flush>{lots.map(rowOf)}</Card>
+      </Sheet>
+    );
   return (
     <Sheet list title={title} onClose={onClose}>
       <PagedList
         rows={key === '' ? lots : lots.filter((lot) => foldText(lotCaption(lot)).includes(key))}
-        header={
-          lots.length > WORTH_SEARCHING && (
-            <SearchField label="Search lots" placeholder="Lot number or date" value={search} onChangeText={setSearch} />
-          )
-        }
+        header={<SearchField label="Search lots" placeholder="Lot number or date" value={search} onChangeText={setSearch} />}
         keyOf={(lot) => lot.id}
-        renderRow={(lot) => <LotRow lot={lot} unit={unit} onPress={() => onChoose(lot)} />}
+        renderRow={rowOf}
         empty={<Txt variant="meta">No lot in stock matches.</Txt>}
       />
     </Sheet>

@@ -1,13 +1,13 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
+import { ChangeItemButton } from '@/features/items/components/ChangeItemButton';
 import { ScanLotButton } from '@/features/scan/components/ScanLotButton';
 import { useToday } from '@/providers/CalendarProvider';
-import { Button } from '@/shared/components/Button';
 import { Chip } from '@/shared/components/Chip';
 import { tell } from '@/shared/components/dialog';
 import { Field } from '@/shared/components/Field';
 import { Card, Cluster } from '@/shared/components/layout';
-import { Notice } from '@/shared/components/Notice';
 import { PagedList } from '@/shared/components/PagedList';
 import { Screen } from '@/shared/components/Screen';
 import { Txt } from '@/shared/components/Txt';
@@ -21,6 +21,7 @@ import type { SplitRow } from '../splitView';
 import { ExpiredChoice } from './ExpiredChoice';
 import { LockNotice } from './LockNotice';
 import { LotChooser } from './LotChooser';
+import { ShipFooter } from './ShipFooter';
 import { SplitRowPanel } from './SplitRowPanel';
 
 export const SHIP_LOOK = { hue: 'orange', icon: 'tray-arrow-up', title: 'Ship' } as const;
@@ -34,11 +35,16 @@ export function ShipForm(options: ShipmentOptions) {
   const [addedLotId, setAddedLotId] = useState<number>();
   const qtyFrom = (lot: Lot) => view.rows.find((row) => row.lot.id === lot.id)?.qty ?? 0;
   const steerable = !draft.locked && lots.length > 1;
-  const leftOut = !draft.includeExpired && view.expiredQty > 0 && view.refusal?.code === 'insufficient';
 
   const expiredChoice = view.expiredQty > 0 && <ExpiredChoice shipment={shipment} item={item} lots={lots} />;
   // Opened on an expired lot, the first thing to decide is whether to ship it at all.
   const startsExpired = lots.some((lot) => lot.id === options.initial.firstLotId && isExpired(lot.expiry, today));
+
+  function openChooser(purpose: SplitRow | 'extra') {
+    Keyboard.dismiss();
+    setAddedLotId(undefined);
+    setChoosing(purpose);
+  }
 
   function choose(lot: Lot) {
     if (choosing === 'extra') {
@@ -77,35 +83,14 @@ export function ShipForm(options: ShipmentOptions) {
     />
   );
 
-  const footer = (
-    <>
-      {view.refusal && (
-        <Notice
-          tone="danger"
-          message={view.refusal.message}
-          detail={leftOut ? `${formatNumber(view.expiredQty)} more expired, and left out.` : undefined}
-        />
-      )}
-      <Cluster>
-        <Button
-          grow
-          variant="secondary"
-          label="Confirm and next item"
-          disabled={!view.takes}
-          onPress={() => confirm.run('nextItem')}
-        />
-        <Button grow label="Confirm" disabled={!view.takes} busy={confirm.busy} onPress={() => confirm.run('finish')} />
-      </Cluster>
-    </>
-  );
-
   return (
     <Screen
       list
       {...SHIP_LOOK}
       subtitle={item.name}
+      action={<ChangeItemButton form="/ship" memo={draft.memo} />}
       toolbar={quantity}
-      footer={footer}
+      footer={<ShipFooter shipment={shipment} />}
       error={view.refusal ? null : confirm.error}>
       <PagedList
         rows={view.rows}
@@ -122,10 +107,10 @@ export function ShipForm(options: ShipmentOptions) {
           <SplitRowPanel
             row={row}
             unit={item.unit}
-            autoFocus={row.lot.id === addedLotId}
+            added={row.lot.id === addedLotId}
             onType={(text) => draft.setRow(row.lot.id, text)}
             onTakeAll={() => draft.takeAllFrom(row.lot, view.qty)}
-            onSwap={steerable ? () => setChoosing(row) : undefined}
+            onSwap={steerable ? () => openChooser(row) : undefined}
           />
         )}
         empty={
@@ -138,7 +123,7 @@ export function ShipForm(options: ShipmentOptions) {
         footer={
           <>
             <Cluster>
-              {steerable && <Chip icon="plus" label="Add a lot" onPress={() => setChoosing('extra')} />}
+              {steerable && <Chip icon="plus" label="Add a lot" onPress={() => openChooser('extra')} />}
               {view.rows.some((row) => row.setByUser) && (
                 <Chip icon="restore" label="Back to the proposal" onPress={() => draft.change({ setRows: {} })} />
               )}

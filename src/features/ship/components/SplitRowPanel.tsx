@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { ExpiryPill } from '@/features/lots/components/ExpiryPill';
 import { Chip } from '@/shared/components/Chip';
@@ -16,15 +17,18 @@ import type { SplitRow } from '../splitView';
 interface Props {
   row: SplitRow;
   unit: string;
-  autoFocus: boolean;
+  /** The user has just added this lot, so the keys go to it. */
+  added: boolean;
   onType(text: string): void;
   onTakeAll(): void;
   onSwap?(): void;
 }
 
 /** One lot of the split. Its date is the largest thing on it, since that is what the owner looks for on the shelf. */
-export function SplitRowPanel({ row, unit, autoFocus, onType, onTakeAll, onSwap }: Props) {
+export function SplitRowPanel({ row, unit, added, onType, onTakeAll, onSwap }: Props) {
   const { lot } = row;
+  const input = useRef<TextInput>(null);
+  useEffect(() => void (added && input.current?.focus()), [added]);
   return (
     <Panel testID="split-row">
       <Cluster>
@@ -36,12 +40,12 @@ export function SplitRowPanel({ row, unit, autoFocus, onType, onTakeAll, onSwap 
             {row.setByUser && <Pill label="Set by you" />}
           </Cluster>
         </Column>
-        <View style={row.text.length > 5 ? styles.longInput : styles.input}>
+        <View style={row.text.length > 4 ? styles.longInput : styles.input}>
           <Field
             large
             hideLabel
             selectTextOnFocus
-            autoFocus={autoFocus}
+            ref={input}
             label={`Take from ${lotName(lot)}, ${formatExpiry(lot.expiry)}`}
             placeholder="0"
             inputMode="numeric"

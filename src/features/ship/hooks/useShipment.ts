@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useUndo } from '@/features/history/hooks/useUndo';
+import { useFinish } from '@/features/items/hooks/useFinish';
 import { useToday } from '@/providers/CalendarProvider';
 import { useBookingKey, useLedger } from '@/providers/LedgerProvider';
 import { useAction } from '@/shared/hooks/useAction';
@@ -23,14 +24,15 @@ export interface ShipmentOptions {
 
 export function useShipment({ item, lots, initial }: ShipmentOptions) {
   const ledger = useLedger();
-  const key = useBookingKey();
   const today = useToday();
   const { announce } = useUndo();
   const [store] = useState(() => createSplitStore(initial));
   const draft = useStore(store);
+  const key = useBookingKey(draft);
+  const leave = useFinish(item.id);
   // Once the shipment is on its way, the screen keeps the lots that it was made from until it has gone.
-  const [lotsShipped, setLotsShipped] = useState<readonly Lot[] | null>(null);
-  const view = viewSplit(lotsShipped ?? lots, today, draft);
+  const [shipped, setShipped] = useState<{ key: string; lots: readonly Lot[] }>();
+  const view = viewSplit(shipped?.key === key ? shipped.lots : lots, today, draft);
   const release = useLeaveGuard(draft.qty !== initial.qty || draft.memo !== initial.memo);
 
   const confirm = useAction(async (then: 'finish' | 'nextItem') => {
@@ -46,11 +48,11 @@ export function useShipment({ item, lots, initial }: ShipmentOptions) {
       memo,
       source: draft.scanned ? 'SCAN' : 'MANUAL',
     });
-    setLotsShipped(lots);
+    setShipped({ key, lots });
     announce(`Shipped ${formatNumber(qty)} ${item.unit} of ${item.name}.`, { id, kind: 'SHIP', itemId: item.id });
     release();
     if (then === 'nextItem') router.replace({ pathname: '/ship', params: { memo } });
-    else router.dismissTo(`/item/${item.id}`);
+    else leave();
   });
 
   return { draft, view, confirm };

@@ -1,0 +1,196 @@
+// How the forms hold up to thumbs: double taps, Backspace, an open keyboard, and work that is interrupted.
+import { enterCount } from '@/stock/commands/countEntry';
+import { startCount } from '@/stock/commands/countSession';
+import { ship } from '@/stock/commands/ship';
+
+import { expect, test } from './app';
+
+const OIL = { name: 'Olive oil', ean13: '9521234543213' };
+const A1 = ['A1', '2027-05-31', 20];
+const B2 = ['B2', '2027-08-31', 10];
+const KEYBOARD_OPEN = { width: 320, height: 330 };
+
+const counted = (app, lotNo) => app.field(new RegExp(`^Counted: .*Lot ${lotNo} `));
+
+async function scan(app, button, code) {
+  await app.tap(button);
+  await app.field('Type a code').fill(code);
+  await app.tap('Look up');
+}
+
+async function countedThenShipped(shop) {
+  const itemId = await shop.stock(OIL, A1, B2);
+  await startCount(shop.ledger, null);
+  await enterCount(shop.ledger, { itemId, lotNo: 'A1', expiry: A1[1] }, 18);
+  await ship(shop.ledger, { itemId, qty: 5 });
+}
+
+test('a double tap on Review does not apply the count', async ({ app, page }) => {
+  await app.seed((shop) => shop.stock(OIL, A1));
+  await app.open('/count');
+  await counted(app, 'A1').fill('18');
+  const box = await app.button('Review').boundingBox();
+  // With the clock held, the second touch is within the same double tap however slow the machine is.
+  await app.button('Review').click({ trial: true });
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  await page.touchscreen.tap(box.x + 20, box.y + 20);
+  while (!(await app.button('Apply').isVisible())) await page.clock.runFor(5);
+  await page.touchscreen.tap(box.x + 20, box.y + 20);
+  await page.clock.resume();
+  await app.tap('Back');
+  await expect(counted(app, 'A1')).toHaveValue('18');
+  expect(await (await app.stored()).lots()).toEqual([A1]);
+});
+
+test('mending a figure with Backspace keeps the question about what moved, and leaving it blank drops it', async ({
+  app,
+  page,
+}) => {
+  await app.seed(countedThenShipped);
+  await app.open('/count?sheet=open');
+  await counted(app, 'A1').click();
+  for (const key of ['End', 'Backspace', 'Backspace', '1', '9']) await page.keyboard.press(key);
+  await app.tap('Review');
+  await app.choose(/Leaves 14/);
+  await app.tap('Back');
+  await app.tap('Review');
+  await expect(page.getByRole('radio', { name: /Leaves 14/ })).toBeChecked();
+
+  await app.tap('Back');
+  await counted(app, 'A1').clear();
+  await counted(app, 'B2').click();
+  await counted(app, 'A1').fill('14');
+  await app.tap('Review');
+  await expect(app.text('Book 15 → counted 14')).toBeVisible();
+  await expect(page.getByRole('radio')).toHaveCount(0);
+});
+
+test('redoing a receipt in the middle of a delivery returns to the half-typed one, and both are booked', async ({ app }) => {
+  await app.seed((shop) => shop.stock(OIL));
+  await app.open('/receive?itemId=1&lotNo=A1&expiry=2027-05-31');
+  await app.field('Quantity').fill('360');
+  await app.tap('Save and add another lot');
+  await expect(app.field('Quantity')).toHaveValue('');
+  await app.field('Lot number').fill('B2');
+  await app.tap('Undo');
+  await expect(app.toast()).toContainText('Undone: Received 360 ea of Olive oil.');
+  await app.tap('Edit and redo');
+  await expect(app.field('Quantity')).toHaveValue('360');
+  await app.field('Quantity').fill('36');
+  await app.tap('Save');
+  await expect(app.field('Lot number')).toHaveValue('B2');
+  await app.choose('No expiry');
+  await app.field('Quantity').fill('12');
+  await app.tap('Save');
+  await expect(app.heading('Item')).toBeVisible();
+  expect(await (await app.stored()).lots()).toEqual([
+    ['A1', '2027-05-31', 36],
+    ['B2', null, 12],
+  ]);
+});
+
+test('a saved form that stays open books again once it is changed', async ({ app }) => {
+  await app.seed((shop) => shop.stock(OIL, A1));
+  await app.open('/item/1');
+  await app.tap('Receive');
+  await app.choose('No expiry');
+  await app.field('Quantity').fill('1');
+  await app.tap('Save and add another lot');
+  await expect(app.field('Quantity')).toHaveValue('');
+  await app.field('Lot number').fill('half-typed');
+  await app.tap('Undo');
+  await app.tap('Edit and redo');
+  await expect(app.field('Quantity')).toHaveValue('1');
+  await app.tap('Change item');
+  await app.tap(/^.?Olive oil/);
+  await app.choose('No expiry');
+  for (const qty of ['2', '3']) {
+    await app.field('Quantity').fill(qty);
+    await app.tap('Save');
+    await app.tap('Keep editing');
+  }
+  expect((await (await app.stored()).lots())[1]).toEqual(['', null, 5]);
+});
+
+test('with the keyboard open on a small phone, the field in use and the check of the date stay in view', async ({
+  app,
+  page,
+}) => {
+  await app.seed((shop) => shop.stock(OIL, A1, B2));
+  await page.setViewportSize(KEYBOARD_OPEN);
+  await app.open('/receive?itemId=1');
+  await expect(app.field('Lot number')).toBeFocused();
+  await page.keyboard.type('B2\n2027083010');
+  await expect(app.text('New lot: 10 ea · 30 Aug 2027')).toBeInViewport();
+  await expect(app.text('Similar to Lot B2 · 31 Aug 2027')).toBeInViewport();
+  await expect(app.field('Quantity')).toBeInViewport();
+  await app.check('short-receive');
+  await app.tap('Save and add another lot');
+  await expect(app.toast()).toBeVisible();
+  await expect(app.field('Lot number')).toBeInViewport({ ratio: 1 });
+  await app.check('short-receive-next');
+
+  await app.open('/ship?itemId=1');
+  await app.field('Quantity').fill('3');
+  await expect(app.text('31 May 2027')).toBeInViewport({ ratio: 1 });
+  await app.check('short-ship');
+  await app.field('Quantity').clear();
+  await app.open('/count');
+  await counted(app, 'A1').click();
+  await expect(counted(app, 'A1')).toBeInViewport({ ratio: 1 });
+  await app.check('short-count');
+});
+
+test('a lot that is scanned before the item is chosen is the one that ships, and an added lot takes the keys', async ({
+  app,
+  page,
+}) => {
+  await app.seed((shop) => shop.stock(OIL, A1, B2));
+  await app.open('/ship');
+  await scan(app, 'Scan a code', '(01)09521234543213(17)270831(10)B2');
+  await app.field('Quantity').fill('3');
+  await app.tap('Add a lot');
+  await app.tap(/^Lot A1/);
+  await expect(app.field(/^Take from lot A1/)).toBeFocused();
+  await page.keyboard.type('1');
+  await app.tap('Confirm');
+  await expect(app.heading('Item')).toBeVisible();
+  expect((await (await app.stored()).lots()).map((lot) => lot[2])).toEqual([19, 8]);
+});
+
+test('in a delivery, a new barcode becomes an item, and a second scan does not inherit the first one’s date', async ({
+  app,
+  page,
+}) => {
+  await app.open('/receive?memo=Note%2017');
+  await scan(app, 'Scan a code', '(01)09521234543213(17)270831(10)B2');
+  await page.getByRole('dialog').getByRole('button', { name: 'New item' }).click();
+  await app.field('Name').fill('Olive oil');
+  await app.tap('Save and receive');
+  await expect(app.field('Expiry')).toHaveValue('20270831');
+  await expect(app.field('Memo')).toHaveValue('Note 17');
+  await scan(app, 'Scan a code', '(01)09521234543213(10)B9');
+  await expect(app.field('Lot number')).toHaveValue('B9');
+  await expect(app.button('Save')).toBeDisabled();
+  await scan(app, 'Scan a code', '(17)271201');
+  await expect(app.field('Quantity')).toBeFocused();
+  await expect(app.text('New lot · 1 Dec 2027')).toBeVisible();
+});
+
+test('in a count, a product barcode leads to its lots, and a found lot is checked against the book', async ({ app, page }) => {
+  await app.seed((shop) => shop.stock(OIL, A1, B2));
+  await app.open();
+  await app.tap(/Count all items/);
+  await scan(app, 'Scan a lot', OIL.ean13);
+  await expect(counted(app, 'A1')).toBeFocused();
+  await scan(app, 'Scan a lot', '(01)09521234543213(17)270831(10)b2');
+  await expect(app.field('Quantity')).toBeFocused();
+  await page.keyboard.type('9');
+  await page.goBack();
+  await app.tap('Keep editing');
+  await app.tap(/^Use that lot/);
+  await expect(app.text('Counts Lot B2 · 31 Aug 2027, book 10')).toBeVisible();
+  await app.tap('Add to the count');
+  await expect(counted(app, 'B2')).toHaveValue('9');
+  await expect(page.getByTestId('count-row')).toHaveCount(2);
+});
