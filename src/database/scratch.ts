@@ -2,7 +2,7 @@ import { required } from '@/shared/utils/errors';
 
 import { connect, type Database, type Sql, type SqlDriver } from './connection';
 import { MIGRATIONS } from './migrations';
-import { quoted, quotedList, readTables, withoutTriggers, type Table } from './tables';
+import { quoted, quotedList, readTables, withoutPlainIndexes, withoutTriggers, type Table } from './tables';
 
 /** An empty database file on a connection of its own, where a backup is unpacked and checked. */
 export interface Scratch {
@@ -29,7 +29,8 @@ export async function fillScratch(
   await database.read((sql) => sql.script(SCRATCH_SETTINGS));
   await database.write(async (sql) => {
     await sql.script(MIGRATIONS.slice(0, version).join('\n'));
-    await withoutTriggers(sql, async () => fill(sql, await readTables(sql)));
+    const tables = await readTables(sql);
+    await withoutTriggers(sql, () => withoutPlainIndexes(sql, () => fill(sql, tables)));
   });
   await database.read((sql) => sql.script('PRAGMA foreign_keys = ON'));
   for (const migration of MIGRATIONS.slice(version)) await database.write((sql) => sql.script(migration));

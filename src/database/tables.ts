@@ -1,5 +1,6 @@
 import { required } from '@/shared/utils/errors';
 
+import { jsonRows } from './bulk';
 import type { Sql, SqlValue } from './connection';
 
 /** A table as the schema itself describes it, so that a new one is backed up without being listed anywhere. */
@@ -57,19 +58,23 @@ export async function* dumpTable(sql: Sql, table: Table, size: number): AsyncGen
 
 /** Adds rows in the form that `dumpTable` gives, and tells how many there were. */
 export async function loadRows(sql: Sql, table: Table, json: string): Promise<number> {
-  const values = table.columns.map((_, index) => `row ->> '$[${index}]'`).join(', ');
-  // Each row is parsed once, not once for every column. The OFFSET keeps SQLite from undoing that.
-  const rows = 'SELECT jsonb(value) AS row FROM json_each(?) LIMIT -1 OFFSET 0';
-  await sql.run(`INSERT INTO ${quoted(table.name)} (${quotedList(table.columns)}) SELECT ${values} FROM (${rows})`, json);
+  const columns = quotedList(table.columns);
+  await sql.run(`INSERT INTO ${quoted(table.name)} (${columns}) SELECT * FROM ${jsonRows(columns)}`, json);
   return required(await sql.first<{ rows: number }>('SELECT changes() AS rows'), 'row count').rows;
 }
 
-/** Lets `work` put rows in as they are. Call it in a transaction: that brings the triggers back if `work` fails. */
-export async function withoutTriggers(sql: Sql, work: () => Promise<void>): Promise<void> {
-  const triggers = await sql.all<{ name: string; sql: string }>(
-    "SELECT name, sql FROM main.sqlite_master WHERE type = 'trigger' ORDER BY rowid",
+/** Drops the parts of the schema that meet a condition, and makes them again after `work`. If that fails, the rollback does. */
+async function without(sql: Sql, condition: string, work: () => Promise<void>): Promise<void> {
+  const parts = await sql.all<{ type: string; name: string; sql: string }>(
+    `SELECT type, name, sql FROM main.sqlite_master WHERE ${condition} ORDER BY rowid`,
   );
-  await sql.script(triggers.map(({ name }) => `DROP TRIGGER main.${quoted(name)};`).join('\n'));
+  await sql.script(parts.map(({ type, name }) => `DROP ${type} main.${quoted(name)};`).join('\n'));
   await work();
-  await sql.script(triggers.map((trigger) => `${trigger.sql};`).join('\n'));
+  for (const part of parts) await sql.script(part.sql);
 }
+
+/** Lets `work` put rows in as they are. Call it in a transaction. */
+export const withoutTriggers = (sql: Sql, work: () => Promise<void>) => without(sql, "type = 'trigger'", work);
+
+/** An index is built much faster from all its rows than row by row. Unique ones stay, to refuse a row as it comes. */
+export const withoutPlainIndexes = (sql: Sql, work: () => Promise<void>) => without(sql, "sql LIKE 'CREATE INDEX %'", work);

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { lazy, Suspense, useState } from 'react';
 
 import { itemStore } from '@/database/stores/items';
@@ -12,6 +12,7 @@ import { Row } from '@/shared/components/Row';
 import { Screen } from '@/shared/components/Screen';
 import { Blank, Busy } from '@/shared/components/states';
 import { Txt } from '@/shared/components/Txt';
+import { useParams } from '@/shared/hooks/useParams';
 import { idParam } from '@/shared/utils/navigation';
 
 import { ItemFilterSheet } from './components/ItemFilterSheet';
@@ -33,7 +34,7 @@ const ORDERS = [
 
 export function ReportsScreen() {
   const today = useToday();
-  const itemId = idParam(useLocalSearchParams<{ itemId?: string }>().itemId);
+  const itemId = idParam(useParams<'itemId'>().itemId);
   const [choice, setChoice] = useState<PeriodChoice>(() => ({ kind: 'month', period: periodAround(today, 'month') }));
   const [chosenUnit, setUnit] = useState(ALL_UNITS);
   const [order, setOrder] = useState<TurnoverOrder>('fastest');

@@ -4,9 +4,10 @@ import { readReport } from '@/features/reports/data/reports.repository';
 import { amountsOf, barsOf, turnoverOf } from '@/features/reports/figures';
 import { periodAround } from '@/features/reports/periods';
 import { addToDay, daysBetween } from '@/shared/utils/day';
+import { ship } from '@/stock/commands/ship';
 
 import { seededRandom } from '../../../tools/seededRandom';
-import { TODAY } from '../../support/shop';
+import { openShop, TODAY } from '../../support/shop';
 import { runSimulation } from '../../support/simulation';
 
 /** The movements that stand, each with its operation's kind and its local day. The report itself looks at neither. */
@@ -72,5 +73,24 @@ test.each([1, 2, 3])('report figures equal an independent sum over simulation %i
         .filter((row) => (itemId ? row.id === itemId : row.opening || row.closing || row.inbound || row.outbound || row.waste));
       expect(report.items.map((row) => ({ ...row, turnover: turnoverOf(row) }))).toMatchObject(rows);
     }
+  }
+});
+
+test('entries made while the clock was set back count on the day that it showed', async () => {
+  const shop = await openShop();
+  const itemId = await shop.stock('Tahini', ['T1', null, 100]);
+  for (const [day, qty] of [
+    ['2027-03-20', 1],
+    ['2027-03-12', 2],
+    ['2027-03-21', 4],
+    ['2027-03-13', 8],
+  ]) {
+    shop.setDay(day);
+    await ship(shop.ledger, { itemId, qty });
+  }
+  for (const chosen of [undefined, itemId]) {
+    const report = await shop.read((sql) => readReport(sql, { from: '2027-03-11', to: '2027-03-14' }, chosen));
+    expect(barsOf(report).map((bar) => bar.outbound)).toEqual([0, 2, 8, 0]);
+    expect(report.items).toMatchObject([{ opening: 100, outbound: 10, closing: 90 }]);
   }
 });
