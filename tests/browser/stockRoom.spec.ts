@@ -125,7 +125,7 @@ test('with the keyboard open on a small phone, the field in use and the check of
   await expect(app.text('Similar to Lot B2 · 31 Aug 2027')).toBeInViewport();
   await expect(app.field('Quantity')).toBeInViewport();
   await app.check('short-receive');
-  await app.tap('Save and add another lot');
+  await app.tap('Save, next lot');
   await expect(app.toast()).toBeVisible();
   await expect(app.field('Lot number')).toBeInViewport({ ratio: 1 });
   await app.check('short-receive-next');

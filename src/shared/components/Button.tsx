@@ -61,7 +61,7 @@ export function Button({
         </HueContext>
       )}
       {busy ? <ActivityIndicator color={ink} aria-hidden /> : icon && <Icon name={icon} color={ink} />}
-      <Txt variant={compact ? 'label' : 'heading'} color={ink} centered>
+      <Txt variant={compact ? 'label' : 'heading'} color={ink} centered maxFontSizeMultiplier={1.4}>
         {label}
       </Txt>
     </Tap>
@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
   compact: { minHeight: SIZE.target, paddingHorizontal: SPACE.md, borderRadius: ROUND.control },
-  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 120, alignSelf: 'stretch' },
   fill: { position: 'absolute', inset: 0, zIndex: -1 },
   outlined: { borderWidth: 1.5, backgroundColor: COLOR.white },
   disabled: { backgroundColor: COLOR.hairline },

@@ -73,7 +73,13 @@ export function Field({
             }}
             style={[styles.input, large && styles.large, input.multiline && styles.multiline]}
           />
-          {typeof suffix === 'string' ? <Txt variant="meta">{suffix}</Txt> : suffix}
+          {typeof suffix === 'string' ? (
+            <Txt variant="meta" style={styles.suffix}>
+              {suffix}
+            </Txt>
+          ) : (
+            suffix
+          )}
         </View>
         {accessory}
       </Line>
@@ -133,6 +139,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  suffix: { maxWidth: '50%', textAlign: 'right' },
   large: { fontFamily: FONT.bold, fontSize: 20 },
   multiline: { minHeight: 88, paddingVertical: SPACE.md, textAlignVertical: 'top' },
   clear: { alignItems: 'center', justifyContent: 'center', marginRight: -SPACE.md },

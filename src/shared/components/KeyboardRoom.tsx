@@ -1,7 +1,7 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
-/** Below this height, as with the keyboard open on most phones, headers and footers give way to the fields. */
+/** Below this height, as with the keyboard open on most phones, headers and footers give way to the fields. A phone's browser shrinks the window itself. */
 const CRAMPED_HEIGHT = 540;
 
 const [SHOWS, HIDES] =
@@ -30,7 +30,7 @@ export function KeyboardRoom({ style, children }: { style?: StyleProp<ViewStyle>
     <View
       onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setHeight(nativeEvent.layout.height)}
       style={[styles.fill, style, { paddingBottom: height - room }]}>
-      <CrampedContext value={Math.min(room, window.height) < CRAMPED_HEIGHT}>{children}</CrampedContext>
+      <CrampedContext value={keyboard ? room < CRAMPED_HEIGHT : window.height < CRAMPED_HEIGHT}>{children}</CrampedContext>
     </View>
   );
 }

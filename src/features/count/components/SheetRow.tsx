@@ -1,8 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { IconButton } from '@/shared/components/Button';
-import { Field, FieldError } from '@/shared/components/Field';
+import { FieldError } from '@/shared/components/Field';
+import { FigureField } from '@/shared/components/FigureField';
 import { Cluster, Column, Line } from '@/shared/components/layout';
 import { Panel } from '@/shared/components/Panel';
 import { Pill } from '@/shared/components/Pill';
@@ -78,26 +79,20 @@ export function SheetRow({ line, unsaved, register, onType, onMatch, onAdd, onRe
               onPress={instead(onMatch)}
             />
           )}
-          <View style={text.length > 4 ? styles.longInput : styles.input}>
-            <Field
-              large
-              hideLabel
-              selectTextOnFocus
-              ref={input}
-              label={`Counted: ${name}`}
-              inputMode="numeric"
-              enterKeyHint="next"
-              submitBehavior="submit"
-              maxLength={MAX_TYPED}
-              value={text}
-              onChangeText={(next) => {
-                setTyped({ text: next, over: line, editing: true });
-                onType(next, typed?.editing === true);
-              }}
-              onBlur={() => setTyped((current) => current && { ...current, editing: false })}
-              onSubmitEditing={onNext}
-            />
-          </View>
+          <FigureField
+            ref={input}
+            label={`Counted: ${name}`}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            maxLength={MAX_TYPED}
+            value={text}
+            onChangeText={(next) => {
+              setTyped({ text: next, over: line, editing: true });
+              onType(next, typed?.editing === true);
+            }}
+            onBlur={() => setTyped((current) => current && { ...current, editing: false })}
+            onSubmitEditing={onNext}
+          />
         </Line>
       </Cluster>
       {fault && <FieldError>{fault}</FieldError>}
@@ -108,6 +103,4 @@ export function SheetRow({ line, unsaved, register, onType, onMatch, onAdd, onRe
 const styles = StyleSheet.create({
   book: { flexGrow: 1, flexBasis: 56, minWidth: 'auto' },
   controls: { marginLeft: 'auto' },
-  input: { width: 84 },
-  longInput: { width: 148 },
 });

@@ -22,7 +22,9 @@ export function CountTile({ label, count, icon, alarm, onPress }: Props) {
       <Txt variant="title" color={count > 0 ? TONES[alarm].ink : undefined} maxFontSizeMultiplier={1.5}>
         {formatNumber(count)}
       </Txt>
-      <Txt variant="small">{label}</Txt>
+      <Txt variant="small" maxFontSizeMultiplier={1.5}>
+        {label}
+      </Txt>
     </Tap>
   );
 }

@@ -9,6 +9,9 @@ import { isLow } from '@/stock/rules/safetyStock';
 import type { ListedItem } from '../data/items.repository';
 import { ItemPhoto } from './ItemPhoto';
 
+/** A longer name may be cut short in the header. */
+const HEADER_NAME_LENGTH = 36;
+
 /** What an item is and how much there is of it. */
 export function ItemSummary({ item }: { item: ListedItem }) {
   const facts = [
@@ -32,7 +35,7 @@ export function ItemSummary({ item }: { item: ListedItem }) {
       {isLow(item) && (
         <Notice tone="warning" message={`${formatNumber(item.safetyStock - item.onHand)} ${item.unit} below safety stock.`} />
       )}
-      {(facts.length > 0 || item.photo || item.note) && (
+      {(facts.length > 0 || item.photo || item.note || item.name.length > HEADER_NAME_LENGTH) && (
         <Card>
           <Line>
             {item.photo && <ItemPhoto photo={item.photo} size={SPACE.vast} />}

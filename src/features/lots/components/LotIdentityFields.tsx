@@ -29,7 +29,7 @@ export function LotIdentityFields({ itemId, value, onChange, onDone, autoFocus, 
     <>
       <Field
         label="Lot number"
-        placeholder="As on the pack, if it has one"
+        placeholder="If the pack has one"
         autoCapitalize="characters"
         autoFocus={autoFocus}
         enterKeyHint="next"

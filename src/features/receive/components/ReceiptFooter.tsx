@@ -54,20 +54,12 @@ export function ReceiptFooter({ item, receipt }: Props) {
   const cramped = useCramped();
   const disabled = reading.expiry === undefined;
   const further = (then: 'anotherLot' | 'nextItem', label: string, short: string) => (
-    <Button
-      compact
-      grow
-      variant="secondary"
-      label={cramped ? short : label}
-      spoken={label}
-      disabled={disabled}
-      onPress={() => save.run(then)}
-    />
+    <Button compact grow variant="secondary" label={cramped ? short : label} disabled={disabled} onPress={() => save.run(then)} />
   );
   const others = (
     <>
-      {item.lotTracking && further('anotherLot', 'Save and add another lot', 'Another lot')}
-      {further('nextItem', 'Save and next item', 'Next item')}
+      {item.lotTracking && further('anotherLot', 'Save and add another lot', 'Save, next lot')}
+      {further('nextItem', 'Save and next item', 'Save, next item')}
     </>
   );
   const finish = (

@@ -24,7 +24,6 @@ export function ShipFooter({ shipment: { draft, view, confirm } }: { shipment: S
   const leftOut = !draft.includeExpired && expiredQty > 0 && refusal?.code === 'insufficient';
   const taken = view.rows.filter((row) => row.qty > 0);
   const Buttons = cramped ? Line : Column;
-  const label = 'Confirm and next item';
   return (
     <>
       {refusal && (
@@ -44,8 +43,7 @@ export function ShipFooter({ shipment: { draft, view, confirm } }: { shipment: S
           compact
           grow={cramped}
           variant="secondary"
-          label={cramped ? 'Next item' : label}
-          spoken={label}
+          label={cramped ? 'Confirm, next item' : 'Confirm and next item'}
           disabled={!takes}
           onPress={() => confirm.run('nextItem')}
         />

@@ -1,9 +1,10 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { ExpiryPill } from '@/features/lots/components/ExpiryPill';
 import { Chip } from '@/shared/components/Chip';
-import { Field, FieldError } from '@/shared/components/Field';
+import { FieldError } from '@/shared/components/Field';
+import { FigureField } from '@/shared/components/FigureField';
 import { Cluster, Column } from '@/shared/components/layout';
 import { Panel } from '@/shared/components/Panel';
 import { Pill } from '@/shared/components/Pill';
@@ -40,20 +41,14 @@ export function SplitRowPanel({ row, unit, added, onType, onTakeAll, onSwap }: P
             {row.setByUser && <Pill label="Set by you" />}
           </Cluster>
         </Column>
-        <View style={row.text.length > 4 ? styles.longInput : styles.input}>
-          <Field
-            large
-            hideLabel
-            selectTextOnFocus
-            ref={input}
-            label={`Take from ${lotName(lot)}, ${formatExpiry(lot.expiry)}`}
-            placeholder="0"
-            inputMode="numeric"
-            enterKeyHint="done"
-            value={row.text}
-            onChangeText={onType}
-          />
-        </View>
+        <FigureField
+          ref={input}
+          label={`Take from ${lotName(lot)}, ${formatExpiry(lot.expiry)}`}
+          placeholder="0"
+          enterKeyHint="done"
+          value={row.text}
+          onChangeText={onType}
+        />
       </Cluster>
       {row.error && <FieldError>{row.error}</FieldError>}
       <Cluster>
@@ -66,6 +61,4 @@ export function SplitRowPanel({ row, unit, added, onType, onTakeAll, onSwap }: P
 
 const styles = StyleSheet.create({
   lot: { flexGrow: 1, flexBasis: 150 },
-  input: { width: 92 },
-  longInput: { width: 148 },
 });

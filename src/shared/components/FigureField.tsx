@@ -1,0 +1,19 @@
+import { useWindowDimensions, View } from 'react-native';
+
+import { Field, type FieldProps } from './Field';
+
+const DIGIT_WIDTH = 13;
+const FRAME_WIDTH = 32;
+const DIGITS = { least: 4, most: 10 };
+const MAX_TEXT_SCALE = 1.3;
+
+/** A quantity typed into a row. It widens with its figure, so that no digit is ever out of sight. */
+export function FigureField(field: FieldProps & { value: string }) {
+  const scale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  const digits = Math.min(Math.max(field.value.length, DIGITS.least), DIGITS.most);
+  return (
+    <View style={{ width: FRAME_WIDTH + digits * DIGIT_WIDTH * scale }}>
+      <Field large hideLabel selectTextOnFocus inputMode="numeric" maxFontSizeMultiplier={MAX_TEXT_SCALE} {...field} />
+    </View>
+  );
+}
