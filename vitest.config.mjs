@@ -4,5 +4,5 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
-  test: { include: ['tests/unit/**/*.test.ts'], testTimeout: 120_000, expect: { requireAssertions: true } },
+  test: { include: ['tests/unit/**/*.test.ts'], maxWorkers: '100%', testTimeout: 120_000, expect: { requireAssertions: true } },
 });

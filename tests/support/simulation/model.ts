@@ -160,8 +160,8 @@ export function createModel() {
       if (!model.count) return 'no-count';
       const lot = lotAt(itemId, lotNo, expiry);
       if (counted > (lot?.qty ?? 0) && barred({ itemId, lotNo, expiry })) return barred({ itemId, lotNo, expiry });
-      dropLines(lineAt(itemId, lotNo, expiry));
-      model.count.lines.push({ itemId, lotNo, expiry, counted, afterOperation: model.operations.length });
+      if (!lineAt(itemId, lotNo, expiry)) model.count.lines.push({ itemId, lotNo, expiry });
+      Object.assign(lineAt(itemId, lotNo, expiry), { counted, afterOperation: model.operations.length });
       if (lot) lot.shelf = counted;
     },
     /** Knows nothing of baselines: it only says that every counted lot ends as its shelf. */

@@ -142,6 +142,7 @@ export function CountSheet({ progress, firstLotId }: { progress: CountProgress; 
         renderRow={(line, index) => (
           <SheetRow
             line={line}
+            showItem={pages.rows?.[index - 1]?.itemId === line.itemId}
             unsaved={unsaved[identityKey(line)] !== undefined}
             register={(input) => register(input, line, index)}
             onType={(text, midEdit) => type(line, text, midEdit)}

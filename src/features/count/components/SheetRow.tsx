@@ -22,6 +22,8 @@ const MAX_TYPED = 20;
 
 interface Props {
   line: SheetLine;
+  /** Names the item too, for a row whose item's heading may have scrolled away. */
+  showItem: boolean;
   /** What the row shows could not be stored. */
   unsaved: boolean;
   /** Tells the sheet of the row's input, so that Next and a scan can find it. Gives the way to sign off. */
@@ -33,7 +35,7 @@ interface Props {
   onNext(): void;
 }
 
-export function SheetRow({ line, unsaved, register, onType, onMatch, onAdd, onRemove, onNext }: Props) {
+export function SheetRow({ line, showItem, unsaved, register, onType, onMatch, onAdd, onRemove, onNext }: Props) {
   // Keys show at once, ahead of the database. Once the field is left and the stored line has changed, that takes over.
   const [typed, setTyped] = useState<{ text: string; over: SheetLine; editing: boolean } | null>(null);
   const text = typed && (typed.editing || typed.over === line) ? typed.text : (line.unreadable ?? String(line.counted ?? ''));
@@ -52,7 +54,10 @@ export function SheetRow({ line, unsaved, register, onType, onMatch, onAdd, onRe
   return (
     <Panel testID="count-row">
       <Cluster spread gap="xs">
-        <Txt variant="strong">{lotCaption(line)}</Txt>
+        <Column style={styles.names}>
+          {showItem && <Txt variant="small">{line.itemName}</Txt>}
+          <Txt variant="strong">{lotCaption(line)}</Txt>
+        </Column>
         {unsaved ? (
           <Pill tone="danger" label="Not saved" />
         ) : moved !== 0 ? (
@@ -101,6 +106,7 @@ export function SheetRow({ line, unsaved, register, onType, onMatch, onAdd, onRe
 }
 
 const styles = StyleSheet.create({
+  names: { gap: 0, maxWidth: '100%' },
   book: { flexGrow: 1, flexBasis: 56, minWidth: 'auto' },
   controls: { marginLeft: 'auto' },
 });
