@@ -108,7 +108,6 @@ export function FoundLot({ start, onCounted, onClose }: Props) {
               onDone={() => quantity.current?.focus()}
             />
           )}
-          <SimilarLots lots={matches?.near} onUse={change} />
           <QuantityField
             autoFocus={!startsAtLot}
             ref={quantity}
@@ -118,6 +117,7 @@ export function FoundLot({ start, onCounted, onClose }: Props) {
             total={qty}
             error={qtyError}
           />
+          <SimilarLots lots={matches?.near} onUse={change} />
         </>
       )}
     </Sheet>

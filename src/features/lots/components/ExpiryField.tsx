@@ -1,4 +1,4 @@
-import { useState, type Ref } from 'react';
+import { useEffect, useEffectEvent, useState, type Ref } from 'react';
 import type { TextInput } from 'react-native';
 
 import { useToday } from '@/providers/CalendarProvider';
@@ -37,9 +37,14 @@ export function ExpiryField({ itemId, value, onChange, onDone, ref }: Props) {
   const finished = typing ? value.digits.replace(/\D/g, '').length >= 8 : value.digits !== '';
   const warning = expiry && expiryWarning(expiry, today);
 
+  // The focus moves on once the read-back has taken its room, which would otherwise push the next field out of view.
+  const [timesGiven, setTimesGiven] = useState(0);
+  const moveOn = useEffectEvent(() => onDone?.());
+  useEffect(() => void (timesGiven > 0 && moveOn()), [timesGiven]);
+
   function change(draft: ExpiryDraft) {
     onChange(draft);
-    if (expiryOfDraft(draft) !== undefined) onDone?.();
+    if (expiryOfDraft(draft) !== undefined) setTimesGiven(timesGiven + 1);
   }
 
   return (

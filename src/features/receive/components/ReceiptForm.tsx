@@ -59,7 +59,6 @@ export function ReceiptForm(options: ReceiptOptions) {
             onDone={() => quantity.current?.focus()}
           />
         )}
-        <SimilarLots lots={matches?.near} onUse={adopt} />
         <QuantityField
           ref={quantity}
           item={item}
@@ -69,6 +68,7 @@ export function ReceiptForm(options: ReceiptOptions) {
           error={reading.qtyError}
           autoFocus={!startsAtLot}
         />
+        <SimilarLots lots={matches?.near} onUse={adopt} />
       </Card>
       <Card>
         <Field
