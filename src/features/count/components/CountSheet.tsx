@@ -12,6 +12,7 @@ import { PagedList } from '@/shared/components/PagedList';
 import { Screen } from '@/shared/components/Screen';
 import { Blank } from '@/shared/components/states';
 import { toast } from '@/shared/components/toast';
+import { useStable } from '@/shared/hooks/useStable';
 import { goBack } from '@/shared/utils/navigation';
 import { listLot, removeLine } from '@/stock/commands/countEntry';
 import { discardCount } from '@/stock/commands/countSession';
@@ -26,7 +27,7 @@ import { useSheet } from '../hooks/useSheet';
 import { COUNT_LOOK } from '../types';
 import { AddToFigure } from './AddToFigure';
 import { FoundLot, type FoundLotStart } from './FoundLot';
-import { SheetRow } from './SheetRow';
+import { SheetRow, type RowActions } from './SheetRow';
 import { SheetSearch } from './SheetSearch';
 
 /** Next asks for another page this many rows before it is needed. */
@@ -69,6 +70,15 @@ export function CountSheet({ progress, firstLotId }: { progress: CountProgress; 
     focusOn((_, place) => place === index + 1);
     list.current?.scrollToIndex({ index: Math.min(index + 1, loaded - 1), viewPosition: 0.4, animated: false });
   }
+
+  const actions = useStable<RowActions>({
+    register,
+    type,
+    match,
+    focusAfter,
+    startAdding: (line) => leavingField(() => setAddingTo(identityKey(line)))(),
+    remove: (line) => void attempt('The lot was not removed', () => removeLine(ledger, line)),
+  });
 
   function show(next: typeof view) {
     forget();
@@ -144,12 +154,8 @@ export function CountSheet({ progress, firstLotId }: { progress: CountProgress; 
             line={line}
             showItem={pages.rows?.[index - 1]?.itemId === line.itemId}
             unsaved={unsaved[identityKey(line)] !== undefined}
-            register={(input) => register(input, line, index)}
-            onType={(text, midEdit) => type(line, text, midEdit)}
-            onMatch={() => match(line)}
-            onAdd={leavingField(() => setAddingTo(identityKey(line)))}
-            onRemove={() => attempt('The lot was not removed', () => removeLine(ledger, line))}
-            onNext={() => focusAfter(index)}
+            index={index}
+            actions={actions}
           />
         )}
         empty={<Blank icon={COUNT_LOOK.icon} {...BLANKS[search.trim() ? 'search' : filter]} />}

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
 import { IconButton } from '@/shared/components/Button';
@@ -20,22 +20,28 @@ import { DifferencePill } from './DifferencePill';
 /** Longer than any quantity, so that an oversized one is told so and not cut short. */
 const MAX_TYPED = 20;
 
+export interface RowActions {
+  /** Tells the sheet of a row's input, so that Next and a scan can find it. Gives the way to sign off. */
+  register(input: TextInput, line: SheetLine, index: number): () => void;
+  type(line: SheetLine, text: string, midEdit: boolean): void;
+  match(line: SheetLine): void;
+  startAdding(line: SheetLine): void;
+  remove(line: SheetLine): void;
+  focusAfter(index: number): void;
+}
+
 interface Props {
   line: SheetLine;
+  index: number;
   /** Names the item too, for a row whose item's heading may have scrolled away. */
   showItem: boolean;
   /** What the row shows could not be stored. */
   unsaved: boolean;
-  /** Tells the sheet of the row's input, so that Next and a scan can find it. Gives the way to sign off. */
-  register(input: TextInput): () => void;
-  onType(text: string, midEdit: boolean): void;
-  onMatch(): void;
-  onAdd(): void;
-  onRemove(): void;
-  onNext(): void;
+  actions: RowActions;
 }
 
-export function SheetRow({ line, showItem, unsaved, register, onType, onMatch, onAdd, onRemove, onNext }: Props) {
+/** Memoised, so that a key draws one row and not the whole screenful. */
+export const SheetRow = memo(function SheetRow({ line, index, showItem, unsaved, actions }: Props) {
   // Keys show at once, ahead of the database. Once the field is left and the stored line has changed, that takes over.
   const [typed, setTyped] = useState<{ text: string; over: SheetLine; editing: boolean } | null>(null);
   const text = typed && (typed.editing || typed.over === line) ? typed.text : (line.unreadable ?? String(line.counted ?? ''));
@@ -44,11 +50,11 @@ export function SheetRow({ line, showItem, unsaved, register, onType, onMatch, o
   const name = `${line.itemName}, ${lotCaption(line)}`;
 
   const input = useRef<TextInput>(null);
-  useEffect(() => (input.current ? register(input.current) : undefined), [register]);
+  useEffect(() => (input.current ? actions.register(input.current, line, index) : undefined), [actions, line, index]);
 
-  const instead = (action: () => void) => () => {
+  const instead = (action: (line: SheetLine) => void) => () => {
     setTyped(null);
-    action();
+    action(line);
   };
 
   return (
@@ -72,16 +78,20 @@ export function SheetRow({ line, showItem, unsaved, register, onType, onMatch, o
           {line.changed === 1 && moved === 0 && <Txt variant="small">Changed since the count began</Txt>}
         </Column>
         <Line gap="xs" style={styles.controls}>
-          <IconButton icon="calculator-variant-outline" label={`Add boxes or units: ${name}`} onPress={instead(onAdd)} />
+          <IconButton
+            icon="calculator-variant-outline"
+            label={`Add boxes or units: ${name}`}
+            onPress={instead(actions.startAdding)}
+          />
           {line.lotId === null ? (
-            <IconButton icon="close" label={`Remove: ${name}`} onPress={onRemove} />
+            <IconButton icon="close" label={`Remove: ${name}`} onPress={() => actions.remove(line)} />
           ) : (
             // A stray touch must not turn a counted shortage into a match.
             <IconButton
               disabled={counted !== null && counted !== line.book}
               icon="check"
               label={`Matches the book: ${name}`}
-              onPress={instead(onMatch)}
+              onPress={instead(actions.match)}
             />
           )}
           <FigureField
@@ -93,17 +103,17 @@ export function SheetRow({ line, showItem, unsaved, register, onType, onMatch, o
             value={text}
             onChangeText={(next) => {
               setTyped({ text: next, over: line, editing: true });
-              onType(next, typed?.editing === true);
+              actions.type(line, next, typed?.editing === true);
             }}
             onBlur={() => setTyped((current) => current && { ...current, editing: false })}
-            onSubmitEditing={onNext}
+            onSubmitEditing={() => actions.focusAfter(index)}
           />
         </Line>
       </Cluster>
       {fault && <FieldError>{fault}</FieldError>}
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   names: { gap: 0, maxWidth: '100%' },

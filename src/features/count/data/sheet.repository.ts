@@ -63,7 +63,7 @@ const SHEET_COLUMNS = `${LINE_COLUMNS}, i.name AS itemName, i.unit, i.units_per_
 
 // Parameters: 1–5 the place to read on from, 6 the search, 7 its words, 8 the item in scope.
 function pageOf({ scopeItemId, filter }: SheetQuery): string {
-  const wanted = `${FILTERS[filter]} AND (?6 = '' OR instr(ifnull(l.lot_key, lower(c.new_lot_no)), ?6) > 0
+  const wanted = (lotKey: string) => `${FILTERS[filter]} AND (?6 = '' OR instr(${lotKey}, ?6) > 0
     OR (instr(i.search_key, ?7 ->> 0) > 0 AND ${matchesSearch('?7')}))`;
   const inStock = (items: string, order: string) => `
     SELECT * FROM (
@@ -71,7 +71,7 @@ function pageOf({ scopeItemId, filter }: SheetQuery): string {
       FROM items i CROSS JOIN lots l INDEXED BY lots_fefo ON l.item_id = i.id AND l.qty > 0
         CROSS JOIN count_sessions s ON s.id = (SELECT id FROM session)
         LEFT JOIN count_lines c ON c.lot_id = l.id AND c.session_id = s.id
-      WHERE ${items} AND ${wanted} ORDER BY ${order} LIMIT ${PAGE_SIZE})`;
+      WHERE ${items} AND ${wanted('l.lot_key')} ORDER BY ${order} LIMIT ${PAGE_SIZE})`;
   const laterItems =
     scopeItemId === null
       ? inStock('i.archived = 0 AND (i.name_key, i.id) > (?1, ?2) AND ?8 IS NULL', `i.name_key, i.id, ${FEFO_ORDER}`)
@@ -86,7 +86,7 @@ function pageOf({ scopeItemId, filter }: SheetQuery): string {
         ifnull(l.id, c.id) AS serial
       FROM count_sessions s CROSS JOIN count_lines c INDEXED BY count_lines_extra ON c.session_id = s.id AND c.extra = 1
         CROSS JOIN items i ON i.id = c.item_id LEFT JOIN lots l ON l.id = c.lot_id
-      WHERE s.state = 'OPEN' AND ${wanted})
+      WHERE s.state = 'OPEN' AND ${wanted('ifnull(l.lot_key, lower(c.new_lot_no))')})
     WHERE (nameKey, itemId, due, receivedAt, serial) > (?1, ?2, ?3, ?4, ?5)
     ORDER BY nameKey, itemId, due, receivedAt, serial LIMIT ${PAGE_SIZE}`;
 }

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { usePages } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';
@@ -7,6 +8,7 @@ import { PagedList } from '@/shared/components/PagedList';
 import { Pill } from '@/shared/components/Pill';
 import { Row } from '@/shared/components/Row';
 import { Txt } from '@/shared/components/Txt';
+import { useStable } from '@/shared/hooks/useStable';
 import { formatInstant } from '@/shared/utils/day';
 
 import { readHistoryPage, type HistoryLine, type HistoryScope } from '../data/history.repository';
@@ -31,6 +33,25 @@ function OperationHead({ line }: { line: HistoryLine }) {
   );
 }
 
+interface EntryProps {
+  line: HistoryLine;
+  startsOperation: boolean;
+  onOpenLot?(lotId: number): void;
+}
+
+/** Every change reads the history anew, but leaves nearly all its lines as they were. Those are not drawn again. */
+const Entry = memo(
+  function Entry({ line, startsOperation, onOpenLot }: EntryProps) {
+    return (
+      <>
+        {startsOperation && <OperationHead line={line} />}
+        <HistoryLineRow line={line} onPress={onOpenLot && (() => onOpenLot(line.lotId))} />
+      </>
+    );
+  },
+  ({ line, ...rest }, { line: nextLine, ...nextRest }) => shallow(line, nextLine) && shallow(rest, nextRest),
+);
+
 interface Props {
   scope: HistoryScope;
   title: string;
@@ -42,6 +63,7 @@ interface Props {
 /** Movements, newest first, a card to each operation. */
 export function HistoryList({ scope, title, children, onOpenLot }: Props) {
   const history = usePages<HistoryLine>(['history', scope], (sql, after) => readHistoryPage(sql, scope, after));
+  const { openLot } = useStable({ openLot: (lotId: number) => onOpenLot?.(lotId) });
   return (
     <PagedList
       {...history}
@@ -54,10 +76,11 @@ export function HistoryList({ scope, title, children, onOpenLot }: Props) {
       keyOf={(line) => `${line.operationId} ${line.movementId}`}
       groupOf={(line) => line.operationId}
       renderRow={(line, index) => (
-        <>
-          {history.rows?.[index - 1]?.operationId !== line.operationId && <OperationHead line={line} />}
-          <HistoryLineRow line={line} onPress={onOpenLot && (() => onOpenLot(line.lotId))} />
-        </>
+        <Entry
+          line={line}
+          startsOperation={history.rows?.[index - 1]?.operationId !== line.operationId}
+          onOpenLot={onOpenLot && openLot}
+        />
       )}
       empty={<Txt variant="meta">Nothing has been booked yet.</Txt>}
     />
