@@ -13,7 +13,7 @@ import { ScanPanel } from './components/ScanPanel';
 import { UnknownBarcodeSheet } from './components/UnknownBarcodeSheet';
 import { goodsDestination } from './destinations';
 import type { ScanReply } from './hooks/useCodes';
-import { lookUp, type Match } from './lookUp';
+import { isUnclaimed, lookUp, type Match } from './lookUp';
 
 export function ScanScreen() {
   const { database } = useLedger();
@@ -41,7 +41,7 @@ export function ScanScreen() {
       return { tone: 'good', message: `${transfer.have} of ${transfer.of}`, detail: 'Keep scanning the other parts.' };
 
     const next = await database.read((sql) => lookUp(sql, code, today));
-    const needsChoice = next.kind === 'label' || (next.gtin !== null && (!next.item || next.item.archived));
+    const needsChoice = next.kind === 'label' || isUnclaimed(next);
     if (needsChoice) setMatch(next);
     else go(goodsDestination(next, next.item?.id));
   }

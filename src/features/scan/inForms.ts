@@ -73,12 +73,15 @@ export async function lotFrom(
   throw unusable(item ? `${item.name} has no stock${wanted}.` : `There is no stock${wanted}.`);
 }
 
+/** Why a scanned lot cannot be shipped. */
+export const emptyLotWords = (lot: ItemLotIdentity): string =>
+  `The book has no stock in ${lotName(lot)}. If it is on the shelf, count it first.`;
+
 /** For a Ship that has no item yet: the item, and the lot to take first where the code names one. */
 export async function shipmentFrom(sql: Sql, match: Match): Promise<{ itemId: number; firstLotId?: number }> {
   const item = await itemMeant(sql, match, undefined);
   if (item && match.kind !== 'label' && (match.lotNo ?? match.expiry) === null) return { itemId: item.id };
   const lot = await lotFrom(sql, match, {});
-  if (!('id' in lot) || lot.qty === 0)
-    throw unusable(`The book has no stock in ${lotName(lot)}. If it is on the shelf, count it first.`);
+  if (!('id' in lot) || lot.qty === 0) throw unusable(emptyLotWords(lot));
   return { itemId: lot.itemId, firstLotId: lot.id };
 }

@@ -23,6 +23,9 @@ export interface GoodsMatch extends GoodsReading {
 
 export type Match = LabelMatch | GoodsMatch;
 
+/** The code has a barcode that no active item has. */
+export const isUnclaimed = ({ gtin, item }: GoodsMatch): boolean => gtin !== null && (!item || item.archived);
+
 /** Cases are often numbered with a first digit from 1 to 8 before the product's own digits. It is a habit, not a rule. */
 async function likelyContents(sql: Sql, gtin: string): Promise<Item | null> {
   if (!/^[1-8]/.test(gtin)) return null;

@@ -5,10 +5,10 @@ import type { Sql } from '@/database/connection';
 import { ScanButton } from '@/features/scan/components/ScanButton';
 import { UnknownBarcodeSheet } from '@/features/scan/components/UnknownBarcodeSheet';
 import { fillFrom, type ScannedFill } from '@/features/scan/inForms';
-import type { GoodsMatch, Match } from '@/features/scan/lookUp';
+import { isUnclaimed, type GoodsMatch, type Match } from '@/features/scan/lookUp';
 
 async function resolve(sql: Sql, match: Match): Promise<GoodsMatch | ScannedFill> {
-  const unknown = match.kind !== 'label' && match.gtin !== null && (!match.item || match.item.archived);
+  const unknown = match.kind !== 'label' && isUnclaimed(match);
   // As a `gs1` code it leads on to Receive, where a bare product barcode would lead to its item.
   return unknown ? { ...match, kind: 'gs1' } : fillFrom(sql, match);
 }

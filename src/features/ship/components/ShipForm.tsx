@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { ChangeItemButton } from '@/features/items/components/ChangeItemButton';
 import { ScanLotButton } from '@/features/scan/components/ScanLotButton';
+import { emptyLotWords } from '@/features/scan/inForms';
 import { useToday } from '@/providers/CalendarProvider';
 import { Chip } from '@/shared/components/Chip';
 import { tell } from '@/shared/components/dialog';
@@ -13,7 +14,6 @@ import { Screen } from '@/shared/components/Screen';
 import { Txt } from '@/shared/components/Txt';
 import { formatNumber } from '@/shared/utils/numbers';
 import { isExpired } from '@/stock/rules/expiry';
-import { lotName } from '@/stock/rules/lotIdentity';
 import type { Lot } from '@/stock/types';
 
 import { useShipment, type ShipmentOptions } from '../hooks/useShipment';
@@ -59,8 +59,7 @@ export function ShipForm(options: ShipmentOptions) {
   }
 
   function pickScanned(lot: Lot) {
-    if (lot.qty === 0)
-      return void tell('This lot is empty', `The book has no stock in ${lotName(lot)}. If it is on the shelf, count it first.`);
+    if (lot.qty === 0) return void tell('This lot is empty', emptyLotWords(lot));
     draft.putFirst(
       lot,
       view.rows.find((row) => row.lot.id === draft.firstLotId),
