@@ -40,7 +40,11 @@ test('25 labels fill two A4 pages, and a printed one opens its lot, locked', asy
   await app.field(/Copies of Lot A1/).fill('23');
   await app.tap(/One more of Lot B7/);
   await app.check('labels');
+  await app.tap('Back');
+  await app.tap('Keep editing');
   const pages = await print(app, page, 'Print 25 labels on 2 sheets', 'labels-wide');
+  await app.tap('Back');
+  await expect(app.heading('Item')).toBeVisible();
 
   expect(pages.map(({ size }) => size.join())).toEqual(['210,297', '210,297']);
   const decoded = [];

@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 import axe from 'axe-core';
 
-const NARROW = { width: 320, height: 640 };
+export const NARROW = { width: 320, height: 640 };
 
 /** Runs in the page: text that leaves the screen sideways or is cut by its own box, and targets too small for a thumb. */
-function layoutFaults() {
+export function layoutFaults() {
   const faults = [];
   for (const element of document.querySelectorAll('body *')) {
     const box = element.getBoundingClientRect();

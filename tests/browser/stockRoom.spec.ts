@@ -194,3 +194,25 @@ test('in a count, a product barcode leads to its lots, and a found lot is checke
   await expect(counted(app, 'B2')).toHaveValue('9');
   await expect(page.getByTestId('count-row')).toHaveCount(2);
 });
+
+test('a sheet ends the typing behind it, keeps the focus in its own field, and asks before dropping boxes', async ({
+  app,
+  page,
+}) => {
+  await app.seed((shop) => shop.stock({ ...OIL, unitsPerBox: 12 }, A1));
+  await app.open('/count?itemId=1');
+  await counted(app, 'A1').fill('5');
+  // As on a phone, this tap leaves the focus in the row.
+  await app.button('Found lot').dispatchEvent('click');
+  await expect(app.field('Lot number')).toBeFocused();
+  await app.tap('Close');
+  await expect(counted(app, 'A1')).not.toBeFocused();
+
+  await app.tap(/^Add boxes or units/);
+  await expect(app.field('Boxes')).toBeFocused();
+  await page.keyboard.type('2');
+  await app.tap('Close');
+  await app.tap('Keep editing');
+  await app.tap('Count 29 ea');
+  await expect(counted(app, 'A1')).toHaveValue('29');
+});

@@ -9,7 +9,7 @@ import { BLANK_LOT, lotName } from '@/stock/rules/lotIdentity';
 import type { Item, ItemLotIdentity, Lot } from '@/stock/types';
 
 import { readMatchingLots } from './data/scan.repository';
-import type { Match } from './lookUp';
+import type { GoodsMatch, Match } from './lookUp';
 
 /** What a code gives Receive. A part that it does not carry is left out; a null expiry is a label's "no expiry". */
 export interface ScannedFill {
@@ -20,8 +20,11 @@ export interface ScannedFill {
 
 const unusable = (message: string) => new Refusal('invalid-input', message);
 
+/** A product barcode says which item it is, and nothing of the lot. */
+const namesLot = (match: Match) => match.kind === 'label' || (match.lotNo ?? match.expiry) !== null;
+
 /** The item that a code means in a form that is open on `itemId`, or on no item yet. */
-async function itemMeant(sql: Sql, match: Match, itemId: number | undefined): Promise<Item | null> {
+async function itemMeant(sql: Sql, match: Match, itemId?: number): Promise<Item | null> {
   const open = itemId === undefined ? null : found(await readItem(sql, itemId), 'item');
   const { item } = match;
   if (match.kind !== 'label' && match.gtin !== null && !item) {
@@ -35,7 +38,7 @@ async function itemMeant(sql: Sql, match: Match, itemId: number | undefined): Pr
 export async function fillFrom(sql: Sql, match: Match, itemId?: number): Promise<ScannedFill> {
   const item = await itemMeant(sql, match, itemId);
   if (match.kind === 'label') return { itemId: match.item.id, lotNo: match.lot.lotNo, expiry: match.lot.expiry };
-  if (itemId !== undefined && match.lotNo === null && match.expiry === null) {
+  if (itemId !== undefined && !namesLot(match)) {
     throw unusable('This code has no lot or date in it. Look for another code on the case.');
   }
   return {
@@ -45,43 +48,60 @@ export async function fillFrom(sql: Sql, match: Match, itemId?: number): Promise
   };
 }
 
-/**
- * The one lot that a code means, which may be an emptied one. With `allowUnknown`, a lot of a known item that is not in the
- * ledger comes back as its identity, where a null expiry means that the code has no date.
- */
-export async function lotFrom(
-  sql: Sql,
-  match: Match,
-  { itemId, allowUnknown }: { itemId?: number; allowUnknown?: boolean },
-): Promise<Lot | ItemLotIdentity> {
-  const item = await itemMeant(sql, match, itemId);
+/** What a code says of its lot. An item without lot tracking has one lot, whatever is printed on it. */
+const partsOf = (match: GoodsMatch, item: Item | null) => (item?.lotTracking === false ? BLANK_LOT : match);
+
+/** The one lot of the ledger that a code means. Only a code that names it in full finds an emptied one. */
+async function lotMeant(sql: Sql, match: Match, item: Item | null): Promise<Lot | null> {
   if (match.kind === 'label') return match.lot;
-  const untracked = item?.lotTracking === false;
-  const { lotNo, expiry } = untracked ? BLANK_LOT : match;
-  if (item && (untracked || (lotNo !== null && expiry !== null))) {
+  const { lotNo, expiry } = partsOf(match, item);
+  if (item && (!item.lotTracking || (lotNo !== null && expiry !== null))) {
     const [exact] = await lotStore(sql).byIdentities([{ itemId: item.id, lotNo: lotNo ?? '', expiry }]);
     if (exact) return readSuccessor(sql, exact);
   }
-  const namesLot = (lotNo ?? expiry) !== null;
-  // In a count, an item's own barcode leads to the top of its lots, or to a found lot if it has none.
-  if (item && allowUnknown && !namesLot) return (await lotStore(sql).inStock(item.id, 1))[0] ?? { itemId: item.id, ...BLANK_LOT };
   const [lot, another] = await readMatchingLots(sql, item?.id ?? null, { lotNo, expiry });
   if (another) throw unusable('Several lots in stock fit this code. Scan a lot label, or choose the lot from the list.');
-  if (lot) return lot;
-  if (item && allowUnknown) return { itemId: item.id, lotNo: lotNo ?? '', expiry };
-  const wanted = [lotNo && ` of ${lotName({ lotNo })}`, expiry && ` dated ${formatExpiry(expiry)}`].join('');
-  throw unusable(item ? `${item.name} has no stock${wanted}.` : `There is no stock${wanted}.`);
+  return lot ?? null;
 }
 
-/** Why a scanned lot cannot be shipped. */
-export const emptyLotWords = (lot: ItemLotIdentity): string =>
-  `The book has no stock in ${lotName(lot)}. If it is on the shelf, count it first.`;
+function noStock(match: Match, item: Item | null): Refusal {
+  const { lotNo, expiry } = match.kind === 'label' ? match.lot : partsOf(match, item);
+  const wanted = [lotNo && ` of ${lotName({ lotNo })}`, expiry && ` dated ${formatExpiry(expiry)}`].join('');
+  return unusable(
+    item ? `${item.name} has no stock${wanted}. If it is on the shelf, count it first.` : `There is no stock${wanted}.`,
+  );
+}
+
+async function lotInStock(sql: Sql, match: Match, item: Item | null): Promise<Lot> {
+  const lot = await lotMeant(sql, match, item);
+  if (!lot?.qty) throw noStock(match, item);
+  return lot;
+}
+
+/** For Ship: the lot in stock that a code means. With `itemId`, another item's code is refused. */
+export async function lotFrom(sql: Sql, match: Match, { itemId }: { itemId?: number }): Promise<Lot> {
+  return lotInStock(sql, match, await itemMeant(sql, match, itemId));
+}
 
 /** For a Ship that has no item yet: the item, and the lot to take first where the code names one. */
 export async function shipmentFrom(sql: Sql, match: Match): Promise<{ itemId: number; firstLotId?: number }> {
-  const item = await itemMeant(sql, match, undefined);
-  if (item && match.kind !== 'label' && (match.lotNo ?? match.expiry) === null) return { itemId: item.id };
-  const lot = await lotFrom(sql, match, {});
-  if (!('id' in lot) || lot.qty === 0) throw unusable(emptyLotWords(lot));
+  const item = await itemMeant(sql, match);
+  if (item && !namesLot(match)) return { itemId: item.id };
+  const lot = await lotInStock(sql, match, item);
   return { itemId: lot.itemId, firstLotId: lot.id };
+}
+
+/**
+ * For Count: the lot to go to, which may be an emptied one, and for a product barcode is the item's first. A lot that the
+ * ledger lacks comes back as its identity, where a null expiry means that the code has no date.
+ */
+export async function countedFrom(sql: Sql, match: Match): Promise<Lot | ItemLotIdentity> {
+  if (match.kind === 'label') return match.lot;
+  const item = await itemMeant(sql, match);
+  const lot =
+    item?.lotTracking && !namesLot(match) ? (await lotStore(sql).inStock(item.id, 1))[0] : await lotMeant(sql, match, item);
+  if (lot) return lot;
+  if (!item) throw noStock(match, item);
+  const { lotNo, expiry } = partsOf(match, item);
+  return { itemId: item.id, lotNo: lotNo ?? '', expiry };
 }

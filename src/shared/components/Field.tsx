@@ -3,11 +3,16 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { COLOR, FONT, ROUND, SIZE, SPACE, TONES } from '../constants/theme';
 import { useHue } from '../hooks/useHue';
+import { useStacked, useTextSize } from '../hooks/useTextSize';
 import { selectAll } from '../utils/selectAll';
 import { Icon } from './Icon';
 import { Column, Line } from './layout';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
+
+// A figure and its unit share one line, and no digit may slide out of sight.
+const MAX_FIGURE_SCALE = 1.4;
+const MAX_SUFFIX_SCALE = 1.2;
 
 export interface FieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -42,6 +47,11 @@ export function Field({
 }: FieldProps) {
   const hue = useHue();
   const [focused, setFocused] = useState(false);
+  const stacked = useStacked();
+  const [maxScale, sized] = useTextSize(
+    (large ? styles.large : styles.input).fontSize,
+    input.maxFontSizeMultiplier ?? (large ? MAX_FIGURE_SCALE : null),
+  );
   const borderColor = error ? TONES.danger.ink : focused ? hue.ink : COLOR.outline;
   return (
     <Column gap="xs">
@@ -50,8 +60,9 @@ export function Field({
           {label}
         </Txt>
       )}
-      <Line gap="sm">
-        <View style={[styles.box, { borderColor }, focused && { boxShadow: `0 0 0 1px ${borderColor}` }]}>
+      <Line gap="sm" style={stacked && styles.wrapping}>
+        <View
+          style={[styles.box, stacked && styles.wideBox, { borderColor }, focused && { boxShadow: `0 0 0 1px ${borderColor}` }]}>
           {prefix}
           <TextInput
             aria-label={label}
@@ -62,6 +73,7 @@ export function Field({
             // The web build knows only this older name for `submitBehavior`.
             blurOnSubmit={input.submitBehavior === 'submit' ? false : undefined}
             {...input}
+            maxFontSizeMultiplier={maxScale}
             onFocus={(event) => {
               if (selectTextOnFocus && input.value) selectAll(event.currentTarget, input.value);
               setFocused(true);
@@ -71,10 +83,10 @@ export function Field({
               setFocused(false);
               onBlur?.(event);
             }}
-            style={[styles.input, large && styles.large, input.multiline && styles.multiline]}
+            style={[styles.input, large && styles.large, sized, input.multiline && styles.multiline]}
           />
           {typeof suffix === 'string' ? (
-            <Txt variant="meta" style={styles.suffix}>
+            <Txt variant="meta" style={styles.suffix} maxFontSizeMultiplier={MAX_SUFFIX_SCALE}>
               {suffix}
             </Txt>
           ) : (
@@ -127,6 +139,8 @@ const styles = StyleSheet.create({
     borderRadius: ROUND.control,
     backgroundColor: COLOR.white,
   },
+  wrapping: { flexWrap: 'wrap' },
+  wideBox: { flexBasis: '75%' },
   input: {
     flex: 1,
     minWidth: SIZE.badge,

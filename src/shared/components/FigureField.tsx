@@ -1,5 +1,6 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useTextScale } from '../hooks/useTextSize';
 import { Field, type FieldProps } from './Field';
 
 const DIGIT_WIDTH = 13;
@@ -9,7 +10,7 @@ const MAX_TEXT_SCALE = 1.3;
 
 /** A quantity typed into a row. It widens with its figure, so that no digit is ever out of sight. */
 export function FigureField(field: FieldProps & { value: string }) {
-  const scale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
+  const scale = Math.min(useTextScale(), MAX_TEXT_SCALE);
   const digits = Math.min(Math.max(field.value.length, DIGITS.least), DIGITS.most);
   return (
     <View style={{ width: FRAME_WIDTH + digits * DIGIT_WIDTH * scale }}>

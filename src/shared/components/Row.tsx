@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLOR, SPACE, type Tone } from '../constants/theme';
+import { useStacked } from '../hooks/useTextSize';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Column } from './layout';
 import { Tap } from './Tap';
@@ -16,7 +17,7 @@ interface Props {
   tone?: Tone;
   /** In place of the icon. */
   leading?: ReactNode;
-  /** Bold at the right, with `unit` under it. */
+  /** Bold at the right, with `unit` under it. With large text it goes under the title. */
   amount?: string;
   unit?: string;
   /** In place of the amount. */
@@ -28,28 +29,27 @@ interface Props {
 
 /** A row of a flush `Card` or a `CardSlice`. */
 export function Row({ title, meta, children, icon, tone, leading, amount, unit, trailing, onPress, aside }: Props) {
+  const stacked = useStacked();
+  const figure = amount !== undefined && (
+    <View style={stacked ? styles.amountBelow : styles.amount}>
+      <Txt variant="heading">{amount}</Txt>
+      {unit ? (
+        <Txt variant="small" style={!stacked && styles.unit}>
+          {unit}
+        </Txt>
+      ) : null}
+    </View>
+  );
   const content = (
     <>
-      {leading ?? (icon && <IconTile name={icon} tone={tone} />)}
+      {leading ?? (icon && !stacked && <IconTile name={icon} tone={tone} />)}
       <Column gap="xxs" grow>
         <Txt variant="strong">{title}</Txt>
+        {stacked && figure}
         {meta ? <Txt variant="meta">{meta}</Txt> : null}
         {children}
       </Column>
-      {amount === undefined ? (
-        (trailing ?? (onPress && <Icon name="chevron-right" color={COLOR.placeholder} />))
-      ) : (
-        <View style={styles.amount}>
-          <Txt variant="heading" maxFontSizeMultiplier={1.5}>
-            {amount}
-          </Txt>
-          {unit ? (
-            <Txt variant="small" style={styles.unit}>
-              {unit}
-            </Txt>
-          ) : null}
-        </View>
-      )}
+      {figure ? !stacked && figure : (trailing ?? (onPress && <Icon name="chevron-right" color={COLOR.placeholder} />))}
     </>
   );
   return (
@@ -78,5 +78,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
   },
   amount: { alignItems: 'flex-end', flexShrink: 0 },
+  amountBelow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
   unit: { maxWidth: 104, textAlign: 'right' },
 });

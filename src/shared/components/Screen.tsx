@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { HUES, SIZE, SPACE, type HueName } from '../constants/theme';
+import { HUES, SIZE, SPACE, TEXT_SCALE, type HueName } from '../constants/theme';
 import { HueContext } from '../hooks/useHue';
+import { MaxTextScale } from '../hooks/useTextSize';
 import { goBack } from '../utils/navigation';
 import { Banner, type BannerProps } from './Banner';
 import { Footer } from './Footer';
@@ -40,7 +41,11 @@ export function Screen({ hue, tab, list, toolbar, footer, error, children, onBac
         ]}>
         <KeyboardRoom>
           <Banner {...banner} onBack={tab ? undefined : onBack} />
-          {toolbar ? <View style={[pageStyles.content, styles.toolbar]}>{toolbar}</View> : null}
+          {toolbar ? (
+            <View style={[pageStyles.content, styles.toolbar]}>
+              <MaxTextScale value={TEXT_SCALE.pinned}>{toolbar}</MaxTextScale>
+            </View>
+          ) : null}
           {list ? (
             <View style={styles.fill}>{children}</View>
           ) : (
@@ -51,7 +56,7 @@ export function Screen({ hue, tab, list, toolbar, footer, error, children, onBac
               {children}
             </ScrollView>
           )}
-          {focused && <ToastSlot />}
+          <MaxTextScale value={TEXT_SCALE.pinned}>{focused && <ToastSlot />}</MaxTextScale>
           {footer || error ? (
             <Footer inView={focused} style={[pageStyles.content, styles.footer]}>
               {error ? <Notice tone="danger" message={error} /> : null}

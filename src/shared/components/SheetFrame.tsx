@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLOR, ROUND, SIZE, SPACE } from '../constants/theme';
 import { useArrived } from '../hooks/useArrived';
+import { MaxTextScale } from '../hooks/useTextSize';
 import { IconButton } from './Button';
 import { Footer } from './Footer';
 import { KeyboardRoom } from './KeyboardRoom';
@@ -23,9 +24,19 @@ export interface SheetProps {
 export function SheetWindow({ title, onClose, children }: SheetProps) {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose} aria-label={title}>
-      {children}
+      {/* A sheet may be opened from a footer, whose limit is not its own. */}
+      <MaxTextScale value={Infinity}>{children}</MaxTextScale>
     </Modal>
   );
+}
+
+/**
+ * On a phone, a tap on a button leaves the focus in the field that had it, and a sheet does not take it either. This is a
+ * child, and the first, because effects run in that order: it is done before any field of the sheet takes the focus.
+ */
+function LeaveFieldBehind() {
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return null;
 }
 
 /** The white panel that sheets and dialogs share. */
@@ -34,6 +45,7 @@ export function SheetFrame({ title, onClose, list, footer, children }: SheetProp
   const insets = useSafeAreaInsets();
   return (
     <KeyboardRoom style={[styles.scrim, { paddingTop: insets.top + SPACE.xl }]}>
+      <LeaveFieldBehind />
       <View style={[styles.sheet, list && styles.fill, { paddingBottom: insets.bottom + SPACE.lg }]}>
         <Line style={styles.inset}>
           <Txt variant="figure" role="heading" aria-level={2} style={styles.fill} maxFontSizeMultiplier={1.5}>

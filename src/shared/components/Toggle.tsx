@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLOR, ROUND, SPACE } from '../constants/theme';
 import { useHue } from '../hooks/useHue';
+import { useStacked } from '../hooks/useTextSize';
 import { Column } from './layout';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
@@ -16,9 +17,10 @@ interface Props {
 /** A switch whose whole row is the target. */
 export function Toggle({ label, hint, value, onChange }: Props) {
   const hue = useHue();
+  const stacked = useStacked();
   return (
-    <Tap role="switch" aria-checked={value} onPress={() => onChange(!value)} style={styles.row}>
-      <Column gap="xxs" grow>
+    <Tap role="switch" aria-checked={value} onPress={() => onChange(!value)} style={stacked ? styles.stack : styles.row}>
+      <Column gap="xxs" grow={!stacked}>
         <Txt variant="strong">{label}</Txt>
         {hint ? <Txt variant="meta">{hint}</Txt> : null}
       </Column>
@@ -31,6 +33,7 @@ export function Toggle({ label, hint, value, onChange }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  stack: { gap: SPACE.sm },
   track: { width: 52, padding: 3, borderRadius: ROUND.full, backgroundColor: COLOR.outline },
   thumb: { width: 26, height: 26, borderRadius: ROUND.full, backgroundColor: COLOR.white },
 });

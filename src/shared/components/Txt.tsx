@@ -1,6 +1,7 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { COLOR, FONT } from '../constants/theme';
+import { useTextSize } from '../hooks/useTextSize';
 
 const VARIANTS = StyleSheet.create({
   title: { fontFamily: FONT.bold, fontSize: 24 },
@@ -21,10 +22,12 @@ interface Props extends TextProps {
 
 /** All text in the app. */
 export function Txt({ variant = 'body', color, centered, style, ...rest }: Props) {
+  const [maxScale, sized] = useTextSize(VARIANTS[variant].fontSize, rest.maxFontSizeMultiplier);
   return (
     <Text
       {...rest}
-      style={[styles.base, VARIANTS[variant], color !== undefined && { color }, centered && styles.centered, style]}
+      maxFontSizeMultiplier={maxScale}
+      style={[styles.base, VARIANTS[variant], sized, color !== undefined && { color }, centered && styles.centered, style]}
     />
   );
 }

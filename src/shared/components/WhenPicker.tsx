@@ -12,7 +12,8 @@ export function WhenPicker({ mode, label, start, onPick }: WhenPickerProps) {
   const [shown, setShown] = useState<Date | null>(null);
   const close = () => setShown(null);
   const open = () => {
-    Keyboard.dismiss();
+    // Android's picker is the system's own dialog, and no sheet.
+    if (Platform.OS === 'android') Keyboard.dismiss();
     setShown(dayjs(mode === 'date' ? `${start}T12:00` : `${dayjs().format('YYYY-MM-DD')}T${start}`).toDate());
   };
   // The picker gives an instant on the local calendar; its UTC form can be another day.

@@ -1,5 +1,5 @@
 import { useEffect, useId } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
 import { messageOf } from '../utils/errors';
@@ -23,7 +23,6 @@ const useDialogs = create<{ pending: Pending[]; hosts: string[] }>(() => ({ pend
 
 /** Gives the chosen value, or null where the user backs out. */
 export function ask<const Value>(question: Question<Value>): Promise<Value | null> {
-  Keyboard.dismiss();
   return new Promise((resolve) => {
     const dialog: Pending = {
       ...question,

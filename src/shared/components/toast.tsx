@@ -38,7 +38,7 @@ export function ToastSlot() {
   return (
     <View style={cramped ? [styles.overHeader, { top: top + SPACE.xs }] : styles.frame}>
       <View role="status" testID="toast" style={styles.toast}>
-        <Txt variant="label" color={COLOR.white} numberOfLines={cramped ? 2 : 3} style={styles.message}>
+        <Txt variant="label" color={COLOR.white} numberOfLines={cramped ? 2 : 4} style={styles.message}>
           {message}
         </Txt>
         {action && (

@@ -18,3 +18,11 @@ export function useLeaveGuard(hasUnsavedWork: boolean): () => void {
     released.current = true;
   };
 }
+
+/** The same for a sheet. Gives its `onClose`, which asks first. */
+export function useSheetGuard(hasUnsavedWork: boolean, onClose: () => void): () => Promise<void> {
+  useLeaveGuard(hasUnsavedWork);
+  return async () => {
+    if (!hasUnsavedWork || (await confirmLeaving())) onClose();
+  };
+}

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { fillFrom, lotFrom } from '@/features/scan/inForms';
+import { countedFrom, fillFrom, lotFrom, shipmentFrom } from '@/features/scan/inForms';
 import { barcodeLink } from '@/features/scan/linkBarcode';
 import { lookUp } from '@/features/scan/lookUp';
 import { correctLot } from '@/stock/commands/correctLot';
@@ -72,11 +72,29 @@ describe('picking a lot', () => {
     await expect(pick(OIL)).rejects.toThrow('Several lots');
     await ship(shop.ledger, { itemId: oil, qty: 5 });
     expect(await pick(OIL)).toMatchObject({ lotNo: 'B7' });
-    expect(await pick(`(01)${OIL}(17)270531(10)A1`)).toMatchObject({ lotNo: 'A1', qty: 0 });
+  });
+
+  test('an emptied lot can be counted, but not shipped', async () => {
+    await ship(shop.ledger, { itemId: oil, qty: 5 });
+    for (const code of [await labelOf('A1'), `(01)${OIL}(17)270531(10)A1`]) {
+      expect(await scan(code, countedFrom)).toMatchObject({ lotNo: 'A1', qty: 0 });
+      await expect(pick(code)).rejects.toThrow('Olive oil has no stock of lot A1 dated 31 May 2027.');
+      await expect(scan(code, shipmentFrom)).rejects.toThrow('count it first');
+    }
+  });
+
+  test('a product barcode gives Ship only the item, and Count its first lot or a found one', async () => {
+    expect(await scan(OIL, shipmentFrom)).toEqual({ itemId: oil });
+    expect(await scan('(10)B7', shipmentFrom)).toEqual({ itemId: oil, firstLotId: await shop.lotId('B7') });
+    expect(await scan(OIL, countedFrom)).toMatchObject({ lotNo: 'A1' });
+    await ship(shop.ledger, { itemId: oil, qty: 14 });
+    expect(await scan(OIL, countedFrom)).toEqual({ itemId: oil, lotNo: '', expiry: null });
   });
 
   test('an item without lot tracking gives its one lot, whatever the code says', async () => {
-    expect(await pick(`(01)${SALT}(17)270801(10)Z`, { allowUnknown: true })).toMatchObject({ itemId: salt, lotNo: '', qty: 3 });
+    const code = `(01)${SALT}(17)270801(10)Z`;
+    for (const lot of [await pick(code), await scan(code, countedFrom)])
+      expect(lot).toMatchObject({ itemId: salt, lotNo: '', qty: 3 });
   });
 
   test("another item's code is refused by name", async () => {
@@ -87,8 +105,8 @@ describe('picking a lot', () => {
   test('a lot that is not in the ledger is refused, or handed on as found', async () => {
     const code = `(01)${OIL}(17)270901(10)B7`;
     await expect(pick(code)).rejects.toThrow('Olive oil has no stock of lot B7 dated 1 Sep 2027.');
-    expect(await pick(code, { allowUnknown: true })).toEqual({ itemId: oil, lotNo: 'B7', expiry: '2027-09-01' });
-    await expect(pick('(10)b7', { allowUnknown: true })).rejects.toThrow('There is no stock of lot b7.');
+    expect(await scan(code, countedFrom)).toEqual({ itemId: oil, lotNo: 'B7', expiry: '2027-09-01' });
+    await expect(scan('(10)b7', countedFrom)).rejects.toThrow('There is no stock of lot b7.');
   });
 });
 

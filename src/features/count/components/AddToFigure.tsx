@@ -5,6 +5,7 @@ import { Button } from '@/shared/components/Button';
 import { FieldError } from '@/shared/components/Field';
 import { Sheet } from '@/shared/components/Sheet';
 import { Txt } from '@/shared/components/Txt';
+import { useSheetGuard } from '@/shared/hooks/useLeaveGuard';
 import { formatNumber } from '@/shared/utils/numbers';
 import { valueOrFault } from '@/stock/refusal';
 import { lotCaption } from '@/stock/rules/lotIdentity';
@@ -24,6 +25,7 @@ export function AddToFigure({ line, onAdd, onClose }: Props) {
   const [added, addedFault] = valueOrFault(readBoxes(draft, 0));
   const [total, totalFault] = added === null ? [null, null] : valueOrFault(checkQuantity((line.counted ?? 0) + added, 0));
   const fault = addedFault ?? totalFault;
+  const close = useSheetGuard(draft.boxes !== '' || draft.loose !== '', onClose);
   const terms = [
     line.counted !== null && formatNumber(line.counted),
     draft.boxes.trim() && `${draft.boxes} × ${draft.perBox}`,
@@ -38,7 +40,7 @@ export function AddToFigure({ line, onAdd, onClose }: Props) {
   return (
     <Sheet
       title={line.counted === null ? 'Count in boxes' : `Add to ${formatNumber(line.counted)}`}
-      onClose={onClose}
+      onClose={close}
       footer={
         <Button
           label={total === null ? 'Count' : `Count ${formatNumber(total)} ${line.unit}`}

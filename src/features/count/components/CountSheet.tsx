@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { Keyboard, type FlatList } from 'react-native';
 
-import { ScanLotButton } from '@/features/scan/components/ScanLotButton';
+import { ScanButton } from '@/features/scan/components/ScanButton';
+import { countedFrom } from '@/features/scan/inForms';
 import { useLedger } from '@/providers/LedgerProvider';
 import { Button, IconButton } from '@/shared/components/Button';
 import { ChipChoice } from '@/shared/components/Chip';
@@ -47,10 +48,10 @@ const BLANKS: Record<SheetFilter | 'search', { title: string; message: string }>
 };
 
 /** On a phone a tap on a button leaves the focus where it is, and a row that has it goes on showing what was typed there. */
-const leavingField = (action: () => void) => () => {
+function openReview() {
   Keyboard.dismiss();
-  action();
-};
+  router.push('/count/review');
+}
 
 export function CountSheet({ progress, firstLotId }: { progress: CountProgress; firstLotId?: number }) {
   const ledger = useLedger();
@@ -76,7 +77,7 @@ export function CountSheet({ progress, firstLotId }: { progress: CountProgress; 
     type,
     match,
     focusAfter,
-    startAdding: (line) => leavingField(() => setAddingTo(identityKey(line)))(),
+    startAdding: (line) => setAddingTo(identityKey(line)),
     remove: (line) => void attempt('The lot was not removed', () => removeLine(ledger, line)),
   });
 
@@ -112,19 +113,13 @@ export function CountSheet({ progress, firstLotId }: { progress: CountProgress; 
         <>
           {failure && <Button compact variant="secondary" label="Save it again" onPress={failure.retry} />}
           <Line gap="sm">
-            <ScanLotButton onLot={openAt} onUnknownLot={setFinding} />
-            <Button
-              grow
-              variant="secondary"
-              label="Found lot"
-              onPress={leavingField(() => setFinding({ itemId: progress.scopeItemId }))}
+            <ScanButton
+              label="Scan a lot"
+              resolve={countedFrom}
+              onResult={(lot) => ('id' in lot ? openAt(lot) : setFinding(lot))}
             />
-            <Button
-              grow
-              label="Review"
-              disabled={failure !== undefined}
-              onPress={leavingField(() => router.push('/count/review'))}
-            />
+            <Button grow variant="secondary" label="Found lot" onPress={() => setFinding({ itemId: progress.scopeItemId })} />
+            <Button grow label="Review" disabled={failure !== undefined} onPress={openReview} />
           </Line>
         </>
       }>

@@ -12,14 +12,14 @@ import { useLotMatches } from '@/features/lots/hooks/useLotMatches';
 import { useLedger } from '@/providers/LedgerProvider';
 import { useRead } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';
-import { ask, confirmLeaving } from '@/shared/components/dialog';
+import { ask } from '@/shared/components/dialog';
 import { Cluster } from '@/shared/components/layout';
 import { Notice } from '@/shared/components/Notice';
 import { Sheet } from '@/shared/components/Sheet';
 import { toast } from '@/shared/components/toast';
 import { Txt } from '@/shared/components/Txt';
 import { useAction } from '@/shared/hooks/useAction';
-import { useLeaveGuard } from '@/shared/hooks/useLeaveGuard';
+import { useSheetGuard } from '@/shared/hooks/useLeaveGuard';
 import type { Day } from '@/shared/utils/day';
 import { formatNumber } from '@/shared/utils/numbers';
 import { addToCount, enterCount } from '@/stock/commands/countEntry';
@@ -59,7 +59,7 @@ export function FoundLot({ start, onCounted, onClose }: Props) {
 
   const matches = useLotMatches(itemId ?? 0, lotNo, expiry);
   const startsAtLot = item?.lotTracking === true && initial.lotNo === '' && initial.expiry.digits === '';
-  useLeaveGuard(draft !== initial);
+  const close = useSheetGuard(draft !== initial, onClose);
 
   const add = useAction(async () => {
     if (!item || qty === null || expiry === undefined) return;
@@ -72,10 +72,6 @@ export function FoundLot({ start, onCounted, onClose }: Props) {
     toast(`${item.name}, ${lotCaption(lot)}: ${formatNumber(line.counted ?? 0)} counted.`);
     onClose();
   });
-
-  async function close() {
-    if (draft === initial || (await confirmLeaving())) onClose();
-  }
 
   const footer = item && (
     <>

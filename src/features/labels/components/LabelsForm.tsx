@@ -10,6 +10,7 @@ import { PagedList } from '@/shared/components/PagedList';
 import { Screen } from '@/shared/components/Screen';
 import { Blank } from '@/shared/components/states';
 import { useAction } from '@/shared/hooks/useAction';
+import { useLeaveGuard } from '@/shared/hooks/useLeaveGuard';
 import { countOf } from '@/shared/utils/numbers';
 import { accepted, Refusal } from '@/stock/refusal';
 import type { Item } from '@/stock/types';
@@ -36,9 +37,13 @@ export function LabelsForm({ item, sheet }: { item: Item; sheet: LabelSheet }) {
   const ready = run instanceof Refusal || run.total === 0 ? null : run;
   const previewed = ready?.lots[0]?.lot ?? lots[0];
 
-  const print = useAction(async () =>
-    printer.offer(`labels-${today}`, labelPages({ ...accepted(run), itemName: item.name, sheet })),
-  );
+  const [printed, setPrinted] = useState(copies);
+  useLeaveGuard(copies !== printed && Object.keys(copies.typed).length > 0);
+
+  const print = useAction(async () => {
+    await printer.offer(`labels-${today}`, labelPages({ ...accepted(run), itemName: item.name, sheet }));
+    setPrinted(copies);
+  });
   const printLabel = ready
     ? `Print ${countOf(ready.total, 'label')} on ${countOf(sheetsNeeded(ready.total, ready.skipped), 'sheet')}`
     : 'Print labels';

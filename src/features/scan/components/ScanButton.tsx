@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { Sql } from '@/database/connection';
 import { useToday } from '@/providers/CalendarProvider';
@@ -36,14 +36,9 @@ export function ScanButton<Result>({ label, resolve, onResult }: Props<Result>) 
     else onResult(result);
   }
 
-  function start() {
-    Keyboard.dismiss();
-    setOpen(true);
-  }
-
   return (
     <>
-      <IconButton icon="barcode-scan" label={label} onPress={start} />
+      <IconButton icon="barcode-scan" label={label} onPress={() => setOpen(true)} />
       {open && focused && (
         <Sheet list title={label} onClose={() => setOpen(false)}>
           <ScanPanel active onCode={take} />

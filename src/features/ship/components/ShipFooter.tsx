@@ -34,7 +34,7 @@ export function ShipFooter({ shipment: { draft, view, confirm } }: { shipment: S
         />
       )}
       {takes && taken.length > 1 && (
-        <Txt variant="label" centered numberOfLines={2} aria-live="polite">
+        <Txt variant="label" centered numberOfLines={cramped ? 2 : undefined} aria-live="polite">
           {splitWords(taken)}
         </Txt>
       )}

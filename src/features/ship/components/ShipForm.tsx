@@ -1,12 +1,10 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { ChangeItemButton } from '@/features/items/components/ChangeItemButton';
-import { ScanLotButton } from '@/features/scan/components/ScanLotButton';
-import { emptyLotWords } from '@/features/scan/inForms';
+import { ScanButton } from '@/features/scan/components/ScanButton';
+import { lotFrom } from '@/features/scan/inForms';
 import { useToday } from '@/providers/CalendarProvider';
 import { Chip } from '@/shared/components/Chip';
-import { tell } from '@/shared/components/dialog';
 import { Field } from '@/shared/components/Field';
 import { Card, Cluster } from '@/shared/components/layout';
 import { PagedList } from '@/shared/components/PagedList';
@@ -41,7 +39,6 @@ export function ShipForm(options: ShipmentOptions) {
   const startsExpired = lots.some((lot) => lot.id === options.initial.firstLotId && isExpired(lot.expiry, today));
 
   function openChooser(purpose: SplitRow | 'extra') {
-    Keyboard.dismiss();
     setAddedLotId(undefined);
     setChoosing(purpose);
   }
@@ -59,7 +56,6 @@ export function ShipForm(options: ShipmentOptions) {
   }
 
   function pickScanned(lot: Lot) {
-    if (lot.qty === 0) return void tell('This lot is empty', emptyLotWords(lot));
     draft.putFirst(
       lot,
       view.rows.find((row) => row.lot.id === draft.firstLotId),
@@ -78,7 +74,15 @@ export function ShipForm(options: ShipmentOptions) {
       value={draft.qty}
       error={view.qtyError}
       onChangeText={(qty) => draft.change({ qty })}
-      accessory={!draft.locked && <ScanLotButton itemId={item.id} onLot={pickScanned} />}
+      accessory={
+        !draft.locked && (
+          <ScanButton
+            label="Scan a lot"
+            resolve={(sql, match) => lotFrom(sql, match, { itemId: item.id })}
+            onResult={pickScanned}
+          />
+        )
+      }
     />
   );
 

@@ -34,7 +34,9 @@ export function SplitRowPanel({ row, unit, added, onType, onTakeAll, onSwap }: P
     <Panel testID="split-row">
       <Cluster>
         <Column gap="xxs" style={styles.lot}>
-          <Txt variant="title">{formatExpiry(lot.expiry)}</Txt>
+          <Txt variant="title" maxFontSizeMultiplier={1.5}>
+            {formatExpiry(lot.expiry)}
+          </Txt>
           <Txt variant="meta">{`${lotTitle(lot)} · ${formatNumber(lot.qty)} ${unit}`}</Txt>
           <Cluster gap="xs">
             <ExpiryPill expiry={lot.expiry} />
