@@ -3,9 +3,14 @@ import { COUNT_TABLES } from './schema/v1/counts';
 import { IMPORT_TABLES } from './schema/v1/imports';
 import { SETTINGS_TABLES } from './schema/v1/settings';
 import { STOCK_TABLES } from './schema/v1/stock';
+import { WIDER_INDEXES } from './schema/v2/indexes';
+import { SUM_TABLES } from './schema/v2/sums';
 
 /** Entry n takes a database from version n to n + 1. A released entry is never edited. */
-export const MIGRATIONS: readonly string[] = [STOCK_TABLES + COUNT_TABLES + IMPORT_TABLES + SETTINGS_TABLES];
+export const MIGRATIONS: readonly string[] = [
+  STOCK_TABLES + COUNT_TABLES + IMPORT_TABLES + SETTINGS_TABLES,
+  SUM_TABLES + WIDER_INDEXES,
+];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

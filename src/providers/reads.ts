@@ -32,7 +32,7 @@ export interface Pages<Row> {
 
 type PageReader<Row> = (sql: Sql, after: Row | null) => Promise<Row[]>;
 
-function usePageQuery<Row>(key: ReadKey, readPage: PageReader<Row>, staleTime: number | 'static') {
+function usePageQuery<Row>(key: ReadKey, readPage: PageReader<Row>, staleTime: number | 'static', keepPrevious = true) {
   const { database } = useLedger();
   const enabled = useIsFocused();
   const { data, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
@@ -40,7 +40,7 @@ function usePageQuery<Row>(key: ReadKey, readPage: PageReader<Row>, staleTime: n
     queryFn: ({ pageParam }) => database.read((sql) => readPage(sql, pageParam as Row | null)),
     initialPageParam: null as Row | null,
     getNextPageParam: (page: Row[]) => (page.length < PAGE_SIZE ? undefined : page.at(-1)),
-    placeholderData: keepPreviousData,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
     enabled,
     staleTime,
   });
@@ -55,8 +55,8 @@ function usePageQuery<Row>(key: ReadKey, readPage: PageReader<Row>, staleTime: n
 }
 
 /** As `useRead`, for a list. `readPage` gives up to `PAGE_SIZE` rows that follow the row `after`. */
-export function usePages<Row>(key: ReadKey, readPage: PageReader<Row>): Pages<Row> {
-  return usePageQuery(key, readPage, Infinity).pages;
+export function usePages<Row>(key: ReadKey, readPage: PageReader<Row>, { keepPrevious = true } = {}): Pages<Row> {
+  return usePageQuery(key, readPage, Infinity, keepPrevious).pages;
 }
 
 /**

@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from '@/config/limits';
 import { addItem } from '@/stock/commands/items';
 import { receive } from '@/stock/commands/receive';
 
@@ -18,6 +19,13 @@ export async function openShop({ today = TODAY, bytes = undefined, wrapDriver = 
     driver,
     read,
     rows,
+    /** Every row of a paged read, fetched as a list fetches it. */
+    async allPages(readPage) {
+      const all = [];
+      for (let page; !page || page.length >= PAGE_SIZE; all.push(...page))
+        page = await read((sql) => readPage(sql, all.at(-1) ?? null));
+      return all;
+    },
     setDay: (day) => clock.set(new Date(`${day}T12:00:00`)),
     /** Adds an item with lots given as [lotNo, expiry, qty], and gives its id. */
     async stock(details, ...lots) {

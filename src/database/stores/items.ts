@@ -4,6 +4,7 @@ import type { Item, ItemDetails } from '@/stock/types';
 
 import { inBulk, insertedIds, jsonRows, type BulkRow } from '../bulk';
 import type { Sql } from '../connection';
+import { addToHours } from '../schema/v2/sums';
 import { widening } from './counts';
 
 /** Selects an `ItemRow` from `items i`. */
@@ -52,6 +53,7 @@ const DELETE_SAMPLES = `
     UNION SELECT operation_id FROM lot_corrections WHERE item_id IN ${SAMPLE_ITEMS}
     UNION SELECT operation_id FROM count_sessions WHERE scope_item_id IN ${SAMPLE_ITEMS} AND operation_id IS NOT NULL;
   INSERT INTO touched SELECT undone_by FROM operations WHERE id IN touched AND undone_by IS NOT NULL;
+  ${addToHours(`m.item_id IN ${SAMPLE_ITEMS}`, -1)}
   DELETE FROM movements WHERE item_id IN ${SAMPLE_ITEMS};
   DELETE FROM lot_corrections WHERE item_id IN ${SAMPLE_ITEMS};
   DELETE FROM lots WHERE item_id IN ${SAMPLE_ITEMS};

@@ -1,28 +1,29 @@
 import { router } from 'expo-router';
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 
 import { itemStore } from '@/database/stores/items';
 import { MissingScreen } from '@/features/shell/MissingScreen';
 import { useToday } from '@/providers/CalendarProvider';
-import { useRead } from '@/providers/reads';
+import { usePages, useRead } from '@/providers/reads';
 import { ChipChoice } from '@/shared/components/Chip';
 import { Card, SectionTitle } from '@/shared/components/layout';
 import { PagedList } from '@/shared/components/PagedList';
 import { Row } from '@/shared/components/Row';
 import { Screen } from '@/shared/components/Screen';
-import { Blank, Busy } from '@/shared/components/states';
+import { Blank } from '@/shared/components/states';
 import { Txt } from '@/shared/components/Txt';
+import { useLoaded } from '@/shared/hooks/useLoaded';
 import { useParams } from '@/shared/hooks/useParams';
 import { idParam } from '@/shared/utils/navigation';
 
 import { ItemFilterSheet } from './components/ItemFilterSheet';
 import { PeriodPicker, type PeriodChoice } from './components/PeriodPicker';
 import { TurnoverRow } from './components/TurnoverRow';
-import { readReport } from './data/reports.repository';
-import { byTurnover, inUnit, unitsOf, type TurnoverOrder } from './figures';
+import { readFlows } from './data/flows.repository';
+import { readTurnoverPage, type ItemFigures, type TurnoverOrder } from './data/turnover.repository';
 import { periodAround } from './periods';
 
-const FlowSummary = lazy(() => import('./components/FlowSummary').then((module) => ({ default: module.FlowSummary })));
+const loadSummary = () => import('./components/FlowSummary');
 
 /** No unit is empty. */
 const ALL_UNITS = '';
@@ -40,47 +41,52 @@ export function ReportsScreen() {
   const [order, setOrder] = useState<TurnoverOrder>('fastest');
   const [choosing, setChoosing] = useState(false);
   const item = useRead(['report item', itemId], async (sql) => (itemId === undefined ? 'all' : itemStore(sql).byId(itemId)));
-  const whole = useRead(['report', choice.period, itemId], (sql) => readReport(sql, choice.period, itemId));
+  const { period } = choice;
+  const unit = chosenUnit === ALL_UNITS || itemId !== undefined ? undefined : chosenUnit;
+  const allFlows = useRead(['flows', period, itemId], (sql) => readFlows(sql, period, itemId));
+  const query = { period, order, itemId, unit };
+  const turnover = usePages<ItemFigures>(['turnover', query], (sql, after) => readTurnoverPage(sql, query, after), {
+    keepPrevious: false,
+  });
+  const summary = useLoaded('report summary', loadSummary);
   if (item === null) return <MissingScreen what="item" />;
 
-  const units = whole ? unitsOf(whole) : [];
-  const unit = units.includes(chosenUnit) ? chosenUnit : ALL_UNITS;
-  const report = whole && unit !== ALL_UNITS ? inUnit(whole, unit) : whole;
+  const units = [...new Set([...(allFlows ?? []).map((flow) => flow.unit), ...(unit ? [unit] : [])])].sort();
+  const flows = allFlows?.filter((flow) => flow.unit === (unit ?? flow.unit));
   const header = (
     <>
       <PeriodPicker choice={choice} onChange={setChoice} />
       <Card flush>
         <Row icon="filter-variant" title={item === 'all' ? 'All items' : (item?.name ?? '')} onPress={() => setChoosing(true)} />
       </Card>
-      {units.length > 1 && (
+      {(units.length > 1 || unit) && (
         <>
           <ChipChoice
             label="Unit"
             options={[{ value: ALL_UNITS, label: 'All units' }, ...units.map((value) => ({ value, label: value }))]}
-            value={unit}
+            value={chosenUnit}
             onChange={(next) => setUnit(next)}
           />
-          {unit === ALL_UNITS && (
-            <Txt variant="meta">These totals add different units. Choose one to compare like with like.</Txt>
-          )}
+          {!unit && <Txt variant="meta">These totals add different units. Choose one to compare like with like.</Txt>}
         </>
       )}
-      {report && report.items.length > 0 && (
-        <Suspense fallback={<Busy />}>
-          <FlowSummary report={report} />
+      {summary && flows && Boolean(flows.length || turnover.rows?.length) && (
+        <>
+          <summary.FlowSummary period={period} flows={flows} />
           <SectionTitle>Turnover</SectionTitle>
           <Txt variant="meta">Quantity out ÷ the average of opening and closing stock.</Txt>
-          {report.items.length > 1 && (
+          {itemId === undefined && (
             <ChipChoice label="Order" options={ORDERS} value={order} onChange={(next) => setOrder(next)} />
           )}
-        </Suspense>
+        </>
       )}
     </>
   );
   return (
     <Screen hue="indigo" icon="chart-bar" title="Reports" subtitle="In, out, waste and turnover" list>
       <PagedList
-        rows={report && byTurnover(report.items, order)}
+        {...turnover}
+        rows={summary && turnover.rows}
         header={header}
         keyOf={(row) => row.id}
         renderRow={(row) => <TurnoverRow item={row} />}

@@ -41,9 +41,7 @@ async function compare(shop, model) {
   );
   if (!progress) return;
   const query = { scopeItemId: progress.scopeItemId, filter: 'all', search: '' };
-  const sheet = [];
-  for (let page; page?.length !== 0; sheet.push(...page))
-    page = await shop.read((sql) => readSheetPage(sql, query, sheet.at(-1) ?? null));
+  const sheet = await shop.allPages((sql, after) => readSheetPage(sql, query, after));
   assert.equal(sheet.length, progress.sheetLots);
 }
 

@@ -94,6 +94,8 @@ test.each([
   ['a lot that its movements do not add up to', ({ set }) => set('movements', 0, 'qty', 37), /sum of its movements/],
   ['a lot that is ahead of its movements', ({ set }) => set('lots', 0, 'last_movement_id', 99), /sum of its movements/],
   ['an item that its lots do not add up to', ({ set }) => set('items', 0, 'on_hand', 1), /sum of its lots/],
+  ['a month that the stock does not add up to', ({ set }) => set('item_months', 0, 'net', 1), /sums for reports/],
+  ['an hour that the months do not add up to', ({ set }) => set('unit_hours', 0, 'inbound', 1), /sums for reports/],
   ['a movement under another item', ({ set }) => set('movements', 0, 'item_id', 2), /lot of another item/],
   ['a movement without its operation', ({ set }) => set('movements', 0, 'operation_id', 99), /is missing/],
   ['lots merged into each other', ({ set }) => set('lots', 0, 'merged_into', 2), /circle/],

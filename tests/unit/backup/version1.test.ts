@@ -4,11 +4,13 @@ import { expect, test } from 'vitest';
 
 import { SCHEMA_VERSION } from '@/database/migrations';
 import { readSettings } from '@/database/stores/settings';
+import { amountsOf } from '@/features/reports/figures';
 import { fakePhotoFolder } from '@/services/photos/fake';
 import { applyCount } from '@/stock/commands/applyCount';
 import { undo } from '@/stock/commands/undo';
 
 import { otherShop, withBackups } from '../../support/backup';
+import { readReport } from '../../support/reports';
 import { openShop } from '../../support/shop';
 
 // One shop, as version 1 stored it and backed it up. Users keep such files, so these are never made anew.
@@ -50,6 +52,14 @@ test.each([
   expect(await values('SELECT unit_cost, memo FROM movements WHERE memo IS NOT NULL')).toEqual([[3.25, 'Han & Co']]);
   expect(await values('SELECT state FROM count_sessions ORDER BY id')).toEqual([['APPLIED'], ['OPEN']]);
   expect((await shop.read(readSettings)).warnDays).toBe(30);
+
+  const { flows, items } = await readReport(shop, { period: { from: '2027-01-01', to: '2027-12-31' } });
+  expect(amountsOf(flows)).toEqual({ inbound: 76, outbound: 5, waste: 1 });
+  expect(items.map(({ name, closing }) => [name, closing])).toEqual([
+    ['Olive oil', 33],
+    ['Tahini', 24],
+    ['김치', 11],
+  ]);
 
   const [[imported]] = await values('SELECT operation_id FROM import_batches');
   await undo(shop.ledger, imported);

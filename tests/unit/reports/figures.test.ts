@@ -1,19 +1,21 @@
 import { afterEach, expect, test, vi } from 'vitest';
 
-import { readReport } from '@/features/reports/data/reports.repository';
-import { amountsOf, barsOf, byTurnover, countedOf, inUnit, turnoverOf, unitsOf } from '@/features/reports/figures';
+import { amountsOf, countedOf } from '@/features/reports/figures';
+import { SAMPLE_STOCK } from '@/features/sample/sampleStock';
 import { correctLot } from '@/stock/commands/correctLot';
-import { archiveItem } from '@/stock/commands/items';
+import { archiveItem, editItem } from '@/stock/commands/items';
 import { receive } from '@/stock/commands/receive';
+import { loadSamples, removeSamples } from '@/stock/commands/samples';
 import { ship } from '@/stock/commands/ship';
 import { undo } from '@/stock/commands/undo';
 import { writeOff } from '@/stock/commands/writeOff';
 import { post } from '@/stock/posting';
 
+import { readReport } from '../../support/reports';
 import { openShop } from '../../support/shop';
 
 const MARCH = { from: '2027-03-01', to: '2027-03-31' };
-const report = (shop, period = MARCH, itemId = undefined) => shop.read((sql) => readReport(sql, period, itemId));
+const report = (shop, period = MARCH, query = {}) => readReport(shop, { period, ...query });
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -26,7 +28,7 @@ test('turnover is outbound over the average of opening and closing stock', async
   await ship(shop.ledger, { itemId, qty: 25 });
   const [item] = (await report(shop)).items;
   expect(item).toMatchObject({ opening: 100, inbound: 0, outbound: 40, closing: 60 });
-  expect(turnoverOf(item)).toBe(0.5);
+  expect(item.turnover).toBe(0.5);
 });
 
 test('an item that sold out within the period has no turnover figure, ranks fastest, and shows though archived', async () => {
@@ -37,11 +39,11 @@ test('an item that sold out within the period has no turnover figure, ranks fast
   await ship(shop.ledger, { itemId: pesto, qty: 12 });
   await archiveItem(shop.ledger, pesto);
   const { items } = await report(shop);
-  expect(byTurnover(items, 'fastest').map((item) => [item.name, turnoverOf(item)])).toEqual([
+  expect(items.map((item) => [item.name, item.turnover])).toEqual([
     ['Pesto', null],
     ['Anchovies', 0],
   ]);
-  expect((await report(shop, MARCH, idle)).items.map(turnoverOf)).toEqual([null]);
+  expect((await report(shop, MARCH, { itemId: idle })).items).toMatchObject([{ turnover: null }]);
 });
 
 test('merges, count differences and write-offs are neither inbound nor outbound', async () => {
@@ -73,13 +75,64 @@ test('one unit can be looked at alone', async () => {
   const shop = await openShop();
   await shop.stock({ name: 'Pesto', unit: 'jar' }, ['P', null, 12]);
   await shop.stock({ name: 'Flour', unit: 'g' }, ['F', null, 5000]);
-  const whole = await report(shop);
-  expect(unitsOf(whole)).toEqual(['g', 'jar']);
-  expect(inUnit(whole, 'jar')).toMatchObject({ flows: [{ inbound: 12 }], items: [{ name: 'Pesto' }] });
+  expect(await report(shop, MARCH, { unit: 'jar' })).toMatchObject({
+    flows: [
+      { unit: 'g', inbound: 5000 },
+      { unit: 'jar', inbound: 12 },
+    ],
+    items: [{ name: 'Pesto' }],
+  });
 });
+
+test('an item takes its past along to a new unit', async () => {
+  const shop = await openShop();
+  const itemId = await shop.stock({ name: 'Pesto', unit: 'ea' }, ['P', null, 12]);
+  await shop.stock({ name: 'Halva', unit: 'ea' }, ['H', null, 5]);
+  const slip = await ship(shop.ledger, { itemId, qty: 9 });
+  shop.setDay('2027-03-12');
+  await undo(shop.ledger, slip);
+  await editItem(shop.ledger, itemId, { unit: 'jar' });
+  expect((await report(shop)).flows).toMatchObject([
+    { unit: 'ea', inbound: 5, outbound: 0 },
+    { unit: 'jar', inbound: 12, outbound: 0 },
+  ]);
+});
+
+test('sample stock leaves the figures when it is removed, and what was kept stays', async () => {
+  const shop = await openShop();
+  await loadSamples(shop.ledger, SAMPLE_STOCK);
+  const slip = await receive(shop.ledger, { itemId: 2, lotNo: 'X', expiry: null, qty: 7 });
+  shop.setDay('2027-03-12');
+  await undo(shop.ledger, slip);
+  const year = { from: '2026-04-01', to: '2027-03-31' };
+  const kept = await report(shop, year, { itemId: 1 });
+  expect(amountsOf(kept.flows).inbound).toBeGreaterThan(0);
+  await removeSamples(shop.ledger, { keep: [1], discard: [2] });
+  expect(await report(shop, year)).toEqual(kept);
+});
+
+test.each(['fastest', 'slowest'])(
+  'the table pages through equal turnovers, %s first, with none missed or repeated',
+  async (order) => {
+    const shop = await openShop({ today: '2027-02-28' });
+    for (let number = 0; number < 100; number++) await shop.stock(`Item ${number % 7}`, ['L', null, 7]);
+    shop.setDay('2027-03-15');
+    for (let itemId = 1; itemId <= 100; itemId++) await ship(shop.ledger, { itemId, qty: 1 + (itemId % 3) });
+    const { items } = await report(shop, MARCH, { order });
+    const sign = order === 'fastest' ? -1 : 1;
+    expect(new Set(items.map((item) => item.id)).size).toBe(100);
+    expect(items).toEqual(
+      [...items].sort((a, b) => sign * (a.outbound - b.outbound) || a.name.localeCompare(b.name) || a.id - b.id),
+    );
+  },
+);
 
 test.each([
   ['Asia/Seoul', '2027-03-28', '2027-03-27T15:00:00.000Z', '2027-03-28T15:00:00.000Z'],
+  ['Asia/Kathmandu', '2027-04-01', '2027-03-31T18:15:00.000Z', '2027-04-01T18:15:00.000Z'],
+  ['Australia/Eucla', '2027-03-16', '2027-03-15T15:15:00.000Z', '2027-03-16T15:15:00.000Z'],
+  ['America/St_Johns', '2027-03-31', '2027-03-31T02:30:00.000Z', '2027-04-01T02:30:00.000Z'],
+  ['Pacific/Marquesas', '2027-12-31', '2027-12-31T09:30:00.000Z', '2028-01-01T09:30:00.000Z'],
   ['Europe/Lisbon', '2027-03-28', '2027-03-28T00:00:00.000Z', '2027-03-28T23:00:00.000Z'],
   ['America/Los_Angeles', '2027-11-07', '2027-11-07T07:00:00.000Z', '2027-11-08T08:00:00.000Z'],
   ['America/Havana', '2027-03-14', '2027-03-14T05:00:00.000Z', '2027-03-15T04:00:00.000Z'],
@@ -93,6 +146,6 @@ test.each([
     await receive(shop.ledger, { itemId, lotNo: '', expiry: null, qty: 10 ** index });
   }
   const oneDay = await report(shop, { from: day, to: day });
-  expect(barsOf(oneDay)).toMatchObject([{ inbound: 110 }]);
+  expect(oneDay.bars).toMatchObject([{ inbound: 110 }]);
   expect(oneDay.items).toMatchObject([{ opening: 1, closing: 111 }]);
 });

@@ -1,12 +1,12 @@
-import { expect, test } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
 
-import { readReport } from '@/features/reports/data/reports.repository';
-import { amountsOf, barsOf, turnoverOf } from '@/features/reports/figures';
+import { amountsOf } from '@/features/reports/figures';
 import { periodAround } from '@/features/reports/periods';
 import { addToDay, daysBetween } from '@/shared/utils/day';
 import { ship } from '@/stock/commands/ship';
 
 import { seededRandom } from '../../../tools/seededRandom';
+import { readReport } from '../../support/reports';
 import { openShop, TODAY } from '../../support/shop';
 import { runSimulation } from '../../support/simulation';
 
@@ -43,11 +43,18 @@ function expectedItem(movements, period) {
   };
 }
 
-test.each([1, 2, 3])('report figures equal an independent sum over simulation %i', async (seed) => {
+afterEach(() => vi.unstubAllEnvs());
+
+test.each([
+  [1, 'UTC'],
+  [2, 'Asia/Kathmandu'],
+  [3, 'America/St_Johns'],
+])('report figures equal an independent sum over simulation %i, read in %s', async (seed, zone) => {
   const { shop, seen } = await runSimulation({ seed, steps: 600 });
   expect([...seen]).toEqual(expect.arrayContaining(['undo done', 'applyCount done', 'writeOff done', 'correct done']));
+  vi.stubEnv('TZ', zone);
   const movements = await standingMovements(shop);
-  const items = await shop.rows('SELECT id FROM items ORDER BY name');
+  const items = await shop.rows('SELECT id FROM items ORDER BY id');
   const random = seededRandom(seed);
   const anyDay = () => addToDay(TODAY, random(daysBetween(TODAY, movements.at(-1).day) + 10) - 5);
   const periods = Array.from({ length: 8 }, anyDay).flatMap((day) => [
@@ -59,9 +66,9 @@ test.each([1, 2, 3])('report figures equal an independent sum over simulation %i
   for (const period of periods) {
     for (const itemId of [undefined, items[random(items.length)].id]) {
       const chosen = movements.filter((movement) => !itemId || movement.item_id === itemId);
-      const report = await shop.read((sql) => readReport(sql, period, itemId));
+      const report = await readReport(shop, { period, itemId });
       expect(amountsOf(report.flows)).toEqual(expectedAmounts(chosen, period));
-      for (const bar of barsOf(report)) expect(bar).toMatchObject(expectedAmounts(chosen, bar));
+      for (const bar of report.bars) expect(bar).toMatchObject(expectedAmounts(chosen, bar));
       const rows = items
         .map(({ id }) => ({
           id,
@@ -71,7 +78,7 @@ test.each([1, 2, 3])('report figures equal an independent sum over simulation %i
           ),
         }))
         .filter((row) => (itemId ? row.id === itemId : row.opening || row.closing || row.inbound || row.outbound || row.waste));
-      expect(report.items.map((row) => ({ ...row, turnover: turnoverOf(row) }))).toMatchObject(rows);
+      expect(report.items.sort((a, b) => a.id - b.id)).toMatchObject(rows);
     }
   }
 });
@@ -89,8 +96,8 @@ test('entries made while the clock was set back count on the day that it showed'
     await ship(shop.ledger, { itemId, qty });
   }
   for (const chosen of [undefined, itemId]) {
-    const report = await shop.read((sql) => readReport(sql, { from: '2027-03-11', to: '2027-03-14' }, chosen));
-    expect(barsOf(report).map((bar) => bar.outbound)).toEqual([0, 2, 8, 0]);
+    const report = await readReport(shop, { period: { from: '2027-03-11', to: '2027-03-14' }, itemId: chosen });
+    expect(report.bars.map((bar) => bar.outbound)).toEqual([0, 2, 8, 0]);
     expect(report.items).toMatchObject([{ opening: 100, outbound: 10, closing: 90 }]);
   }
 });

@@ -1,6 +1,5 @@
 import { beforeAll, expect, test } from 'vitest';
 
-import { PAGE_SIZE } from '@/config/limits';
 import { readExpiringPage } from '@/features/expiring/data/expiring.repository';
 import { readHistoryPage } from '@/features/history/data/history.repository';
 import { readSearchPage } from '@/features/items/data/search.repository';
@@ -11,14 +10,6 @@ import { undo } from '@/stock/commands/undo';
 
 import { openShop, TODAY } from '../../support/shop';
 import { runSimulation } from '../../support/simulation';
-
-/** Every row of a paged read, fetched as a list fetches it. */
-async function allPages(shop, readPage) {
-  const rows = [];
-  for (let page; !page || page.length >= PAGE_SIZE; rows.push(...page))
-    page = await shop.read((sql) => readPage(sql, rows.at(-1) ?? null));
-  return rows;
-}
 
 let shop;
 
@@ -35,7 +26,7 @@ beforeAll(async () => {
 });
 
 test('search pages through equal names, then lot numbers, with none missed or repeated', async () => {
-  const hits = await allPages(shop, (sql, after) => readSearchPage(sql, { filter: 'active', search: 'x', today: TODAY }, after));
+  const hits = await shop.allPages((sql, after) => readSearchPage(sql, { filter: 'active', search: 'x', today: TODAY }, after));
   expect(hits.map((hit) => (hit.item ? 'item' : hit.lot.lotNo[0]))).toEqual(
     ['item', 'X', 'a'].flatMap((kind) => Array(95).fill(kind)),
   );
@@ -44,8 +35,7 @@ test('search pages through equal names, then lot numbers, with none missed or re
 });
 
 test('the Expiring groups part at today and at the warning window, with no expiry last', async () => {
-  const group = (name) =>
-    allPages(shop, (sql, after) => readExpiringPage(sql, { group: name, today: TODAY, warnDays: 7 }, after));
+  const group = (name) => shop.allPages((sql, after) => readExpiringPage(sql, { group: name, today: TODAY, warnDays: 7 }, after));
   const [expired, due, later] = [await group('expired'), await group('due'), await group('later')];
   expect([expired, due, later].map((lots) => [lots.length, lots[0].expiry, lots.at(-1).expiry])).toEqual([
     [50, '2027-03-05', '2027-03-09'],
@@ -63,7 +53,7 @@ test('history shows every movement and correction once, with the balance that a 
     [simulated, 2],
     [simulated, 3],
   ]) {
-    const lines = (await allPages(ledger, (sql, after) => readHistoryPage(sql, { of: 'item', id }, after))).reverse();
+    const lines = (await ledger.allPages((sql, after) => readHistoryPage(sql, { of: 'item', id }, after))).reverse();
     const summed = await ledger.rows(
       'SELECT id, sum(qty) OVER (ORDER BY id) AS balance FROM movements WHERE item_id = ? ORDER BY id',
       id,

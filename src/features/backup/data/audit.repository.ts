@@ -7,6 +7,8 @@ const SUM_MOVEMENTS = `
   ON CONFLICT DO UPDATE SET
     item_id = CASE WHEN item_id = excluded.item_id THEN item_id END, qty = qty + excluded.qty, last_id = excluded.last_id;`;
 
+const totalsOf = (table: string) => `(SELECT total(inbound), total(outbound), total(waste) FROM ${table})`;
+
 /** What triggers and foreign keys keep true in a live ledger. Each query finds a row that breaks its rule. */
 const FAULTS: Record<string, string> = {
   'a record refers to another that is missing': 'SELECT 1 FROM pragma_foreign_key_check',
@@ -17,6 +19,9 @@ const FAULTS: Record<string, string> = {
     SELECT 1 FROM lot_sums s CROSS JOIN lots l ON l.id = s.lot_id WHERE s.item_id IS NOT l.item_id`,
   'an item’s total is not the sum of its lots': `
     SELECT 1 FROM items i WHERE on_hand <> (SELECT ifnull(sum(qty), 0) FROM lots WHERE item_id = i.id AND qty > 0)`,
+  'its sums for reports are not those of its movements': `
+    SELECT 1 FROM items i WHERE on_hand <> (SELECT ifnull(sum(net), 0) FROM item_months WHERE item_id = i.id)
+    UNION ALL SELECT 1 WHERE ${totalsOf('item_months')} <> ${totalsOf('unit_hours')}`,
   'merged lots lead round in a circle': `
     WITH RECURSIVE reached (start, lot) AS (
       SELECT id, merged_into FROM lots WHERE merged_into IS NOT NULL

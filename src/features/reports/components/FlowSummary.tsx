@@ -7,18 +7,18 @@ import { Card } from '@/shared/components/layout';
 import { SummaryStrip } from '@/shared/components/SummaryStrip';
 import { formatNumber } from '@/shared/utils/numbers';
 
-import type { Report } from '../data/reports.repository';
+import type { Flow } from '../data/flows.repository';
 import { amountsOf, barsOf } from '../figures';
-import { formatPeriod, stepOf } from '../periods';
+import { formatPeriod, stepOf, type Period } from '../periods';
 import { FlowChart } from './FlowChart';
 
 /** The period's totals, its chart, and its waste by reason. */
-export function FlowSummary({ report }: { report: Report }) {
+export function FlowSummary({ period, flows }: { period: Period; flows: readonly Flow[] }) {
   const [showFigures, setShowFigures] = useState(false);
-  const { inbound, outbound, waste } = amountsOf(report.flows);
-  const bars = barsOf(report);
+  const { inbound, outbound, waste } = amountsOf(flows);
+  const bars = barsOf(period, flows);
   const reasons = Object.entries(REASON_WORDS)
-    .map(([reason, words]) => ({ words, ...amountsOf(report.flows.filter((flow) => flow.reason === reason)) }))
+    .map(([reason, words]) => ({ words, ...amountsOf(flows.filter((flow) => flow.reason === reason)) }))
     .filter((reason) => reason.waste > 0);
   return (
     <>
@@ -30,7 +30,7 @@ export function FlowSummary({ report }: { report: Report }) {
         ]}
       />
       <Card>
-        <FlowChart bars={bars} step={stepOf(report.period)} />
+        <FlowChart bars={bars} step={stepOf(period)} />
         <Button
           label={showFigures ? 'Hide figures' : 'Show figures'}
           variant="quiet"

@@ -4,11 +4,11 @@ import { Row } from '@/shared/components/Row';
 import { Txt } from '@/shared/components/Txt';
 import { formatMoney, formatNumber, formatSigned } from '@/shared/utils/numbers';
 
-import type { ItemFigures } from '../data/reports.repository';
-import { countedOf, turnoverOf } from '../figures';
+import type { ItemFigures } from '../data/turnover.repository';
+import { countedOf } from '../figures';
 
 export function TurnoverRow({ item }: { item: ItemFigures }) {
-  const turnover = turnoverOf(item);
+  const { turnover } = item;
   const counted = countedOf(item);
   const flows = [
     `In\u00A0${formatNumber(item.inbound)}`,
