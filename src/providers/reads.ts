@@ -10,6 +10,11 @@ import { useLedger } from './LedgerProvider';
 /** Names a read: a word, then every value that its result depends on. */
 type ReadKey = readonly [string, ...unknown[]];
 
+/** By its turn, a read's screen may have gone or its search changed. Then it must not keep the next read waiting. */
+function unlessDropped<T>(signal: AbortSignal, read: (sql: Sql) => Promise<T>) {
+  return (sql: Sql) => (signal.aborted ? Promise.reject<T>(new Error('The read was dropped.')) : read(sql));
+}
+
 /**
  * The result of a read, kept current; undefined until it first arrives. A screen that is out of view reads nothing,
  * and catches up when it comes back. With `keepPrevious`, the last key's result stays while a new key is read.
@@ -19,7 +24,7 @@ export function useRead<T>(key: ReadKey, read: (sql: Sql) => Promise<T>, { keepP
   const enabled = useIsFocused();
   return useQuery({
     queryKey: key,
-    queryFn: () => database.read(read),
+    queryFn: ({ signal }) => database.read(unlessDropped(signal, read)),
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   }).data;
@@ -32,14 +37,29 @@ export interface Pages<Row> {
 
 type PageReader<Row> = (sql: Sql, after: Row | null) => Promise<Row[]>;
 
-function usePageQuery<Row>(key: ReadKey, readPage: PageReader<Row>, staleTime: number | 'static', keepPrevious = true) {
+interface PageOptions<Row> {
+  /** The last key's rows stay while a new key is read, unless this is false. */
+  keepPrevious?: boolean;
+  /** A short page ends the list, unless this holds for its last row. The next is then read at once. */
+  goesOnAfter?(row: Row): boolean;
+}
+
+function usePageQuery<Row>(
+  key: ReadKey,
+  readPage: PageReader<Row>,
+  staleTime: number | 'static',
+  { keepPrevious = true, goesOnAfter }: PageOptions<Row> = {},
+) {
   const { database } = useLedger();
   const enabled = useIsFocused();
   const { data, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: key,
-    queryFn: ({ pageParam }) => database.read((sql) => readPage(sql, pageParam as Row | null)),
+    queryFn: ({ pageParam, signal }) => database.read(unlessDropped(signal, (sql) => readPage(sql, pageParam as Row | null))),
     initialPageParam: null as Row | null,
-    getNextPageParam: (page: Row[]) => (page.length < PAGE_SIZE ? undefined : page.at(-1)),
+    getNextPageParam(page: Row[]) {
+      const last = page.at(-1);
+      return last && (page.length >= PAGE_SIZE || goesOnAfter?.(last)) ? last : undefined;
+    },
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     enabled,
     staleTime,
@@ -48,15 +68,16 @@ function usePageQuery<Row>(key: ReadKey, readPage: PageReader<Row>, staleTime: n
   // or be cancelled by one and leave the list cut short.
   const reached = `${JSON.stringify(key)} ${data?.pages.length}`;
   const [wantedAfter, setWantedAfter] = useState<string>();
+  const wanted = wantedAfter === reached || (data?.pages.at(-1)?.length ?? PAGE_SIZE) < PAGE_SIZE;
   useEffect(() => {
-    if (enabled && hasNextPage && !isFetching && wantedAfter === reached) void fetchNextPage();
-  }, [enabled, hasNextPage, isFetching, wantedAfter, reached, fetchNextPage]);
+    if (enabled && hasNextPage && !isFetching && wanted) void fetchNextPage();
+  }, [enabled, hasNextPage, isFetching, wanted, reached, fetchNextPage]);
   return { pages: { rows: data?.pages.flat(), loadMore: () => setWantedAfter(reached) }, refetch, enabled };
 }
 
 /** As `useRead`, for a list. `readPage` gives up to `PAGE_SIZE` rows that follow the row `after`. */
-export function usePages<Row>(key: ReadKey, readPage: PageReader<Row>, { keepPrevious = true } = {}): Pages<Row> {
-  return usePageQuery(key, readPage, Infinity, keepPrevious).pages;
+export function usePages<Row>(key: ReadKey, readPage: PageReader<Row>, options?: PageOptions<Row>): Pages<Row> {
+  return usePageQuery(key, readPage, Infinity, options).pages;
 }
 
 /**

@@ -1,4 +1,3 @@
-import { PAGE_SIZE } from '@/config/limits';
 import type { Sql } from '@/database/connection';
 import { searchLots, type NamedLot } from '@/features/lots/data/lots.repository';
 
@@ -6,7 +5,10 @@ import { readItemPage, type ListedItem } from './items.repository';
 
 export type SearchHit = { item: ListedItem } | { lot: NamedLot };
 
-/** The items that match, and after them the lots whose number does. */
+/**
+ * The items that match, and after them the lots whose number does. Lots take longer to search, so they start a page of their own:
+ * a short page of items does not end the list.
+ */
 export async function readSearchPage(
   sql: Sql,
   query: Parameters<typeof readItemPage>[1],
@@ -14,6 +16,8 @@ export async function readSearchPage(
 ): Promise<SearchHit[]> {
   const afterLot = after && 'lot' in after ? after.lot : null;
   const items = afterLot ? [] : await readItemPage(sql, query, after && 'item' in after ? after.item : null);
-  const lots = items.length < PAGE_SIZE && query.filter === 'active' ? await searchLots(sql, query.search, afterLot) : [];
-  return [...items.map((item) => ({ item })), ...lots.map((lot) => ({ lot }))];
+  if (items.length > 0 || query.filter !== 'active') return items.map((item) => ({ item }));
+  return (await searchLots(sql, query.search, afterLot)).map((lot) => ({ lot }));
 }
+
+export const isItemHit = (hit: SearchHit) => 'item' in hit;
