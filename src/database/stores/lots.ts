@@ -22,6 +22,18 @@ export const HAS_GIVEN_IDENTITY = `l.item_id = given.item_id AND l.lot_no = give
 
 export const identityValues = ({ itemId, lotNo, expiry }: ItemLotIdentity): BulkRow => [itemId, lotNo, expiry];
 
+// Steps from lot to lot, and stops once it has enough, so that the lots behind cost nothing.
+const ENOUGH_FOR = `
+  WITH RECURSIVE front (id, due, received_at, held) AS (
+    SELECT 0, ?3, '', 0
+    UNION ALL
+    SELECT n.id, n.due, n.received_at, f.held + n.qty FROM front f CROSS JOIN lots n ON n.id = (
+      SELECT l.id FROM lots l INDEXED BY lots_fefo
+      WHERE l.item_id = ?1 AND l.qty > 0 AND (${FEFO_ORDER}) > (f.due, f.received_at, f.id) ORDER BY ${FEFO_ORDER} LIMIT 1)
+    WHERE f.held < ?2)
+  SELECT ${LOT_COLUMNS} FROM (SELECT id FROM front UNION SELECT value FROM json_each(?4)) wanted CROSS JOIN lots l ON l.id = wanted.id
+  WHERE l.item_id = ?1 AND l.qty > 0 ORDER BY ${FEFO_ORDER}`;
+
 export function lotStore(sql: Sql): LotStore {
   return {
     byIds: (ids) => inBulk(sql, `SELECT ${LOT_COLUMNS} FROM json_each(?1) j CROSS JOIN lots l ON l.id = j.value`, ids),
@@ -37,6 +49,7 @@ export function lotStore(sql: Sql): LotStore {
         itemId,
         limit,
       ),
+    enoughFor: (itemId, qty, goodOn, alsoIds) => sql.all(ENOUGH_FOR, itemId, qty, goodOn ?? '', JSON.stringify(alsoIds)),
     async add(lots, at) {
       const columns = 'item_id, lot_no, expiry, uuid, lot_key';
       const statement = `INSERT INTO lots (${columns}, received_at, is_sample)

@@ -17,7 +17,9 @@ export interface Shipment extends Booking {
 
 export async function postShipment(tx: Transaction, shipment: Shipment, isSample = false): Promise<number> {
   const { itemId, qty, includeExpired = false, source = 'MANUAL' } = shipment;
-  const shelf = { lots: await tx.lots.inStock(itemId), today: tx.today, includeExpired };
+  const chosen = shipment.takes?.map((take) => take.lotId) ?? [];
+  const lots = await tx.lots.enoughFor(itemId, qty, includeExpired ? null : tx.today, chosen);
+  const shelf = { lots, today: tx.today, includeExpired };
   const rows = accepted(checkShipment(shelf, qty, shipment.takes ?? splitShipment(shelf, qty)));
   const memo = accepted(checkMemo(shipment.memo));
   return post(

@@ -7,7 +7,10 @@ import { isExpired } from './expiry';
 import { lotName } from './lotIdentity';
 import { checkQuantity } from './quantity';
 
-/** An item's lots that hold stock, in FEFO order: by expiry with no expiry last, then by first receipt. */
+/**
+ * An item's lots that hold stock, in FEFO order: by expiry with no expiry last, then by first receipt. To check one shipment, those
+ * that FEFO would propose and those that were taken are enough.
+ */
 export interface Shelf {
   lots: readonly Lot[];
   today: Day;

@@ -6,7 +6,7 @@ import { ship } from '@/stock/commands/ship';
 import { undo } from '@/stock/commands/undo';
 
 import { memoryDriver } from '../../../tools/memoryLedger';
-import { faultInjector, openShop } from '../../support/shop';
+import { faultInjector, openShop, TODAY } from '../../support/shop';
 
 const movement = (qty, { type = 'ADJUST', itemId = 1 } = {}) =>
   `INSERT INTO movements (uuid, operation_id, item_id, lot_id, type, qty, source, at) VALUES ('u', 1, ${itemId}, 1, '${type}', ${qty}, 'MANUAL', '')`;
@@ -77,6 +77,25 @@ test('listeners hear of a commit, and not of a refusal', async () => {
   await expect(ship(shop.ledger, { itemId, qty: 6 })).rejects.toThrow();
   await ship(shop.ledger, { itemId, qty: 5 });
   expect(heard).toBe(1);
+});
+
+test('a shipment reads only the lots that FEFO needs and those that were taken', async () => {
+  const shop = await openShop();
+  await shop.stock('Pesto', ['other', null, 9]);
+  const lots = [
+    ['old', '2027-03-09'],
+    ['A', TODAY],
+    ['B', TODAY],
+    ['C', '2027-04-01'],
+    ['D', null],
+  ];
+  const itemId = await shop.stock('Tahini', ...lots.map((lot) => [...lot, 5]));
+  const read = async (...wanted) =>
+    (await shop.ledger.transact((tx) => tx.lots.enoughFor(itemId, ...wanted))).map((lot) => lot.lotNo);
+  expect(await read(10, TODAY, [])).toEqual(['A', 'B']);
+  expect(await read(11, null, [])).toEqual(['old', 'A', 'B']);
+  expect(await read(1, TODAY, [6, 2, 1])).toEqual(['old', 'A', 'D']);
+  expect(await read(99, TODAY, [])).toEqual(['A', 'B', 'C', 'D']);
 });
 
 test('the statements in a command do not grow with its lots', async () => {
