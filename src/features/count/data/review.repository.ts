@@ -5,9 +5,10 @@ import type { EnteredLine, UncountedLot } from '@/stock/rules/count';
 
 import { readProgress, type CountProgress } from './sheet.repository';
 
-/** The cost of the latest receipt into `lots l` that has one and was not undone. */
+/** The cost of the latest receipt into `lots l` that has one and was not undone. The search starts at its last receipt. */
 export const LOT_COST = `(SELECT m.unit_cost FROM movements m INDEXED BY movements_by_lot CROSS JOIN operations o ON o.id = m.operation_id
-  WHERE m.lot_id = l.id AND m.unit_cost IS NOT NULL AND m.qty > 0 AND o.undone_by IS NULL ORDER BY m.operation_id DESC LIMIT 1)`;
+  WHERE m.lot_id = l.id AND m.operation_id <= ifnull((SELECT operation_id FROM movements WHERE id = l.last_receipt_id), 1e18)
+    AND m.unit_cost IS NOT NULL AND m.qty > 0 AND o.undone_by IS NULL ORDER BY m.operation_id DESC LIMIT 1)`;
 
 export interface ReviewFacts {
   progress: CountProgress;
@@ -38,7 +39,7 @@ export async function readReviewFacts(sql: Sql, zeroing: boolean): Promise<Revie
     listed.map((line) => line.lotId),
   );
   const recomputed = await sql.first<{ lots: number }>(
-    `SELECT count(DISTINCT m.lot_id) AS lots FROM count_sessions s CROSS JOIN movements m ON m.id > s.after_movement_id
+    `SELECT count(DISTINCT m.lot_id) AS lots FROM count_sessions s CROSS JOIN movements m NOT INDEXED ON m.id > s.after_movement_id
        CROSS JOIN count_lines c ON c.lot_id = m.lot_id AND c.session_id = s.id CROSS JOIN lots l ON l.id = m.lot_id
      WHERE s.id = ? AND c.counted_qty IS NOT NULL AND c.book_qty = l.qty`,
     progress.id,
