@@ -1,8 +1,11 @@
+import path from 'node:path';
+
 import { receive } from '@/stock/commands/receive';
 import { ship } from '@/stock/commands/ship';
 import { undo } from '@/stock/commands/undo';
 import { writeOff } from '@/stock/commands/writeOff';
 
+import { replaceStoredDatabase } from '../../tools/browser/storedDatabase';
 import { expect, test } from './app';
 
 async function trade(shop) {
@@ -95,4 +98,11 @@ test('the item filter scrolls through a long list', async ({ app, page }) => {
   }).toPass({ timeout: 15_000 });
   await app.tap(/Spice 59/);
   await expect(app.button(/turnover/)).toHaveText('Spice 59Stock 0 → 0 eaIn 0 · Out 0—turnover');
+});
+
+test('a version 1 ledger is upgraded as it opens, and its history is in the report', async ({ app, page }) => {
+  await replaceStoredDatabase(page, app.url, path.resolve('tests/fixtures/v1/ledger.db'));
+  await app.open('/reports');
+  await expect(totals(app)).toHaveText('In76Out5Waste1');
+  await expect(app.button(/turnover/).first()).toHaveText('Olive oilStock 0 → 33 bottleIn 40 · Out 5 · Counts −20.30turnover');
 });

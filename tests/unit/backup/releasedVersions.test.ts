@@ -2,37 +2,41 @@ import { readFileSync } from 'node:fs';
 
 import { expect, test } from 'vitest';
 
-import { SCHEMA_VERSION } from '@/database/migrations';
+import { openDatabase, SCHEMA_VERSION } from '@/database/migrations';
 import { readSettings } from '@/database/stores/settings';
 import { amountsOf } from '@/features/reports/figures';
 import { fakePhotoFolder } from '@/services/photos/fake';
 import { applyCount } from '@/stock/commands/applyCount';
 import { undo } from '@/stock/commands/undo';
 
+import { memoryDriver } from '../../../tools/memoryLedger';
 import { otherShop, withBackups } from '../../support/backup';
 import { readReport } from '../../support/reports';
 import { openShop } from '../../support/shop';
 
-// One shop, as version 1 stored it and backed it up. Users keep such files, so these are never made anew.
-const fixture = (name) => readFileSync(`tests/fixtures/v1/${name}`);
+// One shop, as each released version stored it and backed it up. Users keep such files, so these are never made anew.
+const VERSIONS = Array.from({ length: SCHEMA_VERSION }, (_, index) => index + 1);
+const fixture = (version, name) => readFileSync(`tests/fixtures/v${version}/${name}`);
 const PHOTO = '6f1c2a52-7d0e-4b8a-9c35-0b1d5e7a9f10.jpg';
 
-async function fromDatabase() {
-  const shop = await openShop({ bytes: new Uint8Array(fixture('ledger.db')) });
-  return withBackups(shop, fakePhotoFolder({ [PHOTO]: fixture(PHOTO).toString('base64') }));
+async function fromDatabase(version) {
+  const shop = await openShop({ bytes: new Uint8Array(fixture(version, 'ledger.db')) });
+  return withBackups(shop, fakePhotoFolder({ [PHOTO]: fixture(1, PHOTO).toString('base64') }));
 }
 
-async function fromBackup() {
+async function fromBackup(version) {
   const shop = await otherShop();
-  await shop.restore(fixture('backup.zaego'));
+  await shop.restore(fixture(version, 'backup.zaego'));
   return shop;
 }
 
-test.each([
-  ['database', fromDatabase],
-  ['backup', fromBackup],
-])('a version 1 %s opens whole, and work goes on in it', async (_, open) => {
-  const shop = await open();
+test.each(
+  VERSIONS.flatMap((version) => [
+    [version, 'database', fromDatabase],
+    [version, 'backup', fromBackup],
+  ]),
+)('a version %i %s opens whole, and work goes on in it', async (version, _, open) => {
+  const shop = await open(version);
   const values = async (query) => (await shop.rows(query)).map(Object.values);
   expect(await values('PRAGMA user_version')).toEqual([[SCHEMA_VERSION]]);
   expect(await values('SELECT name, on_hand, photo FROM items ORDER BY id')).toEqual([
@@ -72,6 +76,17 @@ test.each([
 });
 
 // The restored side is built by today's migrations, so this also fails if a released one has been edited.
-test('the two give the same schema, rows and photo', async () => {
-  expect(await (await fromBackup()).content()).toEqual(await (await fromDatabase()).content());
+test.each(VERSIONS)('the two of version %i give the same schema, rows and photo', async (version) => {
+  expect(await (await fromBackup(version)).content()).toEqual(await (await fromDatabase(version)).content());
+});
+
+test('an upgrade that fails leaves the database as it was, and the next start makes it', async () => {
+  const bytes = new Uint8Array(fixture(1, 'ledger.db'));
+  const driver = await memoryDriver(bytes);
+  const [{ page_count: pages }] = await driver.query('PRAGMA page_count', []);
+  await driver.script(`PRAGMA max_page_count = ${pages}`);
+  await expect(openDatabase(driver)).rejects.toThrow('The storage is full');
+  expect(await driver.query('PRAGMA user_version', [])).toEqual([{ user_version: 1 }]);
+  const again = await openShop({ bytes: driver.exportBytes() });
+  expect(await again.dump()).toEqual(await (await openShop({ bytes })).dump());
 });
