@@ -134,3 +134,17 @@ test('long names and the largest quantities break no screen', async ({ app }) =>
     await app.check(`long${route.replace(/\W+/g, '-')}`);
   }
 });
+
+test('a search that fits an item and a lot number lists both, the item first', async ({ app }) => {
+  await app.seed(async (shop) => {
+    await shop.stock('Tahini', ['M15', null, 5]);
+    await shop.stock('Miso M1');
+  });
+  await app.open('/items');
+  for (const search of ['m', 'm1']) {
+    await app.field('Search').fill(search);
+    await expect(app.button(/Miso M1|Lot M15/)).toHaveText([/Miso M1/, /Lot M15/]);
+    await app.field('Search').fill('quince');
+    await expect(app.heading('Nothing found')).toBeVisible();
+  }
+});
