@@ -136,6 +136,30 @@ test('both exports read back, and the stock export adds nothing to the stock tha
   await app.check('import-opening-stock');
 });
 
+test('an export shows its progress and can be cancelled, and an empty one says what to do', async ({ app, page }) => {
+  await app.seed((shop) => shop.stock('Miso'));
+  await app.open('/settings');
+  const downloads = [];
+  page.on('download', (download) => downloads.push(download.suggestedFilename()));
+  await app.tap(/Export stock/);
+  await expect(page.getByRole('alert')).toContainText('Receive some first');
+  await app.check('export-empty');
+  await app.tap('OK');
+
+  // The export waits for its code, which is held back here.
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await page.route('**/sheetWork-*.js', (route) => held.then(() => route.fallback()));
+  await app.tap(/Export items/);
+  await expect(page.getByRole('progressbar', { name: 'Making the file' })).toBeVisible();
+  await app.check('export-progress');
+  await app.tap('Cancel');
+  release();
+  await app.tap(/Export items/);
+  await expect(app.button('Cancel')).toBeHidden();
+  await expect.poll(() => downloads).toEqual(['items-2027-03-10.xlsx']);
+});
+
 test('"open with" gets the address with its escapes, and hands a backup without a name on to Restore', async ({ app, page }) => {
   // The web build opens no file: or content: address, so a data: address takes its place in the link.
   const linkTo = (address) => redirectSystemPath({ path: `content:${address}` }).replace('content%253A', '');

@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import { create } from 'zustand';
 
+import { TABLE_SHARE } from '@/config/import';
 import type { SqlLedger } from '@/database/repository';
 import { FORMAT } from '@/features/backup/file/format';
 import { checkBackup } from '@/features/backup/restoreFlow';
 import type { PickedFile } from '@/services/files/types';
 import { localDay } from '@/shared/utils/day';
 import { messageOf } from '@/shared/utils/errors';
+import { partOf } from '@/stock/import/steps';
 import type { ImportSource } from '@/stock/import/types';
 import type { Transfer } from '@/store/transfer.store';
 
@@ -50,6 +52,13 @@ export function dropImport(): void {
   begin({ step: 'choose' });
 }
 
+const progressOn = (show: Show, from: number, to: number) =>
+  partOf(
+    showingProgress((share) => show({ step: 'read', share })),
+    from,
+    to,
+  );
+
 function start(work: (show: Show) => Promise<void>): void {
   const show = begin({ step: 'read', share: 0 });
   work(show).catch((error: unknown) => show({ step: 'choose', refusal: messageOf(error) }));
@@ -57,7 +66,7 @@ function start(work: (show: Show) => Promise<void>): void {
 
 async function settle(ledger: SqlLedger, show: Show, origin: Pick<OpenList, 'title' | 'source'>, table: Table, answers: Answers) {
   const { readList } = await import('./sheetWork');
-  const onProgress = showingProgress((share) => show({ step: 'read', share }));
+  const onProgress = progressOn(show, TABLE_SHARE, 1);
   const list = await readList(table, { today: localDay(ledger.clock.now()), answers, onProgress });
   const readWith = (given: Answers) => start((next) => settle(ledger, next, origin, table, given));
   if (list instanceof Question) {
@@ -83,7 +92,8 @@ export function openFile(ledger: SqlLedger, getFile: () => Promise<PickedFile>):
       return router.replace('/restore');
     }
     const { readTable } = await import('./sheetWork');
-    await settle(ledger, show, { title: file.name, source: 'FILE' }, await readTable(file), {});
+    const table = await readTable(file, progressOn(show, 0, TABLE_SHARE));
+    await settle(ledger, show, { title: file.name, source: 'FILE' }, table, {});
   });
 }
 

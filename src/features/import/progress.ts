@@ -1,9 +1,13 @@
+import { WORK_BETWEEN_FRAMES_MS } from '@/config/import';
 import type { OnProgress } from '@/stock/import/steps';
 
-/** Reports each step of long work, and lets the screen draw before the next. */
+/** Reports the steps of long work, and lets the screen draw at the first and whenever it has waited long enough. */
 export function showingProgress(show?: (share: number) => void): OnProgress {
-  return (share) => {
+  let drawnAt = -Infinity;
+  return async (share) => {
+    if (performance.now() - drawnAt < WORK_BETWEEN_FRAMES_MS) return;
     show?.(share);
-    return new Promise((resolve) => setTimeout(resolve));
+    await new Promise((resolve) => setTimeout(resolve));
+    drawnAt = performance.now();
   };
 }

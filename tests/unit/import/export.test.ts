@@ -6,7 +6,7 @@ import { shareExport } from '@/features/export/shareExport';
 import { fakeFiles } from '@/services/files/fake';
 import { undo } from '@/stock/commands/undo';
 
-import { importInto, rowsOf } from '../../support/lists';
+import { importInto, longList, rowsOf } from '../../support/lists';
 import { openShop } from '../../support/shop';
 
 async function exported(shop, what) {
@@ -87,5 +87,53 @@ test('any name and SKU survive the workbook', async () => {
 test('an empty export says what to do, and shares nothing', async () => {
   const files = fakeFiles();
   await expect(shareExport((await openShop()).ledger, files, 'stock')).rejects.toThrow('Receive some first');
+  expect(files.shared).toEqual([]);
+});
+
+/** More items than a page and more lots than a slice. Namesakes lie across the pages' ends, and the first slices hold no date. */
+async function longShop() {
+  const shop = await openShop();
+  const lots = Array.from({ length: 900 }, (_, row) => {
+    const item = row % 600;
+    const name = `Item ${String(Math.floor(item / 7)).padStart(3, '0')}`;
+    return {
+      name,
+      sku: `S${item}`,
+      unit: 'ea',
+      safetyStock: 0,
+      lotNo: `L${row}`,
+      expiry: item < 300 ? null : '2027-05-31',
+      qty: row + 1,
+    };
+  }).sort((a, b) => a.sku.slice(1) - b.sku.slice(1));
+  await importInto(
+    shop,
+    [Object.keys(lots[0]), ...lots.map((lot) => Object.values({ ...lot, expiry: lot.expiry ?? 'none' }))].join('\n'),
+  );
+  return { shop, lots };
+}
+
+test('a long export has every lot once and in order, as of its start, and reports its progress', async () => {
+  const { shop, lots } = await longShop();
+  const [files, shares] = [fakeFiles(), []];
+  let meanwhile;
+  await shareExport(shop.ledger, files, 'stock', async (share) => {
+    shares.push(share);
+    meanwhile ??= importInto(shop, longList(5).replaceAll('Item', 'Zucchini').replaceAll(',S', ',Z'));
+    await new Promise((resolve) => setTimeout(resolve, 5));
+  });
+  await meanwhile;
+  const bytes = await files.shared[0].bytes();
+  expect(await rowsOf(bytes)).toEqual(lots);
+  const sheet = read(bytes).Sheets.Stock;
+  expect([sheet['!ref'], sheet.I901.w, sheet.J901.v]).toEqual(['A1:J901', '2027-05-31', lots.at(-1).qty]);
+  expect(shares.length).toBeGreaterThan(5);
+  expect(shares).toEqual([...shares].sort((a, b) => a - b));
+});
+
+test('an export that is stopped shares nothing', async () => {
+  const files = fakeFiles();
+  const stop = () => Promise.reject(new Error('Stopped'));
+  await expect(shareExport((await stockedShop()).ledger, files, 'stock', stop)).rejects.toThrow('Stopped');
   expect(files.shared).toEqual([]);
 });

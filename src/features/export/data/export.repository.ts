@@ -1,5 +1,7 @@
+import { EXPORT_PAGE_ITEMS } from '@/config/import';
 import type { Sql } from '@/database/connection';
 import { FEFO_ORDER } from '@/database/stores/lots';
+import type { OnProgress } from '@/stock/import/steps';
 
 export type ExportKind = 'items' | 'stock';
 export type ExportValue = string | number | null;
@@ -30,15 +32,27 @@ const EXPORTS: Record<ExportKind, { columns: Record<string, string>; join: strin
   },
 };
 
-/** Active items by name, or their lots that hold stock. */
-export async function readExport(sql: Sql, what: ExportKind): Promise<ExportTable> {
+/** Active items by name, or their lots that hold stock. Inside one `database.read`, all pages are of one moment. */
+export async function readExport(sql: Sql, what: ExportKind, onProgress?: OnProgress): Promise<ExportTable> {
   const { columns, join, order } = EXPORTS[what];
-  // Of items that share a name, one without codes goes first: read back, it would otherwise match its namesake.
-  // One JSON value crosses from SQLite much faster than as many rows.
-  const table = await sql.first<{ rows: string }>(
-    `SELECT json_group_array(json_array(${Object.values(columns).join(', ')})
-       ORDER BY i.name_key, coalesce(i.sku, i.ean13, i.gtin14) IS NOT NULL, i.id${order}) AS rows
-     FROM items i ${join} WHERE i.archived = 0`,
+  const ends = await sql.all<{ nameKey: string }>(
+    `SELECT name_key AS nameKey FROM (SELECT name_key, row_number() OVER (ORDER BY name_key) AS place FROM items WHERE archived = 0)
+     WHERE place % ? = 0 ORDER BY place`,
+    EXPORT_PAGE_ITEMS,
   );
-  return { headings: Object.keys(columns), rows: JSON.parse(table?.rows ?? '[]') as ExportValue[][] };
+  const rows: ExportValue[][] = [];
+  for (let page = 0; page <= ends.length; page++) {
+    // Of items that share a name, one without codes goes first: read back, it would otherwise match its namesake.
+    // One JSON value crosses from SQLite much faster than as many rows. A blob sorts after any text.
+    const found = await sql.first<{ rows: string }>(
+      `SELECT json_group_array(json_array(${Object.values(columns).join(', ')})
+         ORDER BY i.name_key, coalesce(i.sku, i.ean13, i.gtin14) IS NOT NULL, i.id${order}) AS rows
+       FROM items i ${join} WHERE i.archived = 0 AND i.name_key >= ? AND i.name_key < ifnull(?, x'')`,
+      ends[page - 1]?.nameKey ?? '',
+      ends[page]?.nameKey ?? null,
+    );
+    for (const row of JSON.parse(found?.rows ?? '[]') as ExportValue[][]) rows.push(row);
+    await onProgress?.((page + 1) / (ends.length + 1));
+  }
+  return { headings: Object.keys(columns), rows };
 }

@@ -1,5 +1,6 @@
-import { MAX_IMPORT_MB } from '@/config/import';
+import { MAX_IMPORT_MB, SLICE_LENGTH } from '@/config/import';
 import type { PickedFile } from '@/services/files/types';
+import type { OnProgress } from '@/stock/import/steps';
 import { accepted, Refusal } from '@/stock/refusal';
 
 import { readPart } from '../transfer/readPart';
@@ -8,9 +9,17 @@ import { readTransfer } from './transfer';
 import type { Table } from './types';
 import { isWorkbook, readWorkbook } from './workbook';
 
-function textOf(bytes: Uint8Array): string {
+async function textOf(bytes: Uint8Array, onProgress?: OnProgress): Promise<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  let text = '';
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    // On a phone the decoder is written in JavaScript, and slow.
+    for (let start = 0; start < bytes.length; start += SLICE_LENGTH) {
+      const end = start + SLICE_LENGTH;
+      text += decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length });
+      await onProgress?.(0);
+    }
+    return text;
   } catch {
     throw new Refusal('malformed', 'This file is not UTF-8 text. In your spreadsheet, save it as “CSV UTF-8” or as xlsx.');
   }
@@ -30,13 +39,13 @@ function readToolFile(text: string): Table {
 }
 
 /** A workbook, delimited text or a file of the PC tool, told apart by content: a file from another app may have no name. */
-export async function readTable(file: Pick<PickedFile, 'size' | 'bytes'>): Promise<Table> {
+export async function readTable(file: Pick<PickedFile, 'size' | 'bytes'>, onProgress?: OnProgress): Promise<Table> {
   if (file.size > MAX_IMPORT_MB * 2 ** 20) {
     throw new Refusal('invalid-input', `This file is larger than ${MAX_IMPORT_MB} MB, the limit for one import. Split it.`);
   }
   const bytes = await file.bytes();
-  if (isWorkbook(bytes)) return readWorkbook(bytes);
-  const text = textOf(bytes);
+  if (isWorkbook(bytes)) return readWorkbook(bytes, onProgress);
+  const text = await textOf(bytes, onProgress);
   if (text.trim() === '') throw new Refusal('malformed', 'This file is empty.');
-  return /^\s*\{/.test(text) ? readToolFile(text) : readDelimited(text);
+  return /^\s*\{/.test(text) ? readToolFile(text) : readDelimited(text, onProgress);
 }

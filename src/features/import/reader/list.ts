@@ -1,7 +1,7 @@
 import { MAX_IMPORT_ROWS } from '@/config/import';
 import type { Day } from '@/shared/utils/day';
 import { countOf } from '@/shared/utils/numbers';
-import { mapInSteps, type OnProgress } from '@/stock/import/steps';
+import { mapInSteps, partOf, type OnProgress } from '@/stock/import/steps';
 import type { ImportList } from '@/stock/import/types';
 import { Refusal } from '@/stock/refusal';
 
@@ -27,7 +27,7 @@ function listed(things: readonly (string | number)[]): string {
 
 function ignoredColumns({ headings, rows, separator }: Table, columns: Columns): string[] {
   const ignored = new Set(headings.flatMap((heading, index) => (heading ? [index] : [])));
-  for (const { cells } of rows) cells.forEach((cell, index) => shownText(cell) && ignored.add(index));
+  for (const { cells } of rows) cells.forEach((cell, index) => !ignored.has(index) && shownText(cell) && ignored.add(index));
   for (const index of Object.values(columns)) ignored.delete(index);
   return [...ignored]
     .filter((index) => !separator || index < headings.length)
@@ -51,12 +51,12 @@ export async function readList(
   const found = columnsOf(table, answers);
   if (found instanceof Question) return found;
   const { columns, receiving, opening } = found;
-  const passedOver = rowsWithoutData(table, columns);
+  const passedOver = await rowsWithoutData(table, columns, partOf(onProgress, 0, 0.2));
   const rows = table.rows.filter((row) => !passedOver.has(row));
   if (rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
   if (rows.length === 0) throw new Refusal('invalid-input', 'This list has no rows under its header.');
 
-  const mark = findDecimalMark(table.rows, columns, answers);
+  const mark = await findDecimalMark(table.rows, columns, answers, partOf(onProgress, 0.2, 0.4));
   if (mark instanceof Question) return mark;
   const dates = findDateStyle(rows, columns.expiry ?? -1, today, answers);
   if (dates instanceof Question) return dates;
@@ -67,7 +67,7 @@ export async function readList(
   return {
     kind: receiving ? 'RECEIPTS' : 'ITEMS',
     opening,
-    rows: await mapInSteps(rows, readRow, onProgress),
+    rows: await mapInSteps(rows, readRow, partOf(onProgress, 0.4, 1)),
     notes: [
       ...(table.notes ?? []),
       ...(ignored.length > 0 ? [`${countOf(ignored.length, 'column')} ignored: ${listed(ignored)}.`] : []),

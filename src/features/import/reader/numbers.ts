@@ -1,3 +1,4 @@
+import { mapInSteps, type OnProgress } from '@/stock/import/steps';
 import { Refusal } from '@/stock/refusal';
 
 import { withoutExponent } from './codes';
@@ -28,18 +29,24 @@ function markShownBy(text: string): DecimalMark | null {
 }
 
 /** The mark that the list's numbers show, those in ignored columns included. It is asked for only where a figure depends on it. */
-export function findDecimalMark(rows: readonly TableRow[], columns: Columns, answers: Answers): DecimalMark | Question {
+export async function findDecimalMark(
+  rows: readonly TableRow[],
+  columns: Columns,
+  answers: Answers,
+  onProgress: OnProgress,
+): Promise<DecimalMark | Question> {
   const numberColumns = new Set(NUMBER_FIELDS.map((field) => columns[field]));
   const wordColumns = new Set(Object.values(columns).filter((index) => !numberColumns.has(index)));
   const marks = new Set<DecimalMark | null>();
   let open: { line: number; amount: string } | undefined;
-  for (const { line, cells } of rows) {
+  function look({ line, cells }: TableRow) {
     cells.forEach((cell, index) => {
       if (typeof cell !== 'string' || wordColumns.has(index) || !/[.,，．]/.test(cell)) return;
       marks.add(markShownBy(cell));
       if (numberColumns.has(index) && TWO_WAYS.test(amountIn(cell))) open ??= { line, amount: amountIn(cell) };
     });
   }
+  await mapInSteps(rows, look, onProgress);
   if (!open || marks.has('.') !== marks.has(',')) return marks.has(',') ? ',' : '.';
   if (answers.decimalMark === '.' || answers.decimalMark === ',') return answers.decimalMark;
   const { line, amount } = open;

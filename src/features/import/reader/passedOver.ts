@@ -1,4 +1,5 @@
 import { sumOf } from '@/shared/utils/numbers';
+import { mapInSteps, type OnProgress } from '@/stock/import/steps';
 
 import type { Columns } from './columns';
 import { shownText, type Table, type TableRow } from './types';
@@ -8,7 +9,11 @@ const TOTALS_LABEL = /^((grand |sub[- ]?)?totals?|sum)[\s:(]*((\d+ )?(items?|uni
 const FILLER = /^[\s\-–—_=*.`~]*$/;
 
 /** The rows under the header that are not about an item: totals, the header again, rules and remarks. */
-export function rowsWithoutData({ headings, rows, kind }: Table, { memo, ...columns }: Columns): Set<TableRow> {
+export async function rowsWithoutData(
+  { headings, rows, kind }: Table,
+  { memo, ...columns }: Columns,
+  onProgress: OnProgress,
+): Promise<Set<TableRow>> {
   // A transfer holds only rows that were meant as data.
   if (kind) return new Set();
   const { name, sku, ean13, gtin14, lotNo, expiry, unit, qty } = columns;
@@ -36,5 +41,6 @@ export function rowsWithoutData({ headings, rows, kind }: Table, { memo, ...colu
 
   const isFiller = ({ cells }: TableRow) => readColumns.every((column) => FILLER.test(shownText(cells[column])));
   const repeatsHeader = ({ cells }: TableRow) => headings.every((heading, index) => shownText(cells[index]) === heading);
-  return new Set(rows.filter((row) => isTotals(row) || isFiller(row) || repeatsHeader(row)));
+  const passed = await mapInSteps(rows, (row) => isTotals(row) || isFiller(row) || repeatsHeader(row), onProgress);
+  return new Set(rows.filter((_, index) => passed[index]));
 }

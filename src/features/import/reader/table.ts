@@ -1,4 +1,4 @@
-import { HEADER_SEARCH_ROWS, MAX_IMPORT_ROWS, QUICK_LOOK_BYTES } from '@/config/import';
+import { HEADER_SEARCH_ROWS, MAX_IMPORT_ROWS } from '@/config/import';
 import { formatNumber } from '@/shared/utils/numbers';
 import { cleanLine } from '@/shared/utils/text';
 import { Refusal } from '@/stock/refusal';
@@ -9,8 +9,17 @@ import { shownText, type Cell, type Table, type TableRow } from './types';
 /** A sheet's cells by row and column. Rows and cells that hold nothing may be missing. */
 export type Grid = readonly (readonly (Cell | undefined)[] | undefined)[];
 
+/** Passes over missing rows without counting through them, as `map` would for a slice from far down a sheet. */
+export function mapCells<From>(rows: readonly From[][], map: (cell: From) => Cell | undefined, firstRow = 0): Grid {
+  const grid: (Cell | undefined)[][] = [];
+  for (const [index, cells] of Object.entries(rows)) grid[firstRow + Number(index)] = cells.map(map);
+  return grid;
+}
+
 /** Room beyond the row limit for totals and repeated headers, which are only told from data later. */
 const SPARE_ROWS = 500;
+/** A sheet with more filled rows than this is past the limit, whatever they hold. */
+export const MOST_ROWS = HEADER_SEARCH_ROWS + MAX_IMPORT_ROWS + SPARE_ROWS;
 
 export const noHeader = () =>
   new Refusal(
@@ -37,9 +46,31 @@ export function tableIn(grid: Grid): Table & { score: number; headerLine: number
   return { headings: headingsOf(header?.cells ?? []), rows: filled.slice(at + 1), score, headerLine: header?.line ?? 0 };
 }
 
-/** Reads a source of `size` bytes. `read` takes the number of rows to stop at, or 0 for all. */
-export function withinRowLimit(size: number, read: (rowsToRead: number) => Table): Table {
-  const most = MAX_IMPORT_ROWS + SPARE_ROWS;
-  if (size > QUICK_LOOK_BYTES && read(most + 2 * HEADER_SEARCH_ROWS).rows.length > most) throw tooManyRows();
-  return read(0);
+/** Puts a sheet together from its slices, and takes no more of them than are needed. */
+export function gridFrom(slices: AsyncIterator<Grid>) {
+  const grid: (Cell | undefined)[][] = [];
+  let filled = 0;
+
+  async function beyond(rows: number): Promise<boolean> {
+    while (filled <= rows) {
+      const slice = await slices.next();
+      if (slice.done) return false;
+      for (const [index, cells] of Object.entries(slice.value)) {
+        if (!cells?.some(shownText)) continue;
+        const row = Number(index);
+        if (!grid[row]) filled++;
+        grid[row] = Object.assign(grid[row] ?? [], cells);
+      }
+    }
+    return true;
+  }
+
+  return {
+    /** At least the rows that can hold the header. */
+    top: () => beyond(HEADER_SEARCH_ROWS).then(() => grid),
+    async whole() {
+      if (await beyond(MOST_ROWS)) throw tooManyRows();
+      return grid;
+    },
+  };
 }

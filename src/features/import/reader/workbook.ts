@@ -1,13 +1,16 @@
-import { read, SSF, type CellObject, type WorkBook, type WorkSheet } from 'xlsx';
+import { SSF, type CellObject, type Range } from 'xlsx';
 
+import { HEADER_SEARCH_ROWS, QUICK_LOOK_BYTES } from '@/config/import';
 import { lastDayOfMonth } from '@/shared/utils/day';
 import { messageOf } from '@/shared/utils/errors';
+import type { OnProgress } from '@/stock/import/steps';
 import { Refusal } from '@/stock/refusal';
 
 import { findColumns } from './columns';
-import { noHeader, tableIn, withinRowLimit } from './table';
+import { isXlsx, slicedBook, wholeBook, type Book } from './sheets';
+import { gridFrom, mapCells, MOST_ROWS, noHeader, tableIn } from './table';
 import { Question, type Cell, type Table } from './types';
-import { checkedZip } from './zip';
+import { openZip } from './zip';
 
 /** The first bytes of an xlsx or ods file, and of an older or password-protected Excel file. */
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
@@ -42,47 +45,70 @@ function cellOf({ t: type, v: value, w: shown, z: format = '' }: CellObject, dat
   };
 }
 
-function tableOf(sheet: WorkSheet, date1904: boolean) {
-  const grid = ((sheet['!data'] ?? []) as CellObject[][]).map((cells) => cells.map((cell) => cellOf(cell, date1904)));
-  const table = tableIn(grid);
-  // A cell merged down over several rows speaks for each of them. A quantity must not be booked for each.
-  const columns = findColumns(table.headings, ['qty'], {});
-  for (const { s: from, e: to } of sheet['!merges'] ?? []) {
-    const cell = grid[from.r]?.[from.c];
-    if (cell === undefined || from.r < table.headerLine || columns instanceof Question || from.c === columns.qty) continue;
-    for (const cells of grid.slice(from.r + 1, to.r + 1)) if (cells) cells[from.c] = cell;
+function sheetReader({ slices }: Book['sheets'][number], date1904: boolean) {
+  let merges: Range[] = [];
+  async function* grids() {
+    for await (const slice of slices()) {
+      merges = slice['!merges'] ?? merges;
+      yield mapCells((slice['!data'] ?? []) as CellObject[][], (cell) => cellOf(cell, date1904));
+    }
   }
-  return table;
+  const { top, whole } = gridFrom(grids());
+
+  async function table() {
+    const grid = await whole();
+    const found = tableIn(grid);
+    // A cell merged down over several rows speaks for each of them. A quantity must not be booked for each.
+    const columns = findColumns(found.headings, ['qty'], {});
+    for (const { s: from, e: to } of merges) {
+      const cell = grid[from.r]?.[from.c];
+      if (cell === undefined || from.r < found.headerLine || columns instanceof Question || from.c === columns.qty) continue;
+      for (const cells of grid.slice(from.r + 1, to.r + 1)) if (cells) cells[from.c] = cell;
+    }
+    return found;
+  }
+  return { top, table };
 }
 
-function open(bytes: Uint8Array, sheetRows: number): WorkBook {
-  try {
-    // With `nodim` and `dense`, only the cells that exist are visited, whatever range the sheet declares.
-    const options = { dense: true, nodim: true, cellNF: true, cellHTML: false, cellFormula: false, sheetRows };
-    return read(startsWith(bytes, ZIP) ? checkedZip(bytes) : bytes, options);
-  } catch (error) {
+/** Of the other sheets, only the top is read. */
+async function listIn({ sheets, date1904 }: Book): Promise<Table | undefined> {
+  const lists = [];
+  for (const sheet of sheets) {
+    const { top, table } = sheetReader(sheet, date1904);
+    const { score } = tableIn(await top());
+    if (score > 0) lists.push({ name: sheet.name, score, table });
+  }
+  // A lone "Name" or "Title" is more likely part of a cover sheet than a header.
+  const list = lists.find(({ score }) => score > 1) ?? lists[0];
+  if (!list) return undefined;
+  const others = lists.filter((other) => other !== list).map(({ name }) => `“${name}”`);
+  const notes = others.length > 0 ? [`Only the sheet “${list.name}” was read, not ${others.join(', ')}.`] : [];
+  return { ...(await list.table()), notes };
+}
+
+/** For xls, ods and the like, which cannot be cut into slices. */
+async function listInOnePiece(bytes: Uint8Array) {
+  if (bytes.length > QUICK_LOOK_BYTES) await listIn(wholeBook(bytes, MOST_ROWS + HEADER_SEARCH_ROWS));
+  return listIn(wholeBook(bytes));
+}
+
+async function listInZip(bytes: Uint8Array, onProgress?: OnProgress) {
+  const zip = openZip(bytes, onProgress);
+  if (!isXlsx(zip)) return listInOnePiece(await zip.uncompressed());
+  const list = await listIn(await slicedBook(zip));
+  await zip.checkRest();
+  return list;
+}
+
+/** The first visible sheet that has a header. */
+export async function readWorkbook(bytes: Uint8Array, onProgress?: OnProgress): Promise<Table> {
+  const list = await (startsWith(bytes, ZIP) ? listInZip(bytes, onProgress) : listInOnePiece(bytes)).catch((error: unknown) => {
+    if (error instanceof Refusal) throw error;
     throw new Refusal(
       'malformed',
       `This workbook cannot be opened (${messageOf(error)}). Save it again as xlsx, without a password.`,
     );
-  }
-}
-
-function listIn({ SheetNames, Sheets, Workbook }: WorkBook): Table {
-  const lists = SheetNames.flatMap((name, index) => {
-    const sheet = Sheets[name];
-    if (!sheet) throw new Refusal('malformed', `The sheet “${name}” is damaged. Save the workbook again as xlsx.`);
-    const table = tableOf(sheet, Boolean(Workbook?.WBProps?.date1904));
-    return table.score > 0 && !Workbook?.Sheets?.[index]?.Hidden ? [{ ...table, name }] : [];
   });
-  // A lone "Name" or "Title" is more likely part of a cover sheet than a header.
-  const list = lists.find(({ score }) => score > 1) ?? lists[0];
   if (!list) throw noHeader();
-  const others = lists.filter((other) => other !== list).map(({ name }) => `“${name}”`);
-  return { ...list, notes: others.length > 0 ? [`Only the sheet “${list.name}” was read, not ${others.join(', ')}.`] : [] };
-}
-
-/** The first visible sheet that has a header. */
-export function readWorkbook(bytes: Uint8Array): Table {
-  return withinRowLimit(bytes.length, (rowsToRead) => listIn(open(bytes, rowsToRead)));
+  return list;
 }
