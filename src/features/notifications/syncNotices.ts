@@ -10,11 +10,10 @@ import { lowStockNotice } from './wording';
 const contentKey = ({ id, at, title, body }: TimedNotice) => JSON.stringify([id, at, title, body]);
 
 /** Changes only what differs. Cancelling comes first, so that the phone's limit is never passed. */
-async function replacePending(scheduler: Scheduler, plan: readonly TimedNotice[], spare: (notice: TimedNotice) => boolean) {
-  const pending = await scheduler.pending();
+async function replacePending(scheduler: Scheduler, pending: readonly TimedNotice[], plan: readonly TimedNotice[]) {
   const planned = new Set(plan.map(({ id }) => id));
   const current = new Set(pending.map(contentKey));
-  for (const notice of pending) if (!planned.has(notice.id) && !spare(notice)) await scheduler.cancel(notice.id);
+  for (const notice of pending) if (!planned.has(notice.id)) await scheduler.cancel(notice.id);
   for (const notice of plan) if (!current.has(contentKey(notice))) await scheduler.schedule(notice);
 }
 
@@ -30,8 +29,10 @@ export async function syncNotices(
   await forgetRecovered(database);
   let access = await scheduler.access();
   const settings = await database.read(readSettings);
+  // Before the clock is read: a notice that arrives while the plan is being made must not look like one that is missing.
+  const pending = await scheduler.pending();
   if (!settings.notificationsOn || access === 'denied') {
-    await replacePending(scheduler, [], () => false);
+    await replacePending(scheduler, pending, []);
     return access;
   }
 
@@ -45,6 +46,11 @@ export async function syncNotices(
     await scheduler.showNow(lowStockNotice(drops));
     await rememberDrops(database, drops);
   }
-  await replacePending(scheduler, plan, ({ at }) => at <= now.getTime() && at > now.getTime() - LATE_DELIVERY_MS);
+  const isOnItsWay = ({ at }: TimedNotice) => at <= now.getTime() && at > now.getTime() - LATE_DELIVERY_MS;
+  await replacePending(
+    scheduler,
+    pending.filter((notice) => !isOnItsWay(notice)),
+    plan,
+  );
   return access;
 }

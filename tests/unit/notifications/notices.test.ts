@@ -109,6 +109,22 @@ describe('expiry', () => {
     for (const call of calls) expect(call).not.toHaveBeenCalled();
   });
 
+  test('a notice that arrives while the plan is being made is not sent again', async () => {
+    const phone = await openPhone();
+    await phone.stock('Pesto', ['P1', day(15), 1]);
+    await phone.sync();
+    // The app is put to sleep just after it has read the clock, and wakes when the notice has come.
+    const asleepAt = phone.clock.now();
+    vi.spyOn(phone.clock, 'now').mockImplementationOnce(() => {
+      phone.setTime(1, '10:00');
+      void phone.scheduler.deliver(phone.clock.now());
+      return asleepAt;
+    });
+    await phone.sync();
+    await phone.scheduler.deliver(phone.clock.now());
+    expect(phone.scheduler.shown.map(({ body }) => body)).toEqual(['In 14 days: Pesto (P1)']);
+  });
+
   test('whenever lots arrive, each is warned of once and announced on its day', async () => {
     const arrival = fc.record({ hours: fc.integer({ min: 0, max: 200 }), life: fc.integer({ min: 2, max: 40 }) });
     await fc.assert(
