@@ -203,6 +203,9 @@ test('asking for another count offers to resume, widen or discard', async ({ app
   await app.tap('Widen it to all items');
   await expect(app.text('1 of 2 lots')).toBeVisible();
   await app.open('/count?itemId=2');
+  await app.tap('Resume it');
+  await expect(counted(app, 'B2')).toBeFocused();
+  await app.open('/count?itemId=2');
   await app.tap('Discard it and start anew');
   await app.tap('Discard');
   await expect(app.text('0 of 1 lot')).toBeVisible();

@@ -76,6 +76,9 @@ test('with text at 200% on a small phone, no main screen clips, breaks a word or
   await app.field('Quantity').fill('1200');
   await app.text(/^Adds to/).waitFor();
   await expectSound('receive', app.button('Save'));
+  await app.tap('Boxes');
+  await app.field('Boxes').fill('100');
+  await expectSound('receive-boxes', app.button('Save'));
   await app.tap('Save');
   await app.toast().waitFor();
   await expectSound('item-saved', app.button('Undo'));

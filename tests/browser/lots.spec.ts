@@ -10,6 +10,10 @@ test('one lot, or all expired lots, are written off in three taps or fewer', asy
   await app.open('/expiring');
   await app.tap('Write off lot K2 of Kimchi');
   await app.choose('Damaged');
+  await app.field('Quantity').fill('10');
+  await expect(app.text('Only 9 available in lot K2')).toBeVisible();
+  await expect(app.button('Write off')).toBeDisabled();
+  await app.field('Quantity').fill('9');
   await app.check('write-off');
   await app.tap('Write off 9 ea');
   await app.tap('Write off all');
@@ -24,6 +28,9 @@ test('one lot, or all expired lots, are written off in three taps or fewer', asy
     [-4, 'EXPIRED'],
     [-2, 'EXPIRED'],
   ]);
+  await app.choose('Expired');
+  await expect(app.text(/shows here from the day after its expiry/)).toBeVisible();
+  await app.choose('All');
   await app.tap('Undo');
   await expect(app.text(/^Lot /)).toHaveText(['Lot K1', 'Lot F1', 'Lot F2']);
 });
@@ -52,6 +59,7 @@ test('a lot is corrected in place, then merged, and the old one leads to the new
 
   await app.open('/item/1');
   await app.button('Undo this receipt').first().click();
+  await expect(app.text(/^Received 10 Mar 2027, \d\d:\d\d: \+12 on lot Al\./)).toBeVisible();
   await app.tap('Undo receipt');
   await expect(app.text(/lot Al of Olive oil was merged into another lot/)).toBeVisible();
   await app.tap('OK');

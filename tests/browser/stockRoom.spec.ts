@@ -216,3 +216,17 @@ test('a sheet ends the typing behind it, keeps the focus in its own field, and a
   await app.tap('Count 29 ea');
   await expect(counted(app, 'A1')).toHaveValue('29');
 });
+
+test('Ship leads to Receive where there is no stock, and says what a row typed on its own still needs', async ({ app }) => {
+  await app.seed((shop) => shop.stock(OIL));
+  await app.open('/ship?itemId=1');
+  await expect(app.heading('No stock to ship')).toBeVisible();
+  await app.check('ship-no-stock');
+  await app.tap('Receive');
+  await app.choose('No expiry');
+  await app.field('Quantity').fill('6');
+  await app.tap('Save');
+  await app.tap('Ship');
+  await app.field(/^Take from/).fill('4');
+  await expect(app.text('Type the total in Quantity. The lots add up to 4.')).toBeVisible();
+});

@@ -16,12 +16,22 @@ import { lotName } from '@/stock/rules/lotIdentity';
 
 import { readExpiringPage, type ExpiringGroup } from './data/expiring.repository';
 
-const GROUPS: { value: ExpiringGroup; label: string; blank: string }[] = [
-  { value: 'all', label: 'All', blank: 'No stock yet' },
-  { value: 'expired', label: 'Expired', blank: 'Nothing has expired' },
-  { value: 'due', label: 'Due', blank: 'Nothing is due' },
-  { value: 'later', label: 'Later', blank: 'Nothing expires later' },
+const GROUPS: { value: ExpiringGroup; label: string }[] = [
+  { value: 'all', label: 'All' },
+  { value: 'expired', label: 'Expired' },
+  { value: 'due', label: 'Due' },
+  { value: 'later', label: 'Later' },
 ];
+
+const BLANKS: Record<ExpiringGroup, { title: string; message: string }> = {
+  all: { title: 'No stock yet', message: 'Lots show here as you receive them, the earliest expiry first.' },
+  expired: {
+    title: 'Nothing has expired',
+    message: 'A lot shows here from the day after its expiry. Due has what to sell first.',
+  },
+  due: { title: 'Nothing is due', message: 'A lot shows here once it enters the warning window, which is in Settings.' },
+  later: { title: 'Nothing expires later', message: 'Lots beyond the warning window, or with no expiry, show here.' },
+};
 
 function ExpiringRow({ lot }: { lot: NamedLot }) {
   const writeOff = () => router.push({ pathname: '/lot/write-off', params: { id: lot.id } });
@@ -38,8 +48,7 @@ function ExpiringRow({ lot }: { lot: NamedLot }) {
 
 export function ExpiringScreen() {
   const params = useParams<'group'>();
-  const chosen = GROUPS.find(({ value }) => value === params.group);
-  const group = chosen?.value ?? 'all';
+  const group = GROUPS.find(({ value }) => value === params.group)?.value ?? 'all';
   const today = useToday();
   const { warnDays } = useSettings();
   const query = { group, today, warnDays };
@@ -70,13 +79,7 @@ export function ExpiringScreen() {
           </Cluster>
         )}
         renderRow={(lot) => <ExpiringRow lot={lot} />}
-        empty={
-          <Blank
-            icon="check"
-            title={chosen?.blank ?? 'No stock yet'}
-            message="Lots show here as you receive them, the earliest expiry first."
-          />
-        }
+        empty={<Blank icon="check" {...BLANKS[group]} />}
       />
     </Screen>
   );

@@ -18,6 +18,7 @@ import { formatNumber } from '@/shared/utils/numbers';
 import { writeOff } from '@/stock/commands/writeOff';
 import { valueOrFault } from '@/stock/refusal';
 import { isExpired } from '@/stock/rules/expiry';
+import { onlyAvailable } from '@/stock/rules/fefo';
 import { readQuantity } from '@/stock/rules/quantity';
 import type { Item, Lot, WriteOffReason } from '@/stock/types';
 
@@ -33,20 +34,29 @@ export function WriteOffScreen() {
   return record ? <WriteOffForm {...record} /> : <Pending record={record} what="lot" look={WRITE_OFF_LOOK} />;
 }
 
-function WriteOffForm({ lot, item }: { lot: Lot; item: Item }) {
+function readAmount(text: string, lot: Lot) {
+  const reading = readQuantity(text);
+  return typeof reading === 'number' && reading > lot.qty ? onlyAvailable(lot.qty, lot) : reading;
+}
+
+function WriteOffForm({ lot: current, item }: { lot: Lot; item: Item }) {
+  // Once saved, the form keeps the lot as it was, so that it does not refuse its own write-off on the way out.
+  const [savedFrom, setSavedFrom] = useState<Lot>();
+  const lot = savedFrom ?? current;
   const ledger = useLedger();
   const today = useToday();
   const { announce } = useUndo();
   const [typed, setTyped] = useState(String(lot.qty));
   const [reason, setReason] = useState<WriteOffReason | null>(isExpired(lot.expiry, today) ? 'EXPIRED' : null);
   const [memo, setMemo] = useState('');
-  const [qty, qtyError] = valueOrFault(readQuantity(typed));
+  const [qty, qtyError] = valueOrFault(readAmount(typed, lot));
   const key = useBookingKey([qty, reason, memo]);
   const release = useLeaveGuard(memo !== '' || typed !== String(lot.qty));
 
   const save = useAction(async () => {
     if (qty === null || reason === null) return;
     const id = await writeOff(ledger, { key, lotId: lot.id, qty, reason, memo });
+    setSavedFrom(lot);
     announce(`Wrote off ${formatNumber(qty)} ${item.unit} of ${item.name}.`, { id, kind: 'WRITE_OFF' });
     release();
     goBack();

@@ -39,8 +39,9 @@ export function CountStart({ open, itemId, lotId, onReady }: Props) {
     if (how === 'widen') await widenCount(ledger);
     else if (how !== 'resume') await startCount(ledger, itemId, { discardOpen: how === 'replace' });
     if (lotId !== undefined) await listLot(ledger, lotId);
+    const amongAllItems = how === 'widen' || (how === 'resume' && other?.scopeItemId === null);
     const [firstLot] =
-      how === 'widen' && itemId !== null ? await ledger.database.read((sql) => lotStore(sql).inStock(itemId, 1)) : [];
+      amongAllItems && itemId !== null ? await ledger.database.read((sql) => lotStore(sql).inStock(itemId, 1)) : [];
     onReady(lotId ?? firstLot?.id);
   });
 

@@ -10,16 +10,24 @@ import { Row } from '@/shared/components/Row';
 import { Txt } from '@/shared/components/Txt';
 import { useStable } from '@/shared/hooks/useStable';
 import { formatInstant } from '@/shared/utils/day';
+import { formatSigned } from '@/shared/utils/numbers';
+import { lotName } from '@/stock/rules/lotIdentity';
 
 import { readHistoryPage, type HistoryLine, type HistoryScope } from '../data/history.repository';
 import { useUndo } from '../hooks/useUndo';
 import { OPERATION_LOOKS } from '../operationLooks';
 import { HistoryLineRow } from './HistoryLineRow';
 
+/** "Received 5 Jul 2026, 11:01: +12 on lot A1". Only a receipt is sure to have no other line. */
+function whichWords(line: HistoryLine): string {
+  const amount = line.kind === 'RECEIVE' ? `: ${formatSigned(line.qty)} on ${lotName(line)}` : '';
+  return `${OPERATION_LOOKS[line.kind].title} ${formatInstant(line.at)}${amount}.${line.memo ? ` Memo: ${line.memo}` : ''}`;
+}
+
 function OperationHead({ line }: { line: HistoryLine }) {
   const { askToUndo } = useUndo();
   const { title, noun, icon, tone } = OPERATION_LOOKS[line.kind];
-  const undo = () => askToUndo({ id: line.operationId, kind: line.kind, itemId: line.itemId });
+  const undo = () => askToUndo({ id: line.operationId, kind: line.kind, itemId: line.itemId }, whichWords(line));
   const undoable = line.kind !== 'UNDO' && line.undoneBy === null;
   return (
     <Row

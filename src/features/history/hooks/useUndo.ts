@@ -35,13 +35,11 @@ export function useUndo() {
     /** Says that an operation was saved, with Undo beside it. */
     announce: (message: string, operation: Undoable) =>
       toast(message, { label: 'Undo', onPress: () => void takeBack(operation, message) }),
-    /** Undoes an older operation, after asking. */
-    async askToUndo(operation: Undoable) {
+    /** Undoes an older operation, after asking. `which` tells it from its neighbours in a list, which the question covers. */
+    async askToUndo(operation: Undoable, which?: string) {
       const { noun, undoing } = OPERATION_LOOKS[operation.kind];
-      if (
-        await confirm({ title: `Undo this ${noun}?`, message: `${undoing} History keeps both entries.`, action: `Undo ${noun}` })
-      )
-        await takeBack(operation);
+      const message = [which, `${undoing} History keeps both entries.`].filter(Boolean).join('\n\n');
+      if (await confirm({ title: `Undo this ${noun}?`, message, action: `Undo ${noun}` })) await takeBack(operation);
     },
   };
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { Field } from '@/shared/components/Field';
 import { Cluster } from '@/shared/components/layout';
+import { useStacked } from '@/shared/hooks/useTextSize';
 
 /** What `readBoxes` turns into a quantity. */
 export interface BoxDraft {
@@ -19,6 +20,7 @@ const NUMBER_FIELD = { inputMode: 'numeric', enterKeyHint: 'next', submitBehavio
 export function BoxFields({ value, onChange }: { value: BoxDraft; onChange(value: BoxDraft): void }) {
   const perBox = useRef<TextInput>(null);
   const loose = useRef<TextInput>(null);
+  const width = [styles.field, useStacked() && styles.alone];
   const bound = (part: keyof BoxDraft) => ({
     ...NUMBER_FIELD,
     value: value[part],
@@ -26,7 +28,7 @@ export function BoxFields({ value, onChange }: { value: BoxDraft; onChange(value
   });
   return (
     <Cluster style={styles.fields}>
-      <View style={styles.field}>
+      <View style={width}>
         <Field
           label="Boxes"
           {...bound('boxes')}
@@ -34,10 +36,10 @@ export function BoxFields({ value, onChange }: { value: BoxDraft; onChange(value
           onSubmitEditing={() => (value.perBox ? loose : perBox).current?.focus()}
         />
       </View>
-      <View style={styles.field}>
+      <View style={width}>
         <Field label="× Per box" {...bound('perBox')} ref={perBox} onSubmitEditing={() => loose.current?.focus()} />
       </View>
-      <View style={styles.field}>
+      <View style={width}>
         <Field label="+ Loose" {...bound('loose')} ref={loose} enterKeyHint="done" submitBehavior="blurAndSubmit" />
       </View>
     </Cluster>
@@ -46,5 +48,6 @@ export function BoxFields({ value, onChange }: { value: BoxDraft; onChange(value
 
 const styles = StyleSheet.create({
   fields: { alignItems: 'flex-end' },
+  alone: { flexBasis: '100%' },
   field: { flexGrow: 1, flexBasis: 72 },
 });

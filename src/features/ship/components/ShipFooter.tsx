@@ -3,7 +3,7 @@ import { useCramped } from '@/shared/components/KeyboardRoom';
 import { Column, Line } from '@/shared/components/layout';
 import { Notice } from '@/shared/components/Notice';
 import { Txt } from '@/shared/components/Txt';
-import { countOf, formatNumber } from '@/shared/utils/numbers';
+import { countOf, formatNumber, sumOf } from '@/shared/utils/numbers';
 import { lotName } from '@/stock/rules/lotIdentity';
 
 import type { ShipmentState } from '../hooks/useShipment';
@@ -32,6 +32,11 @@ export function ShipFooter({ shipment: { draft, view, confirm } }: { shipment: S
           message={refusal.message}
           detail={leftOut ? `${formatNumber(expiredQty)} more expired, and left out.` : undefined}
         />
+      )}
+      {draft.qty.trim() === '' && taken.length > 0 && (
+        <Txt variant="meta" centered>
+          {`Type the total in Quantity. The lots add up to ${formatNumber(sumOf(taken, (row) => row.qty))}.`}
+        </Txt>
       )}
       {takes && taken.length > 1 && (
         <Txt variant="label" centered numberOfLines={cramped ? 2 : undefined} aria-live="polite">

@@ -9,7 +9,6 @@ import { Field } from '@/shared/components/Field';
 import { Card, Cluster } from '@/shared/components/layout';
 import { PagedList } from '@/shared/components/PagedList';
 import { Screen } from '@/shared/components/Screen';
-import { Txt } from '@/shared/components/Txt';
 import { formatNumber } from '@/shared/utils/numbers';
 import { isExpired } from '@/stock/rules/expiry';
 import type { Lot } from '@/stock/types';
@@ -19,6 +18,7 @@ import type { SplitRow } from '../splitView';
 import { ExpiredChoice } from './ExpiredChoice';
 import { LockNotice } from './LockNotice';
 import { LotChooser } from './LotChooser';
+import { NothingToShip } from './NothingToShip';
 import { ShipFooter } from './ShipFooter';
 import { SplitRowPanel } from './SplitRowPanel';
 
@@ -116,13 +116,7 @@ export function ShipForm(options: ShipmentOptions) {
             onSwap={steerable ? () => openChooser(row) : undefined}
           />
         )}
-        empty={
-          draft.locked ? undefined : (
-            <Txt variant="meta">
-              {lots.length === 0 ? 'There is no stock to ship. Receive some first.' : 'All the stock has expired.'}
-            </Txt>
-          )
-        }
+        empty={draft.locked ? undefined : <NothingToShip itemId={item.id} hasStock={lots.length > 0} />}
         footer={
           <>
             <Cluster>
