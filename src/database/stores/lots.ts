@@ -22,16 +22,13 @@ export const HAS_GIVEN_IDENTITY = `l.item_id = given.item_id AND l.lot_no = give
 
 export const identityValues = ({ itemId, lotNo, expiry }: ItemLotIdentity): BulkRow => [itemId, lotNo, expiry];
 
-// Steps from lot to lot, and stops once it has enough, so that the lots behind cost nothing.
+// Each lot holds at least one, so no more lots than the quantity need be added up.
 const ENOUGH_FOR = `
-  WITH RECURSIVE front (id, due, received_at, held) AS (
-    SELECT 0, ?3, '', 0
-    UNION ALL
-    SELECT n.id, n.due, n.received_at, f.held + n.qty FROM front f CROSS JOIN lots n ON n.id = (
-      SELECT l.id FROM lots l INDEXED BY lots_fefo
-      WHERE l.item_id = ?1 AND l.qty > 0 AND (${FEFO_ORDER}) > (f.due, f.received_at, f.id) ORDER BY ${FEFO_ORDER} LIMIT 1)
-    WHERE f.held < ?2)
-  SELECT ${LOT_COLUMNS} FROM (SELECT id FROM front UNION SELECT value FROM json_each(?4)) wanted CROSS JOIN lots l ON l.id = wanted.id
+  WITH front AS (
+    SELECT l.id, sum(l.qty) OVER (ORDER BY ${FEFO_ORDER}) - l.qty AS ahead FROM lots l INDEXED BY lots_fefo
+    WHERE l.item_id = ?1 AND l.qty > 0 AND l.due >= ?3 ORDER BY ${FEFO_ORDER} LIMIT ?2)
+  SELECT ${LOT_COLUMNS} FROM (SELECT id FROM front WHERE ahead < ?2 UNION SELECT value FROM json_each(?4)) wanted
+    CROSS JOIN lots l ON l.id = wanted.id
   WHERE l.item_id = ?1 AND l.qty > 0 ORDER BY ${FEFO_ORDER}`;
 
 export function lotStore(sql: Sql): LotStore {

@@ -3,6 +3,7 @@ import { book, post } from '../posting';
 import { accepted } from '../refusal';
 import { checkShipment, splitShipment, type Take } from '../rules/fefo';
 import { checkMemo } from '../rules/itemDetails';
+import { checkQuantity } from '../rules/quantity';
 import type { Booking, Source } from '../types';
 
 export interface Shipment extends Booking {
@@ -16,7 +17,8 @@ export interface Shipment extends Booking {
 }
 
 export async function postShipment(tx: Transaction, shipment: Shipment, isSample = false): Promise<number> {
-  const { itemId, qty, includeExpired = false, source = 'MANUAL' } = shipment;
+  const { itemId, includeExpired = false, source = 'MANUAL' } = shipment;
+  const qty = accepted(checkQuantity(shipment.qty));
   const chosen = shipment.takes?.map((take) => take.lotId) ?? [];
   const lots = await tx.lots.enoughFor(itemId, qty, includeExpired ? null : tx.today, chosen);
   const shelf = { lots, today: tx.today, includeExpired };
