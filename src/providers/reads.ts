@@ -37,18 +37,18 @@ export interface Pages<Row> {
 
 type PageReader<Row> = (sql: Sql, after: Row | null) => Promise<Row[]>;
 
-interface PageOptions<Row> {
+interface PageOptions {
   /** The last key's rows stay while a new key is read, unless this is false. */
   keepPrevious?: boolean;
-  /** A short page ends the list, unless this holds for its last row. The next is then read at once. */
-  goesOnAfter?(row: Row): boolean;
+  /** Only an empty page ends the list. After a short one, the next is read at once. */
+  shortPages?: boolean;
 }
 
 function usePageQuery<Row>(
   key: ReadKey,
   readPage: PageReader<Row>,
   staleTime: number | 'static',
-  { keepPrevious = true, goesOnAfter }: PageOptions<Row> = {},
+  { keepPrevious = true, shortPages }: PageOptions = {},
 ) {
   const { database } = useLedger();
   const enabled = useIsFocused();
@@ -56,10 +56,7 @@ function usePageQuery<Row>(
     queryKey: key,
     queryFn: ({ pageParam, signal }) => database.read(unlessDropped(signal, (sql) => readPage(sql, pageParam as Row | null))),
     initialPageParam: null as Row | null,
-    getNextPageParam(page: Row[]) {
-      const last = page.at(-1);
-      return last && (page.length >= PAGE_SIZE || goesOnAfter?.(last)) ? last : undefined;
-    },
+    getNextPageParam: (page: Row[]) => (shortPages || page.length >= PAGE_SIZE ? page.at(-1) : undefined),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     enabled,
     staleTime,
@@ -76,7 +73,7 @@ function usePageQuery<Row>(
 }
 
 /** As `useRead`, for a list. `readPage` gives up to `PAGE_SIZE` rows that follow the row `after`. */
-export function usePages<Row>(key: ReadKey, readPage: PageReader<Row>, options?: PageOptions<Row>): Pages<Row> {
+export function usePages<Row>(key: ReadKey, readPage: PageReader<Row>, options?: PageOptions): Pages<Row> {
   return usePageQuery(key, readPage, Infinity, options).pages;
 }
 

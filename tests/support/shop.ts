@@ -20,9 +20,9 @@ export async function openShop({ today = TODAY, bytes = undefined, wrapDriver = 
     read,
     rows,
     /** Every row of a paged read, fetched as a list fetches it. */
-    async allPages(readPage, goesOnAfter = (_) => false) {
+    async allPages(readPage, { shortPages = false } = {}) {
       const all = [];
-      for (let page; !page || page.length >= PAGE_SIZE || page.some(goesOnAfter); all.push(...page))
+      for (let page; !page || page.length >= (shortPages ? 1 : PAGE_SIZE); all.push(...page))
         page = await read((sql) => readPage(sql, all.at(-1) ?? null));
       return all;
     },

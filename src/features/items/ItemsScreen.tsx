@@ -18,7 +18,7 @@ import { useParams } from '@/shared/hooks/useParams';
 
 import { ItemRow } from './components/ItemRow';
 import type { ItemFilter } from './data/items.repository';
-import { isItemHit, readSearchPage, type SearchHit } from './data/search.repository';
+import { readSearchPage, type SearchHit } from './data/search.repository';
 
 const FILTERS: { value: ItemFilter; label: string }[] = [
   { value: 'active', label: 'All' },
@@ -52,7 +52,7 @@ export function ItemsScreen() {
   const search = typed.filter === filter ? typed.search : '';
   const query = { filter, search, today: useToday() };
   const hits = usePages<SearchHit>(['search', query], (sql, after) => readSearchPage(sql, query, after), {
-    goesOnAfter: search.trim() ? isItemHit : undefined,
+    shortPages: search !== '',
   });
 
   function changeFilter(next: ItemFilter) {

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { removeUnusedPhotos } from '@/features/backup/unusedPhotos';
 import { fakePhotoFolder } from '@/services/photos/fake';
@@ -33,7 +33,10 @@ async function failEachStatement(faults, open) {
 
 test('a full disk at any statement on the ledger leaves all the old data or all the new', async () => {
   const faults = faultInjector();
+  const warn = vi.spyOn(console, 'warn').mockReturnValue();
   expect(await failEachStatement(faults, () => otherShop({ wrapDriver: faults.wrap }))).toBeGreaterThan(15);
+  expect(warn).toHaveBeenCalledWith('Unused photos were not removed.', expect.any(Error));
+  warn.mockRestore();
 });
 
 test('a full disk at any statement on the scratch database leaves the old data, and the scratch is freed', async () => {

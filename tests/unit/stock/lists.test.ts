@@ -2,7 +2,7 @@ import { beforeAll, expect, test } from 'vitest';
 
 import { readExpiringPage } from '@/features/expiring/data/expiring.repository';
 import { readHistoryPage } from '@/features/history/data/history.repository';
-import { isItemHit, readSearchPage } from '@/features/items/data/search.repository';
+import { readSearchPage } from '@/features/items/data/search.repository';
 import { readRecentExpiries } from '@/features/lots/data/lots.repository';
 import { addToDay } from '@/shared/utils/day';
 import { postReceipts, receive } from '@/stock/commands/receive';
@@ -26,10 +26,9 @@ beforeAll(async () => {
 });
 
 test('search pages through equal names, then lot numbers, with none missed or repeated', async () => {
-  const hits = await shop.allPages(
-    (sql, after) => readSearchPage(sql, { filter: 'active', search: 'x', today: TODAY }, after),
-    isItemHit,
-  );
+  const hits = await shop.allPages((sql, after) => readSearchPage(sql, { filter: 'active', search: 'x', today: TODAY }, after), {
+    shortPages: true,
+  });
   expect(hits.map((hit) => (hit.item ? 'item' : hit.lot.lotNo[0]))).toEqual(
     ['item', 'X', 'a'].flatMap((kind) => Array(95).fill(kind)),
   );

@@ -63,18 +63,22 @@ const SHEET_COLUMNS = `${LINE_COLUMNS}, i.name AS itemName, i.unit, i.units_per_
 
 // Parameters: 1–5 the place to read on from, 6 the search, 7 its words, 8 the item in scope.
 function pageOf({ scopeItemId, filter }: SheetQuery): string {
-  const wanted = (lotKey: string) => `${FILTERS[filter]} AND (?6 = '' OR instr(${lotKey}, ?6) > 0
-    OR (instr(i.search_key, ?7 ->> 0) > 0 AND ${matchesSearch('?7')}))`;
+  const itemMatches = `instr(i.search_key, ?7 ->> 0) > 0 AND ${matchesSearch('?7')}`;
+  const wanted = (lotKey: string) => `${FILTERS[filter]} AND (?6 = '' OR instr(${lotKey}, ?6) > 0 OR ${itemMatches})`;
+  // One sweep of the lots' index is much quicker than looking into it for every item.
+  const worthOpening = `(?6 = '' OR ${itemMatches} OR i.id IN (SELECT item_id FROM lots INDEXED BY lots_fefo WHERE qty > 0 AND instr(lot_key, ?6) > 0))`;
   const inStock = (items: string, order: string) => `
     SELECT * FROM (
       SELECT ${SHEET_COLUMNS}, l.due, l.received_at AS receivedAt, l.id AS serial
-      FROM items i CROSS JOIN lots l INDEXED BY lots_fefo ON l.item_id = i.id AND l.qty > 0
-        CROSS JOIN count_sessions s ON s.id = (SELECT id FROM session)
+      FROM count_sessions s CROSS JOIN items i CROSS JOIN lots l INDEXED BY lots_fefo ON l.item_id = i.id AND l.qty > 0
         LEFT JOIN count_lines c ON c.lot_id = l.id AND c.session_id = s.id
-      WHERE ${items} AND ${wanted('l.lot_key')} ORDER BY ${order} LIMIT ${PAGE_SIZE})`;
+      WHERE s.id = (SELECT id FROM session) AND ${items} AND ${wanted('l.lot_key')} ORDER BY ${order} LIMIT ${PAGE_SIZE})`;
   const laterItems =
     scopeItemId === null
-      ? inStock('i.archived = 0 AND (i.name_key, i.id) > (?1, ?2) AND ?8 IS NULL', `i.name_key, i.id, ${FEFO_ORDER}`)
+      ? inStock(
+          `i.archived = 0 AND (i.name_key, i.id) > (?1, ?2) AND ?8 IS NULL AND ${worthOpening}`,
+          `i.name_key, i.id, ${FEFO_ORDER}`,
+        )
       : inStock('i.id = ?8 AND (i.name_key, i.id) > (?1, ?2)', FEFO_ORDER);
   return `
     WITH session AS (SELECT id FROM count_sessions WHERE state = 'OPEN')

@@ -5,10 +5,7 @@ import { readItemPage, type ListedItem } from './items.repository';
 
 export type SearchHit = { item: ListedItem } | { lot: NamedLot };
 
-/**
- * The items that match, and after them the lots whose number does. Lots take longer to search, so they start a page of their own:
- * a short page of items does not end the list.
- */
+/** The items that match, and after them the lots whose number does. Lots take longer to search, so they start a page of their own. */
 export async function readSearchPage(
   sql: Sql,
   query: Parameters<typeof readItemPage>[1],
@@ -19,5 +16,3 @@ export async function readSearchPage(
   if (items.length > 0 || query.filter !== 'active') return items.map((item) => ({ item }));
   return (await searchLots(sql, query.search, afterLot)).map((lot) => ({ lot }));
 }
-
-export const isItemHit = (hit: SearchHit) => 'item' in hit;

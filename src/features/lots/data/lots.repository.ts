@@ -48,22 +48,23 @@ export async function readRecentExpiries(sql: Sql, itemId: number): Promise<Day[
   return rows.map((row) => row.expiry);
 }
 
-/** Lots whose number holds `search`, emptied ones included, in order of number. Those that start with it come first. */
+/**
+ * Lots whose number holds `search`, emptied ones included, in order of number. Those that start with it come first. The others are
+ * found only by reading every number, so they start a page of their own.
+ */
 export async function searchLots(sql: Sql, search: string, after: NamedLot | null): Promise<NamedLot[]> {
   const key = foldText(search);
   if (key === '') return [];
   const afterKey = foldText(after?.lotNo ?? '');
-  const page = (match: string, from: string, fromId: number, limit: number) =>
+  const page = (match: string, from: string, fromId: number) =>
     sql.all<NamedLot>(
-      `${NAMED_LOTS} WHERE l.id IN (SELECT id FROM lots WHERE (lot_key, id) > (?2, ?3) AND ${match} ORDER BY lot_key, id LIMIT ?4)
+      `${NAMED_LOTS} WHERE l.id IN (SELECT id FROM lots WHERE ${match} AND (lot_key, id) > (?2, ?3) ORDER BY lot_key, id LIMIT ${PAGE_SIZE})
        ORDER BY l.lot_key, l.id`,
-      ...[key, from, fromId, limit],
+      ...[key, from, fromId],
     );
-  if (after && !afterKey.startsWith(key)) return page('instr(lot_key, ?1) > 1', afterKey, after.id, PAGE_SIZE);
-  const starting = await page('lot_key < ?1 || char(1114111)', after ? afterKey : key, after?.id ?? 0, PAGE_SIZE);
-  return starting.length === PAGE_SIZE
-    ? starting
-    : [...starting, ...(await page('instr(lot_key, ?1) > 1', '', 0, PAGE_SIZE - starting.length))];
+  if (after && !afterKey.startsWith(key)) return page('instr(lot_key, ?1) > 1', afterKey, after.id);
+  const starting = await page('lot_key < ?1 || char(1114111)', after ? afterKey : key, after?.id ?? 0);
+  return starting.length > 0 ? starting : page('instr(lot_key, ?1) > 1', '', 0);
 }
 
 const NEAR_MATCHES = 3;
