@@ -38,9 +38,8 @@ function writeParts(sheetName: string, headings: string[], rows: CellObject[][])
     '!ref': utils.encode_range({ r: 0, c: 0 }, { r: rows.length, c: Math.max(headings.length, FORMATS_ROW.length) - 1 }),
     '!cols': headings.map((heading) => ({ wch: heading === 'name' ? COLUMN_WIDTHS.name : COLUMN_WIDTHS.other })),
   };
-  const parts = unzipSync(
-    new Uint8Array(write(utils.book_new(sheet, sheetName), { type: 'array', bookSST: true }) as ArrayBuffer),
-  );
+  // Where there is no Buffer, this type gives a Uint8Array. 'array' goes through a string, and takes half as long again.
+  const parts = unzipSync(write(utils.book_new(sheet, sheetName), { type: 'buffer', bookSST: true }) as Uint8Array);
   return { names: Object.keys(parts), text: (name: string) => strFromU8(required(parts[name], name), true) };
 }
 

@@ -17,7 +17,7 @@ const WRAPPED = /^(?:="(.*)"|'(\d+)|\s+"(.*)"\s*|"(.*)"\s+)$/;
 
 function gridOf(text: string, separator: string, { sheetRows = 0, firstRow = 0 }): Grid {
   // With a `sep=` line and `raw`, SheetJS guesses neither the format, the separator nor the type of a cell.
-  const { Sheets } = read(`sep=${separator}\n${text.replace(LINE_END, '\n')}`, {
+  const { Sheets } = read(`sep=${separator}\n${text}`, {
     type: 'string',
     raw: true,
     dense: true,
@@ -31,52 +31,73 @@ function gridOf(text: string, separator: string, { sheetRows = 0, firstRow = 0 }
 /** The header's width includes its empty last cells, which SheetJS leaves out. */
 function layoutWith(separator: string, top: string) {
   const { score, headings, headerLine } = tableIn(gridOf(top, separator, { sheetRows: 2 * HEADER_SEARCH_ROWS }));
-  const trailing = (top.split(LINE_END)[headerLine - 1] ?? '').split(separator).reverse().findIndex(Boolean);
+  const trailing = (top.split('\n')[headerLine - 1] ?? '').split(separator).reverse().findIndex(Boolean);
   return { separator, score, width: headings.length + Math.max(trailing, 0) };
 }
 
 const openQuote = (line: number) =>
   new Refusal('malformed', `Row ${line} opens a quotation mark (") and does not close it. Remove or close it.`);
 
-/** Where the slice from `start` ends, and its number of rows. As in SheetJS, marks only count in a cell that starts with one. */
-function sliceFrom(text: string, separator: string, start: number, firstRow: number) {
-  let [end, cell, rows, quoted] = [start, start, 0, false];
-  while (end < text.length) {
-    const char = text[end++];
-    if (char === '"' && text[cell] === '"') quoted = !quoted;
-    else if (quoted) {
-      if (end - cell > MAX_ROW_LENGTH) throw openQuote(firstRow + rows + 1);
-    } else if (char === separator) cell = end;
-    else if (char === '\n' || char === '\r') {
-      LINE_END.lastIndex = end - 1;
-      LINE_END.test(text);
-      cell = end = LINE_END.lastIndex;
-      rows++;
-      if (end - start >= SLICE_LENGTH) break;
+const piecesOf = (text: string) =>
+  Array.from({ length: Math.ceil(text.length / SLICE_LENGTH) }, (_, index) =>
+    text.slice(index * SLICE_LENGTH, (index + 1) * SLICE_LENGTH),
+  );
+
+/** The pieces with every line end as LF. A CR at a piece's end waits for the next, which may start with its LF. */
+function* withPlainLineEnds(pieces: readonly string[]): Generator<string> {
+  let held = '';
+  for (const [index, piece] of pieces.entries()) {
+    const text = held + piece;
+    let end = text.length;
+    while (index < pieces.length - 1 && text[end - 1] === '\r') end--;
+    held = text.slice(end);
+    yield text.slice(0, end).replace(LINE_END, '\n');
+  }
+}
+
+/**
+ * A slice for each piece, cut at its last line end outside quotation marks. As in SheetJS, those only count in a cell that
+ * starts with one.
+ */
+async function* slicesOf(pieces: readonly string[], separator: string, onProgress?: OnProgress): AsyncGenerator<Grid> {
+  let [text, at, cell, quoted, firstRow] = ['', 0, 0, false, 0];
+  let done = 0;
+  for (const piece of withPlainLineEnds(pieces)) {
+    text += piece;
+    let [end, rows] = [0, 0];
+    for (; at < text.length; at++) {
+      const char = text[at];
+      if (char === '"' && text[cell] === '"') quoted = !quoted;
+      if (quoted || (char !== separator && char !== '\n')) continue;
+      cell = at + 1;
+      if (char === '\n') [end, rows] = [cell, rows + 1];
     }
+    if (quoted && at - cell > MAX_ROW_LENGTH) throw openQuote(firstRow + rows + 1);
+    if (rows > 0) {
+      yield gridOf(text.slice(0, end), separator, { firstRow });
+      [text, at, cell, firstRow] = [text.slice(end), at - end, cell - end, firstRow + rows];
+    }
+    await onProgress?.(++done / pieces.length);
   }
-  return { end, rows };
+  yield gridOf(text, separator, { firstRow });
 }
 
-async function* slicesOf(text: string, separator: string, onProgress?: OnProgress): AsyncGenerator<Grid> {
-  for (let start = 0, firstRow = 0; start < text.length;) {
-    const { end, rows } = sliceFrom(text, separator, start, firstRow);
-    yield gridOf(text.slice(start, end), separator, { firstRow });
-    await onProgress?.(end / text.length);
-    start = end;
-    firstRow += rows;
-  }
-}
-
-/** A CSV file's text, or cells pasted from a spreadsheet. The separator is the one under which a header appears. */
-export async function readDelimited(given: string, onProgress?: OnProgress): Promise<Table> {
-  const stated = SEPARATOR_LINE.exec(given);
-  const text = given.slice(stated?.[0].length);
+/**
+ * A CSV file's text, or cells pasted from a spreadsheet, in pieces that may be cut anywhere. The separator is the one under
+ * which a header appears.
+ */
+export async function readDelimited(given: readonly string[], onProgress?: OnProgress): Promise<Table> {
+  let taken = 0;
+  let start = '';
+  while (taken < given.length && start.length < TOP_LENGTH) start += given[taken++];
+  const stated = SEPARATOR_LINE.exec(start);
+  const top = start.slice(stated?.[0].length);
   const { separator, score, width } = (stated?.[1] ? [stated[1]] : SEPARATORS)
-    .map((candidate) => layoutWith(candidate, text.slice(0, TOP_LENGTH)))
+    .map((candidate) => layoutWith(candidate, top.slice(0, TOP_LENGTH).replace(LINE_END, '\n')))
     .reduce((best, other) => ((other.score - best.score || other.width - best.width) > 0 ? other : best));
   if (score === 0) throw noHeader();
-  const { rows, headings } = tableIn(await gridFrom(slicesOf(text, separator, onProgress)).whole());
+  const pieces = [...piecesOf(top), ...given.slice(taken)];
+  const { rows, headings } = tableIn(await gridFrom(slicesOf(pieces, separator, onProgress)).whole());
   const swallows = rows.find(({ cells }) =>
     cells.some((cell) => typeof cell === 'string' && cell[0] === '"' && cell.includes('\n')),
   );

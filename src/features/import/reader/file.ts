@@ -9,17 +9,17 @@ import { readTransfer } from './transfer';
 import type { Table } from './types';
 import { isWorkbook, readWorkbook } from './workbook';
 
-async function textOf(bytes: Uint8Array, onProgress?: OnProgress): Promise<string> {
+/** In pieces, since a phone's decoder is written in JavaScript, and even joining 20 MB holds up the screen. */
+async function textOf(bytes: Uint8Array, onProgress?: OnProgress): Promise<string[]> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
-  let text = '';
+  const pieces = [];
   try {
-    // On a phone the decoder is written in JavaScript, and slow.
     for (let start = 0; start < bytes.length; start += SLICE_LENGTH) {
       const end = start + SLICE_LENGTH;
-      text += decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length });
+      pieces.push(decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length }));
       await onProgress?.(0);
     }
-    return text;
+    return pieces;
   } catch {
     throw new Refusal('malformed', 'This file is not UTF-8 text. In your spreadsheet, save it as “CSV UTF-8” or as xlsx.');
   }
@@ -45,7 +45,8 @@ export async function readTable(file: Pick<PickedFile, 'size' | 'bytes'>, onProg
   }
   const bytes = await file.bytes();
   if (isWorkbook(bytes)) return readWorkbook(bytes, onProgress);
-  const text = await textOf(bytes, onProgress);
-  if (text.trim() === '') throw new Refusal('malformed', 'This file is empty.');
-  return /^\s*\{/.test(text) ? readToolFile(text) : readDelimited(text, onProgress);
+  const pieces = await textOf(bytes, onProgress);
+  const first = pieces.find((piece) => piece.trim() !== '');
+  if (!first) throw new Refusal('malformed', 'This file is empty.');
+  return /^\s*\{/.test(first) ? readToolFile(pieces.join('')) : readDelimited(pieces, onProgress);
 }

@@ -7,11 +7,11 @@ import { headerScore } from './columns';
 import { shownText, type Cell, type Table, type TableRow } from './types';
 
 /** A sheet's cells by row and column. Rows and cells that hold nothing may be missing. */
-export type Grid = readonly (readonly (Cell | undefined)[] | undefined)[];
+export type Grid = ((Cell | undefined)[] | undefined)[];
 
 /** Passes over missing rows without counting through them, as `map` would for a slice from far down a sheet. */
 export function mapCells<From>(rows: readonly From[][], map: (cell: From) => Cell | undefined, firstRow = 0): Grid {
-  const grid: (Cell | undefined)[][] = [];
+  const grid: Grid = [];
   for (const [index, cells] of Object.entries(rows)) grid[firstRow + Number(index)] = cells.map(map);
   return grid;
 }
@@ -48,7 +48,7 @@ export function tableIn(grid: Grid): Table & { score: number; headerLine: number
 
 /** Puts a sheet together from its slices, and takes no more of them than are needed. */
 export function gridFrom(slices: AsyncIterator<Grid>) {
-  const grid: (Cell | undefined)[][] = [];
+  const grid: Grid = [];
   let filled = 0;
 
   async function beyond(rows: number): Promise<boolean> {
@@ -57,9 +57,9 @@ export function gridFrom(slices: AsyncIterator<Grid>) {
       if (slice.done) return false;
       for (const [index, cells] of Object.entries(slice.value)) {
         if (!cells?.some(shownText)) continue;
-        const row = Number(index);
-        if (!grid[row]) filled++;
-        grid[row] = Object.assign(grid[row] ?? [], cells);
+        const begun = grid[Number(index)];
+        grid[Number(index)] = begun ? Object.assign(begun, cells) : cells;
+        if (!begun) filled++;
       }
     }
     return true;
