@@ -1,11 +1,13 @@
 import { router, useIsFocused, type Href } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { offerTransferPart } from '@/features/import/transfer/collect';
 import { useToday } from '@/providers/CalendarProvider';
 import { useLedger } from '@/providers/LedgerProvider';
 import type { ScannedCode } from '@/services/scanner/types';
 import { Screen } from '@/shared/components/Screen';
+import { ROUND } from '@/shared/constants/theme';
 import { accepted } from '@/stock/refusal';
 
 import { LotSheet } from './components/LotSheet';
@@ -49,7 +51,9 @@ export function ScanScreen() {
   const sheet = { onGo: go, onClose: () => setMatch(null) };
   return (
     <Screen tab list hue="emerald" icon="barcode-scan" title="Scan" subtitle="A barcode, a case code or a lot label">
-      <ScanPanel active={focused} paused={leaving || match !== null} onCode={act} />
+      <View style={styles.underHeader}>
+        <ScanPanel active={focused} paused={leaving || match !== null} onCode={act} />
+      </View>
       {match?.kind === 'label' ? (
         <LotSheet match={match} {...sheet} />
       ) : (
@@ -58,3 +62,7 @@ export function ScanScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  underHeader: { flex: 1, marginTop: -ROUND.panel },
+});

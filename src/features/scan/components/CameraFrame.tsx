@@ -8,11 +8,11 @@ import { COLOR, ROUND, SIZE, SPACE } from '@/shared/constants/theme';
 
 interface Props extends Omit<ViewfinderProps, 'torch'> {
   scanner: Scanner;
-  /** Over the top of the picture. */
+  /** Over the foot of the picture, under the torch. */
   children?: ReactNode;
 }
 
-/** The running camera, with its torch. */
+/** The running camera from edge to edge, with its torch. */
 export function CameraFrame({ scanner: { Viewfinder }, children, ...events }: Props) {
   const [torch, setTorch] = useState(false);
   return (
@@ -21,7 +21,6 @@ export function CameraFrame({ scanner: { Viewfinder }, children, ...events }: Pr
         <Viewfinder torch={torch} {...events} />
         <View style={styles.guide} />
       </View>
-      {children}
       <Tap
         role="switch"
         aria-label="Torch"
@@ -30,18 +29,25 @@ export function CameraFrame({ scanner: { Viewfinder }, children, ...events }: Pr
         style={[styles.torch, torch && styles.lit]}>
         <Icon name={torch ? 'flashlight' : 'flashlight-off'} color={torch ? COLOR.text : COLOR.white} size={24} />
       </Tap>
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, padding: SPACE.md, borderRadius: ROUND.panel, overflow: 'hidden', backgroundColor: COLOR.text },
+  frame: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: COLOR.text },
   picture: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-  guide: { width: '80%', height: '50%', borderWidth: 2, borderColor: COLOR.white, borderRadius: ROUND.card, opacity: 0.8 },
+  guide: {
+    width: '84%',
+    height: '40%',
+    borderWidth: 2,
+    borderColor: COLOR.white,
+    borderRadius: ROUND.card,
+    boxShadow: `0 0 0 2px ${COLOR.scrim}`,
+  },
   torch: {
-    position: 'absolute',
-    right: SPACE.md,
-    bottom: SPACE.md,
+    alignSelf: 'flex-end',
+    marginRight: SPACE.lg,
     width: SIZE.control,
     height: SIZE.control,
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { MAX_CODE_LENGTH } from '@/config/scan';
 import { openSystemSettings } from '@/services/systemSettings';
@@ -38,34 +38,44 @@ export function ScanPanel({ active, paused = false, onCode }: Props) {
     if (await submit({ type: 'typed', text: typed })) setTyped('');
   }
 
-  return (
-    <Column grow style={[pageStyles.content, styles.panel]}>
-      {scanner ? (
-        <CameraFrame scanner={scanner} onReady={onCameraReady} onFault={reportFault}>
-          {held && (
-            <Notice message="This code was just scanned.">
-              <Button compact label="Use it again" onPress={() => submit(held)} />
-            </Notice>
-          )}
-        </CameraFrame>
-      ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
-          <NoCamera camera={camera} />
-        </ScrollView>
+  const notices = (
+    <Column style={[pageStyles.content, styles.notices]}>
+      {scanner && held && (
+        <Notice message="This code was just scanned.">
+          <Button compact label="Use it again" onPress={() => submit(held)} />
+        </Notice>
       )}
       {reply && <Notice {...reply} />}
-      <Field
-        label="Type a code"
-        placeholder="Barcode, or (01)…(10)…(17)…"
-        value={typed}
-        onChangeText={setTyped}
-        onSubmitEditing={enter}
-        maxLength={MAX_CODE_LENGTH}
-        autoCapitalize="none"
-        enterKeyHint="go"
-        accessory={<IconButton icon="arrow-right" label="Look up" onPress={enter} />}
-      />
     </Column>
+  );
+  return (
+    <View style={styles.panel}>
+      {scanner ? (
+        <CameraFrame scanner={scanner} onReady={onCameraReady} onFault={reportFault}>
+          {notices}
+        </CameraFrame>
+      ) : (
+        <>
+          <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={pageStyles.content}>
+            <NoCamera camera={camera} />
+          </ScrollView>
+          {notices}
+        </>
+      )}
+      <View style={[pageStyles.content, styles.entry]}>
+        <Field
+          label="Type a code"
+          placeholder="Barcode, or (01)…(10)…(17)…"
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={enter}
+          maxLength={MAX_CODE_LENGTH}
+          autoCapitalize="none"
+          enterKeyHint="go"
+          accessory={<IconButton icon="arrow-right" label="Look up" onPress={enter} />}
+        />
+      </View>
+    </View>
   );
 }
 
@@ -84,5 +94,7 @@ function NoCamera({ camera }: { camera: CameraState }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingTop: SPACE.md, paddingBottom: SPACE.sm },
+  panel: { flex: 1 },
+  notices: { paddingVertical: SPACE.sm },
+  entry: { paddingVertical: SPACE.sm },
 });
