@@ -164,3 +164,10 @@ test('an order goes on to the next item, and a shipment is undone from history a
     ['Q', '2026-09-01', 9],
   ]);
 });
+
+test('Back asks before it drops a lot row that was typed without a total', async ({ app }) => {
+  await openShip(app, P, Q);
+  await take(app, 'P').fill('3');
+  await app.tap('Back');
+  await expect(app.heading(/without saving/)).toBeVisible();
+});

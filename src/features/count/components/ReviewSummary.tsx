@@ -30,7 +30,7 @@ export function ReviewSummary({ facts, view, zeroing, onZeroing }: Props) {
       {recomputedLots > 0 && (
         <Notice
           tone="warning"
-          message={`The book of ${countOf(recomputedLots, 'counted lot')} changed after the count began.`}
+          message={`${countOf(recomputedLots, 'lot')} moved after the count began, and before you counted.`}
           detail="Differences are worked out against the book as it is now."
         />
       )}

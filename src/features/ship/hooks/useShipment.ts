@@ -33,7 +33,8 @@ export function useShipment({ item, lots, initial }: ShipmentOptions) {
   // Once the shipment is on its way, the screen keeps the lots that it was made from until it has gone.
   const [shipped, setShipped] = useState<{ key: string; lots: readonly Lot[] }>();
   const view = viewSplit(shipped?.key === key ? shipped.lots : lots, today, draft);
-  const release = useLeaveGuard(draft.qty !== initial.qty || draft.memo !== initial.memo);
+  const typed = ({ qty, memo, setRows }: SplitDraft) => JSON.stringify([qty, memo, setRows]);
+  const release = useLeaveGuard(typed(draft) !== typed(initial));
 
   const confirm = useAction(async (then: 'finish' | 'nextItem') => {
     const { qty, takes } = view;
