@@ -113,7 +113,16 @@ test('a whole sheet: Next, matches, boxes, a found lot, totals, a mix-up, past c
   await app.choose('All counted lots');
   await expect(app.text('Book 4 → counted 4')).toBeVisible();
   await app.tap('Undo this count');
+  const [sqlite] = page.workers();
+  await sqlite.evaluate(() => {
+    const { onmessage } = self;
+    const released = new Promise((resolve) => (self.release = resolve));
+    self.onmessage = (event) => released.then(() => onmessage(event));
+  });
   await app.tap('Undo count');
+  await expect(app.toast()).toContainText('Undoing the count…');
+  await sqlite.evaluate(() => self.release());
+  await expect(app.toast()).toContainText('The count was undone.');
   await expect(app.text(/^This count was undone/)).toBeVisible();
   expect((await (await app.stored()).lots()).map((lot) => lot[2])).toEqual([20, 10, 30, 4, 0]);
 

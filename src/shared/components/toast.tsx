@@ -14,6 +14,7 @@ interface Toast {
 }
 
 const SHOWN_MS = 10_000;
+const NOTICED_MS = 200;
 
 const useToast = create<{ current: Toast | null }>(() => ({ current: null }));
 
@@ -27,6 +28,16 @@ export function toast(message: string, action?: Toast['action']): void {
   useToast.setState({ current });
   AccessibilityInfo.announceForAccessibility(message);
   setTimeout(() => useToast.getState().current === current && dismissToast(), SHOWN_MS);
+}
+
+/** Says that `work` is under way, if it takes long enough to be noticed. */
+export async function toastWhileSlow<T>(message: string, work: Promise<T>): Promise<T> {
+  const current = { message };
+  const timer = setTimeout(() => useToast.setState({ current }), NOTICED_MS);
+  return work.finally(() => {
+    clearTimeout(timer);
+    if (useToast.getState().current === current) dismissToast();
+  });
 }
 
 export function ToastSlot() {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { useLedger } from '@/providers/LedgerProvider';
 import { attempt, confirm } from '@/shared/components/dialog';
-import { toast } from '@/shared/components/toast';
+import { toast, toastWhileSlow } from '@/shared/components/toast';
 import { undo } from '@/stock/commands/undo';
 import type { OperationKind } from '@/stock/types';
 
@@ -22,7 +22,7 @@ export function useUndo() {
 
   const takeBack = ({ id, kind, itemId }: Undoable, done?: string) =>
     attempt('Not undone', async () => {
-      await undo(ledger, id);
+      await toastWhileSlow(`Undoing the ${OPERATION_LOOKS[kind].noun}…`, undo(ledger, id));
       const pathname = FORMS[kind];
       const again = pathname && itemId ? () => router.push({ pathname, params: { itemId, redo: id } }) : undefined;
       toast(
