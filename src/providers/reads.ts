@@ -38,8 +38,8 @@ export interface Pages<Row> {
 type PageReader<Row> = (sql: Sql, after: Row | null) => Promise<Row[]>;
 
 interface PageOptions {
-  /** The last key's rows stay while a new key is read, unless this is false. */
-  keepPrevious?: boolean;
+  /** The last key's rows stay while a new key is read, unless this changed too: they would then pass for figures of the new subject. */
+  subject?: string;
   /** Only an empty page ends the list. After a short one, the next is read at once. */
   shortPages?: boolean;
 }
@@ -48,7 +48,7 @@ function usePageQuery<Row>(
   key: ReadKey,
   readPage: PageReader<Row>,
   staleTime: number | 'static',
-  { keepPrevious = true, shortPages }: PageOptions = {},
+  { subject, shortPages }: PageOptions = {},
 ) {
   const { database } = useLedger();
   const enabled = useIsFocused();
@@ -57,7 +57,8 @@ function usePageQuery<Row>(
     queryFn: ({ pageParam, signal }) => database.read(unlessDropped(signal, (sql) => readPage(sql, pageParam as Row | null))),
     initialPageParam: null as Row | null,
     getNextPageParam: (page: Row[]) => (shortPages || page.length >= PAGE_SIZE ? page.at(-1) : undefined),
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    meta: { subject },
+    placeholderData: (rows, last) => (last?.meta?.subject === subject ? rows : undefined),
     enabled,
     staleTime,
   });

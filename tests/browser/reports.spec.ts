@@ -40,13 +40,14 @@ test('a report shows the totals, bars, waste and turnover of its period', async 
 
   const rows = app.button(/turnover/);
   await expect(rows).toHaveText([
-    'PestoStock 0 → 0 jarIn 12 · Out 12—turnover',
     'Olive oilStock 100 → 80 bottleIn 24 · Out 40 · Waste 40.44turnover',
     /spelt.*0\.00turnover/,
+    'PestoStock 0 → 0 jarIn 12 · Out 12—turnover',
   ]);
+  await rows.last().scrollIntoViewIfNeeded();
   await app.choose('Slowest first');
   await expect(rows.first()).toContainText('spelt');
-  await rows.last().scrollIntoViewIfNeeded();
+  await expect(rows.last()).toBeInViewport();
   await app.check('reports-turnover');
 
   await app.choose('Week');

@@ -46,7 +46,7 @@ export function ReportsScreen() {
   const allFlows = useRead(['flows', period, itemId], (sql) => readFlows(sql, period, itemId));
   const query = { period, order, itemId, unit };
   const turnover = usePages<ItemFigures>(['turnover', query], (sql, after) => readTurnoverPage(sql, query, after), {
-    keepPrevious: false,
+    subject: JSON.stringify([period, itemId, unit]),
   });
   const summary = useLoaded('report summary', loadSummary);
   if (item === null) return <MissingScreen what="item" />;

@@ -31,7 +31,7 @@ test('turnover is outbound over the average of opening and closing stock', async
   expect(item.turnover).toBe(0.5);
 });
 
-test('an item that sold out within the period has no turnover figure, ranks fastest, and shows though archived', async () => {
+test('an item that sold out within the period has no turnover figure, is listed last, and shows though archived', async () => {
   const shop = await openShop();
   await shop.stock('Anchovies', ['A', null, 5]);
   const idle = await shop.stock('Never stocked');
@@ -40,8 +40,8 @@ test('an item that sold out within the period has no turnover figure, ranks fast
   await archiveItem(shop.ledger, pesto);
   const { items } = await report(shop);
   expect(items.map((item) => [item.name, item.turnover])).toEqual([
-    ['Pesto', null],
     ['Anchovies', 0],
+    ['Pesto', null],
   ]);
   expect((await report(shop, MARCH, { itemId: idle })).items).toMatchObject([{ turnover: null }]);
 });

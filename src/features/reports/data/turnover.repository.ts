@@ -30,8 +30,7 @@ export interface TurnoverQuery {
   unit?: string;
 }
 
-// Stock is worked back from what is on hand now, so a recent period reads only recent months. An item that shipped with no stock at
-// either end has no turnover figure, but has sold out, so it ranks as the fastest.
+// Stock is worked back from what is on hand now, so a recent period reads only recent months.
 // Parameters: 1 the spans, 2–3 the first month and the one after the last, 4 the item, 5 the unit, 6 the order, 7–9 the place.
 const pageOf = (oneItem: boolean) => `
   WITH spans AS MATERIALIZED ${jsonRows('start, stop, during, since')},
@@ -49,10 +48,10 @@ const pageOf = (oneItem: boolean) => `
     SELECT id, name, nameKey, unit, closing - net AS opening, inbound, outbound, waste, closing,
       iif(2 * closing - net > 0, outbound * 2.0 / (2 * closing - net), NULL) AS turnover
     FROM sums WHERE ?4 OR closing OR net OR inbound OR outbound OR waste)
-  SELECT *, ?6 * ifnull(turnover, iif(outbound > 0, 1e15, 0)) AS rank FROM figures
+  SELECT *, ifnull(?6 * turnover, 1e15) AS rank FROM figures
   WHERE ?7 IS NULL OR (rank, nameKey, id) > (?7, ?8, ?9) ORDER BY rank, nameKey, id LIMIT ${PAGE_SIZE}`;
 
-/** The chosen item, or else all that held or moved stock in the period. Equals are in order of name. */
+/** The chosen item, or else all that held or moved stock in the period. Equals are in order of name, and those without a figure last. */
 export function readTurnoverPage(sql: Sql, query: TurnoverQuery, after: ItemFigures | null): Promise<ItemFigures[]> {
   const [from, to] = cutsOf(query.period, 'month');
   const spans = [
