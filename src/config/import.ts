@@ -15,7 +15,7 @@ export const MAX_ROW_LENGTH = 4_000_000;
 /** Steps follow each other for this long before the screen gets its turn, since every turn costs up to a frame. */
 export const WORK_BETWEEN_FRAMES_MS = 40;
 /** It also gets its turn when the work has come this much further. */
-export const SHARE_BETWEEN_FRAMES = 0.25;
+export const SHARE_BETWEEN_FRAMES = 0.15;
 /** The part of the progress bar that getting a file's cells takes. Checking its rows takes the rest. */
 export const TABLE_SHARE = 0.8;
 /** Items that an export reads from the database at a time, with their lots. */

@@ -1,11 +1,11 @@
 import { read } from 'xlsx';
 
 import { HEADER_SEARCH_ROWS, MAX_ROW_LENGTH, SLICE_LENGTH } from '@/config/import';
-import type { OnProgress } from '@/stock/import/steps';
+import { mapInSteps, partOf, type OnProgress } from '@/stock/import/steps';
 import { Refusal } from '@/stock/refusal';
 
 import { gridFrom, mapCells, noHeader, tableIn, type Grid } from './table';
-import type { Table } from './types';
+import type { Table, TableRow } from './types';
 
 // A list of one column is read with the first, so that commas in its names stay.
 const SEPARATORS = ['\t', ';', ','];
@@ -37,6 +37,10 @@ function layoutWith(separator: string, top: string) {
 
 const openQuote = (line: number) =>
   new Refusal('malformed', `Row ${line} opens a quotation mark (") and does not close it. Remove or close it.`);
+
+function refuseOpenQuote({ line, cells }: TableRow): void {
+  if (cells.some((cell) => typeof cell === 'string' && cell[0] === '"' && cell.includes('\n'))) throw openQuote(line);
+}
 
 const piecesOf = (text: string) =>
   Array.from({ length: Math.ceil(text.length / SLICE_LENGTH) }, (_, index) =>
@@ -92,15 +96,17 @@ export async function readDelimited(given: readonly string[], onProgress?: OnPro
   while (taken < given.length && start.length < TOP_LENGTH) start += given[taken++];
   const stated = SEPARATOR_LINE.exec(start);
   const top = start.slice(stated?.[0].length);
-  const { separator, score, width } = (stated?.[1] ? [stated[1]] : SEPARATORS)
-    .map((candidate) => layoutWith(candidate, top.slice(0, TOP_LENGTH).replace(LINE_END, '\n')))
-    .reduce((best, other) => ((other.score - best.score || other.width - best.width) > 0 ? other : best));
+  const layouts = [];
+  for (const candidate of stated?.[1] ? [stated[1]] : SEPARATORS) {
+    await onProgress?.(0);
+    layouts.push(layoutWith(candidate, top.slice(0, TOP_LENGTH).replace(LINE_END, '\n')));
+  }
+  const { separator, score, width } = layouts.reduce((best, other) =>
+    (other.score - best.score || other.width - best.width) > 0 ? other : best,
+  );
   if (score === 0) throw noHeader();
   const pieces = [...piecesOf(top), ...given.slice(taken)];
   const { rows, headings } = tableIn(await gridFrom(slicesOf(pieces, separator, onProgress)).whole());
-  const swallows = rows.find(({ cells }) =>
-    cells.some((cell) => typeof cell === 'string' && cell[0] === '"' && cell.includes('\n')),
-  );
-  if (swallows) throw openQuote(swallows.line);
+  await mapInSteps(rows, refuseOpenQuote, partOf(onProgress, 1, 1));
   return { rows, headings: Array.from({ length: width }, (_, index) => headings[index] ?? ''), separator };
 }
