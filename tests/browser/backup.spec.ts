@@ -110,7 +110,7 @@ test('a restore over data compares the two and asks; declining keeps everything'
 
 test('"open with" leads straight to the review', async ({ app }) => {
   const backup = await (await stockedShop()).backup();
-  await app.open(`/restore?uri=${encodeURIComponent(encodeURIComponent(`data:;base64,${backup.toString('base64')}`))}`);
+  await app.open(`/restore?uri=${encodeURIComponent(`data:;base64,${backup.toString('base64')}`)}`);
   await app.tap('Restore');
   await expect(app.text('Expired lots')).toBeVisible();
   expect((await (await app.stored()).lots())[0]).toEqual(['A1', '2027-05-31', 40]);

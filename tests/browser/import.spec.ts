@@ -162,7 +162,7 @@ test('an export shows its progress and can be cancelled, and an empty one says w
 
 test('"open with" gets the address with its escapes, and hands a backup without a name on to Restore', async ({ app, page }) => {
   // The web build opens no file: or content: address, so a data: address takes its place in the link.
-  const linkTo = (address) => redirectSystemPath({ path: `content:${address}` }).replace('content%253A', '');
+  const linkTo = (address) => redirectSystemPath({ path: `content:${address}` }).replace('content%3A', '');
   await app.open(linkTo('data:,name%0AFish%20%26%20chips%20%231%2520'));
   await expect(app.text('Fish & chips #1%20')).toBeVisible();
 

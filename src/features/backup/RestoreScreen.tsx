@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 
@@ -14,6 +14,7 @@ import { Blank, Progress } from '@/shared/components/states';
 import { toast } from '@/shared/components/toast';
 import { Txt } from '@/shared/components/Txt';
 import { useAction } from '@/shared/hooks/useAction';
+import { useParams } from '@/shared/hooks/useParams';
 import { formatInstant } from '@/shared/utils/day';
 import { goBack } from '@/shared/utils/navigation';
 import { countOf } from '@/shared/utils/numbers';
@@ -39,7 +40,7 @@ function confirmReplacing(present: Totals, backup: StagedBackup): Promise<boolea
 }
 
 export function RestoreScreen() {
-  const { uri } = useLocalSearchParams<{ uri?: string }>();
+  const { uri } = useParams<'uri'>();
   const { database } = useLedger();
   const state = useRestoreStep(({ current }) => current);
   const present = useRead(['totals'], readTotals);

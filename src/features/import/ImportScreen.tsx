@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useLedger } from '@/providers/LedgerProvider';
@@ -6,6 +5,7 @@ import { files } from '@/services/files/files';
 import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
 import { Blank } from '@/shared/components/states';
+import { useParams } from '@/shared/hooks/useParams';
 import { useTransferStore } from '@/store/transfer.store';
 
 import { ColumnGuide } from './components/ColumnGuide';
@@ -15,7 +15,7 @@ import { useImportFile } from './hooks/useImportFile';
 import { dropImport, openFile, openTransfer, useImportStep } from './importFlow';
 
 export function ImportScreen() {
-  const { uri, from } = useLocalSearchParams<{ uri?: string; from?: 'qr' }>();
+  const { uri, from } = useParams<'uri' | 'from'>();
   const ledger = useLedger();
   const state = useImportStep(({ current }) => current);
   const chooseFile = useImportFile();

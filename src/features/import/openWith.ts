@@ -2,8 +2,8 @@
 export function redirectSystemPath({ path }: { path: string }): string {
   if (!/^(file|content):/i.test(path)) return path;
   try {
-    // The router decodes a parameter twice, and Android knows a `content://` address only with its own escapes in place.
-    return `/${/\.zaego$/i.test(path) ? 'restore' : 'import'}?uri=${encodeURIComponent(encodeURIComponent(path))}`;
+    // Android knows a `content://` address only with its own escapes in place.
+    return `/${/\.zaego$/i.test(path) ? 'restore' : 'import'}?uri=${encodeURIComponent(path)}`;
   } catch {
     // An error here would crash the app.
     return '/import';

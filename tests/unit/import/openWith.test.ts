@@ -8,8 +8,7 @@ test.each([
   ['file:///private/var/Inbox/shop.ZAEGO', '/restore'],
 ])('%s reaches %s unchanged', (path, route) => {
   const { pathname, searchParams } = new URL(redirectSystemPath({ path }), 'file://');
-  // As expo-router does: once for the query, and once more in useLocalSearchParams.
-  expect([pathname, decodeURIComponent(searchParams.get('uri'))]).toEqual([route, path]);
+  expect([pathname, searchParams.get('uri')]).toEqual([route, path]);
 });
 
 test('other links pass, and a broken address does not throw', () => {
