@@ -58,7 +58,7 @@ function questionView({ id, message, options }: Question, answers: Answers): HTM
 
 async function view(text: string, answers: Answers): Promise<HTMLElement[]> {
   if (text.trim() === '') return [];
-  const list = await readList(await readDelimited([text]), { today: localDay(new Date()), answers });
+  const list = await readList(await readDelimited(text), { today: localDay(new Date()), answers });
   return list instanceof Question ? questionView(list, answers) : listView(list);
 }
 

@@ -4,7 +4,7 @@ import type { GoodRow, PlannedReceipt } from '@/stock/import/plan';
 import type { ImportTally } from '@/stock/import/tally';
 import { FIELD_NAMES, type ImportList, type ItemValues } from '@/stock/import/types';
 import { formatExpiry } from '@/stock/rules/expiry';
-import { lotCaption, lotName } from '@/stock/rules/lotIdentity';
+import { lotName } from '@/stock/rules/lotIdentity';
 
 export function kindWords({ kind, opening }: Omit<ImportList, 'rows'>): { message: string; detail: string } {
   if (kind === 'ITEMS') {
@@ -17,7 +17,7 @@ export function kindWords({ kind, opening }: Omit<ImportList, 'rows'>): { messag
 
 function receiptWords(receipt: PlannedReceipt, tracked: boolean): string {
   const { before, qty } = receipt;
-  if (tracked && before === null) return `New lot: ${lotCaption(receipt)}`;
+  if (tracked && before === null) return `Starts ${lotName(receipt)} (${formatExpiry(receipt.expiry)})`;
   const target = tracked ? `${lotName(receipt)} (${formatExpiry(receipt.expiry)})` : 'stock';
   return `Adds to ${target}: ${formatNumber(before ?? 0)} → ${formatNumber((before ?? 0) + qty)}`;
 }

@@ -93,7 +93,7 @@ describe('receipts', () => {
     const text = 'name,lotNo,expiry,qty,unitCost,memo\nOil,A1,2027-05-31,10,4.10,PO 7\nMiso,,none,2\nMiso,,none,2\nHalva,,,1';
     expect(await previewOf(shop, text)).toEqual([
       'update: Adds to lot A1 (31 May 2027): 36 → 46; Unit cost: 4.10',
-      'new: New item; New lot: No lot number · No expiry',
+      'new: New item; Starts the unnumbered lot (No expiry)',
       'update: Adds to the unnumbered lot (No expiry): 2 → 4',
       expect.stringMatching(/^error: The expiry is missing/),
     ]);

@@ -86,27 +86,20 @@ async function* slicesOf(pieces: readonly string[], separator: string, onProgres
   yield gridOf(text, separator, { firstRow });
 }
 
-/**
- * A CSV file's text, or cells pasted from a spreadsheet, in pieces that may be cut anywhere. The separator is the one under
- * which a header appears.
- */
-export async function readDelimited(given: readonly string[], onProgress?: OnProgress): Promise<Table> {
-  let taken = 0;
-  let start = '';
-  while (taken < given.length && start.length < TOP_LENGTH) start += given[taken++];
-  const stated = SEPARATOR_LINE.exec(start);
-  const top = start.slice(stated?.[0].length);
+/** A CSV file's text, or cells pasted from a spreadsheet. The separator is the one under which a header appears. */
+export async function readDelimited(given: string, onProgress?: OnProgress): Promise<Table> {
+  const stated = SEPARATOR_LINE.exec(given);
+  const text = given.slice(stated?.[0].length);
   const layouts = [];
   for (const candidate of stated?.[1] ? [stated[1]] : SEPARATORS) {
     await onProgress?.(0);
-    layouts.push(layoutWith(candidate, top.slice(0, TOP_LENGTH).replace(LINE_END, '\n')));
+    layouts.push(layoutWith(candidate, text.slice(0, TOP_LENGTH).replace(LINE_END, '\n')));
   }
   const { separator, score, width } = layouts.reduce((best, other) =>
     (other.score - best.score || other.width - best.width) > 0 ? other : best,
   );
   if (score === 0) throw noHeader();
-  const pieces = [...piecesOf(top), ...given.slice(taken)];
-  const { rows, headings } = tableIn(await gridFrom(slicesOf(pieces, separator, onProgress)).whole());
+  const { rows, headings } = tableIn(await gridFrom(slicesOf(piecesOf(text), separator, onProgress)).whole());
   await mapInSteps(rows, refuseOpenQuote, partOf(onProgress, 1, 1));
   return { rows, headings: Array.from({ length: width }, (_, index) => headings[index] ?? ''), separator };
 }

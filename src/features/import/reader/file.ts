@@ -1,4 +1,4 @@
-import { MAX_IMPORT_MB, SLICE_LENGTH } from '@/config/import';
+import { MAX_IMPORT_MB } from '@/config/import';
 import type { PickedFile } from '@/services/files/types';
 import type { OnProgress } from '@/stock/import/steps';
 import { accepted, Refusal } from '@/stock/refusal';
@@ -9,17 +9,9 @@ import { readTransfer } from './transfer';
 import type { Table } from './types';
 import { isWorkbook, readWorkbook } from './workbook';
 
-/** In pieces, since a phone's decoder is written in JavaScript, and even joining 20 MB holds up the screen. */
-async function textOf(bytes: Uint8Array, onProgress?: OnProgress): Promise<string[]> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  const pieces = [];
+function textOf(bytes: Uint8Array): string {
   try {
-    for (let start = 0; start < bytes.length; start += SLICE_LENGTH) {
-      const end = start + SLICE_LENGTH;
-      pieces.push(decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length }));
-      await onProgress?.(0);
-    }
-    return pieces;
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
     throw new Refusal('malformed', 'This file is not UTF-8 text. In your spreadsheet, save it as “CSV UTF-8” or as xlsx.');
   }
@@ -45,8 +37,7 @@ export async function readTable(file: Pick<PickedFile, 'size' | 'bytes'>, onProg
   }
   const bytes = await file.bytes();
   if (isWorkbook(bytes)) return readWorkbook(bytes, onProgress);
-  const pieces = await textOf(bytes, onProgress);
-  const first = pieces.find((piece) => piece.trim() !== '');
-  if (!first) throw new Refusal('malformed', 'This file is empty.');
-  return /^\s*\{/.test(first) ? readToolFile(pieces.join('')) : readDelimited(pieces, onProgress);
+  const text = textOf(bytes);
+  if (!/\S/.test(text)) throw new Refusal('malformed', 'This file is empty.');
+  return /^\s*\{/.test(text) ? readToolFile(text) : readDelimited(text, onProgress);
 }
