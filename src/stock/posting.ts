@@ -66,7 +66,7 @@ async function checkItems(tx: Transaction, entries: readonly Entry[]): Promise<v
 
 async function addMissingLots(tx: Transaction, entries: readonly Entry[]): Promise<Map<string, number | undefined>> {
   const missing = new Map(entries.filter(({ lot }) => !isStored(lot)).map(({ lot }) => [identityKey(lot), lot]));
-  const lots = [...missing.values()].map((lot) => ({ ...lot, uuid: tx.newId() }));
+  const lots = [...missing.values()].map(({ itemId, lotNo, expiry }) => ({ itemId, lotNo, expiry, uuid: tx.newId() }));
   const ids = await tx.lots.add(lots, tx.now);
   return new Map([...missing.keys()].map((key, index) => [key, ids[index]]));
 }
@@ -87,11 +87,11 @@ export async function post(tx: Transaction, draft: OperationDraft, entries: read
   });
   await tx.journal.addMovements(
     operationId,
-    entries.map(({ lot, ...details }) => ({
-      ...details,
+    entries.map((entry) => ({
       uuid: tx.newId(),
-      itemId: lot.itemId,
-      lotId: isStored(lot) ? lot.id : required(newLotIds.get(identityKey(lot)), 'new lot'),
+      itemId: entry.lot.itemId,
+      lotId: isStored(entry.lot) ? entry.lot.id : required(newLotIds.get(identityKey(entry.lot)), 'new lot'),
+      details: entry,
     })),
   );
   return operationId;

@@ -46,10 +46,10 @@ export function journalStore(sql: Sql): JournalStore {
         sql,
         `INSERT INTO movements (${WRITTEN_COLUMNS}, operation_id, at, is_sample)
          SELECT given.*, o.id, o.at, o.is_sample FROM operations o CROSS JOIN ${jsonRows(WRITTEN_COLUMNS)} given WHERE o.id = ?2`,
-        movements.map((m) => [
-          m.uuid,
-          m.itemId,
-          m.lotId,
+        movements.map(({ uuid, itemId, lotId, details: m }) => [
+          uuid,
+          itemId,
+          lotId,
           m.type,
           m.qty,
           m.source,

@@ -19,9 +19,9 @@ export async function postReceipts(
   source: Source,
   receipts: readonly Receipt[],
 ): Promise<number> {
-  const checked = receipts.map(({ itemId, qty, unitCost = null, memo, ...identity }) => ({
+  const checked = receipts.map(({ itemId, qty, unitCost = null, memo, lotNo, expiry }) => ({
     qty: accepted(checkQuantity(qty)),
-    lot: { itemId, ...accepted(checkIdentity(identity)) },
+    lot: { itemId, ...accepted(checkIdentity({ lotNo, expiry })) },
     unitCost: unitCost === null ? null : accepted(checkUnitCost(unitCost)),
     memo: accepted(checkMemo(memo)),
   }));
@@ -30,7 +30,14 @@ export async function postReceipts(
   return post(
     tx,
     draft,
-    checked.map((receipt) => ({ ...receipt, type: 'RECEIVE', source, lot: lots.get(identityKey(receipt.lot)) ?? receipt.lot })),
+    checked.map(({ lot, qty, unitCost, memo }) => ({
+      lot: lots.get(identityKey(lot)) ?? lot,
+      type: 'RECEIVE',
+      qty,
+      source,
+      unitCost,
+      memo,
+    })),
   );
 }
 

@@ -68,7 +68,7 @@ function planRow(row: ImportRow, catalogue: Catalogue, closedItems: ReadonlySet<
   const receipt = receiptFor(step.item, row.values);
   if (receipt instanceof Refusal) return unused(row, 'error', receipt.message);
   catalogue.take(step, row.values, row.line);
-  return { ...row, ...step, status: step.creates ? 'new' : 'update', receipt };
+  return { status: step.creates ? 'new' : 'update', receipt, ...row, ...step };
 }
 
 /** Notes what each receipt merges into and what it repeats. Gives the rows that turn out not to be booked. */

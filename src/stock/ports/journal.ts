@@ -7,10 +7,11 @@ export interface NewOperation {
   isSample: boolean;
 }
 
-export interface NewMovement extends MovementDetails {
+export interface NewMovement {
   uuid: string;
   itemId: number;
   lotId: number;
+  details: MovementDetails;
 }
 
 /** A lot whose quantity was fixed by an applied count, or which was merged away. */
