@@ -42,20 +42,13 @@ function refuseOpenQuote({ line, cells }: TableRow): void {
   if (cells.some((cell) => typeof cell === 'string' && cell[0] === '"' && cell.includes('\n'))) throw openQuote(line);
 }
 
-const piecesOf = (text: string) =>
-  Array.from({ length: Math.ceil(text.length / SLICE_LENGTH) }, (_, index) =>
-    text.slice(index * SLICE_LENGTH, (index + 1) * SLICE_LENGTH),
-  );
-
-/** The pieces with every line end as LF. A CR at a piece's end waits for the next, which may start with its LF. */
-function* withPlainLineEnds(pieces: readonly string[]): Generator<string> {
-  let held = '';
-  for (const [index, piece] of pieces.entries()) {
-    const text = held + piece;
-    let end = text.length;
-    while (index < pieces.length - 1 && text[end - 1] === '\r') end--;
-    held = text.slice(end);
-    yield text.slice(0, end).replace(LINE_END, '\n');
+/** The text a piece at a time, with every line end as LF. No piece ends between a CR and what follows it. */
+function* piecesOf(text: string): Generator<{ piece: string; share: number }> {
+  for (let start = 0; start < text.length;) {
+    let end = Math.min(start + SLICE_LENGTH, text.length);
+    while (end < text.length && text[end - 1] === '\r') end++;
+    yield { piece: text.slice(start, end).replace(LINE_END, '\n'), share: end / text.length };
+    start = end;
   }
 }
 
@@ -63,10 +56,9 @@ function* withPlainLineEnds(pieces: readonly string[]): Generator<string> {
  * A slice for each piece, cut at its last line end outside quotation marks. As in SheetJS, those only count in a cell that
  * starts with one.
  */
-async function* slicesOf(pieces: readonly string[], separator: string, onProgress?: OnProgress): AsyncGenerator<Grid> {
+async function* slicesOf(whole: string, separator: string, onProgress?: OnProgress): AsyncGenerator<Grid> {
   let [text, at, cell, quoted, firstRow] = ['', 0, 0, false, 0];
-  let done = 0;
-  for (const piece of withPlainLineEnds(pieces)) {
+  for (const { piece, share } of piecesOf(whole)) {
     text += piece;
     let [end, rows] = [0, 0];
     for (; at < text.length; at++) {
@@ -81,7 +73,7 @@ async function* slicesOf(pieces: readonly string[], separator: string, onProgres
       yield gridOf(text.slice(0, end), separator, { firstRow });
       [text, at, cell, firstRow] = [text.slice(end), at - end, cell - end, firstRow + rows];
     }
-    await onProgress?.(++done / pieces.length);
+    await onProgress?.(share);
   }
   yield gridOf(text, separator, { firstRow });
 }
@@ -99,7 +91,7 @@ export async function readDelimited(given: string, onProgress?: OnProgress): Pro
     (other.score - best.score || other.width - best.width) > 0 ? other : best,
   );
   if (score === 0) throw noHeader();
-  const { rows, headings } = tableIn(await gridFrom(slicesOf(piecesOf(text), separator, onProgress)).whole());
+  const { rows, headings } = tableIn(await gridFrom(slicesOf(text, separator, onProgress)).whole());
   await mapInSteps(rows, refuseOpenQuote, partOf(onProgress, 1, 1));
   return { rows, headings: Array.from({ length: width }, (_, index) => headings[index] ?? ''), separator };
 }
