@@ -79,7 +79,7 @@ async function lotInStock(sql: Sql, match: Match, item: Item | null): Promise<Lo
 }
 
 /** For Ship: the lot in stock that a code means. With `itemId`, another item's code is refused. */
-export async function lotFrom(sql: Sql, match: Match, { itemId }: { itemId?: number }): Promise<Lot> {
+export async function lotFrom(sql: Sql, match: Match, itemId?: number): Promise<Lot> {
   return lotInStock(sql, match, await itemMeant(sql, match, itemId));
 }
 

@@ -23,7 +23,7 @@ beforeEach(async () => {
 const labelOf = async (lotNo) => `lot:v1:${(await shop.rows('SELECT uuid FROM lots WHERE lot_no = ?', lotNo))[0].uuid}`;
 const scan = (text, then = (_, match) => match) =>
   shop.read(async (sql) => then(sql, await lookUp(sql, { type: 'typed', text }, TODAY)));
-const pick = (text, options = {}) => scan(text, (sql, match) => lotFrom(sql, match, options));
+const pick = (text, options = {}) => scan(text, (sql, match) => lotFrom(sql, match, options.itemId));
 const fill = (text, itemId) => scan(text, (sql, match) => fillFrom(sql, match, itemId));
 
 describe('looking up', () => {

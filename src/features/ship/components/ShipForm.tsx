@@ -76,11 +76,7 @@ export function ShipForm(options: ShipmentOptions) {
       onChangeText={(qty) => draft.change({ qty })}
       accessory={
         !draft.locked && (
-          <ScanButton
-            label="Scan a lot"
-            resolve={(sql, match) => lotFrom(sql, match, { itemId: item.id })}
-            onResult={pickScanned}
-          />
+          <ScanButton label="Scan a lot" resolve={(sql, match) => lotFrom(sql, match, item.id)} onResult={pickScanned} />
         )
       }
     />
