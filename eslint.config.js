@@ -1,7 +1,37 @@
+const { readdirSync } = require('node:fs');
+
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
 const LAYERS = ['app', 'features', 'providers', 'store', 'services', 'database', 'stock', 'config', 'shared'];
+
+// A feature imports only those before it. Pages that compose several features come last.
+const FEATURES = [
+  'history',
+  'lots',
+  'items',
+  'labels',
+  'backup',
+  'import',
+  'export',
+  'scan',
+  'count',
+  'receive',
+  'ship',
+  'notifications',
+  'sample',
+  'expiring',
+  'reports',
+  'privacy',
+  'lotPage',
+  'itemPage',
+  'home',
+  'settings',
+  'shell',
+];
+
+const unlisted = readdirSync(`${__dirname}/src/features`).filter((name) => !name.startsWith('.') && !FEATURES.includes(name));
+if (unlisted.length > 0) throw new Error(`Give each feature its place in FEATURES: ${unlisted.join(', ')}`);
 
 /** Lets `layer` import only itself and the `allowed` layers, and none of the `bannedPackages`. */
 function layerRule(layer, allowed, bannedPackages = []) {
@@ -16,6 +46,24 @@ function layerRule(layer, allowed, bannedPackages = []) {
   ];
   return { files: [`src/${layer}/**`], rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
+
+/** Goes by the resolved file, so it also holds for relative paths and for `import()`. */
+const featureOrder = {
+  files: ['src/features/**'],
+  rules: {
+    'import/no-restricted-paths': [
+      'error',
+      {
+        basePath: `${__dirname}/src/features`,
+        zones: FEATURES.slice(0, -1).map((feature, index) => ({
+          target: feature,
+          from: FEATURES.slice(index + 1),
+          message: `${feature}/ may import only the features before it in FEATURES.`,
+        })),
+      },
+    ],
+  },
+};
 
 const UI = ['^react($|-)', '^@/shared/(components|hooks)'];
 
@@ -50,5 +98,6 @@ module.exports = defineConfig([
   layerRule('store', ['stock', 'config', 'shared']),
   layerRule('providers', ['database', 'services', 'stock', 'config', 'shared']),
   layerRule('features', ['providers', 'store', 'services', 'database', 'stock', 'config', 'shared'], ['^expo-sqlite']),
-  layerRule('app', ['features']),
+  featureOrder,
+  layerRule('app', ['features', 'shared']),
 ]);

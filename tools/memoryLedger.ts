@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import initSqlJs, { type Database as SqlJsDatabase, type Statement } from 'sql.js';
 
 import type { SqlDriver } from '@/database/connection';
-import { openDatabase } from '@/database/migrations';
+import { openDatabase } from '@/database/open';
 import { ledgerOn, type SqlLedger } from '@/database/repository';
 import type { Clock } from '@/stock/ports';
 

@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '@/features/shell/MissingScreen';
+export { MissingScreen as default } from '@/shared/components/MissingScreen';

@@ -1,31 +1,37 @@
 import { BULK_ROWS } from '@/config/limits';
 
-import type { Sql, SqlValue } from './connection';
+import { isNamed, type Params, type Sql, type SqlValue } from './connection';
 
 export type BulkRow = readonly (SqlValue | boolean | undefined)[];
 
 /**
- * Runs a statement whose `?1` is a JSON list, a chunk of `values` at a time, and gives all result rows. One statement
- * per row is twenty times slower through expo-sqlite. Further parameters are `?2` onward. An empty list runs nothing.
+ * Runs a statement whose `:rows` is a JSON list, a chunk of `values` at a time, and gives all result rows. One statement
+ * per row is twenty times slower through expo-sqlite. An empty list runs nothing.
  */
 export async function inBulk<Row = never>(
   sql: Sql,
   statement: string,
   values: readonly (BulkRow | SqlValue)[],
-  ...params: SqlValue[]
+  ...params: Params
 ): Promise<Row[]> {
   const chunks: Row[][] = [];
   for (let start = 0; start < values.length; start += BULK_ROWS) {
-    chunks.push(await sql.all<Row>(statement, JSON.stringify(values.slice(start, start + BULK_ROWS)), ...params));
+    const rows = JSON.stringify(values.slice(start, start + BULK_ROWS));
+    const named = isNamed(params) ? params[0] : {};
+    chunks.push(
+      await (/\?\d/.test(statement)
+        ? sql.all<Row>(statement, rows, ...(params as SqlValue[]))
+        : sql.all<Row>(statement, { ...named, rows })),
+    );
   }
   return chunks.flat();
 }
 
-/** A subquery that gives `?1`, a JSON list of rows, as a table with these column names. */
+/** A subquery that gives `:rows`, a JSON list of rows, as a table with these column names. */
 export function jsonRows(columns: string): string {
   const fields = columns.split(/,\s*/).map((name, index) => `row ->> '$[${index}]' AS ${name}`);
   // The OFFSET keeps SQLite from folding the two queries into one, which would parse the row again for every column.
-  return `(SELECT ${fields.join(', ')} FROM (SELECT jsonb(value) AS row FROM json_each(?1) LIMIT -1 OFFSET 0))`;
+  return `(SELECT ${fields.join(', ')} FROM (SELECT jsonb(value) AS row FROM json_each(:rows) LIMIT -1 OFFSET 0))`;
 }
 
 /** The keys from `INSERT … RETURNING id`, in the order of the inserted rows. SQLite hands keys out in that order, but may return them in any. */

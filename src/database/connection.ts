@@ -2,6 +2,10 @@ import { messageOf } from '@/shared/utils/errors';
 
 export type SqlValue = string | number | null;
 
+/** The value of each `:name` in a statement. A boolean is stored as 1 or 0. Spare values are ignored. */
+export type SqlParams = Readonly<Record<string, SqlValue | boolean>>;
+export type Params = SqlValue[] | [SqlParams];
+
 /** One open SQLite connection: expo-sqlite in the app, sql.js in tests and tools. */
 export interface SqlDriver {
   /** Runs one statement, and gives its rows. */
@@ -12,9 +16,9 @@ export interface SqlDriver {
 
 /** The connection, lent to one piece of work at a time. */
 export interface Sql {
-  all<Row>(sql: string, ...params: SqlValue[]): Promise<Row[]>;
-  first<Row>(sql: string, ...params: SqlValue[]): Promise<Row | null>;
-  run(sql: string, ...params: SqlValue[]): Promise<void>;
+  all<Row>(sql: string, ...params: Params): Promise<Row[]>;
+  first<Row>(sql: string, ...params: Params): Promise<Row | null>;
+  run(sql: string, ...params: Params): Promise<void>;
   script(sql: string): Promise<void>;
 }
 
@@ -42,14 +46,32 @@ export class StorageError extends Error {
   }
 }
 
+const parameterNames = new Map<string, string[]>();
+
+/** SQLite numbers names in the order in which they first appear. It would bind a missing one as NULL, so that is refused here. */
+function valuesFor(sql: string, params: SqlParams): SqlValue[] {
+  const names = parameterNames.get(sql) ?? [...new Set(sql.replace(/'[^']*'|--.*/g, '').match(/:[A-Za-z]\w*/g))];
+  parameterNames.set(sql, names);
+  return names.map((name) => {
+    const value = params[name.slice(1)];
+    if (value === undefined) throw new Error(`The statement has no value for ${name}.`);
+    return typeof value === 'boolean' ? Number(value) : value;
+  });
+}
+
+export const isNamed = (params: Params): params is [SqlParams] => typeof params[0] === 'object' && params[0] !== null;
+
 function lend(driver: SqlDriver): Sql {
   const fail = (cause: unknown): never => {
     throw new StorageError(cause);
   };
-  const all = <Row>(sql: string, ...params: SqlValue[]) => driver.query(sql, params).catch(fail) as Promise<Row[]>;
+  const all = async <Row>(sql: string, ...params: Params) =>
+    (isNamed(params) ? driver.query(sql, valuesFor(sql, params[0])) : driver.query(sql.replaceAll(':rows', '?1'), params)).catch(
+      fail,
+    ) as Promise<Row[]>;
   return {
     all,
-    first: async <Row>(sql: string, ...params: SqlValue[]) => (await all<Row>(sql, ...params))[0] ?? null,
+    first: async <Row>(sql: string, ...params: Params) => (await all<Row>(sql, ...params))[0] ?? null,
     run: async (sql, ...params) => void (await all(sql, ...params)),
     script: (sql) => driver.script(sql).catch(fail),
   };

@@ -1,7 +1,7 @@
 import { required } from '@/shared/utils/errors';
 
 import { connect, type Database, type Sql, type SqlDriver } from './connection';
-import { MIGRATIONS } from './migrations';
+import { applySteps, MIGRATIONS } from './migrations';
 import { quoted, quotedList, readTables, withoutPlainIndexes, withoutTriggers, type Table } from './tables';
 
 /** An empty database file on a connection of its own, where a backup is unpacked and checked. */
@@ -19,7 +19,7 @@ const SCRATCH_SETTINGS = `
   PRAGMA cache_size = -32000;
   PRAGMA temp_store = MEMORY;`;
 
-/** Builds schema `version` in the scratch database, lets `fill` load its tables, and migrates it to the current version. */
+/** Builds schema `version` in the scratch database, lets `fill` load its tables, and migrates it to the current version. The caller audits the result. */
 export async function fillScratch(
   scratch: Scratch,
   version: number,
@@ -28,12 +28,12 @@ export async function fillScratch(
   const database = connect(scratch.driver);
   await database.read((sql) => sql.script(SCRATCH_SETTINGS));
   await database.write(async (sql) => {
-    await sql.script(MIGRATIONS.slice(0, version).join('\n'));
+    await applySteps(sql, MIGRATIONS.slice(0, version).flat());
     const tables = await readTables(sql);
     await withoutTriggers(sql, () => withoutPlainIndexes(sql, () => fill(sql, tables)));
   });
+  await database.write((sql) => applySteps(sql, MIGRATIONS.slice(version).flat()));
   await database.read((sql) => sql.script('PRAGMA foreign_keys = ON'));
-  for (const migration of MIGRATIONS.slice(version)) await database.write((sql) => sql.script(migration));
   return database;
 }
 
@@ -58,7 +58,7 @@ export async function replaceContent(
   // SQLite takes these settings only outside a transaction. The three steps join the queue together, so nothing
   // else can run while foreign keys are off.
   const attached = live.read(async (sql) => {
-    await sql.run('ATTACH ? AS staged', file);
+    await sql.run('ATTACH :file AS staged', { file });
     await sql.script('PRAGMA staged.journal_mode = OFF; PRAGMA foreign_keys = OFF');
   });
   const replaced = live.write(async (sql) => {

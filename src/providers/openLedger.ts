@@ -1,7 +1,7 @@
 import { uuid } from 'expo-modules-core';
 
 import { openExpoDriver } from '@/database/expoDriver';
-import { openDatabase } from '@/database/migrations';
+import { openDatabase } from '@/database/open';
 import { ledgerOn, type SqlLedger } from '@/database/repository';
 import { keepStorage } from '@/services/keepStorage';
 

@@ -1,14 +1,23 @@
 import type { Day } from '@/shared/utils/day';
 
+/** A whole number of steps: of one unit for a whole item, of a thousandth for a fractional one. */
+export type Quantity = number;
+
+/** How an item's quantities are shown and read. */
+export interface Measure {
+  unit: string;
+  /** Sold by weight or volume, to three decimals. */
+  fractional: boolean;
+}
+
 /** What the owner says about an item. */
-export interface ItemDetails {
+export interface ItemDetails extends Measure {
   name: string;
   sku: string | null;
   /** The retail barcode, padded to 13 digits. */
   ean13: string | null;
   /** The case barcode, padded to 14 digits. */
   gtin14: string | null;
-  unit: string;
   unitsPerBox: number | null;
   safetyStock: number;
   lotTracking: boolean;

@@ -1,1 +1,1 @@
-export { ItemScreen as default } from '@/features/items/ItemScreen';
+export { ItemScreen as default } from '@/features/itemPage/ItemScreen';

@@ -1,1 +1,1 @@
-export { LotScreen as default } from '@/features/lots/LotScreen';
+export { LotScreen as default } from '@/features/lotPage/LotScreen';

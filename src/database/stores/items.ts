@@ -8,18 +8,24 @@ import { addToHours } from '../schema/v2/sums';
 import { widening } from './counts';
 
 /** Selects an `ItemRow` from `items i`. */
-export const ITEM_COLUMNS = `i.id, i.name, i.sku, i.ean13, i.gtin14, i.unit, i.units_per_box AS unitsPerBox, i.safety_stock AS safetyStock,
+export const ITEM_COLUMNS = `i.id, i.name, i.sku, i.ean13, i.gtin14, i.unit, i.fractional, i.units_per_box AS unitsPerBox, i.safety_stock AS safetyStock,
   i.lot_tracking AS lotTracking, i.photo, i.note, i.archived, i.is_sample AS isSample, i.on_hand AS onHand`;
 
-type Flag = 'lotTracking' | 'archived' | 'isSample';
+type Flag = 'fractional' | 'lotTracking' | 'archived' | 'isSample';
 export type ItemRow = Omit<Item, Flag> & Record<Flag, number>;
 
 export function toItem(row: ItemRow): Item {
-  return { ...row, lotTracking: row.lotTracking === 1, archived: row.archived === 1, isSample: row.isSample === 1 };
+  return {
+    ...row,
+    fractional: row.fractional === 1,
+    lotTracking: row.lotTracking === 1,
+    archived: row.archived === 1,
+    isSample: row.isSample === 1,
+  };
 }
 
 const DETAIL_COLUMNS =
-  'name, sku, ean13, gtin14, unit, units_per_box, safety_stock, lot_tracking, photo, note, name_key, search_key';
+  'name, sku, ean13, gtin14, unit, fractional, units_per_box, safety_stock, lot_tracking, photo, note, name_key, search_key';
 
 function detailValues(item: ItemDetails): BulkRow {
   const { name, sku, ean13, gtin14 } = item;
@@ -30,6 +36,7 @@ function detailValues(item: ItemDetails): BulkRow {
     ean13,
     gtin14,
     item.unit,
+    item.fractional,
     item.unitsPerBox,
     item.safetyStock,
     item.lotTracking,

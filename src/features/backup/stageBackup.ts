@@ -1,10 +1,10 @@
+import { findFault } from '@/database/audit';
 import { StorageError, type Database } from '@/database/connection';
 import { fillScratch, replaceContent, type Scratch } from '@/database/scratch';
 import { changeSettings } from '@/database/stores/settings';
 import type { PickedFile } from '@/services/files/types';
 import type { PhotoFolder } from '@/services/photos/types';
 
-import { findFault } from './data/audit.repository';
 import { readPhotoNames, readTotals } from './data/backup.repository';
 import { lineReader } from './file/lines';
 import { readManifest } from './file/manifest';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { useUndo } from '@/features/history/hooks/useUndo';
-import { Pending } from '@/features/shell/Pending';
+import { Pending } from '@/shared/components/Pending';
 import { useLedger } from '@/providers/LedgerProvider';
 import { usePages, useRead } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { Pending } from '@/features/shell/Pending';
+import { Pending } from '@/shared/components/Pending';
 import { Button } from '@/shared/components/Button';
 import { Screen } from '@/shared/components/Screen';
 import { Blank } from '@/shared/components/states';

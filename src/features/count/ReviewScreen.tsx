@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { LotRow } from '@/features/lots/components/LotRow';
-import { Pending } from '@/features/shell/Pending';
+import { Pending } from '@/shared/components/Pending';
 import { useRead } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';
 import { ask } from '@/shared/components/dialog';

@@ -1,5 +1,5 @@
 // Loaded on first use, through this one module: code that two lazy modules share would be bundled with Home.
-export { workbookBytes } from '@/features/export/workbookBytes';
+export { workbookBytes } from './workbookBytes';
 
 export { readTable } from './reader/file';
 export { readList } from './reader/list';

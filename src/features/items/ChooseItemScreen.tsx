@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 
-import type { ScreenLook } from '@/features/shell/Pending';
+import type { ScreenLook } from '@/shared/components/Pending';
 import { Screen } from '@/shared/components/Screen';
 
 import { ItemChooser } from './components/ItemChooser';

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 
-import { Pending } from '@/features/shell/Pending';
+import { Pending } from '@/shared/components/Pending';
 import { useRead } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';
 import { Field, FieldError, type FieldProps } from '@/shared/components/Field';

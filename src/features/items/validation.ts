@@ -1,9 +1,9 @@
 import { Refusal } from '@/stock/refusal';
 import { ITEM_RULES } from '@/stock/rules/itemDetails';
-import { readQuantity } from '@/stock/rules/quantity';
+import { readQuantity, WHOLE } from '@/stock/rules/quantity';
 import type { ItemDetails } from '@/stock/types';
 
-export type TypedField = Exclude<keyof ItemDetails, 'lotTracking' | 'photo'>;
+export type TypedField = Exclude<keyof ItemDetails, 'fractional' | 'lotTracking' | 'photo'>;
 export type ItemForm = Record<TypedField, string>;
 export type ItemErrors = Partial<Record<keyof ItemDetails, string>>;
 
@@ -28,8 +28,8 @@ export function readItemForm(form: ItemForm): { details: Pick<ItemDetails, Typed
     ean13: ITEM_RULES.ean13(form.ean13),
     gtin14: ITEM_RULES.gtin14(form.gtin14),
     unit: ITEM_RULES.unit(form.unit),
-    unitsPerBox: readQuantity(form.unitsPerBox),
-    safetyStock: readQuantity(form.safetyStock, 0) ?? 0,
+    unitsPerBox: readQuantity(form.unitsPerBox, WHOLE),
+    safetyStock: readQuantity(form.safetyStock, WHOLE, 0) ?? 0,
     note: ITEM_RULES.note(form.note),
   };
   const faults = Object.entries(readings).flatMap(([field, reading]) =>

@@ -1,5 +1,5 @@
 import { readItem } from '@/features/items/data/items.repository';
-import { Pending } from '@/features/shell/Pending';
+import { Pending } from '@/shared/components/Pending';
 import { useRead } from '@/providers/reads';
 import { useLoaded } from '@/shared/hooks/useLoaded';
 import { useParams } from '@/shared/hooks/useParams';

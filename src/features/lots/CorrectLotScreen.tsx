@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { repositoryOn } from '@/database/repository';
 import { useUndo } from '@/features/history/hooks/useUndo';
-import { Pending } from '@/features/shell/Pending';
+import { Pending } from '@/shared/components/Pending';
 import { useBookingKey, useLedger } from '@/providers/LedgerProvider';
 import { Button } from '@/shared/components/Button';
 import { confirm } from '@/shared/components/dialog';

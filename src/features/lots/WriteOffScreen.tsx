@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useUndo } from '@/features/history/hooks/useUndo';
 import { REASON_WORDS } from '@/features/history/operationLooks';
-import { Pending } from '@/features/shell/Pending';
+import { Pending } from '@/shared/components/Pending';
 import { useToday } from '@/providers/CalendarProvider';
 import { useBookingKey, useLedger } from '@/providers/LedgerProvider';
 import { Button } from '@/shared/components/Button';
@@ -19,7 +19,7 @@ import { writeOff } from '@/stock/commands/writeOff';
 import { valueOrFault } from '@/stock/refusal';
 import { isExpired } from '@/stock/rules/expiry';
 import { onlyAvailable } from '@/stock/rules/fefo';
-import { readQuantity } from '@/stock/rules/quantity';
+import { readQuantity, WHOLE } from '@/stock/rules/quantity';
 import type { Item, Lot, WriteOffReason } from '@/stock/types';
 
 import { LotRow } from './components/LotRow';
@@ -35,7 +35,7 @@ export function WriteOffScreen() {
 }
 
 function readAmount(text: string, lot: Lot) {
-  const reading = readQuantity(text);
+  const reading = readQuantity(text, WHOLE);
   return typeof reading === 'number' && reading > lot.qty ? onlyAvailable(lot.qty, lot) : reading;
 }
 

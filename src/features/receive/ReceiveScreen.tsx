@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { ChooseItemScreen } from '@/features/items/ChooseItemScreen';
 import { draftOfExpiry, UNSET_EXPIRY } from '@/features/lots/expiryDraft';
-import { Pending } from '@/features/shell/Pending';
+import { Pending } from '@/shared/components/Pending';
 import { useRead } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';
 import { useParams } from '@/shared/hooks/useParams';

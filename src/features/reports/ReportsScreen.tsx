@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { itemStore } from '@/database/stores/items';
-import { MissingScreen } from '@/features/shell/MissingScreen';
+import { MissingScreen } from '@/shared/components/MissingScreen';
 import { useToday } from '@/providers/CalendarProvider';
 import { usePages, useRead } from '@/providers/reads';
 import { ChipChoice } from '@/shared/components/Chip';

@@ -1,7 +1,7 @@
 import { WARNING_WINDOWS } from '@/config/limits';
 import { changeSettings } from '@/database/stores/settings';
 import { BackupSettings } from '@/features/backup/components/BackupSettings';
-import { ImportExportSettings } from '@/features/import/components/ImportExportSettings';
+import { ImportExportSettings } from './ImportExportSettings';
 import { NoticeSettings } from '@/features/notifications/components/NoticeSettings';
 import { PrivacyNote } from '@/features/privacy/PrivacyNote';
 import { useSettings } from '@/providers/CalendarProvider';

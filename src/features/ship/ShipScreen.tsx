@@ -4,7 +4,7 @@ import type { BookedLine } from '@/features/history/data/history.repository';
 import { ChooseItemScreen } from '@/features/items/ChooseItemScreen';
 import { ScanButton } from '@/features/scan/components/ScanButton';
 import { shipmentFrom } from '@/features/scan/inForms';
-import { Pending } from '@/features/shell/Pending';
+import { Pending } from '@/shared/components/Pending';
 import { useToday } from '@/providers/CalendarProvider';
 import { useRead } from '@/providers/reads';
 import { useParams } from '@/shared/hooks/useParams';

@@ -4,7 +4,7 @@ import { sumOf } from '@/shared/utils/numbers';
 import { Refusal, valueOrFault } from '@/stock/refusal';
 import { isExpired } from '@/stock/rules/expiry';
 import { availableOn, checkShipment, mayShip, onlyAvailable, splitShipment, type Take } from '@/stock/rules/fefo';
-import { readQuantity } from '@/stock/rules/quantity';
+import { readQuantity, WHOLE } from '@/stock/rules/quantity';
 import type { Lot } from '@/stock/types';
 import type { SplitDraft } from '@/store/shipSplit';
 
@@ -33,8 +33,8 @@ export interface SplitView {
 export function viewSplit(lots: readonly Lot[], today: Day, draft: SplitDraft): SplitView {
   const shelf = { lots, today, includeExpired: draft.includeExpired };
   const lotsById = new Map(lots.map((lot) => [lot.id, lot]));
-  const [qty, qtyError] = valueOrFault(readQuantity(draft.qty));
-  const typed = new Map(Object.entries(draft.setRows).map(([lotId, text]) => [Number(lotId), readQuantity(text, 0) ?? 0]));
+  const [qty, qtyError] = valueOrFault(readQuantity(draft.qty, WHOLE));
+  const typed = new Map(Object.entries(draft.setRows).map(([lotId, text]) => [Number(lotId), readQuantity(text, WHOLE, 0) ?? 0]));
   const fixed = [...typed].map(([lotId, reading]) => ({ lotId, qty: reading instanceof Refusal ? 0 : reading }));
 
   const takes = splitShipment(shelf, qty ?? 0, { fixed, firstLotId: draft.firstLotId, locked: draft.locked });

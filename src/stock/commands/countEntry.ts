@@ -5,7 +5,7 @@ import { stockInRefusal } from '../posting';
 import { accepted, found, Refusal } from '../refusal';
 import { hasEntry, type CountLine, type EnteredLine } from '../rules/count';
 import { checkIdentity } from '../rules/lotIdentity';
-import { checkQuantity, readQuantity } from '../rules/quantity';
+import { checkQuantity, readQuantity, WHOLE } from '../rules/quantity';
 import type { ItemLotIdentity } from '../types';
 import { inOpenCount } from './countSession';
 
@@ -55,7 +55,7 @@ export function addToCount(ledger: Ledger, lot: ItemLotIdentity, more: number): 
  * left since the last key, so a blank on the way from 18 to 19 is an edit and not "Count again".
  */
 export function typeCount(ledger: Ledger, lot: ItemLotIdentity, text: string, { midEdit = false } = {}): Promise<CountLine> {
-  const reading = readQuantity(text, 0);
+  const reading = readQuantity(text, WHOLE, 0);
   const figure =
     reading instanceof Refusal ? { counted: null, unreadable: cleanLine(text) } : { counted: reading, unreadable: null };
   return enter(ledger, lot, () => figure, midEdit ? 'always' : 'ifEntered');

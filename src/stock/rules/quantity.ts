@@ -2,6 +2,35 @@ import { MAX_COST_DECIMALS, MAX_QUANTITY, MAX_UNIT_COST } from '@/config/limits'
 import { formatNumber } from '@/shared/utils/numbers';
 
 import { Refusal } from '../refusal';
+import type { Measure, Quantity } from '../types';
+
+/** An item's measure as far as its numbers go. SQLite gives the flag as 0 or 1. */
+export type Scale = { fractional: boolean | number };
+
+/** For things that are always counted, such as boxes. */
+export const WHOLE: Scale = { fractional: false };
+
+const DECIMALS = 3;
+
+export const stepsPerUnit = (scale: Scale): number => (scale.fractional ? 10 ** DECIMALS : 1);
+
+/** The quantity in the item's unit, for a spreadsheet's cell or a chart. Never for arithmetic. */
+export const inUnits = (qty: Quantity, scale: Scale): number => qty / stepsPerUnit(scale);
+
+/** The quantity as a field holds it: "1200", "4.35". */
+export const quantityText = (qty: Quantity, scale: Scale): string => String(inUnits(qty, scale));
+
+/** "1,200", "4.35". */
+export const formatQuantity = (qty: Quantity, scale: Scale): string =>
+  scale.fractional ? quantityText(qty, scale) : formatNumber(qty);
+
+/** "12 jar", "4.35 kg". */
+export const formatAmount = (qty: Quantity, measure: Scale & Pick<Measure, 'unit'>): string =>
+  `${formatQuantity(qty, measure)} ${measure.unit}`;
+
+/** "+3", "−0.02" or "0". */
+export const formatChange = (qty: Quantity, scale: Scale): string =>
+  `${qty > 0 ? '+' : qty < 0 ? '−' : ''}${formatQuantity(Math.abs(qty), scale)}`;
 
 const NOT_WHOLE = 'Whole numbers only; use a smaller unit such as g.';
 
@@ -15,10 +44,18 @@ export function checkQuantity(qty: number, least: 0 | 1 = 1): number | Refusal {
   return qty < least ? invalid('The quantity must be at least 1.') : qty;
 }
 
+function readFraction(text: string, least: 0 | 1): Quantity | Refusal {
+  const [, whole, decimals = ''] = /^(?=.*\d)(-?\d*)(?:[.,](\d*?)0*)?$/.exec(text) ?? [];
+  if (whole === undefined) return invalid('Type the quantity in digits, such as 4.35.');
+  if (decimals.length > DECIMALS) return invalid(`The quantity can have at most ${DECIMALS} decimals.`);
+  return checkQuantity(Number(whole + decimals.padEnd(DECIMALS, '0')) || 0, least);
+}
+
 /** Reads a typed quantity; blank is null. "1,200" and "1.200" are refused, since either could be a fraction. */
-export function readQuantity(typed: string, least: 0 | 1 = 1): number | null | Refusal {
+export function readQuantity(typed: string, scale: Scale, least: 0 | 1 = 1): Quantity | null | Refusal {
   const text = typed.normalize('NFKC').trim().replace('−', '-');
   if (text === '') return null;
+  if (scale.fractional) return readFraction(text, least);
   if (/^-?(\d+|\d{1,3}( \d{3})+)$/.test(text)) return checkQuantity(Number(text.replaceAll(' ', '')) || 0, least);
   if (/^[1-9]\d{0,2}([.,]\d{3})+$/.test(text))
     return invalid(`Whole numbers only, without separators: ${text.replace(/\D/g, '')}.`);
@@ -26,10 +63,14 @@ export function readQuantity(typed: string, least: 0 | 1 = 1): number | null | R
 }
 
 /** Boxes × units per box, plus loose units. Null until there are boxes or loose units. */
-export function readBoxes(typed: { boxes: string; perBox: string; loose: string }, least: 0 | 1 = 1): number | null | Refusal {
-  const boxes = readQuantity(typed.boxes, 0);
-  const perBox = readQuantity(typed.perBox);
-  const loose = readQuantity(typed.loose, 0);
+export function readBoxes(
+  typed: { boxes: string; perBox: string; loose: string },
+  scale: Scale,
+  least: 0 | 1 = 1,
+): number | null | Refusal {
+  const boxes = readQuantity(typed.boxes, WHOLE, 0);
+  const perBox = readQuantity(typed.perBox, scale);
+  const loose = readQuantity(typed.loose, scale, 0);
   if (boxes instanceof Refusal) return boxes;
   if (perBox instanceof Refusal) return perBox;
   if (loose instanceof Refusal) return loose;

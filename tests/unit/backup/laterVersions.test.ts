@@ -14,7 +14,7 @@ async function laterApp() {
   vi.resetModules();
   vi.doMock('@/database/migrations', () => ({
     ...migrations,
-    MIGRATIONS: [...migrations.MIGRATIONS, NEXT_MIGRATION],
+    MIGRATIONS: [...migrations.MIGRATIONS, [NEXT_MIGRATION]],
     SCHEMA_VERSION: migrations.SCHEMA_VERSION + 1,
   }));
   vi.doMock('@/config/backup', async (original) => ({ ...(await original()), BACKUP_ROWS_PER_LINE: 2 }));

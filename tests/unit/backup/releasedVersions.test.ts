@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import { expect, test } from 'vitest';
 
-import { openDatabase, SCHEMA_VERSION } from '@/database/migrations';
+import { SCHEMA_VERSION } from '@/database/migrations';
+import { openDatabase } from '@/database/open';
 import { readSettings } from '@/database/stores/settings';
 import { amountsOf } from '@/features/reports/figures';
 import { fakePhotoFolder } from '@/services/photos/fake';
@@ -15,7 +16,7 @@ import { readReport } from '../../support/reports';
 import { openShop } from '../../support/shop';
 
 // One shop, as each released version stored it and backed it up. Users keep such files, so these are never made anew.
-const VERSIONS = Array.from({ length: SCHEMA_VERSION }, (_, index) => index + 1);
+const VERSIONS = [1, 2];
 const fixture = (version, name) => readFileSync(`tests/fixtures/v${version}/${name}`);
 const PHOTO = '6f1c2a52-7d0e-4b8a-9c35-0b1d5e7a9f10.jpg';
 

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
-import { NewerDatabaseError, openDatabase, SCHEMA_VERSION } from '@/database/migrations';
+import { SCHEMA_VERSION } from '@/database/migrations';
+import { NewerDatabaseError, openDatabase } from '@/database/open';
 import { postReceipts, receive } from '@/stock/commands/receive';
 import { ship } from '@/stock/commands/ship';
 import { undo } from '@/stock/commands/undo';

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { foldText } from '@/shared/utils/text';
 import { Refusal } from '@/stock/refusal';
 import { expiryWarning, readExpiryDigits } from '@/stock/rules/expiry';
-import { readBoxes, readQuantity, readUnitCost } from '@/stock/rules/quantity';
+import { readBoxes, readQuantity, readUnitCost, WHOLE } from '@/stock/rules/quantity';
 
 const SEEDED = { seed: 2027 };
 const said = (result) => (result instanceof Refusal ? result.message : result);
@@ -18,7 +18,7 @@ describe('a typed quantity', () => {
     ['999999999', 999_999_999],
     ['', null],
   ])('%j is %j', (typed, qty) => {
-    expect(readQuantity(typed)).toBe(qty);
+    expect(readQuantity(typed, WHOLE)).toBe(qty);
   });
 
   test.each([
@@ -30,14 +30,14 @@ describe('a typed quantity', () => {
     ['1e3', /digits/],
     ['1 2', /digits/],
   ])('%j is refused with its cause', (typed, cause) => {
-    expect(said(readQuantity(typed))).toMatch(cause);
+    expect(said(readQuantity(typed, WHOLE))).toMatch(cause);
   });
 
   test('is never clamped or rounded: whatever is accepted is exactly its digits', () => {
     const keys = fc.string({ unit: fc.constantFrom(...'0123456789 .,-e') });
     fc.assert(
       fc.property(keys, (typed) => {
-        const qty = readQuantity(typed, 0);
+        const qty = readQuantity(typed, WHOLE, 0);
         if (typeof qty === 'number') expect(BigInt(qty)).toBe(BigInt(typed.replaceAll(' ', '')));
       }),
       { ...SEEDED, numRuns: 2000 },
@@ -46,10 +46,10 @@ describe('a typed quantity', () => {
 });
 
 test('boxes × units per box, plus loose units', () => {
-  expect(readBoxes({ boxes: '3', perBox: '12', loose: '5' })).toBe(41);
-  expect(readBoxes({ boxes: '', perBox: '12', loose: '' })).toBeNull();
-  expect(said(readBoxes({ boxes: '3', perBox: '', loose: '5' }))).toMatch(/how many units a box holds/);
-  expect(said(readBoxes({ boxes: '100000', perBox: '100000', loose: '' }))).toMatch(/at most/);
+  expect(readBoxes({ boxes: '3', perBox: '12', loose: '5' }, WHOLE)).toBe(41);
+  expect(readBoxes({ boxes: '', perBox: '12', loose: '' }, WHOLE)).toBeNull();
+  expect(said(readBoxes({ boxes: '3', perBox: '', loose: '5' }, WHOLE))).toMatch(/how many units a box holds/);
+  expect(said(readBoxes({ boxes: '100000', perBox: '100000', loose: '' }, WHOLE))).toMatch(/at most/);
 });
 
 test('a cost takes either decimal mark, and one that reads two ways is refused', () => {

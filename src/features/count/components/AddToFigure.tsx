@@ -9,7 +9,7 @@ import { useSheetGuard } from '@/shared/hooks/useLeaveGuard';
 import { formatNumber } from '@/shared/utils/numbers';
 import { valueOrFault } from '@/stock/refusal';
 import { lotCaption } from '@/stock/rules/lotIdentity';
-import { checkQuantity, readBoxes } from '@/stock/rules/quantity';
+import { checkQuantity, readBoxes, WHOLE } from '@/stock/rules/quantity';
 
 import type { SheetLine } from '../data/sheet.repository';
 
@@ -22,7 +22,7 @@ interface Props {
 /** For a lot that sits in two places: 7 on the shelf + 2 × 12 in the back. */
 export function AddToFigure({ line, onAdd, onClose }: Props) {
   const [draft, setDraft] = useState(emptyBoxes(line.unitsPerBox));
-  const [added, addedFault] = valueOrFault(readBoxes(draft, 0));
+  const [added, addedFault] = valueOrFault(readBoxes(draft, WHOLE, 0));
   const [total, totalFault] = added === null ? [null, null] : valueOrFault(checkQuantity((line.counted ?? 0) + added, 0));
   const fault = addedFault ?? totalFault;
   const close = useSheetGuard(draft.boxes !== '' || draft.loose !== '', onClose);

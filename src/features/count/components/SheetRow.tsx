@@ -12,7 +12,7 @@ import { formatNumber, formatSigned } from '@/shared/utils/numbers';
 import { valueOrFault } from '@/stock/refusal';
 import { movedSince } from '@/stock/rules/count';
 import { lotCaption } from '@/stock/rules/lotIdentity';
-import { readQuantity } from '@/stock/rules/quantity';
+import { readQuantity, WHOLE } from '@/stock/rules/quantity';
 
 import type { SheetLine } from '../data/sheet.repository';
 import { DifferencePill } from './DifferencePill';
@@ -45,7 +45,7 @@ export const SheetRow = memo(function SheetRow({ line, index, showItem, unsaved,
   // Keys show at once, ahead of the database. Once the field is left and the stored line has changed, that takes over.
   const [typed, setTyped] = useState<{ text: string; over: SheetLine; editing: boolean } | null>(null);
   const text = typed && (typed.editing || typed.over === line) ? typed.text : (line.unreadable ?? String(line.counted ?? ''));
-  const [counted, fault] = valueOrFault(readQuantity(text, 0));
+  const [counted, fault] = valueOrFault(readQuantity(text, WHOLE, 0));
   const moved = counted === null ? 0 : movedSince(line);
   const name = `${line.itemName}, ${lotCaption(line)}`;
 

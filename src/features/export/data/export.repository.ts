@@ -1,16 +1,10 @@
+import type { ExportTable, ExportValue } from '@/features/import/workbookBytes';
 import { EXPORT_PAGE_ITEMS } from '@/config/import';
 import type { Sql } from '@/database/connection';
 import { FEFO_ORDER } from '@/database/stores/lots';
 import type { OnProgress } from '@/stock/import/steps';
 
 export type ExportKind = 'items' | 'stock';
-export type ExportValue = string | number | null;
-
-export interface ExportTable {
-  /** The headings that import reads. */
-  headings: string[];
-  rows: ExportValue[][];
-}
 
 const ITEM_COLUMNS = {
   name: 'i.name',

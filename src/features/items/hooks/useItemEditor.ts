@@ -63,9 +63,12 @@ export function useItemEditor(item: Item | null) {
     setErrors('errors' in reading ? reading.errors : {});
     if ('errors' in reading) throw new Error(Object.values(reading.errors)[0]);
     if (!(await unitMayBe(reading.details.unit))) return;
-    const itemId = await saveItem(ledger, item, { ...reading.details, lotTracking: draft.lotTracking }, draft.photo).catch(
-      markField,
-    );
+    const itemId = await saveItem(
+      ledger,
+      item,
+      { ...reading.details, fractional: false, lotTracking: draft.lotTracking },
+      draft.photo,
+    ).catch(markField);
     release();
     if (!item) return router.replace({ pathname: '/receive', params: { itemId, lotNo, expiry, source, memo } });
     const lot = await blankLotToName(item);

@@ -6,7 +6,7 @@ import { Field, FieldError } from '@/shared/components/Field';
 import { Cluster, Column } from '@/shared/components/layout';
 import { Txt } from '@/shared/components/Txt';
 import { formatNumber } from '@/shared/utils/numbers';
-import { readBoxes, readQuantity } from '@/stock/rules/quantity';
+import { readBoxes, readQuantity, WHOLE } from '@/stock/rules/quantity';
 import type { Item } from '@/stock/types';
 
 import { BoxFields, emptyBoxes, type BoxDraft } from './BoxFields';
@@ -18,7 +18,7 @@ export interface QuantityDraft {
 }
 
 export function readQuantityDraft({ qty, boxes }: QuantityDraft, least: 0 | 1 = 1) {
-  return boxes ? readBoxes(boxes, least) : readQuantity(qty, least);
+  return boxes ? readBoxes(boxes, WHOLE, least) : readQuantity(qty, WHOLE, least);
 }
 
 interface Props {

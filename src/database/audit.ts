@@ -1,4 +1,4 @@
-import type { Sql } from '@/database/connection';
+import type { Sql } from './connection';
 
 // One pass over the movements in their stored order. Summing lot by lot would jump all over the file.
 const SUM_MOVEMENTS = `
@@ -30,11 +30,15 @@ const FAULTS: Record<string, string> = {
   'the settings are missing': 'SELECT 1 WHERE NOT EXISTS (SELECT 1 FROM settings)',
 };
 
-/** The first rule that a database loaded without triggers breaks, or null. Run it once on a connection. */
+/** The first rule that the database breaks, or null. For rows that were written with triggers or foreign keys off. */
 export async function findFault(sql: Sql): Promise<string | null> {
   await sql.script(SUM_MOVEMENTS);
-  for (const [fault, query] of Object.entries(FAULTS)) {
-    if (await sql.first(`${query} LIMIT 1`)) return fault;
+  try {
+    for (const [fault, query] of Object.entries(FAULTS)) {
+      if (await sql.first(`${query} LIMIT 1`)) return fault;
+    }
+    return null;
+  } finally {
+    await sql.script('DROP TABLE IF EXISTS temp.lot_sums');
   }
-  return null;
 }

@@ -4,7 +4,7 @@ import { CountButton } from '@/features/count/components/CountButton';
 import { LastCountedRow } from '@/features/count/components/LastCountedRow';
 import { HistoryList } from '@/features/history/components/HistoryList';
 import { MoveButtons } from '@/features/items/components/MoveButtons';
-import { Pending } from '@/features/shell/Pending';
+import { Pending } from '@/shared/components/Pending';
 import { useRead } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';
 import { Card, Cluster } from '@/shared/components/layout';
@@ -15,9 +15,9 @@ import { formatDay, localDay } from '@/shared/utils/day';
 import { isBlankLot, lotCaption, lotName } from '@/stock/rules/lotIdentity';
 import type { Item, Lot } from '@/stock/types';
 
-import { LotRow } from './components/LotRow';
-import { readPredecessors, readSuccessor } from './data/lots.repository';
-import { useLotParam } from './hooks/useLotParam';
+import { LotRow } from '@/features/lots/components/LotRow';
+import { readPredecessors, readSuccessor } from '@/features/lots/data/lots.repository';
+import { useLotParam } from '@/features/lots/hooks/useLotParam';
 
 const LOOK = { hue: 'sky', icon: 'tag-outline', title: 'Lot' } as const;
 

@@ -5,7 +5,7 @@ import { CountButton } from '@/features/count/components/CountButton';
 import { HistoryList } from '@/features/history/components/HistoryList';
 import { LotRow } from '@/features/lots/components/LotRow';
 import { readLot, readSuccessor } from '@/features/lots/data/lots.repository';
-import { Pending, type ScreenLook } from '@/features/shell/Pending';
+import { Pending, type ScreenLook } from '@/shared/components/Pending';
 import { useToday } from '@/providers/CalendarProvider';
 import { useLedger } from '@/providers/LedgerProvider';
 import { useRead } from '@/providers/reads';
@@ -23,8 +23,8 @@ import { bringBackItem } from '@/stock/commands/items';
 import { found } from '@/stock/refusal';
 
 import { ItemSummary } from './components/ItemSummary';
-import { MoveButtons } from './components/MoveButtons';
-import { readItemStock } from './data/items.repository';
+import { MoveButtons } from '@/features/items/components/MoveButtons';
+import { readItemStock } from '@/features/items/data/items.repository';
 
 const LOOK: ScreenLook = { hue: 'sky', icon: 'package-variant-closed', title: 'Item' };
 const LOTS_AT_FIRST = 6;

@@ -6,8 +6,8 @@ import { SPACE } from '@/shared/constants/theme';
 import { formatNumber } from '@/shared/utils/numbers';
 import { isLow } from '@/stock/rules/safetyStock';
 
-import type { ListedItem } from '../data/items.repository';
-import { ItemPhoto } from './ItemPhoto';
+import type { ListedItem } from '@/features/items/data/items.repository';
+import { ItemPhoto } from '@/features/items/components/ItemPhoto';
 
 /** A longer name may be cut short in the header. */
 const HEADER_NAME_LENGTH = 36;

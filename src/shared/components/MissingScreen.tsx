@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
-import { Button } from '@/shared/components/Button';
-import { Screen } from '@/shared/components/Screen';
-import { Blank } from '@/shared/components/states';
+import { Button } from './Button';
+import { Screen } from './Screen';
+import { Blank } from './states';
 
 /** Where a stale link ends. */
 export function MissingScreen({ what = 'page' }: { what?: string }) {

@@ -1,5 +1,5 @@
-import { Screen, type ScreenProps } from '@/shared/components/Screen';
-import { Busy } from '@/shared/components/states';
+import { Screen, type ScreenProps } from './Screen';
+import { Busy } from './states';
 
 import { MissingScreen } from './MissingScreen';
 

@@ -5,8 +5,15 @@ import { ROWS_PER_STEP } from '@/config/import';
 import { required } from '@/shared/utils/errors';
 import type { OnProgress } from '@/stock/import/steps';
 
-import type { ExportTable, ExportValue } from './data/export.repository';
 import { zipWriter } from './zipWriter';
+
+export type ExportValue = string | number | null;
+
+export interface ExportTable {
+  /** The headings that import reads. */
+  headings: string[];
+  rows: ExportValue[][];
+}
 
 // SheetJS writes a workbook in one call, during which the screen stands still. So it writes a small one for each slice
 // of the rows, and their rows and strings are joined here.
