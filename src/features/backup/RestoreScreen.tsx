@@ -8,7 +8,7 @@ import { files } from '@/services/files/files';
 import { Button } from '@/shared/components/Button';
 import { confirm } from '@/shared/components/dialog';
 import { Card } from '@/shared/components/layout';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 import { Screen } from '@/shared/components/Screen';
 import { Blank, Progress } from '@/shared/components/states';
 import { toast } from '@/shared/components/toast';
@@ -69,7 +69,7 @@ export function RestoreScreen() {
     case 'choose':
       return (
         <Screen {...screen} footer={<Button label="Choose backup" icon="folder-open-outline" onPress={chooseFile} />}>
-          {state.refusal ? <Notice tone="danger" message={state.refusal} detail={UNCHANGED} /> : null}
+          {state.refusal ? <Callout tone="danger" message={state.refusal} detail={UNCHANGED} /> : null}
           <Blank
             icon="backup-restore"
             title="Choose a .zaego file"

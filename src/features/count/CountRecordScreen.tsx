@@ -8,7 +8,7 @@ import { usePages, useRead } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';
 import { ChipChoice } from '@/shared/components/Chip';
 import { Cluster } from '@/shared/components/layout';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 import { PagedList } from '@/shared/components/PagedList';
 import { Screen } from '@/shared/components/Screen';
 import { Blank } from '@/shared/components/states';
@@ -84,7 +84,7 @@ function RecordPage({ record }: { record: CountRecord }) {
         header={
           <>
             {record.undoneBy !== null && (
-              <Notice tone="neutral" icon="undo" message="This count was undone. Its differences no longer apply." />
+              <Callout tone="neutral" icon="undo" message="This count was undone. Its differences no longer apply." />
             )}
             <SummaryStrip
               figures={[

@@ -5,7 +5,7 @@ import { useToday } from '@/providers/CalendarProvider';
 import { useBookingKey, useLedger } from '@/providers/LedgerProvider';
 import { useRead } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 import { PagedList } from '@/shared/components/PagedList';
 import { Screen } from '@/shared/components/Screen';
 import { Blank } from '@/shared/components/states';
@@ -41,7 +41,7 @@ export function WriteOffExpiredScreen() {
       <PagedList
         rows={lots}
         header={
-          reviewed.length > 0 && <Notice tone="warning" message="Each of these lots is set to 0, and booked as expired waste." />
+          reviewed.length > 0 && <Callout tone="warning" message="Each of these lots is set to 0, and booked as expired waste." />
         }
         keyOf={(lot) => lot.id}
         renderRow={(lot) => <LotRow lot={lot} itemName={lot.itemName} unit={lot.unit} />}

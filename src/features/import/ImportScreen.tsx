@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useLedger } from '@/providers/LedgerProvider';
 import { files } from '@/services/files/files';
 import { Button } from '@/shared/components/Button';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 import { Blank } from '@/shared/components/states';
 import { useParams } from '@/shared/hooks/useParams';
 import { useTransferStore } from '@/store/transfer.store';
@@ -32,7 +32,7 @@ export function ImportScreen() {
         <ImportFrame
           subtitle="Items or receipts from a spreadsheet"
           footer={<Button label="Choose file" icon="folder-open-outline" onPress={chooseFile} />}>
-          {state.refusal ? <Notice tone="danger" message={state.refusal} detail="Nothing was imported." /> : null}
+          {state.refusal ? <Callout tone="danger" message={state.refusal} detail="Nothing was imported." /> : null}
           <ColumnGuide />
         </ImportFrame>
       );

@@ -8,7 +8,7 @@ import { Pending } from '@/shared/components/Pending';
 import { useRead } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';
 import { Card, Cluster } from '@/shared/components/layout';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 import { Row } from '@/shared/components/Row';
 import { Screen } from '@/shared/components/Screen';
 import { formatDay, localDay } from '@/shared/utils/day';
@@ -52,17 +52,17 @@ function LotPage({ lot, item }: { lot: Lot; item: Item }) {
           />
         </Card>
         {related && lot.mergedInto !== null && (
-          <Notice icon="call-merge" message={`Merged into ${lotCaption(related.successor)}.`}>
+          <Callout icon="call-merge" message={`Merged into ${lotCaption(related.successor)}.`}>
             <Button
               compact
               variant="secondary"
               label={`Open ${lotName(related.successor)}`}
               onPress={() => router.push(`/lot/${related.successor.id}`)}
             />
-          </Notice>
+          </Callout>
         )}
         {related?.predecessors.map((earlier) => (
-          <Notice
+          <Callout
             key={earlier.id}
             icon="call-merge"
             message={`Took over ${lotCaption(earlier)}.`}
@@ -73,7 +73,7 @@ function LotPage({ lot, item }: { lot: Lot; item: Item }) {
               label={`Trace ${lotName(earlier)}`}
               onPress={() => router.push(`/lot/${earlier.id}`)}
             />
-          </Notice>
+          </Callout>
         ))}
         {inUse && (
           <Cluster>

@@ -2,7 +2,7 @@ import { itemStore } from '@/database/stores/items';
 import { useLedger } from '@/providers/LedgerProvider';
 import { Button } from '@/shared/components/Button';
 import { ask, attempt } from '@/shared/components/dialog';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 import { toast } from '@/shared/components/toast';
 import { removeSamples } from '@/stock/commands/samples';
 import type { Item } from '@/stock/types';
@@ -39,8 +39,8 @@ export function SampleBanner() {
       toast('The sample data was removed.');
     });
   return (
-    <Notice icon="flask-outline" message="You are looking at sample stock.">
+    <Callout icon="flask-outline" message="You are looking at sample stock.">
       <Button compact variant="secondary" label="Remove sample data" onPress={remove} />
-    </Notice>
+    </Callout>
   );
 }

@@ -10,7 +10,7 @@ import { goBack } from '../utils/navigation';
 import { Banner, type BannerProps } from './Banner';
 import { Footer } from './Footer';
 import { KeyboardRoom } from './KeyboardRoom';
-import { Notice } from './Notice';
+import { Callout } from './Callout';
 import { ToastSlot } from './toast';
 
 export interface ScreenProps extends BannerProps {
@@ -59,7 +59,7 @@ export function Screen({ hue, tab, list, toolbar, footer, error, children, onBac
           <MaxTextScale value={TEXT_SCALE.pinned}>{focused && <ToastSlot />}</MaxTextScale>
           {footer || error ? (
             <Footer inView={focused} style={[pageStyles.content, styles.footer]}>
-              {error ? <Notice tone="danger" message={error} /> : null}
+              {error ? <Callout tone="danger" message={error} /> : null}
               {footer}
             </Footer>
           ) : null}

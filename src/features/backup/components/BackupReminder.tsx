@@ -4,7 +4,7 @@ import { BACKUP_REMINDER_DAYS } from '@/config/backup';
 import { useSettings, useToday } from '@/providers/CalendarProvider';
 import { useRead } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 
 import { readBackupOverdue } from '../data/backup.repository';
 import { lastBackupWords } from './BackupSettings';
@@ -17,13 +17,13 @@ export function BackupReminder() {
   const [backingUp, setBackingUp] = useState(false);
   if (!overdue && !backingUp) return null;
   return (
-    <Notice
+    <Callout
       tone="warning"
       icon="content-save-alert-outline"
       message={`Changes from ${BACKUP_REMINDER_DAYS} or more days ago are still only on this phone`}
       detail={lastBackupWords(lastBackupAt)}>
       <Button label="Create backup" variant="secondary" compact onPress={() => setBackingUp(true)} />
       {backingUp && <BackupSheet onClose={() => setBackingUp(false)} />}
-    </Notice>
+    </Callout>
   );
 }

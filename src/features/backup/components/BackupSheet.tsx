@@ -1,7 +1,7 @@
 import { changeSettings } from '@/database/stores/settings';
 import { useLedger } from '@/providers/LedgerProvider';
 import { Button } from '@/shared/components/Button';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 import { Sheet } from '@/shared/components/Sheet';
 import { Progress } from '@/shared/components/states';
 import { toast } from '@/shared/components/toast';
@@ -30,7 +30,7 @@ export function BackupSheet({ onClose }: { onClose(): void }) {
     case 'failed':
       return (
         <Sheet title="No backup was made" onClose={onClose} footer={<Button label="Try again" onPress={backup.again} />}>
-          <Notice tone="danger" message={backup.cause} />
+          <Callout tone="danger" message={backup.cause} />
         </Sheet>
       );
     case 'shared':
@@ -46,7 +46,7 @@ export function BackupSheet({ onClose }: { onClose(): void }) {
           }>
           <Txt variant="strong">{backup.name}</Txt>
           <Txt>Keep it away from this phone, in your mail or cloud drive. Anyone who has the file can read your stock.</Txt>
-          {record.error ? <Notice tone="danger" message={record.error} /> : null}
+          {record.error ? <Callout tone="danger" message={record.error} /> : null}
         </Sheet>
       );
   }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Button } from '@/shared/components/Button';
 import { FigureTable } from '@/shared/components/FigureTable';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 import { Busy } from '@/shared/components/states';
 import { formatInstant } from '@/shared/utils/day';
 import { formatNumber } from '@/shared/utils/numbers';
@@ -27,7 +27,7 @@ export function RestoreReview({ backup, present }: { backup: StagedBackup; prese
   const { lastEntryAt } = present;
   return (
     <>
-      <Notice
+      <Callout
         tone="good"
         message={`Backup of ${formatInstant(backup.createdAt)}`}
         detail="It is complete, and its figures add up."
@@ -38,7 +38,7 @@ export function RestoreReview({ backup, present }: { backup: StagedBackup; prese
         rows={LINES.map(([label, total]) => [label, formatNumber(backup.totals[total]), formatNumber(present[total])])}
       />
       {!holdsNothing(present) && (
-        <Notice
+        <Callout
           tone="warning"
           message="Restoring replaces everything on this phone."
           detail={
@@ -47,7 +47,7 @@ export function RestoreReview({ backup, present }: { backup: StagedBackup; prese
               : undefined
           }>
           <Button label="Back up this phone first" variant="secondary" compact onPress={() => setBackingUp(true)} />
-        </Notice>
+        </Callout>
       )}
       {backingUp && <BackupSheet onClose={() => setBackingUp(false)} />}
     </>

@@ -14,7 +14,7 @@ import { useRead } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';
 import { ask } from '@/shared/components/dialog';
 import { Cluster } from '@/shared/components/layout';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 import { Sheet } from '@/shared/components/Sheet';
 import { toast } from '@/shared/components/toast';
 import { Txt } from '@/shared/components/Txt';
@@ -75,7 +75,7 @@ export function FoundLot({ start, onCounted, onClose }: Props) {
 
   const footer = item && (
     <>
-      {add.error && <Notice tone="danger" message={add.error} />}
+      {add.error && <Callout tone="danger" message={add.error} />}
       {expiry !== undefined && matches && (
         <Txt variant="label" centered>
           {matches.exact

@@ -1,5 +1,5 @@
 import { Card } from '@/shared/components/layout';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 import { SummaryStrip } from '@/shared/components/SummaryStrip';
 import { Toggle } from '@/shared/components/Toggle';
 import { countOf, formatNumber } from '@/shared/utils/numbers';
@@ -28,7 +28,7 @@ export function ReviewSummary({ facts, view, zeroing, onZeroing }: Props) {
       />
       <Totals results={view.results} />
       {recomputedLots > 0 && (
-        <Notice
+        <Callout
           tone="warning"
           message={`${countOf(recomputedLots, 'lot')} moved after the count began, and before you counted.`}
           detail="Differences are worked out against the book as it is now."

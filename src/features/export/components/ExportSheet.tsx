@@ -4,7 +4,7 @@ import { showingProgress } from '@/features/import/progress';
 import { useLedger } from '@/providers/LedgerProvider';
 import { files } from '@/services/files/files';
 import { Button } from '@/shared/components/Button';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 import { Sheet } from '@/shared/components/Sheet';
 import { Progress } from '@/shared/components/states';
 import { messageOf } from '@/shared/utils/errors';
@@ -39,7 +39,7 @@ export function ExportSheet({ what, title, onClose }: { what: ExportKind; title:
     </Sheet>
   ) : (
     <Sheet title="Not exported" onClose={onClose} footer={<Button label="OK" onPress={onClose} />}>
-      <Notice tone="danger" message={cause} />
+      <Callout tone="danger" message={cause} />
     </Sheet>
   );
 }

@@ -5,7 +5,7 @@ import { useRead } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';
 import { ChipChoice } from '@/shared/components/Chip';
 import { Card } from '@/shared/components/layout';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 import { PagedList } from '@/shared/components/PagedList';
 import { SummaryStrip } from '@/shared/components/SummaryStrip';
 import { Toggle } from '@/shared/components/Toggle';
@@ -58,12 +58,12 @@ export function ImportPreview({ open, keepDetails, onKeepDetails, onApply, error
   const canFilter = tally.error > 0 && tally.error < rows.length;
   const header = (
     <>
-      <Notice message={kind.message} detail={[kind.detail, ...list.notes].join('\n')}>
+      <Callout message={kind.message} detail={[kind.detail, ...list.notes].join('\n')}>
         {askAgain && <Button compact variant="secondary" label="Change my answer" onPress={askAgain} />}
-      </Notice>
+      </Callout>
       <SummaryStrip figures={figuresOf(tally)} />
       {tally.repeats > 0 && (
-        <Notice tone="warning" message={repeatWords(receiptsOf(rows))} detail="Apply asks whether to leave them out." />
+        <Callout tone="warning" message={repeatWords(receiptsOf(rows))} detail="Apply asks whether to leave them out." />
       )}
       {list.kind === 'RECEIPTS' && (keepDetails || tally.changedItems > 0) && (
         <Card>

@@ -3,7 +3,7 @@ import { useUndo } from '@/features/history/hooks/useUndo';
 import { useRead } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';
 import { SectionTitle } from '@/shared/components/layout';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 import { PagedList } from '@/shared/components/PagedList';
 import { goBack } from '@/shared/utils/navigation';
 import { countOf } from '@/shared/utils/numbers';
@@ -21,16 +21,16 @@ export function ImportSummary({ title, outcome: { rows, operationId } }: { title
   const header = (
     <>
       {operation?.undoneBy ? (
-        <Notice
+        <Callout
           icon="undo"
           tone="neutral"
           message="Receipts taken back"
           detail="Items that the list added or updated stay as they are."
         />
       ) : (
-        <Notice tone="good" message={`Imported ${countOf(tally.good, 'row')}`} detail={outcomeWords(tally)} />
+        <Callout tone="good" message={`Imported ${countOf(tally.good, 'row')}`} detail={outcomeWords(tally)} />
       )}
-      {tally.leftOut > 0 && <Notice tone="neutral" message={`${countOf(tally.leftOut, 'row')} left out`} />}
+      {tally.leftOut > 0 && <Callout tone="neutral" message={`${countOf(tally.leftOut, 'row')} left out`} />}
       {tally.error > 0 && <SectionTitle>{`${countOf(tally.error, 'row')} to mend and import again`}</SectionTitle>}
     </>
   );

@@ -1,5 +1,5 @@
 import { Card, Column, Line } from '@/shared/components/layout';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 import { SummaryStrip } from '@/shared/components/SummaryStrip';
 import { Txt } from '@/shared/components/Txt';
 import { SPACE } from '@/shared/constants/theme';
@@ -31,9 +31,9 @@ export function ItemSummary({ item }: { item: ListedItem }) {
           { label: 'Safety', value: formatNumber(item.safetyStock) },
         ]}
       />
-      {item.archived && <Notice tone="neutral" message="This item is archived. Its history is kept." />}
+      {item.archived && <Callout tone="neutral" message="This item is archived. Its history is kept." />}
       {isLow(item) && (
-        <Notice tone="warning" message={`${formatNumber(item.safetyStock - item.onHand)} ${item.unit} below safety stock.`} />
+        <Callout tone="warning" message={`${formatNumber(item.safetyStock - item.onHand)} ${item.unit} below safety stock.`} />
       )}
       {(facts.length > 0 || item.photo || item.note || item.name.length > HEADER_NAME_LENGTH) && (
         <Card>

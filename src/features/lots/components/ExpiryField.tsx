@@ -6,7 +6,7 @@ import { useRead } from '@/providers/reads';
 import { Chip } from '@/shared/components/Chip';
 import { Field } from '@/shared/components/Field';
 import { Cluster, Column } from '@/shared/components/layout';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 import { Txt } from '@/shared/components/Txt';
 import { WhenPicker } from '@/shared/components/WhenPicker';
 import { formatDay } from '@/shared/utils/day';
@@ -73,7 +73,7 @@ export function ExpiryField({ itemId, value, onChange, onDone, ref }: Props) {
           <ExpiryPill expiry={expiry} />
         </Cluster>
       ) : null}
-      {warning ? <Notice tone="warning" message={warning} /> : null}
+      {warning ? <Callout tone="warning" message={warning} /> : null}
       <Cluster role="radiogroup" aria-label="Recent expiries">
         {[null, ...recent].map((choice) => (
           <Chip

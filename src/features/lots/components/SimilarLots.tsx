@@ -1,5 +1,5 @@
 import { Button } from '@/shared/components/Button';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 import { lotCaption } from '@/stock/rules/lotIdentity';
 import type { Lot } from '@/stock/types';
 
@@ -9,7 +9,7 @@ import type { IdentityDraft } from './LotIdentityFields';
 /** Lots that the typed one may be a slip for, each one tap from being used. */
 export function SimilarLots({ lots = [], onUse }: { lots?: readonly Lot[]; onUse(identity: IdentityDraft): void }) {
   return lots.map((lot) => (
-    <Notice key={lot.id} tone="warning" message={`A similar lot is in stock: ${lotCaption(lot)}.`}>
+    <Callout key={lot.id} tone="warning" message={`A similar lot is in stock: ${lotCaption(lot)}.`}>
       <Button
         compact
         variant="secondary"
@@ -17,6 +17,6 @@ export function SimilarLots({ lots = [], onUse }: { lots?: readonly Lot[]; onUse
         spoken={`Use that lot: ${lotCaption(lot)}`}
         onPress={() => onUse({ lotNo: lot.lotNo, expiry: draftOfExpiry(lot.expiry) })}
       />
-    </Notice>
+    </Callout>
   ));
 }

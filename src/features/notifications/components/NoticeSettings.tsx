@@ -8,7 +8,7 @@ import { openSystemSettings } from '@/services/systemSettings';
 import { Button } from '@/shared/components/Button';
 import { attempt } from '@/shared/components/dialog';
 import { Card, Column, Line } from '@/shared/components/layout';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 import { Toggle } from '@/shared/components/Toggle';
 import { Txt } from '@/shared/components/Txt';
 import { WhenPicker } from '@/shared/components/WhenPicker';
@@ -49,14 +49,14 @@ function Hindrance() {
   const { access, fault, syncNow } = useNoticeStatus();
   if (fault) {
     return (
-      <Notice tone="danger" message="Notifications could not be scheduled" detail={fault}>
+      <Callout tone="danger" message="Notifications could not be scheduled" detail={fault}>
         <Button compact variant="secondary" label="Try again" onPress={() => syncNow?.()} />
-      </Notice>
+      </Callout>
     );
   }
   if (access === undefined || access === 'allowed') return null;
   return (
-    <Notice tone="warning" message="Notifications are not allowed" detail="Home and the tabs still show what needs attention.">
+    <Callout tone="warning" message="Notifications are not allowed" detail="Home and the tabs still show what needs attention.">
       {access === 'askable' && (
         <Button
           compact
@@ -70,6 +70,6 @@ function Hindrance() {
         label="Enable in system settings"
         onPress={() => attempt('Settings could not be opened', openSystemSettings)}
       />
-    </Notice>
+    </Callout>
   );
 }

@@ -9,7 +9,7 @@ import { SimilarLots } from '@/features/lots/components/SimilarLots';
 import { ScanFillButton } from '@/features/scan/components/ScanFillButton';
 import { Field } from '@/shared/components/Field';
 import { Card } from '@/shared/components/layout';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 import { Screen } from '@/shared/components/Screen';
 
 import { useReceipt, type ReceiptOptions } from '../hooks/useReceipt';
@@ -46,7 +46,7 @@ export function ReceiptForm(options: ReceiptOptions) {
         </Card>
       )}
       {asksForLot && fromScan && (
-        <Notice icon="barcode-scan" message="Check the scanned lot number and expiry against the pack." />
+        <Callout icon="barcode-scan" message="Check the scanned lot number and expiry against the pack." />
       )}
       <Card>
         {asksForLot && (

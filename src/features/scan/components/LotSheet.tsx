@@ -3,7 +3,7 @@ import type { Href } from 'expo-router';
 import { LotRow } from '@/features/lots/components/LotRow';
 import { Button } from '@/shared/components/Button';
 import { Card, Cluster } from '@/shared/components/layout';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 import { Sheet } from '@/shared/components/Sheet';
 import { lotName } from '@/stock/rules/lotIdentity';
 
@@ -33,7 +33,7 @@ export function LotSheet({ match: { item, lot }, onGo, onClose }: Props) {
       <Card flush>
         <LotRow lot={lot} unit={item.unit} onPress={() => onGo(to.history)} />
       </Card>
-      <Notice
+      <Callout
         icon="lock-outline"
         message={`Locked to ${lotName(lot)}`}
         detail={lot.qty === 0 ? 'It holds no stock, so there is nothing to ship.' : undefined}

@@ -7,7 +7,7 @@ import { Button, IconButton } from '@/shared/components/Button';
 import { attempt } from '@/shared/components/dialog';
 import { Field } from '@/shared/components/Field';
 import { Column } from '@/shared/components/layout';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 import { pageStyles } from '@/shared/components/Screen';
 import { Blank, Busy } from '@/shared/components/states';
 import { SPACE } from '@/shared/constants/theme';
@@ -41,11 +41,11 @@ export function ScanPanel({ active, paused = false, onCode }: Props) {
   const notices = (
     <Column style={[pageStyles.content, styles.notices]}>
       {scanner && held && (
-        <Notice message="This code was just scanned.">
+        <Callout message="This code was just scanned.">
           <Button compact label="Use it again" onPress={() => submit(held)} />
-        </Notice>
+        </Callout>
       )}
-      {reply && <Notice {...reply} />}
+      {reply && <Callout {...reply} />}
     </Column>
   );
   return (

@@ -6,7 +6,7 @@ import { useLedger } from '@/providers/LedgerProvider';
 import { Button } from '@/shared/components/Button';
 import { confirm } from '@/shared/components/dialog';
 import { Card } from '@/shared/components/layout';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 import { Row } from '@/shared/components/Row';
 import { Sheet } from '@/shared/components/Sheet';
 import { toast } from '@/shared/components/toast';
@@ -46,7 +46,7 @@ export function UnknownBarcodeSheet({ match, gtin, onGo, onClose }: Props) {
     }
     onGo(goodsDestination(match, item.id));
   });
-  const failure = adopt.error && <Notice tone="danger" message={adopt.error} />;
+  const failure = adopt.error && <Callout tone="danger" message={adopt.error} />;
 
   if (choosing) {
     return (

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useToday } from '@/providers/CalendarProvider';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/layout';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 import { Toggle } from '@/shared/components/Toggle';
 import { formatNumber } from '@/shared/utils/numbers';
 import { isExpired } from '@/stock/rules/expiry';
@@ -33,7 +33,7 @@ export function ExpiredChoice({
         onChange={(includeExpired) => draft.change({ includeExpired })}
       />
       {draft.includeExpired && (
-        <Notice tone="warning" message="Expired stock is included, and goes out first. Check that it may still be sold." />
+        <Callout tone="warning" message="Expired stock is included, and goes out first. Check that it may still be sold." />
       )}
       {expired && (
         <Button

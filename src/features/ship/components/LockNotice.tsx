@@ -1,6 +1,6 @@
 import { useToday } from '@/providers/CalendarProvider';
 import { Button } from '@/shared/components/Button';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 import { formatExpiry } from '@/stock/rules/expiry';
 import { mayShip } from '@/stock/rules/fefo';
 import { lotName } from '@/stock/rules/lotIdentity';
@@ -16,7 +16,7 @@ export function LockNotice({ shipment: { draft, view }, lots }: { shipment: Ship
   const passedOver = locked && earliest?.expiry && (locked.expiry === null || earliest.expiry < locked.expiry) ? earliest : null;
   const tooSmall = (view.qty ?? 1) > (locked?.qty ?? 0) && lots.some((lot) => lot !== locked);
   return (
-    <Notice
+    <Callout
       icon="lock-outline"
       tone={passedOver || !locked ? 'warning' : undefined}
       message={locked ? `Locked to ${lotName(locked)}.` : 'The scanned lot has no stock left.'}
@@ -31,6 +31,6 @@ export function LockNotice({ shipment: { draft, view }, lots }: { shipment: Ship
           onPress={() => draft.change({ locked: false })}
         />
       )}
-    </Notice>
+    </Callout>
   );
 }

@@ -1,7 +1,7 @@
 import { Button } from '@/shared/components/Button';
 import { useCramped } from '@/shared/components/KeyboardRoom';
 import { Column, Line } from '@/shared/components/layout';
-import { Notice } from '@/shared/components/Notice';
+import { Callout } from '@/shared/components/Callout';
 import { Txt } from '@/shared/components/Txt';
 import { countOf, formatNumber, sumOf } from '@/shared/utils/numbers';
 import { lotName } from '@/stock/rules/lotIdentity';
@@ -27,7 +27,7 @@ export function ShipFooter({ shipment: { draft, view, confirm } }: { shipment: S
   return (
     <>
       {refusal && (
-        <Notice
+        <Callout
           tone="danger"
           message={refusal.message}
           detail={leftOut ? `${formatNumber(expiredQty)} more expired, and left out.` : undefined}

@@ -24,7 +24,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Notice({ message, detail, tone, icon, children }: Props) {
+export function Callout({ message, detail, tone, icon, children }: Props) {
   const { ink, soft } = useTint(tone);
   return (
     <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={[styles.notice, { backgroundColor: soft }]}>
