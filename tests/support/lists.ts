@@ -14,7 +14,7 @@ export async function listOf(content, answers = {}) {
 
 /** Each row's values, or its error. */
 export const rowsOf = async (content, answers = {}) =>
-  (await listOf(content, answers)).rows.map((row) => row.values ?? row.error);
+  (await listOf(content, answers)).rows.map((row) => row.faults?.[0].message ?? row.values);
 
 export const importInto = async (shop, content, options = {}) =>
   importList(shop.ledger, { list: await listOf(content), source: 'FILE', ...options });

@@ -33,7 +33,7 @@ function sendButtons(transfer: Transfer): HTMLElement[] {
 function listView(list: ReadList): HTMLElement[] {
   const transfer = transferOf(list);
   const bad = list.rows.length - transfer.rows.length;
-  const undated = list.rows.flatMap((row) => ('values' in row && row.values.qty && !('expiry' in row.values) ? row.line : []));
+  const undated = list.rows.flatMap((row) => (row.values.qty && !('expiry' in row.values) ? row.line : []));
   const { message, detail } = kindWords(list);
   const undatedWords = `No expiry on ${countOf(undated.length, 'row')}, first row ${undated[0]}. The phone takes that only for an item with lot tracking off. Give a date, or write “none”.`;
   return [

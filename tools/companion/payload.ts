@@ -6,11 +6,11 @@ import { Refusal } from '@/stock/refusal';
 import type { Transfer, TransferPart } from '@/store/transfer.store';
 
 /** A list's good rows. Opening stock keeps its `onHand` heading, so that the phone does not take it for a delivery. */
-export function transferOf({ kind, opening, rows }: ImportList): Transfer {
-  const good = rows.flatMap((row) => ('values' in row ? [row.values] : []));
+export function transferOf({ kind, rows }: ImportList): Transfer {
+  const good = rows.flatMap((row) => (row.faults ? [] : [row.values]));
   return {
-    kind: kind === 'ITEMS' ? 'items' : 'receipts',
-    rows: good.map(({ qty, ...rest }) => (qty === undefined ? rest : { ...rest, [opening ? 'onHand' : 'qty']: qty })),
+    kind: kind === 'items' ? 'items' : 'receipts',
+    rows: good.map(({ qty, ...rest }) => (qty === undefined ? rest : { ...rest, [kind === 'opening' ? 'onHand' : 'qty']: qty })),
   };
 }
 

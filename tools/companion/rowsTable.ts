@@ -13,15 +13,21 @@ function cellText(values: RowValues, field: keyof RowValues): string {
 
 /** The rows as they were understood, bad ones first. */
 export function rowsTable(rows: readonly ImportRow[]): HTMLElement {
-  const fields = FIELDS.filter((field) => field === 'name' || rows.some((row) => 'values' in row && field in row.values));
-  const shown = [...rows.filter((row) => 'error' in row), ...rows.filter((row) => 'values' in row)].slice(0, SHOWN_ROWS);
+  const fields = FIELDS.filter((field) => field === 'name' || rows.some((row) => field in row.values));
+  const shown = [...rows.filter((row) => row.faults), ...rows.filter((row) => !row.faults)].slice(0, SHOWN_ROWS);
   const body = shown.map((row) =>
     element(
       'tr',
-      { className: 'error' in row ? 'danger' : '' },
+      { className: row.faults ? 'danger' : '' },
       element('th', { scope: 'row' }, String(row.line)),
-      ...('error' in row
-        ? [element('td', { colSpan: fields.length }, [row.label, row.error].filter(Boolean).join(' — '))]
+      ...(row.faults
+        ? [
+            element(
+              'td',
+              { colSpan: fields.length },
+              [row.label, ...row.faults.map((fault) => fault.message)].filter(Boolean).join(' — '),
+            ),
+          ]
         : fields.map((field) => element('td', {}, cellText(row.values, field)))),
     ),
   );

@@ -39,7 +39,7 @@ export function importStore(sql: Sql): ImportStore {
     addBatch: ({ uuid, kind, source, rowsOk, rowsError, at, operationId }) =>
       sql.run(
         'INSERT INTO import_batches (uuid, kind, source, rows_ok, rows_error, at, operation_id) VALUES (?, ?, ?, ?, ?, ?, ?)',
-        ...[uuid, kind, source, rowsOk, rowsError, at, operationId],
+        ...[uuid, kind === 'items' ? 'ITEMS' : 'RECEIPTS', source, rowsOk, rowsError, at, operationId],
       ),
   };
 }

@@ -6,11 +6,11 @@ import { FIELD_NAMES, type ImportList, type ItemValues } from '@/stock/import/ty
 import { formatExpiry } from '@/stock/rules/expiry';
 import { lotName } from '@/stock/rules/lotIdentity';
 
-export function kindWords({ kind, opening }: Omit<ImportList, 'rows'>): { message: string; detail: string } {
-  if (kind === 'ITEMS') {
+export function kindWords({ kind }: Omit<ImportList, 'rows'>): { message: string; detail: string } {
+  if (kind === 'items') {
     return { message: 'Item list', detail: 'It has no quantity column, so it adds and updates items and books no stock.' };
   }
-  return opening
+  return kind === 'opening'
     ? { message: 'Opening stock', detail: 'Its quantities are stock on hand. They are never added to an item that has history.' }
     : { message: 'Receiving list', detail: 'It has a quantity column, so each row is booked as a receipt.' };
 }

@@ -61,7 +61,7 @@ function receiptFor(
 }
 
 function planRow(row: ImportRow, catalogue: Catalogue, closedItems: ReadonlySet<number>): PlannedRow {
-  if ('error' in row) return unused(row, 'error', row.error);
+  if (row.faults) return unused(row, 'error', row.faults.map((fault) => fault.message).join(' '));
   const step = catalogue.stepFor(row.values);
   if (step instanceof Refusal) return unused(row, 'error', step.message);
   if (closedItems.has(step.item.id)) return unused(row, 'leftOut', 'This item has history, so opening stock is not added to it.');
@@ -104,9 +104,9 @@ export async function planImport(
 ): Promise<PlannedRow[]> {
   const stored = await itemsMeantBy(
     repository,
-    list.rows.flatMap((row) => ('values' in row ? row.values : [])),
+    list.rows.map((row) => row.values),
   );
-  const closedItems = new Set(list.opening ? await repository.imports.withHistory(stored.map((item) => item.id)) : []);
+  const closedItems = new Set(list.kind === 'opening' ? await repository.imports.withHistory(stored.map((item) => item.id)) : []);
   const dropped = new Map<number, UnusedRow>();
   // A dropped row must not change its item either, so the rest are planned again without it.
   for (;;) {

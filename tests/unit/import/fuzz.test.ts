@@ -69,7 +69,7 @@ test('however a list is saved, it reads as written or asks, and the true answer 
         expect(answers).not.toHaveProperty(list.id);
         answers[list.id] = truth[list.id];
       }
-      expect(list.rows.map((row) => row.values ?? row.error)).toEqual(rows);
+      expect(list.rows.map((row) => row.faults?.[0].message ?? row.values)).toEqual(rows);
     }),
     { seed: 1, numRuns: 400 },
   );

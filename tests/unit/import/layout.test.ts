@@ -49,7 +49,7 @@ test('rows keep the numbers that the spreadsheet shows, and the notes say what w
 
 test('without a column of units it is an item list, which says that it ignores lots', async () => {
   expect(await listOf('name,lot,Quantity (cases)\nMiso,L1,3')).toMatchObject({
-    kind: 'ITEMS',
+    kind: 'items',
     rows: [{ values: { name: 'Miso' } }],
     notes: ['2 columns ignored: “lot”, “Quantity (cases)”.'],
   });

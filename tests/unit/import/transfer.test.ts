@@ -92,7 +92,7 @@ test.each(['qty', 'onHand'])("the tool's file holds the good rows of a %s list, 
     `name;sku;lot;expiry;${heading};unitCost\n김치;007;1E5;31.12.2027;1.200;1,125\nTotal;;;none;1;0,5\nBad;;;x;1;`,
   );
   const text = fileText(transferOf(list));
-  expect(await listOf(text)).toMatchObject({ kind: 'RECEIPTS', opening: heading === 'onHand' });
+  expect(await listOf(text)).toMatchObject({ kind: heading === 'onHand' ? 'opening' : 'in' });
   expect(await rowsOf(text)).toEqual([
     { name: '김치', sku: '007', lotNo: '1E5', expiry: '2027-12-31', qty: 1200, unitCost: 1.125 },
     { name: 'Total', expiry: null, qty: 1, unitCost: 0.5 },

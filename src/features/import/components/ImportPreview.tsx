@@ -65,7 +65,7 @@ export function ImportPreview({ open, keepDetails, onKeepDetails, onApply, error
       {tally.repeats > 0 && (
         <Callout tone="warning" message={repeatWords(receiptsOf(rows))} detail="Apply asks whether to leave them out." />
       )}
-      {list.kind === 'RECEIPTS' && (keepDetails || tally.changedItems > 0) && (
+      {list.kind !== 'items' && (keepDetails || tally.changedItems > 0) && (
         <Card>
           <Toggle
             label="Update item details"

@@ -3,7 +3,7 @@ import { FIELD_NAMES, type RowValues } from '@/stock/import/types';
 
 import { Question, type Answers } from './types';
 
-export type Field = keyof RowValues;
+export type Field = Exclude<keyof RowValues, 'fractional' | 'category' | 'cases' | 'party' | 'reference' | 'day'>;
 
 /** Where each field is among a row's cells. */
 export type Columns = Partial<Record<Field, number>>;

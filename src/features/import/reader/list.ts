@@ -36,9 +36,9 @@ function ignoredColumns({ headings, rows, separator }: Table, columns: Columns):
 }
 
 function columnsOf({ headings, kind }: Table, answers: Answers) {
-  const quantity = findColumns(headings, kind === 'ITEMS' ? [] : ['qty'], answers);
+  const quantity = findColumns(headings, kind === 'items' ? [] : ['qty'], answers);
   if (quantity instanceof Question) return quantity;
-  const receiving = kind === 'RECEIPTS' || quantity.qty !== undefined;
+  const receiving = kind === 'in' || quantity.qty !== undefined;
   const columns = findColumns(headings, receiving ? FIELDS : FIELDS.filter((field) => !RECEIPT_FIELDS.includes(field)), answers);
   return columns instanceof Question ? columns : { columns, receiving, opening: isOnHand(headings[columns.qty ?? -1] ?? '') };
 }
@@ -65,8 +65,7 @@ export async function readList(
   const ignored = ignoredColumns(table, columns);
   const lines = [...passedOver].map((row) => row.line);
   return {
-    kind: receiving ? 'RECEIPTS' : 'ITEMS',
-    opening,
+    kind: opening ? 'opening' : receiving ? 'in' : 'items',
     rows: await mapInSteps(rows, readRow, partOf(onProgress, 0.4, 1)),
     notes: [
       ...(table.notes ?? []),

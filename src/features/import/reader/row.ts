@@ -79,6 +79,6 @@ export function rowReader({ headings, separator }: Table, layout: Layout): (row:
   return ({ line, cells }) => {
     const label = cleanLine(naming.map(({ column }) => shownText(cells[column])).find(Boolean) ?? '');
     const values = valuesOf(cells);
-    return typeof values === 'string' ? { line, label, error: values } : { line, label, values };
+    return typeof values === 'string' ? { line, label, values: {}, faults: [{ message: values }] } : { line, label, values };
   };
 }

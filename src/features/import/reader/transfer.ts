@@ -19,7 +19,7 @@ export function readTransfer({ kind, rows }: Transfer): Table {
   const columns = findColumns(headings, ['expiry'], {});
   const expiry = columns instanceof Question ? undefined : columns.expiry;
   return {
-    kind: kind === 'items' ? 'ITEMS' : 'RECEIPTS',
+    kind: kind === 'items' ? 'items' : 'in',
     headings,
     rows: rows.map((row, index) => {
       const values = new Map(Object.entries(row));
