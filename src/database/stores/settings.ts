@@ -8,20 +8,35 @@ export interface Settings {
   notifyTime: string;
   notificationsOn: boolean;
   lastBackupAt: string | null;
+  /** An ISO code. With none, money shows as a bare number. */
+  currency: string | null;
+  /** The days of trade that an order should cover. */
+  coverDays: number;
 }
 
+const COLUMNS: Record<keyof Settings, string> = {
+  warnDays: 'warn_days',
+  notifyTime: 'notify_time',
+  notificationsOn: 'notifications_on',
+  lastBackupAt: 'last_backup_at',
+  currency: 'currency',
+  coverDays: 'cover_days',
+};
+
+const listed = (format: (name: string, column: string) => string) =>
+  Object.entries(COLUMNS)
+    .map(([name, column]) => format(name, column))
+    .join(', ');
+
 export async function readSettings(sql: Sql): Promise<Settings> {
-  const row = await sql.first<Omit<Settings, 'notificationsOn'> & { notificationsOn: number }>(
-    'SELECT warn_days AS warnDays, notify_time AS notifyTime, notifications_on AS notificationsOn, last_backup_at AS lastBackupAt FROM settings',
-  );
+  const row = await sql.first<Settings>(`SELECT ${listed((name, column) => `${column} AS ${name}`)} FROM settings`);
   const stored = required(row, 'settings');
-  return { ...stored, notificationsOn: stored.notificationsOn === 1 };
+  return { ...stored, notificationsOn: Boolean(stored.notificationsOn) };
 }
 
 export function changeSettings(database: Database, changes: Partial<Settings>): Promise<void> {
   return database.write(async (sql) => {
-    const { warnDays, notifyTime, notificationsOn, lastBackupAt } = { ...(await readSettings(sql)), ...changes };
-    const statement = 'UPDATE settings SET warn_days = ?, notify_time = ?, notifications_on = ?, last_backup_at = ?';
-    await sql.run(statement, warnDays, notifyTime, Number(notificationsOn), lastBackupAt);
+    const settings = { ...(await readSettings(sql)), ...changes };
+    await sql.run(`UPDATE settings SET ${listed((name, column) => `${column} = :${name}`)}`, settings);
   });
 }

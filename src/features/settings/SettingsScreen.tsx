@@ -1,23 +1,23 @@
 import { WARNING_WINDOWS } from '@/config/limits';
-import { changeSettings } from '@/database/stores/settings';
 import { BackupSettings } from '@/features/backup/components/BackupSettings';
-import { ImportExportSettings } from './ImportExportSettings';
 import { NoticeSettings } from '@/features/notifications/components/NoticeSettings';
 import { PrivacyNote } from '@/features/privacy/PrivacyNote';
 import { useSettings } from '@/providers/CalendarProvider';
-import { useLedger } from '@/providers/LedgerProvider';
+import { useChangeSettings } from '@/providers/settings';
 import { ChipChoice } from '@/shared/components/Chip';
-import { attempt } from '@/shared/components/dialog';
 import { Card, Column, SectionTitle } from '@/shared/components/layout';
 import { Screen } from '@/shared/components/Screen';
 import { Txt } from '@/shared/components/Txt';
+
+import { CurrencySettings } from './CurrencySettings';
+import { ImportExportSettings } from './ImportExportSettings';
 
 const WINDOWS = WARNING_WINDOWS.map((days) => ({ value: days as number, label: `${days} days` }));
 
 const NOT_PROVIDED = ['Food manufacturing or raw-material management', 'Fridge or freezer temperature logs', 'Accounting'];
 
 export function SettingsScreen() {
-  const { database } = useLedger();
+  const change = useChangeSettings();
   const { warnDays } = useSettings();
   return (
     <Screen tab hue="blue" icon="cog-outline" title="Settings" subtitle="Warnings, files and backups">
@@ -27,14 +27,11 @@ export function SettingsScreen() {
           <Txt variant="strong">Warning window</Txt>
           <Txt variant="meta">A lot counts as due this long before it expires.</Txt>
         </Column>
-        <ChipChoice
-          label="Warning window"
-          options={WINDOWS}
-          value={warnDays}
-          onChange={(days) => attempt('The setting was not saved', () => changeSettings(database, { warnDays: days }))}
-        />
+        <ChipChoice label="Warning window" options={WINDOWS} value={warnDays} onChange={(days) => change({ warnDays: days })} />
       </Card>
       <NoticeSettings />
+      <SectionTitle>Money</SectionTitle>
+      <CurrencySettings />
       <SectionTitle>Backup</SectionTitle>
       <BackupSettings />
       <SectionTitle>Spreadsheets</SectionTitle>

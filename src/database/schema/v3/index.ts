@@ -1,8 +1,10 @@
 import type { MigrationStep } from '@/database/migrations';
 
 import { ITEM_MEASURES } from './items';
+import { PREFERENCES } from './preferences';
 
 export const VERSION_3: readonly MigrationStep[] = [
   // The order matters: a step may use what an earlier one made.
   ITEM_MEASURES,
+  PREFERENCES,
 ];
