@@ -66,6 +66,9 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: INDIGO }],
     ['expo-image-picker', { ...CAMERA_USE, photosPermission: 'Choose a photo for an item.' }],
     ['expo-camera', { ...CAMERA_USE, recordAudioAndroid: false }],
+    // Without a scene manifest, a build made with Xcode 27 stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/withoutMirroring',
     './plugins/withoutCloudBackup',
     './plugins/withoutPush',
     ['expo-notifications', { icon: './assets/mark.png', color: INDIGO }],

@@ -30,6 +30,12 @@ test('iOS asks for the camera and photos only, and needs no push entitlement', (
   expect(release.entitlements).toEqual({});
 });
 
+test('iOS has the scene manifest that a new Xcode needs, and Android never mirrors the screens', () => {
+  const scenes = release.infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  expect(scenes.map((scene) => scene.UISceneDelegateClassName)).toEqual(['EXExpoAppSceneDelegate']);
+  expect(release.application.$['android:supportsRtl']).toBe('false');
+});
+
 test('only the development variant gets the network', () => {
   const development = introspect('development');
   expect(development.kept).toContain('INTERNET');
@@ -55,5 +61,13 @@ test("the mark against iCloud backup goes once into Expo's own app delegate, bef
   const changed = await apply(String(template));
   expect(changed).toMatch(/didFinishLaunchingWithOptions[^}]*isExcludedFromBackup = true[^]*startReactNative/);
   expect(await apply(changed)).toBe(changed);
+
+  const { withIosSceneSupport } = createRequire(`${process.cwd()}/`)(
+    './node_modules/expo-build-properties/build/iosSceneSupport',
+  );
+  const scenes = withIosSceneSupport({ _internal: { projectRoot: process.cwd() } }, { ios: { enableSceneSupport: true } }).mods
+    .ios;
+  const both = await scenes.appDelegate({ modResults: { contents: changed, language: 'swift' }, modRequest: {} });
+  expect(both.modResults.contents).toMatch(/ExpoReactNativeFactoryProvider[^]*isExcludedFromBackup = true/);
   await expect(apply('class AppDelegate {}')).rejects.toThrow('Failed to match');
 });
