@@ -65,6 +65,21 @@ const featureOrder = {
   },
 };
 
+// Chromium and Node have all of these, so no test would notice one.
+const NOT_IN_HERMES = 'Hermes, which phones run, does not have this.';
+const MISSING_STATICS = {
+  Object: ['groupBy'],
+  Map: ['groupBy'],
+  Array: ['fromAsync'],
+  Intl: ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'],
+};
+const ITERATOR_HELPER = /^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/;
+const MISSING_SYNTAX = [
+  'Literal[regex.flags=/v/]',
+  `MemberExpression[property.name=${ITERATOR_HELPER}] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]`,
+  `MemberExpression[property.name=${ITERATOR_HELPER}] > CallExpression.object[callee.property.name='matchAll']`,
+];
+
 const UI = ['^react($|-)', '^@/shared/(components|hooks)'];
 
 module.exports = defineConfig([
@@ -81,13 +96,18 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-properties': [
         'error',
-        { property: 'toSorted', message: 'Hermes has no toSorted.' },
+        { property: 'toSorted', message: NOT_IN_HERMES },
+        ...Object.entries(MISSING_STATICS).flatMap(([object, properties]) =>
+          properties.map((property) => ({ object, property, message: NOT_IN_HERMES })),
+        ),
         { object: 'Alert', property: 'alert', message: 'It does nothing on the web. Use ask().' },
       ],
       'no-restricted-globals': [
         'error',
         ...['fetch', 'XMLHttpRequest', 'WebSocket'].map((name) => ({ name, message: 'The app uses no network.' })),
+        ...['Iterator', 'MessageChannel', 'WebAssembly', 'crypto'].map((name) => ({ name, message: NOT_IN_HERMES })),
       ],
+      'no-restricted-syntax': ['error', ...MISSING_SYNTAX.map((selector) => ({ selector, message: NOT_IN_HERMES }))],
     },
   },
   layerRule('shared', []),
