@@ -31,18 +31,31 @@ export interface Database {
   onChange(listener: () => void): () => void;
 }
 
-/** SQLite or a file failed. The message names the cause. */
+// Android garbles SQLite's error code, so the text is the only sign of the cause.
+const FULL = /disk is full|quota|no space left|out of space|enough space/i;
+const UNWRITABLE = /disk I\/O error|readonly database/i;
+
+const ADVICE: readonly (readonly [RegExp, string])[] = [
+  [FULL, 'The storage is full. Free some space and try again.'],
+  [UNWRITABLE, 'The storage could not be written, and may be full. Free some space and try again.'],
+  [/image is malformed|not a database/i, 'The stored ledger is damaged. Restore your latest backup.'],
+  [/unable to open|database is locked/i, 'The storage could not be opened. Close the app, open it again and try once more.'],
+  [/out of memory/i, 'The phone ran out of memory. Close other apps and try again.'],
+];
+const OTHER_ADVICE = 'The storage reported a fault, and nothing was changed. Close the app, open it again and try once more.';
+
+/** SQLite or a file failed. The message is for the owner. */
 export class StorageError extends Error {
+  /** The library's own words. */
+  readonly detail: string;
+  readonly mayBeFull: boolean;
+
   constructor(cause: unknown) {
     const detail = messageOf(cause);
-    // Android garbles SQLite's error code, so the text is the only sign of a full disk.
-    const advice = /disk is full|quota|no space left|out of space|enough space/i.test(detail)
-      ? 'The storage is full. Free some space and try again.'
-      : /disk I\/O error/.test(detail)
-        ? 'The storage could not be written, and may be full. Free some space and try again.'
-        : 'The storage reported a fault.';
-    super(`${advice} (${detail})`, { cause });
+    super(ADVICE.find(([sign]) => sign.test(detail))?.[1] ?? OTHER_ADVICE, { cause });
     this.name = 'StorageError';
+    this.detail = detail;
+    this.mayBeFull = FULL.test(detail) || UNWRITABLE.test(detail);
   }
 }
 

@@ -143,3 +143,17 @@ test('the web build asks for persistent storage', async ({ app, page }) => {
   await app.open();
   expect(await page.evaluate(() => window.askedToPersist)).toBe(true);
 });
+
+test('a first start that was cut short leaves storage that still restores', async ({ app, page }) => {
+  await page.goto(`${app.url}/outside.txt`);
+  await page.evaluate(async () => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite', { create: true });
+    for (const name of ['first', 'second']) await pool.getFileHandle(name, { create: true });
+  });
+  await app.open();
+  const chooser = page.waitForEvent('filechooser');
+  await app.tap(/^Restore/);
+  await (await chooser).setFiles('tests/fixtures/v2/backup.zaego');
+  await app.tap('Restore');
+  await expect(app.text(/restored/i).first()).toBeVisible();
+});

@@ -17,4 +17,13 @@ for (const name of ['jWrite', 'jTruncate', 'jSync']) {
   };
 }
 
+// The class makes its pool of files only where it finds none, so a first start that is cut short would leave too few for good.
+const POOL_FILES = 6;
+const { isReady } = AccessHandlePoolVFS.prototype;
+AccessHandlePoolVFS.prototype.isReady = async function () {
+  await isReady.call(this);
+  await this.addCapacity(POOL_FILES - this.getCapacity());
+  return true;
+};
+
 export { AccessHandlePoolVFS };

@@ -20,7 +20,7 @@ export async function unpackTables(reader: LineReader, manifest: Manifest, sql: 
       const json = rowsLine(table.name).inside(await reader.line());
       if (json === null) throw badRows();
       missing -= await loadRows(sql, table, json).catch((error: unknown) => {
-        throw error instanceof StorageError && REFUSED_ROWS.test(error.message) ? badRows() : error;
+        throw error instanceof StorageError && REFUSED_ROWS.test(error.detail) ? badRows() : error;
       });
     }
   }

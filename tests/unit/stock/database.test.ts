@@ -33,7 +33,7 @@ describe('the database itself refuses', () => {
     const shop = await openShop();
     await shop.stock('Sea salt', ['', null, 5]);
     await shop.stock('Tahini');
-    await expect(shop.rows(statement)).rejects.toThrow(cause);
+    await expect(shop.rows(statement)).rejects.toMatchObject({ detail: expect.stringMatching(cause) });
   });
 });
 
@@ -53,7 +53,7 @@ test('a really full database rolls back, names the cause, and works again once t
   const receipts = Array.from({ length: 500 }, (_, index) => ({ itemId, lotNo: `N${index}`, expiry: null, qty: 1 }));
   const book = () => shop.ledger.transact((tx) => postReceipts(tx, { kind: 'IMPORT' }, 'IMPORT', receipts));
   await shop.rows('PRAGMA max_page_count = 1');
-  await expect(book()).rejects.toThrow('The storage is full. Free some space and try again. (database or disk is full)');
+  await expect(book()).rejects.toThrow(/^The storage is full. Free some space and try again.$/);
   expect(await shop.dump()).toEqual(before);
   await shop.rows('PRAGMA max_page_count = 100000');
   await book();
