@@ -1,4 +1,5 @@
-import { z } from 'zod';
+// zod's main entry would bundle all 64 of its languages.
+import { z } from 'zod/v3';
 
 import { SCHEMA_VERSION } from '@/database/migrations';
 
@@ -6,13 +7,17 @@ import { FORMAT, FORMAT_VERSION, type Manifest } from './format';
 import type { LineReader } from './lines';
 import { BadBackup, damaged, notABackup, tooNew } from './refusals';
 
-const count = z.int().nonnegative();
+const count = z.number().int().safe().nonnegative();
 
 // Every later format keeps these three, so that this version can tell the user to update.
-const Identity = z.object({ format: z.literal(FORMAT), version: z.int().positive(), schema: z.int().positive() });
+const Identity = z.object({
+  format: z.literal(FORMAT),
+  version: z.number().int().safe().positive(),
+  schema: z.number().int().safe().positive(),
+});
 
 const WholeManifest = Identity.extend({
-  createdAt: z.iso.datetime({ precision: 3 }),
+  createdAt: z.string().datetime({ precision: 3 }),
   tables: z.array(z.object({ name: z.string(), columns: z.array(z.string()), rows: count })),
   photos: count,
 });
