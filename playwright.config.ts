@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { chromiumOptions, PHONE } from './tools/browser/chromium';
@@ -6,7 +8,8 @@ export default defineConfig({
   testDir: 'tests/browser',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  // A test spends part of its time waiting, so one worker more than there are cores is quickest.
+  workers: Math.min(availableParallelism() + 1, 4),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {

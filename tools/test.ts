@@ -14,18 +14,27 @@ function tally<Report>(succeeded: boolean, file: string, count: (report: Report)
   return { passed, failed: succeeded ? failed : Math.max(failed, 1) };
 }
 
+function timed(stage: string, run: () => boolean): boolean {
+  const start = performance.now();
+  const succeeded = run();
+  console.log(`${stage}: ${Math.round((performance.now() - start) / 1000)} s`);
+  return succeeded;
+}
+
 for (const report of [UNIT_REPORT, BROWSER_REPORT]) rmSync(report, { force: true });
 chromiumOptions();
 
 const unit = tally<{ numPassedTests: number; numTotalTests: number }>(
-  runTool('vitest', ['run', '--reporter=default', '--reporter=json', `--outputFile.json=${UNIT_REPORT}`]),
+  timed('unit tests', () => runTool('vitest', ['run', '--reporter=dot', '--reporter=json', `--outputFile.json=${UNIT_REPORT}`])),
   UNIT_REPORT,
   (report) => ({ passed: report.numPassedTests, failed: report.numTotalTests - report.numPassedTests }),
 );
 
 const browser = tally<{ stats: { expected: number; unexpected: number; flaky: number; skipped: number } }>(
-  runTool('tsx', ['tools/build/index.ts']) &&
-    runTool('@playwright/test', ['test', '--reporter=list,json'], { PLAYWRIGHT_JSON_OUTPUT_FILE: BROWSER_REPORT }),
+  timed('web build', () => runTool('tsx', ['tools/build/index.ts'])) &&
+    timed('browser tests', () =>
+      runTool('@playwright/test', ['test', '--reporter=list,json'], { PLAYWRIGHT_JSON_OUTPUT_FILE: BROWSER_REPORT }),
+    ),
   BROWSER_REPORT,
   ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected + stats.flaky + stats.skipped }),
 );

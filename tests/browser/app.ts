@@ -3,6 +3,8 @@ import path from 'node:path';
 
 import { test as base, expect } from '@playwright/test';
 
+import { DOUBLE_TAP_MS } from '@/shared/hooks/useArrived';
+
 import { readStoredDatabase, replaceStoredDatabase } from '../../tools/browser/storedDatabase';
 import { serve } from '../../tools/serve/server.mjs';
 import { openShop, TODAY } from '../support/shop';
@@ -38,7 +40,12 @@ function driverOf(page, appUrl, today, testInfo) {
     heading: (name) => page.getByRole('heading', exactly(name)),
     text: (text) => shown(page.getByText(text)),
     toast: () => page.getByTestId('toast'),
-    tap: (name) => app.button(name).click(),
+    /** Moves the clock past the guard against double taps, in place of waiting for it. */
+    async tap(name) {
+      await app.button(name).waitFor();
+      await page.clock.fastForward(DOUBLE_TAP_MS);
+      await app.button(name).click();
+    },
     choose: (name) => page.getByRole('radio', exactly(name)).click(),
     tab: (name) => page.getByRole('tab', { name }).click(),
     /** Checks the screen for accessibility faults and for clipping at 320 wide. With SHOTS=folder, also saves its picture there. */
@@ -64,13 +71,7 @@ export const test = base.extend({
   ],
   app: async ({ page, context, appUrl, today }, use, testInfo) => {
     const faults = [];
-    await context.route(
-      (url) => !isLocal(url),
-      (route) => {
-        faults.push(`request to ${route.request().url()}`);
-        return route.abort();
-      },
-    );
+    context.on('request', (request) => isLocal(new URL(request.url())) || faults.push(`request to ${request.url()}`));
     page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
     await context.clock.install({ time: new Date(`${today}T12:00:00Z`) });
     await use(driverOf(page, appUrl, today, testInfo));

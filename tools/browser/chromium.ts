@@ -13,6 +13,9 @@ const USUAL_PLACES = [
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
+// Blocking by name leaves the HTTP cache on, which routing requests through Playwright would not.
+const LOOPBACK_ONLY = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1';
+
 function onPath(command: string): string[] {
   return (process.env.PATH ?? '').split(path.delimiter).map((folder) => path.join(folder, command));
 }
@@ -39,7 +42,7 @@ export function chromiumOptions(): { executablePath: string; args: string[] } {
   if (!installed()) install();
   const executablePath = installed();
   if (!executablePath) throw new Error('No Chrome or Chromium was found or could be installed. Set CHROME_PATH to one.');
-  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+  return { executablePath, args: ['--disable-gpu', '--disable-quic', LOOPBACK_ONLY] };
 }
 
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true, locale: 'en-GB' };

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 /** A little longer than the gap between the two touches of a double tap. */
-const DOUBLE_TAP_MS = 350;
+export const DOUBLE_TAP_MS = 350;
 
 /**
  * False for a moment after a screen or sheet comes into view. Its main button often lands under the finger that opened
