@@ -4,7 +4,7 @@ import { restartApp } from '@/services/restart';
 import { Button } from '@/shared/components/Button';
 import { pageStyles } from '@/shared/components/Screen';
 import { Blank } from '@/shared/components/states';
-import { HUES } from '@/shared/constants/theme';
+import { useHue } from '@/shared/hooks/useHue';
 import { messageOf } from '@/shared/utils/errors';
 
 function causeOf(error: unknown): string {
@@ -18,7 +18,7 @@ function causeOf(error: unknown): string {
 /** Stands in for the whole app when it cannot show figures that can be trusted. */
 export function FailureScreen({ title, error }: { title: string; error: unknown }) {
   return (
-    <ScrollView style={styles.page} contentContainerStyle={[pageStyles.content, styles.centre]}>
+    <ScrollView style={{ backgroundColor: useHue().page }} contentContainerStyle={[pageStyles.content, styles.centre]}>
       <Blank icon="database-alert-outline" title={title} message={causeOf(error)}>
         <Button label="Try again" onPress={restartApp} />
       </Blank>
@@ -27,6 +27,5 @@ export function FailureScreen({ title, error }: { title: string; error: unknown 
 }
 
 const styles = StyleSheet.create({
-  page: { backgroundColor: HUES.indigo.page },
   centre: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -2,19 +2,20 @@ import { readFileSync } from 'node:fs';
 
 import { build } from 'esbuild';
 
-import { COLOR, HUES, TONES } from '@/shared/constants/theme';
+import { FIXED, LIGHT } from '@/shared/constants/theme';
 
 const FOLDER = 'tools/companion';
 
-const { gradient, ...blue } = HUES.blue;
+const { gradient, ...blue } = LIGHT.hues.blue;
 const THEME = {
-  ...COLOR,
+  ...FIXED,
+  ...LIGHT.color,
   ...blue,
   gradient: `linear-gradient(135deg, ${gradient.join()})`,
-  warningInk: TONES.warning.ink,
-  warningSoft: TONES.warning.soft,
-  dangerInk: TONES.danger.ink,
-  dangerSoft: TONES.danger.soft,
+  warningInk: LIGHT.tones.warning.ink,
+  warningSoft: LIGHT.tones.warning.soft,
+  dangerInk: LIGHT.tones.danger.ink,
+  dangerSoft: LIGHT.tones.danger.soft,
 };
 
 async function bundled(file: string): Promise<string> {

@@ -60,7 +60,7 @@ export function ExpiringScreen() {
     <Screen
       tab
       list
-      hue="orange"
+      hue="violet"
       icon="clock-alert-outline"
       title="Expiring"
       subtitle="What to sell first"

@@ -25,7 +25,7 @@ import type { Item, Lot, WriteOffReason } from '@/stock/types';
 import { LotRow } from './components/LotRow';
 import { useLotParam } from './hooks/useLotParam';
 
-export const WRITE_OFF_LOOK = { hue: 'orange', icon: 'delete-outline', title: 'Write off' } as const;
+export const WRITE_OFF_LOOK = { hue: 'violet', icon: 'delete-outline', title: 'Write off' } as const;
 
 const REASONS = Object.entries(REASON_WORDS).map(([value, label]) => ({ value: value as WriteOffReason, label }));
 

@@ -50,7 +50,7 @@ export function ScanScreen() {
 
   const sheet = { onGo: go, onClose: () => setMatch(null) };
   return (
-    <Screen tab list hue="emerald" icon="barcode-scan" title="Scan" subtitle="A barcode, a case code or a lot label">
+    <Screen tab list hue="slate" icon="barcode-scan" title="Scan" subtitle="A barcode, a case code or a lot label">
       <View style={styles.underHeader}>
         <ScanPanel active={focused} paused={leaving || match !== null} onCode={act} />
       </View>

@@ -7,27 +7,40 @@ import { sweepPhotos } from '@/features/backup/sweepPhotos';
 import { NoticeKeeper } from '@/features/notifications/NoticeKeeper';
 import { AppProviders } from '@/providers/AppProviders';
 import { FailureScreen } from '@/providers/FailureScreen';
+import { ThemeProvider } from '@/providers/ThemeProvider';
 import { DialogHost } from '@/shared/components/dialog';
 import { watchBrowserExit } from '@/shared/hooks/useBrowserExit';
+import { useHue } from '@/shared/hooks/useHue';
 
 watchBrowserExit();
 
 /** Removes what an edit or an interrupted restore left behind. The ledger is sound whether or not this works. */
 const tidyUp = ({ database }: SqlLedger) => Promise.allSettled([sweepPhotos(database), removeScratch()]);
 
+function Screens() {
+  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: useHue().page } }} />;
+}
+
 export function RootLayout() {
   return (
-    <AppProviders prepare={tidyUp}>
-      <StatusBar style="light" />
-      <Stack screenOptions={{ headerShown: false }} />
-      <NoticeKeeper />
-      <DialogHost />
-    </AppProviders>
+    <ThemeProvider>
+      <AppProviders prepare={tidyUp}>
+        {/* It lies on the header, which is dark in both appearances. */}
+        <StatusBar style="light" />
+        <Screens />
+        <NoticeKeeper />
+        <DialogHost />
+      </AppProviders>
+    </ThemeProvider>
   );
 }
 
 export function RootFailure({ error }: ErrorBoundaryProps) {
-  return <FailureScreen title="This screen could not be shown" error={error} />;
+  return (
+    <ThemeProvider>
+      <FailureScreen title="This screen could not be shown" error={error} />
+    </ThemeProvider>
+  );
 }
 
 /** A link that opens a screen directly still has the tabs under it, so Back has somewhere to go. */

@@ -8,11 +8,11 @@ export function TabsLayout() {
   const looks: TabLook[] = [
     { route: 'index', label: 'Home', hue: 'indigo', icon: 'home-outline', activeIcon: 'home' },
     { route: 'items', label: 'Items', hue: 'sky', icon: 'archive-outline', activeIcon: 'archive', badge: counts?.lowItems },
-    { route: 'scan', label: 'Scan', hue: 'emerald', icon: 'line-scan', activeIcon: 'barcode-scan' },
+    { route: 'scan', label: 'Scan', hue: 'slate', icon: 'line-scan', activeIcon: 'barcode-scan' },
     {
       route: 'expiring',
       label: 'Expiring',
-      hue: 'orange',
+      hue: 'violet',
       icon: 'clock-alert-outline',
       activeIcon: 'clock-alert',
       badge: counts && counts.expiredLots + counts.dueLots,

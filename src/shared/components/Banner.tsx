@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLOR, ROUND, SHADOW, SIZE, SPACE } from '../constants/theme';
+import { FIXED, ROUND, SIZE, SPACE } from '../constants/theme';
 import { IconButton } from './Button';
 import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
@@ -11,7 +11,9 @@ import { Column, Line } from './layout';
 import { Txt } from './Txt';
 
 export interface BannerProps {
+  /** The product or party that the screen is about, or else its task. */
   title: string;
+  /** The task, under a product or party. */
   subtitle?: string;
   icon: IconName;
   onBack?(): void;
@@ -19,36 +21,43 @@ export interface BannerProps {
   action?: ReactNode;
 }
 
+/** A longer name is set smaller, so that it stays whole and the header stays low. */
+const titleVariant = ({ length }: string) => (length <= 18 ? 'title' : length <= 44 ? 'figure' : 'heading');
+
 /** A screen's header. It never scrolls away, so its text grows less than the body's. */
 export function Banner({ title, subtitle, icon, onBack, action }: BannerProps) {
   const insets = useSafeAreaInsets();
-  // With little room, one line says what the screen is about.
-  const brief = useCramped() && Boolean(subtitle?.trim());
+  const cramped = useCramped();
+  const padding = cramped ? SPACE.xs : SPACE.md;
   return (
-    <Gradient style={[styles.banner, { paddingTop: insets.top + (brief ? SPACE.xs : SPACE.md) }, brief && styles.brief]}>
-      <View style={styles.side}>{onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} onHeader />}</View>
+    <Gradient style={[styles.banner, { paddingTop: insets.top + padding, paddingBottom: padding }]}>
+      {onBack ? (
+        <IconButton icon="arrow-left" label="Back" onPress={onBack} onHeader />
+      ) : (
+        <View style={styles.tile}>
+          <Icon name={icon} color={FIXED.white} size={24} />
+        </View>
+      )}
       <Column gap="xxs" grow>
-        <Line gap="sm" style={styles.titleLine}>
-          <View style={styles.disc}>
-            <Icon name={icon} color={COLOR.white} size={18} />
-          </View>
-          <Txt
-            variant={brief ? 'heading' : 'title'}
-            numberOfLines={brief ? 2 : undefined}
-            role="heading"
-            aria-level={1}
-            color={COLOR.white}
-            maxFontSizeMultiplier={1.2}>
-            {brief ? subtitle : title}
-          </Txt>
-        </Line>
-        {subtitle && !brief ? (
-          <Txt variant="meta" color={COLOR.white} centered numberOfLines={2} maxFontSizeMultiplier={1.3}>
-            {subtitle}
-          </Txt>
+        <Txt
+          variant={cramped ? 'heading' : titleVariant(title)}
+          numberOfLines={cramped ? 1 : 3}
+          role="heading"
+          aria-level={1}
+          color={FIXED.white}
+          maxFontSizeMultiplier={1.2}>
+          {title}
+        </Txt>
+        {subtitle ? (
+          <Line gap="xs">
+            {onBack && !cramped && <Icon name={icon} color={FIXED.white} size={16} />}
+            <Txt variant="meta" color={FIXED.white} numberOfLines={cramped ? 1 : 2} maxFontSizeMultiplier={cramped ? 1 : 1.3}>
+              {subtitle}
+            </Txt>
+          </Line>
         ) : null}
       </Column>
-      <View style={styles.side}>{action}</View>
+      {action}
     </Gradient>
   );
 }
@@ -57,22 +66,17 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.xs,
-    paddingHorizontal: SPACE.md,
-    paddingBottom: SPACE.lg,
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
     borderBottomLeftRadius: ROUND.panel,
     borderBottomRightRadius: ROUND.panel,
-    boxShadow: SHADOW.raised,
     zIndex: 1,
   },
-  brief: { paddingBottom: SPACE.xs },
-  side: { width: SIZE.target },
-  titleLine: { justifyContent: 'center' },
-  disc: {
-    width: 32,
-    height: 32,
-    borderRadius: ROUND.full,
-    backgroundColor: COLOR.glass,
+  tile: {
+    width: SIZE.target,
+    height: SIZE.target,
+    borderRadius: ROUND.control,
+    backgroundColor: FIXED.glass,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -1,7 +1,8 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { COLOR, HUES, ROUND, SIZE, SPACE, TONES, type HueName } from '../constants/theme';
-import { HueContext, useHue } from '../hooks/useHue';
+import { FIXED, ROUND, SIZE, SPACE, type HueName } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
+import { useHue } from '../hooks/useHue';
 import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
@@ -37,10 +38,10 @@ export function Button({
   busy,
   spoken,
 }: Props) {
-  const screenHue = useHue();
-  const hue = hueName ? HUES[hueName] : screenHue;
+  const { color, tones } = useTheme();
+  const hue = useHue(hueName);
   const filled = variant === 'primary' && !disabled;
-  const ink = disabled ? COLOR.secondary : filled ? COLOR.white : variant === 'danger' ? TONES.danger.ink : hue.ink;
+  const ink = disabled ? color.secondary : filled ? FIXED.white : variant === 'danger' ? tones.danger.ink : hue.ink;
   const outlined = !disabled && (variant === 'secondary' || variant === 'danger');
   return (
     <Tap
@@ -52,14 +53,10 @@ export function Button({
         compact && styles.compact,
         grow && styles.grow,
         filled && { backgroundColor: hue.gradient[0] },
-        outlined && [styles.outlined, { borderColor: ink }],
-        disabled && variant !== 'quiet' && styles.disabled,
+        outlined && [styles.outlined, { borderColor: ink, backgroundColor: color.surface }],
+        disabled && variant !== 'quiet' && { backgroundColor: color.hairline },
       ]}>
-      {filled && (
-        <HueContext value={hue}>
-          <Gradient style={styles.fill} />
-        </HueContext>
-      )}
+      {filled && <Gradient hue={hueName} style={styles.fill} />}
       {busy ? <ActivityIndicator color={ink} aria-hidden /> : icon && <Icon name={icon} color={ink} />}
       <Txt variant={compact ? 'label' : 'heading'} color={ink} centered maxFontSizeMultiplier={1.4}>
         {label}
@@ -79,10 +76,11 @@ interface IconButtonProps {
 /** A round 44 button that shows only an icon. */
 export function IconButton({ icon, label, onPress, onHeader, disabled }: IconButtonProps) {
   const hue = useHue();
+  const { color, tones } = useTheme();
   const { ink, soft } = disabled
-    ? { ink: COLOR.outline, soft: TONES.neutral.soft }
+    ? { ink: color.outline, soft: tones.neutral.soft }
     : onHeader
-      ? { ink: COLOR.white, soft: COLOR.glass }
+      ? { ink: FIXED.white, soft: FIXED.glass }
       : hue;
   return (
     <Tap onPress={onPress} disabled={disabled} aria-label={label} style={[styles.round, { backgroundColor: soft }]}>
@@ -107,7 +105,6 @@ const styles = StyleSheet.create({
   compact: { minHeight: SIZE.target, paddingHorizontal: SPACE.md, borderRadius: ROUND.control },
   grow: { flexGrow: 1, flexShrink: 1, flexBasis: 120, alignSelf: 'stretch' },
   fill: { position: 'absolute', inset: 0, zIndex: -1 },
-  outlined: { borderWidth: 1.5, backgroundColor: COLOR.white },
-  disabled: { backgroundColor: COLOR.hairline },
+  outlined: { borderWidth: 1.5 },
   round: { width: SIZE.target, height: SIZE.target, borderRadius: ROUND.full, alignItems: 'center', justifyContent: 'center' },
 });

@@ -27,7 +27,7 @@ interface Props {
 export function Callout({ message, detail, tone, icon, children }: Props) {
   const { ink, soft } = useTint(tone);
   return (
-    <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={[styles.notice, { backgroundColor: soft }]}>
+    <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={[styles.callout, { backgroundColor: soft }]}>
       <Line gap="sm" style={styles.text}>
         <Icon name={icon ?? TONE_ICONS[tone ?? 'neutral']} color={ink} />
         <Column gap="xxs" grow>
@@ -47,6 +47,6 @@ export function Callout({ message, detail, tone, icon, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: SPACE.md, gap: SPACE.sm, borderRadius: ROUND.control },
+  callout: { padding: SPACE.md, gap: SPACE.sm, borderRadius: ROUND.control },
   text: { alignItems: 'flex-start' },
 });

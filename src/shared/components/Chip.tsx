@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { COLOR, ROUND, SPACE } from '../constants/theme';
+import { ROUND, SPACE } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
 import { useHue } from '../hooks/useHue';
 import { Icon, type IconName } from './Icon';
 import { Cluster } from './layout';
@@ -17,13 +18,19 @@ interface ChipProps {
 
 export function Chip({ label, onPress, icon, selected }: ChipProps) {
   const hue = useHue();
-  const ink = selected ? COLOR.white : hue.ink;
+  const { color } = useTheme();
+  const ink = selected ? color.surface : hue.ink;
   return (
     <Tap
       onPress={onPress}
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
-      style={[styles.chip, selected && { backgroundColor: hue.ink, borderColor: hue.ink }]}>
+      style={[
+        styles.chip,
+        selected
+          ? { backgroundColor: hue.ink, borderColor: hue.ink }
+          : { backgroundColor: color.surface, borderColor: color.hairline },
+      ]}>
       {icon && <Icon name={icon} color={ink} size={18} />}
       <Txt variant="label" color={ink}>
         {label}
@@ -61,7 +68,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     borderRadius: ROUND.panel,
     borderWidth: 1,
-    borderColor: COLOR.hairline,
-    backgroundColor: COLOR.white,
   },
 });

@@ -1,7 +1,8 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { COLOR, FONT, ROUND, SIZE, SPACE, TONES } from '../constants/theme';
+import { FONT, ROUND, SIZE, SPACE } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
 import { useHue } from '../hooks/useHue';
 import { useStacked, useTextSize } from '../hooks/useTextSize';
 import { selectAll } from '../utils/selectAll';
@@ -46,13 +47,14 @@ export function Field({
   ...input
 }: FieldProps) {
   const hue = useHue();
+  const { appearance, color, tones } = useTheme();
   const [focused, setFocused] = useState(false);
   const stacked = useStacked();
   const [maxScale, sized] = useTextSize(
     (large ? styles.large : styles.input).fontSize,
     input.maxFontSizeMultiplier ?? (large ? MAX_FIGURE_SCALE : null),
   );
-  const borderColor = error ? TONES.danger.ink : focused ? hue.ink : COLOR.outline;
+  const borderColor = error ? tones.danger.ink : focused ? hue.ink : color.outline;
   return (
     <Column gap="xs">
       {!hideLabel && (
@@ -62,12 +64,18 @@ export function Field({
       )}
       <Line gap="sm" style={stacked && styles.wrapping}>
         <View
-          style={[styles.box, stacked && styles.wideBox, { borderColor }, focused && { boxShadow: `0 0 0 1px ${borderColor}` }]}>
+          style={[
+            styles.box,
+            stacked && styles.wideBox,
+            { borderColor, backgroundColor: color.surface },
+            focused && { boxShadow: `0 0 0 1px ${borderColor}` },
+          ]}>
           {prefix}
           <TextInput
             aria-label={label}
             aria-invalid={Boolean(error)}
-            placeholderTextColor={COLOR.placeholder}
+            placeholderTextColor={color.placeholder}
+            keyboardAppearance={appearance}
             autoCorrect={false}
             autoComplete="off"
             // The web build knows only this older name for `submitBehavior`.
@@ -83,7 +91,7 @@ export function Field({
               setFocused(false);
               onBlur?.(event);
             }}
-            style={[styles.input, large && styles.large, sized, input.multiline && styles.multiline]}
+            style={[styles.input, { color: color.text }, large && styles.large, sized, input.multiline && styles.multiline]}
           />
           {typeof suffix === 'string' ? (
             <Txt variant="meta" style={styles.suffix} maxFontSizeMultiplier={MAX_SUFFIX_SCALE}>
@@ -102,16 +110,17 @@ export function Field({
 
 export function FieldError({ children }: { children: string }) {
   return (
-    <Txt variant="label" color={TONES.danger.ink} role="alert">
+    <Txt variant="label" tone="danger" role="alert">
       {children}
     </Txt>
   );
 }
 
 export function SearchField({ value, onChangeText, ...rest }: FieldProps & { value: string; onChangeText(text: string): void }) {
+  const { color } = useTheme();
   const clear = (
     <Tap onPress={() => onChangeText('')} aria-label="Clear search" style={styles.clear}>
-      <Icon name="close-circle" color={COLOR.placeholder} />
+      <Icon name="close-circle" color={color.placeholder} />
     </Tap>
   );
   return (
@@ -119,7 +128,7 @@ export function SearchField({ value, onChangeText, ...rest }: FieldProps & { val
       hideLabel
       autoCapitalize="none"
       enterKeyHint="search"
-      prefix={<Icon name="magnify" color={COLOR.placeholder} />}
+      prefix={<Icon name="magnify" color={color.placeholder} />}
       suffix={value !== '' && clear}
       value={value}
       onChangeText={onChangeText}
@@ -137,7 +146,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     borderWidth: 1,
     borderRadius: ROUND.control,
-    backgroundColor: COLOR.white,
   },
   wrapping: { flexWrap: 'wrap' },
   wideBox: { flexBasis: '75%' },
@@ -149,7 +157,6 @@ const styles = StyleSheet.create({
     fontFamily: FONT.regular,
     fontSize: 16,
     fontVariant: ['tabular-nums'],
-    color: COLOR.text,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

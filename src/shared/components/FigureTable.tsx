@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { COLOR, SPACE } from '../constants/theme';
+import { SPACE } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
 import { Card } from './layout';
 import { Txt } from './Txt';
 
@@ -14,10 +15,11 @@ interface Props {
 
 /** A short table of figures. Where a row is too wide, a figure moves to the next line whole. */
 export function FigureTable({ label, columns, rows }: Props) {
+  const { color } = useTheme();
   return (
     <Card flush role="table" aria-label={label}>
       {[columns, ...rows].map((cells, row) => (
-        <View key={row} role="row" style={styles.row}>
+        <View key={row} role="row" style={[styles.row, { borderColor: color.hairline }]}>
           {cells.map((cell, column) => (
             <Txt
               key={column}
@@ -42,7 +44,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
     borderBottomWidth: 1,
-    borderBottomColor: COLOR.hairline,
   },
   name: { flexGrow: 1 },
   figure: { minWidth: '25%', textAlign: 'right' },

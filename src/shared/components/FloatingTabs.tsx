@@ -2,7 +2,8 @@ import type { Tabs } from 'expo-router/js-tabs';
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COLOR, HUES, ROUND, SHADOW, SIZE, SPACE, TONES, type HueName } from '../constants/theme';
+import { ROUND, SHADOW, SIZE, SPACE, type HueName } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
 import { Txt } from './Txt';
@@ -21,14 +22,15 @@ type BarProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>>[0
 
 /** The bar looks afloat but takes its own room, so it can cover nothing. */
 export function FloatingTabs({ state, navigation, insets, looks }: BarProps & { looks: readonly TabLook[] }) {
+  const { color, hues, tones } = useTheme();
   const activeRoute = state.routes[state.index]?.name;
-  const page = HUES[looks.find((look) => look.route === activeRoute)?.hue ?? 'indigo'].page;
+  const page = hues[looks.find((look) => look.route === activeRoute)?.hue ?? 'indigo'].page;
   return (
     <View style={[styles.frame, { backgroundColor: page, paddingBottom: Math.max(insets.bottom, SPACE.md) }]}>
-      <View role="tablist" style={styles.bar}>
+      <View role="tablist" style={[styles.bar, { borderColor: color.hairline, backgroundColor: color.surface }]}>
         {looks.map(({ route, label, hue, icon, activeIcon, badge }) => {
           const active = route === activeRoute;
-          const ink = active ? HUES[hue].ink : COLOR.secondary;
+          const ink = active ? hues[hue].ink : color.secondary;
           return (
             <Tap
               key={route}
@@ -36,14 +38,14 @@ export function FloatingTabs({ state, navigation, insets, looks }: BarProps & { 
               aria-selected={active}
               aria-label={badge ? `${label}, ${badge} need attention` : label}
               onPress={() => navigation.navigate(route)}
-              style={[styles.tab, active && { backgroundColor: HUES[hue].soft }]}>
+              style={[styles.tab, active && { backgroundColor: hues[hue].soft }]}>
               <Icon name={active ? activeIcon : icon} color={ink} size={22} />
               <Txt variant="small" color={ink} numberOfLines={1} maxFontSizeMultiplier={1}>
                 {label}
               </Txt>
               {badge ? (
-                <View style={styles.badge}>
-                  <Txt variant="small" color={COLOR.white} maxFontSizeMultiplier={1}>
+                <View style={[styles.badge, { backgroundColor: tones.warning.ink }]}>
+                  <Txt variant="small" color={color.surface} maxFontSizeMultiplier={1}>
                     {badge > 99 ? '99+' : badge}
                   </Txt>
                 </View>
@@ -66,8 +68,6 @@ const styles = StyleSheet.create({
     padding: SPACE.xs,
     borderRadius: ROUND.panel,
     borderWidth: 1,
-    borderColor: COLOR.hairline,
-    backgroundColor: COLOR.white,
     boxShadow: SHADOW.raised,
   },
   tab: {
@@ -86,6 +86,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: SPACE.xs,
     borderRadius: ROUND.full,
-    backgroundColor: TONES.danger.ink,
   },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ROUND, SIZE, type Tone } from '../constants/theme';
 import { useTint } from '../hooks/useHue';
+import { Txt } from './Txt';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -20,6 +21,19 @@ export function IconTile({ name, tone, size = SIZE.badge }: { name: IconName; to
   return (
     <View style={[styles.tile, { backgroundColor: soft, width: size, height: size }]}>
       <Icon name={name} color={ink} size={size * 0.55} />
+    </View>
+  );
+}
+
+/** Stands in for a photo: the first letter of a product's or a party's name. */
+export function InitialTile({ name, size = SIZE.badge }: { name: string; size?: number }) {
+  const { ink, soft } = useTint();
+  const [initial] = name;
+  return (
+    <View aria-hidden style={[styles.tile, { backgroundColor: soft, width: size, height: size }]}>
+      <Txt variant={size > SIZE.control ? 'title' : 'heading'} color={ink} maxFontSizeMultiplier={1}>
+        {initial?.toUpperCase()}
+      </Txt>
     </View>
   );
 }

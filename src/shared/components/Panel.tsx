@@ -1,13 +1,15 @@
 import { StyleSheet, type ViewProps } from 'react-native';
 
-import { COLOR, SPACE } from '../constants/theme';
+import { SPACE } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
 import { Column } from './layout';
 
 /** Free-form content where a `Row` would go: in a flush `Card` or a `PagedList`. */
 export function Panel({ style, ...rest }: ViewProps) {
-  return <Column gap="sm" {...rest} style={[styles.panel, style]} />;
+  const { color } = useTheme();
+  return <Column gap="sm" {...rest} style={[styles.panel, { borderColor: color.hairline }, style]} />;
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, borderBottomWidth: 1, borderBottomColor: COLOR.hairline },
+  panel: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, borderBottomWidth: 1 },
 });

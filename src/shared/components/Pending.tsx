@@ -1,7 +1,6 @@
+import { MissingScreen } from './MissingScreen';
 import { Screen, type ScreenProps } from './Screen';
 import { Busy } from './states';
-
-import { MissingScreen } from './MissingScreen';
 
 /** The part of a screen's header that is known before its record has been read. */
 export type ScreenLook = Pick<ScreenProps, 'hue' | 'icon' | 'title'>;

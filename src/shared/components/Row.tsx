@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COLOR, SPACE, type Tone } from '../constants/theme';
+import { SPACE, type Tone } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
 import { useStacked } from '../hooks/useTextSize';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Column } from './layout';
@@ -29,6 +30,7 @@ interface Props {
 
 /** A row of a flush `Card` or a `CardSlice`. */
 export function Row({ title, meta, children, icon, tone, leading, amount, unit, trailing, onPress, aside }: Props) {
+  const { color } = useTheme();
   const stacked = useStacked();
   const figure = amount !== undefined && (
     <View style={stacked ? styles.amountBelow : styles.amount}>
@@ -49,11 +51,11 @@ export function Row({ title, meta, children, icon, tone, leading, amount, unit, 
         {meta ? <Txt variant="meta">{meta}</Txt> : null}
         {children}
       </Column>
-      {figure ? !stacked && figure : (trailing ?? (onPress && <Icon name="chevron-right" color={COLOR.placeholder} />))}
+      {figure ? !stacked && figure : (trailing ?? (onPress && <Icon name="chevron-right" color={color.placeholder} />))}
     </>
   );
   return (
-    <View style={[styles.frame, aside ? styles.withAside : null]}>
+    <View style={[styles.frame, { borderColor: color.hairline }, aside ? styles.withAside : null]}>
       {onPress ? (
         <Tap onPress={onPress} style={styles.row}>
           {content}
@@ -67,7 +69,7 @@ export function Row({ title, meta, children, icon, tone, leading, amount, unit, 
 }
 
 const styles = StyleSheet.create({
-  frame: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderBottomColor: COLOR.hairline },
+  frame: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1 },
   withAside: { paddingRight: SPACE.md },
   row: {
     flex: 1,

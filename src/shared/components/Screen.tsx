@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { HUES, SIZE, SPACE, TEXT_SCALE, type HueName } from '../constants/theme';
-import { HueContext } from '../hooks/useHue';
+import { SIZE, SPACE, TEXT_SCALE, type HueName } from '../constants/theme';
+import { HueContext, useHue } from '../hooks/useHue';
 import { MaxTextScale } from '../hooks/useTextSize';
 import { goBack } from '../utils/navigation';
 import { Banner, type BannerProps } from './Banner';
+import { Callout } from './Callout';
 import { Footer } from './Footer';
 import { KeyboardRoom } from './KeyboardRoom';
-import { Callout } from './Callout';
 import { ToastSlot } from './toast';
 
 export interface ScreenProps extends BannerProps {
@@ -30,15 +30,11 @@ export interface ScreenProps extends BannerProps {
 
 export function Screen({ hue, tab, list, toolbar, footer, error, children, onBack = goBack, ...banner }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const { page } = useHue(hue);
   const focused = useIsFocused();
   return (
-    <HueContext value={HUES[hue]}>
-      <View
-        style={[
-          styles.fill,
-          { backgroundColor: HUES[hue].page, paddingBottom: tab ? 0 : insets.bottom },
-          !focused && styles.inert,
-        ]}>
+    <HueContext value={hue}>
+      <View style={[styles.fill, { backgroundColor: page, paddingBottom: tab ? 0 : insets.bottom }, !focused && styles.inert]}>
         <KeyboardRoom>
           <Banner {...banner} onBack={tab ? undefined : onBack} />
           {toolbar ? (

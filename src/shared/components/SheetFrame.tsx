@@ -2,7 +2,8 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLOR, ROUND, SIZE, SPACE } from '../constants/theme';
+import { FIXED, ROUND, SIZE, SPACE } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
 import { useArrived } from '../hooks/useArrived';
 import { MaxTextScale } from '../hooks/useTextSize';
 import { IconButton } from './Button';
@@ -39,14 +40,16 @@ function LeaveFieldBehind() {
   return null;
 }
 
-/** The white panel that sheets and dialogs share. */
+/** The panel that sheets and dialogs share. */
 export function SheetFrame({ title, onClose, list, footer, children }: SheetProps) {
+  const { color } = useTheme();
   const arrived = useArrived();
   const insets = useSafeAreaInsets();
   return (
     <KeyboardRoom style={[styles.scrim, { paddingTop: insets.top + SPACE.xl }]}>
       <LeaveFieldBehind />
-      <View style={[styles.sheet, list && styles.fill, { paddingBottom: insets.bottom + SPACE.lg }]}>
+      <View
+        style={[styles.sheet, list && styles.fill, { backgroundColor: color.surface, paddingBottom: insets.bottom + SPACE.lg }]}>
         <Line style={styles.inset}>
           <Txt variant="figure" role="heading" aria-level={2} style={styles.fill} maxFontSizeMultiplier={1.5}>
             {title}
@@ -68,7 +71,7 @@ export function SheetFrame({ title, onClose, list, footer, children }: SheetProp
 }
 
 const styles = StyleSheet.create({
-  scrim: { justifyContent: 'flex-end', backgroundColor: COLOR.scrim },
+  scrim: { justifyContent: 'flex-end', backgroundColor: FIXED.scrim },
   outside: { position: 'absolute', inset: 0, zIndex: -1 },
   sheet: {
     flexShrink: 1,
@@ -79,7 +82,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.lg,
     borderTopLeftRadius: ROUND.panel,
     borderTopRightRadius: ROUND.panel,
-    backgroundColor: COLOR.white,
   },
   fill: { flex: 1 },
   inset: { paddingHorizontal: SPACE.lg, gap: SPACE.md },

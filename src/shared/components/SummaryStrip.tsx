@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE, TONES, type Tone } from '../constants/theme';
+import { SPACE, type Tone } from '../constants/theme';
 import { Card } from './layout';
 import { Txt } from './Txt';
 
@@ -13,7 +13,7 @@ export function SummaryStrip({ figures }: { figures: readonly { label: string; v
           <Txt variant="small" centered style={styles.label}>
             {label}
           </Txt>
-          <Txt variant="figure" centered color={tone && TONES[tone].ink} maxFontSizeMultiplier={1.6}>
+          <Txt variant="figure" centered tone={tone} maxFontSizeMultiplier={1.6}>
             {value}
           </Txt>
         </View>

@@ -1,6 +1,7 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { COLOR, FONT } from '../constants/theme';
+import { FONT, type Tone } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
 import { useTextSize } from '../hooks/useTextSize';
 
 const VARIANTS = StyleSheet.create({
@@ -10,29 +11,34 @@ const VARIANTS = StyleSheet.create({
   strong: { fontFamily: FONT.semibold, fontSize: 16 },
   body: { fontFamily: FONT.regular, fontSize: 16 },
   label: { fontFamily: FONT.semibold, fontSize: 14 },
-  meta: { fontFamily: FONT.regular, fontSize: 14, color: COLOR.secondary },
-  small: { fontFamily: FONT.semibold, fontSize: 12, color: COLOR.secondary },
+  meta: { fontFamily: FONT.regular, fontSize: 14 },
+  small: { fontFamily: FONT.semibold, fontSize: 12 },
 });
 
 interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;
+  tone?: Tone;
+  /** A role from `useTheme` or `useHue`. */
   color?: string;
   centered?: boolean;
 }
 
 /** All text in the app. */
-export function Txt({ variant = 'body', color, centered, style, ...rest }: Props) {
+export function Txt({ variant = 'body', tone, color, centered, style, ...rest }: Props) {
+  const theme = useTheme();
+  const plain = variant === 'meta' || variant === 'small' ? theme.color.secondary : theme.color.text;
+  const ink = color ?? (tone ? theme.tones[tone].ink : plain);
   const [maxScale, sized] = useTextSize(VARIANTS[variant].fontSize, rest.maxFontSizeMultiplier);
   return (
     <Text
       {...rest}
       maxFontSizeMultiplier={maxScale}
-      style={[styles.base, VARIANTS[variant], sized, color !== undefined && { color }, centered && styles.centered, style]}
+      style={[styles.base, VARIANTS[variant], sized, { color: ink }, centered && styles.centered, style]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  base: { color: COLOR.text, fontVariant: ['tabular-nums'], flexShrink: 1 },
+  base: { fontVariant: ['tabular-nums'], flexShrink: 1 },
   centered: { textAlign: 'center' },
 });

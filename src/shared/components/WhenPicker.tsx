@@ -29,13 +29,7 @@ export function WhenPicker({ mode, label, start, onPick }: WhenPickerProps) {
           <DateTimePicker mode={mode} value={shown} onValueChange={(_, instant) => pick(instant)} onDismiss={close} />
         ) : (
           <Sheet title={label} onClose={close} footer={<Button label="Done" onPress={() => pick(shown)} />}>
-            <DateTimePicker
-              mode={mode}
-              value={shown}
-              display="spinner"
-              themeVariant="light"
-              onValueChange={(_, instant) => setShown(instant)}
-            />
+            <DateTimePicker mode={mode} value={shown} display="spinner" onValueChange={(_, instant) => setShown(instant)} />
           </Sheet>
         ))}
     </>

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
 
+import { useTheme } from '../hooks/useTheme';
 import { IconButton } from './Button';
 import { PICKER_ICONS, type WhenPickerProps } from './WhenPicker.types';
 
@@ -15,6 +16,7 @@ const UNSEEN = {
 
 /** Opens the browser's own picker, which needs an input to hang from. */
 export function WhenPicker({ mode, label, start, onPick }: WhenPickerProps) {
+  const { appearance } = useTheme();
   const input = useRef<HTMLInputElement>(null);
   return (
     <View>
@@ -25,7 +27,7 @@ export function WhenPicker({ mode, label, start, onPick }: WhenPickerProps) {
         name={label}
         aria-hidden
         tabIndex={-1}
-        style={UNSEEN}
+        style={{ ...UNSEEN, colorScheme: appearance }}
         value={start}
         onChange={({ target }) => target.value && onPick(target.value)}
       />

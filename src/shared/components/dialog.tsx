@@ -1,4 +1,4 @@
-import { useEffect, useId } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
@@ -10,6 +10,8 @@ import { Txt } from './Txt';
 interface Question<Value> {
   title: string;
   message: string;
+  /** Under the message: the rows that an answer would change, mostly. */
+  details?: ReactNode;
   /** The first is the primary button, unless it is dangerous. */
   choices: readonly { value: Value; label: string; danger?: boolean }[];
   cancel?: string;
@@ -83,6 +85,7 @@ export function DialogHost() {
   const panel = (
     <SheetFrame key={dialog.title} title={dialog.title} onClose={cancel} footer={buttons}>
       <Txt>{dialog.message}</Txt>
+      {dialog.details}
     </SheetFrame>
   );
   // iOS can lose a modal that is presented or dismissed right after another, and dialogs often follow each other.

@@ -1,6 +1,7 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { COLOR, ROUND, SHADOW, SPACE } from '../constants/theme';
+import { ROUND, SHADOW, SPACE } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
 import { Txt } from './Txt';
 
 type Gap = keyof typeof SPACE;
@@ -20,14 +21,20 @@ export function Cluster({ gap = 'sm', spread, style, ...rest }: ViewProps & { ga
   return <View {...rest} style={[styles.cluster, { gap: SPACE[gap] }, spread && styles.spread, style]} />;
 }
 
+/** The fill and edge of a card. */
+export function useSurface() {
+  const { color } = useTheme();
+  return { backgroundColor: color.surface, borderColor: color.hairline };
+}
+
 /** `flush` is for a card of `Row`s, which bring their own padding. */
 export function Card({ flush, style, ...rest }: ViewProps & { flush?: boolean }) {
-  return <View {...rest} style={[styles.card, flush ? styles.flush : styles.padded, style]} />;
+  return <View {...rest} style={[styles.card, useSurface(), flush ? styles.flush : styles.padded, style]} />;
 }
 
 /** One row of a card that a virtualised list draws a row at a time. */
 export function CardSlice({ first, last, style, ...rest }: ViewProps & { first: boolean; last: boolean }) {
-  return <View {...rest} style={[styles.slice, first && styles.firstSlice, last && styles.lastSlice, style]} />;
+  return <View {...rest} style={[styles.slice, useSurface(), first && styles.firstSlice, last && styles.lastSlice, style]} />;
 }
 
 export function SectionTitle({ children }: { children: string }) {
@@ -38,18 +45,16 @@ export function SectionTitle({ children }: { children: string }) {
   );
 }
 
-const surface = { backgroundColor: COLOR.white, borderColor: COLOR.hairline } as const;
-
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
   line: { flexDirection: 'row', alignItems: 'center' },
   cluster: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   spread: { justifyContent: 'space-between' },
-  card: { ...surface, borderWidth: 1, borderRadius: ROUND.card, boxShadow: SHADOW.card },
+  card: { borderWidth: 1, borderRadius: ROUND.card, boxShadow: SHADOW.card },
   padded: { padding: SPACE.lg, gap: SPACE.md },
   // The last row's own hairline closes the card.
   flush: { overflow: 'hidden', borderBottomWidth: 0 },
-  slice: { ...surface, borderLeftWidth: 1, borderRightWidth: 1, overflow: 'hidden' },
+  slice: { borderLeftWidth: 1, borderRightWidth: 1, overflow: 'hidden' },
   firstSlice: { borderTopWidth: 1, borderTopLeftRadius: ROUND.card, borderTopRightRadius: ROUND.card },
   lastSlice: { borderBottomLeftRadius: ROUND.card, borderBottomRightRadius: ROUND.card },
   sectionTitle: { marginTop: SPACE.sm },

@@ -2,7 +2,8 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
-import { COLOR, HUES, ROUND, SIZE, SPACE } from '../constants/theme';
+import { FIXED, ROUND, SIZE, SPACE } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { useCramped } from './KeyboardRoom';
 import { Tap } from './Tap';
@@ -42,14 +43,15 @@ export async function toastWhileSlow<T>(message: string, work: Promise<T>): Prom
 
 export function ToastSlot() {
   const current = useToast((state) => state.current);
+  const { color } = useTheme();
   const cramped = useCramped();
   const { top } = useSafeAreaInsets();
   if (!current) return null;
   const { message, action } = current;
   return (
     <View style={cramped ? [styles.overHeader, { top: top + SPACE.xs }] : styles.frame}>
-      <View role="status" testID="toast" style={styles.toast}>
-        <Txt variant="label" color={COLOR.white} numberOfLines={cramped ? 2 : 4} style={styles.message}>
+      <View role="status" testID="toast" style={[styles.toast, { backgroundColor: color.toast }]}>
+        <Txt variant="label" color={FIXED.white} numberOfLines={cramped ? 2 : 4} style={styles.message}>
           {message}
         </Txt>
         {action && (
@@ -59,13 +61,13 @@ export function ToastSlot() {
               dismissToast();
               action.onPress();
             }}>
-            <Txt variant="heading" color={HUES.sky.soft}>
+            <Txt variant="heading" color={FIXED.link}>
               {action.label}
             </Txt>
           </Tap>
         )}
         <Tap aria-label="Dismiss" onPress={dismissToast} style={styles.button}>
-          <Icon name="close" color={COLOR.white} />
+          <Icon name="close" color={FIXED.white} />
         </Tap>
       </View>
     </View>
@@ -80,7 +82,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: SPACE.lg,
     borderRadius: ROUND.control,
-    backgroundColor: COLOR.text,
   },
   message: { flex: 1, paddingVertical: SPACE.xs },
   button: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACE.sm },

@@ -1,16 +1,19 @@
 import { createContext, use } from 'react';
 
-import { HUES, TONES, type Hue, type Tone } from '../constants/theme';
+import type { Hue, HueName, Tint, Tone } from '../constants/theme';
+import { useTheme } from './useTheme';
 
-export const HueContext = createContext<Hue>(HUES.indigo);
+export const HueContext = createContext<HueName>('indigo');
 
-/** The hue of the screen that a component is on. */
-export function useHue(): Hue {
-  return use(HueContext);
+/** The named hue, or that of the screen that a component is on. */
+export function useHue(name?: HueName): Hue {
+  const screenHue = use(HueContext);
+  return useTheme().hues[name ?? screenHue];
 }
 
 /** A tone's colours, or the screen's own where there is no tone. */
-export function useTint(tone?: Tone): { ink: string; soft: string } {
+export function useTint(tone?: Tone): Tint {
   const hue = useHue();
-  return tone ? TONES[tone] : hue;
+  const { tones } = useTheme();
+  return tone ? tones[tone] : hue;
 }

@@ -40,6 +40,11 @@ export function daysBetween(from: Day, to: Day): number {
   return dayjs.utc(to).diff(dayjs.utc(from), 'day');
 }
 
+/** Whole calendar months. */
+export function monthsBetween(from: Day, to: Day): number {
+  return dayjs.utc(to).diff(dayjs.utc(from), 'month');
+}
+
 /** "31 May 2027": the month is a word, so no reader can swap it with the day. */
 export function formatDay(day: Day, pattern = 'D MMM YYYY'): string {
   return dayjs.utc(day).format(pattern);

@@ -6,7 +6,8 @@ import { Column } from '@/shared/components/layout';
 import { Panel } from '@/shared/components/Panel';
 import { Tap } from '@/shared/components/Tap';
 import { Txt } from '@/shared/components/Txt';
-import { COLOR, ROUND, SPACE } from '@/shared/constants/theme';
+import { ROUND, SPACE } from '@/shared/constants/theme';
+import { useTheme } from '@/shared/hooks/useTheme';
 import { useHue } from '@/shared/hooks/useHue';
 import { formatNumber, formatSigned } from '@/shared/utils/numbers';
 import { movedSince, outcomeOf, type Answer, type EnteredLine } from '@/stock/rules/count';
@@ -29,6 +30,7 @@ interface Props {
 /** A lot whose book moved after its figure was entered. Each answer is shown with what it would leave. */
 export function MovedQuestion({ line, itemName, unit, answer, onAnswer, onCountAgain }: Props) {
   const hue = useHue();
+  const { color } = useTheme();
   const moved = movedSince(line);
   const story =
     `You counted ${formatNumber(line.counted ?? 0)}. After that, ${formatNumber(Math.abs(moved))} ${unit} ` +
@@ -54,10 +56,13 @@ export function MovedQuestion({ line, itemName, unit, answer, onAnswer, onCountA
               aria-checked={chosen}
               disabled={!outcome}
               onPress={() => onAnswer(option)}
-              style={[styles.option, chosen && { borderColor: hue.ink, backgroundColor: hue.page }]}>
+              style={[
+                styles.option,
+                chosen ? { borderColor: hue.ink, backgroundColor: hue.page } : { borderColor: color.hairline },
+              ]}>
               <Icon
                 name={!outcome ? 'cancel' : chosen ? 'radiobox-marked' : 'radiobox-blank'}
-                color={outcome ? hue.ink : COLOR.placeholder}
+                color={outcome ? hue.ink : color.placeholder}
               />
               <Column gap="xxs" grow>
                 <Txt variant="label">{ANSWER_WORDS[option]}</Txt>
@@ -79,7 +84,6 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     padding: SPACE.md,
     borderWidth: 1.5,
-    borderColor: COLOR.hairline,
     borderRadius: ROUND.control,
   },
 });

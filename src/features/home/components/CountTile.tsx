@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 
 import { IconTile, type IconName } from '@/shared/components/Icon';
+import { useSurface } from '@/shared/components/layout';
 import { Tap } from '@/shared/components/Tap';
 import { Txt } from '@/shared/components/Txt';
-import { COLOR, ROUND, SHADOW, SPACE, TONES, type Tone } from '@/shared/constants/theme';
+import { ROUND, SHADOW, SPACE, type Tone } from '@/shared/constants/theme';
 import { formatNumber } from '@/shared/utils/numbers';
 
 interface Props {
@@ -17,9 +18,9 @@ interface Props {
 
 export function CountTile({ label, count, icon, alarm, onPress }: Props) {
   return (
-    <Tap onPress={onPress} style={styles.tile}>
+    <Tap onPress={onPress} style={[styles.tile, useSurface()]}>
       <IconTile name={count > 0 ? icon : 'check'} tone={count > 0 ? alarm : 'good'} />
-      <Txt variant="title" color={count > 0 ? TONES[alarm].ink : undefined} maxFontSizeMultiplier={1.5}>
+      <Txt variant="title" tone={count > 0 ? alarm : undefined} maxFontSizeMultiplier={1.5}>
         {formatNumber(count)}
       </Txt>
       <Txt variant="small" maxFontSizeMultiplier={1.5}>
@@ -39,8 +40,6 @@ const styles = StyleSheet.create({
     padding: SPACE.md,
     borderRadius: ROUND.panel,
     borderWidth: 1,
-    borderColor: COLOR.hairline,
-    backgroundColor: COLOR.white,
     boxShadow: SHADOW.card,
   },
 });

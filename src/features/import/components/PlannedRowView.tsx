@@ -3,7 +3,7 @@ import { Cluster } from '@/shared/components/layout';
 import { Pill } from '@/shared/components/Pill';
 import { Row } from '@/shared/components/Row';
 import { Txt } from '@/shared/components/Txt';
-import { TONES, type Tone } from '@/shared/constants/theme';
+import { type Tone } from '@/shared/constants/theme';
 import { formatDay, localDay } from '@/shared/utils/day';
 import { formatNumber } from '@/shared/utils/numbers';
 import { isGood, type GoodRow, type PlannedRow } from '@/stock/import/plan';
@@ -28,7 +28,7 @@ function Effects({ row }: { row: GoodRow }) {
     <>
       <Txt variant="meta">{effectWords(row).join('\n')}</Txt>
       {warnings.some(Boolean) && (
-        <Txt variant="meta" color={TONES.warning.ink}>
+        <Txt variant="meta" tone="warning">
           {warnings.filter(Boolean).join(' ')}
         </Txt>
       )}
@@ -52,7 +52,7 @@ export function PlannedRowView({ row }: { row: PlannedRow }) {
       {isGood(row) ? (
         <Effects row={row} />
       ) : (
-        <Txt variant="meta" color={row.status === 'error' ? TONES.danger.ink : undefined}>
+        <Txt variant="meta" tone={row.status === 'error' ? 'danger' : undefined}>
           {row.reason}
         </Txt>
       )}

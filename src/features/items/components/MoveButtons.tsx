@@ -19,14 +19,14 @@ export function MoveButtons({ itemId, lotId, canShip = true }: Props) {
     <Cluster>
       <Button
         grow
-        hue="emerald"
+        hue="orange"
         icon="tray-arrow-down"
         label="Receive"
         onPress={() => router.push({ pathname: '/receive', params: { itemId, lockedLotId: lotId, source } })}
       />
       <Button
         grow
-        hue="orange"
+        hue="emerald"
         icon="tray-arrow-up"
         label="Ship"
         disabled={!canShip}

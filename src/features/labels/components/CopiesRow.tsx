@@ -4,8 +4,8 @@ import { MAX_LABELS } from '@/config/labels';
 import { LotRow } from '@/features/lots/components/LotRow';
 import { IconButton } from '@/shared/components/Button';
 import { Field } from '@/shared/components/Field';
-import { Column, Line } from '@/shared/components/layout';
-import { COLOR, SPACE } from '@/shared/constants/theme';
+import { Column, Line, useSurface } from '@/shared/components/layout';
+import { SPACE } from '@/shared/constants/theme';
 import { Refusal } from '@/stock/refusal';
 import { lotCaption } from '@/stock/rules/lotIdentity';
 import type { Lot } from '@/stock/types';
@@ -25,7 +25,7 @@ export function CopiesRow({ lot, unit, typed, onChange }: Props) {
   return (
     <View>
       <LotRow lot={lot} unit={unit} />
-      <Line gap="sm" style={styles.stepper}>
+      <Line gap="sm" style={[styles.stepper, useSurface()]}>
         <IconButton icon="minus" label={`One less of ${lotCaption(lot)}`} onPress={() => step(-1)} />
         <Column grow>
           <Field
@@ -53,7 +53,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingBottom: SPACE.md,
     borderBottomWidth: 1,
-    borderBottomColor: COLOR.hairline,
-    backgroundColor: COLOR.white,
   },
 });

@@ -84,7 +84,7 @@ export function LabelsForm({ item, sheet }: { item: Item; sheet: LabelSheet }) {
           <Blank icon="tag-off-outline" title="No lots in stock" message="A label belongs to a lot, so receive some stock first.">
             {!item.archived && (
               <Button
-                hue="emerald"
+                hue="orange"
                 label="Receive"
                 onPress={() => router.replace({ pathname: '/receive', params: { itemId: item.id } })}
               />

@@ -3,7 +3,6 @@ import { Button } from '@/shared/components/Button';
 import { useCramped } from '@/shared/components/KeyboardRoom';
 import { Cluster, Column, Line } from '@/shared/components/layout';
 import { Txt } from '@/shared/components/Txt';
-import { TONES } from '@/shared/constants/theme';
 import { formatNumber } from '@/shared/utils/numbers';
 import { expiryWarning, formatExpiry } from '@/stock/rules/expiry';
 import { lotCaption, lotName } from '@/stock/rules/lotIdentity';
@@ -36,7 +35,7 @@ function Outcome({ item, receipt: { reading, matches } }: Props) {
         {matches ? outcomeOf(item, matches.exact, qty) + (item.lotTracking ? ` · ${formatExpiry(expiry)}` : '') : ' '}
       </Txt>
       {doubt ? (
-        <Txt variant="label" centered color={TONES.warning.ink}>
+        <Txt variant="label" centered tone="warning">
           {doubt}
         </Txt>
       ) : null}

@@ -15,7 +15,7 @@ import { Screen } from '@/shared/components/Screen';
 import { useReceipt, type ReceiptOptions } from '../hooks/useReceipt';
 import { ReceiptFooter } from './ReceiptFooter';
 
-export const RECEIVE_LOOK = { hue: 'emerald', icon: 'tray-arrow-down', title: 'Receive' } as const;
+export const RECEIVE_LOOK = { hue: 'orange', icon: 'tray-arrow-down', title: 'Receive' } as const;
 
 export function ReceiptForm(options: ReceiptOptions) {
   const { item, lockedLot, initial } = options;

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line as Rule, Rect, Text } from 'react-native-svg';
 
-import { COLOR, FONT, HUES, ROUND, SPACE } from '@/shared/constants/theme';
+import { FONT, ROUND, SPACE } from '@/shared/constants/theme';
+import { useTheme } from '@/shared/hooks/useTheme';
 import { Cluster, Line } from '@/shared/components/layout';
 import { Txt } from '@/shared/components/Txt';
 import { formatDay } from '@/shared/utils/day';
@@ -13,12 +14,12 @@ import type { Step } from '../periods';
 
 // The hues of Receive and Ship. Inbound is always the left bar, so the two can be told apart without colour.
 const SERIES = [
-  { key: 'inbound', label: 'In', color: HUES.emerald.gradient[0] },
-  { key: 'outbound', label: 'Out', color: HUES.orange.gradient[0] },
+  { key: 'inbound', label: 'In', hue: 'orange' },
+  { key: 'outbound', label: 'Out', hue: 'emerald' },
 ] as const;
 
 const PLOT = { top: 8, height: 144, labels: 22 };
-const TEXT = { fontFamily: FONT.regular, fontSize: 12, fill: COLOR.secondary };
+const TEXT = { fontFamily: FONT.regular, fontSize: 12 };
 const CHARACTER_WIDTH = 7;
 const WIDEST_BAR = 14;
 /** The least quantity still shows beside the greatest. */
@@ -32,6 +33,7 @@ function scaleTop(most: number): number {
 }
 
 function Plot({ bars, step, width }: { bars: readonly Bar[]; step: Step; width: number }) {
+  const { color, hues } = useTheme();
   const top = scaleTop(Math.max(...bars.flatMap((bar) => [bar.inbound, bar.outbound])));
   const left = formatNumber(top).length * CHARACTER_WIDTH + SPACE.sm;
   const slot = (width - left) / bars.length;
@@ -44,18 +46,18 @@ function Plot({ bars, step, width }: { bars: readonly Bar[]; step: Step; width: 
     <Svg width={width} height={base + PLOT.labels}>
       {[0, 0.5, 1].map((share) => (
         <G key={share} transform={`translate(0, ${base - share * PLOT.height})`}>
-          <Rule x1={left} x2={width} stroke={COLOR.hairline} />
-          <Text {...TEXT} x={left - SPACE.xs} y={4} textAnchor="end">
+          <Rule x1={left} x2={width} stroke={color.hairline} />
+          <Text {...TEXT} fill={color.secondary} x={left - SPACE.xs} y={4} textAnchor="end">
             {formatNumber(share * top)}
           </Text>
         </G>
       ))}
       {bars.flatMap((bar, index) => {
         const centre = left + (index + 0.5) * slot;
-        const shapes = SERIES.filter(({ key }) => bar[key] > 0).map(({ key, color }) => {
+        const shapes = SERIES.filter(({ key }) => bar[key] > 0).map(({ key, hue }) => {
           const height = Math.max(LOWEST_BAR, (bar[key] / top) * PLOT.height);
           const box = { x: key === 'inbound' ? centre - barWidth : centre, y: base - height, width: barWidth, height };
-          return <Rect key={bar.from + key} {...box} rx={Math.min(barWidth, height) / 2} fill={color} />;
+          return <Rect key={bar.from + key} {...box} rx={Math.min(barWidth, height) / 2} fill={hues[hue].ink} />;
         });
         if (index % labelEvery !== 0 || centre + labelWidth / 2 > width + 1) return shapes;
         return [
@@ -63,6 +65,7 @@ function Plot({ bars, step, width }: { bars: readonly Bar[]; step: Step; width: 
           <Text
             key={bar.from}
             {...TEXT}
+            fill={color.secondary}
             x={Math.max(centre, labelWidth / 2)}
             y={base + PLOT.labels - SPACE.xs}
             textAnchor="middle">
@@ -76,15 +79,16 @@ function Plot({ bars, step, width }: { bars: readonly Bar[]; step: Step; width: 
 
 /** Inbound and outbound as a pair of bars for each part of the period. */
 export function FlowChart({ bars, step }: { bars: readonly Bar[]; step: Step }) {
+  const { hues } = useTheme();
   const [width, setWidth] = useState(0);
   return (
     <>
       <Cluster spread>
         <Txt variant="heading" role="heading" aria-level={2}>{`In and out per ${step}`}</Txt>
         <Line>
-          {SERIES.map(({ key, label, color }) => (
+          {SERIES.map(({ key, label, hue }) => (
             <Line key={key} gap="xs">
-              <View style={[styles.swatch, { backgroundColor: color }]} />
+              <View style={[styles.swatch, { backgroundColor: hues[hue].ink }]} />
               <Txt variant="small">{label}</Txt>
             </Line>
           ))}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Scanner, ViewfinderProps } from '@/services/scanner/types';
 import { Icon } from '@/shared/components/Icon';
 import { Tap } from '@/shared/components/Tap';
-import { COLOR, ROUND, SIZE, SPACE } from '@/shared/constants/theme';
+import { FIXED, ROUND, SIZE, SPACE } from '@/shared/constants/theme';
 
 interface Props extends Omit<ViewfinderProps, 'torch'> {
   scanner: Scanner;
@@ -27,7 +27,7 @@ export function CameraFrame({ scanner: { Viewfinder }, children, ...events }: Pr
         aria-checked={torch}
         onPress={() => setTorch(!torch)}
         style={[styles.torch, torch && styles.lit]}>
-        <Icon name={torch ? 'flashlight' : 'flashlight-off'} color={torch ? COLOR.text : COLOR.white} size={24} />
+        <Icon name={torch ? 'flashlight' : 'flashlight-off'} color={torch ? FIXED.night : FIXED.white} size={24} />
       </Tap>
       {children}
     </View>
@@ -35,15 +35,15 @@ export function CameraFrame({ scanner: { Viewfinder }, children, ...events }: Pr
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: COLOR.text },
+  frame: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: FIXED.night },
   picture: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   guide: {
     width: '84%',
     height: '40%',
     borderWidth: 2,
-    borderColor: COLOR.white,
+    borderColor: FIXED.white,
     borderRadius: ROUND.card,
-    boxShadow: `0 0 0 2px ${COLOR.scrim}`,
+    boxShadow: `0 0 0 2px ${FIXED.scrim}`,
   },
   torch: {
     alignSelf: 'flex-end',
@@ -54,8 +54,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: ROUND.full,
     borderWidth: 1,
-    borderColor: COLOR.white,
-    backgroundColor: COLOR.text,
+    borderColor: FIXED.white,
+    backgroundColor: FIXED.night,
   },
-  lit: { backgroundColor: COLOR.white },
+  lit: { backgroundColor: FIXED.white },
 });

@@ -11,7 +11,7 @@ export function NothingToShip({ itemId, hasStock }: { itemId: number; hasStock: 
     <Blank icon="package-variant" title="No stock to ship" message="If it is on the shelf, its delivery has not been booked yet.">
       <Button
         variant="secondary"
-        hue="emerald"
+        hue="orange"
         label="Receive"
         onPress={() => router.replace({ pathname: '/receive', params: { itemId } })}
       />

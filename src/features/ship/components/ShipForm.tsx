@@ -22,7 +22,7 @@ import { NothingToShip } from './NothingToShip';
 import { ShipFooter } from './ShipFooter';
 import { SplitRowPanel } from './SplitRowPanel';
 
-export const SHIP_LOOK = { hue: 'orange', icon: 'tray-arrow-up', title: 'Ship' } as const;
+export const SHIP_LOOK = { hue: 'emerald', icon: 'tray-arrow-up', title: 'Ship' } as const;
 
 export function ShipForm(options: ShipmentOptions) {
   const { item, lots } = options;
