@@ -4,6 +4,7 @@ import { version } from './package.json';
 
 const APP_ID = 'app.lottracker.ledger';
 const INDIGO = '#4F46E5';
+const NIGHT = '#0D111D';
 const CAMERA_USE = { cameraPermission: 'Scan barcodes and take item photos.', microphonePermission: false };
 
 const NEVER_ALLOWED = ['android.permission.RECORD_AUDIO', 'com.google.android.c2dm.permission.RECEIVE'];
@@ -29,7 +30,7 @@ const config: ExpoConfig = {
   scheme: 'lottracker',
   version,
   orientation: 'portrait',
-  userInterfaceStyle: 'light',
+  userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
@@ -63,7 +64,15 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-sqlite',
-    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: INDIGO }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/mark.png',
+        imageWidth: 200,
+        backgroundColor: INDIGO,
+        dark: { image: './assets/mark.png', backgroundColor: NIGHT },
+      },
+    ],
     ['expo-image-picker', { ...CAMERA_USE, photosPermission: 'Choose a photo for an item.' }],
     ['expo-camera', { ...CAMERA_USE, recordAudioAndroid: false }],
     // Without a scene manifest, a build made with Xcode 27 stops at launch.
