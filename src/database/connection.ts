@@ -1,4 +1,5 @@
 import { messageOf } from '@/shared/utils/errors';
+import type { WriteOptions } from '@/stock/ports';
 
 export type SqlValue = string | number | null;
 
@@ -26,7 +27,7 @@ export interface Database {
   /** Runs `work` in its turn. No write can come between its statements. */
   read<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
   /** Runs `work` in its turn, as one transaction. */
-  write<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
+  write<T>(work: (sql: Sql) => Promise<T>, options?: WriteOptions): Promise<T>;
   /** Calls `listener` after each commit. Gives the way to stop. */
   onChange(listener: () => void): () => void;
 }
@@ -117,10 +118,10 @@ export function connect(driver: SqlDriver): Database {
 
   return {
     read: inTurn,
-    async write(work) {
+    async write(work, { quiet = false } = {}) {
       const result = await inTurn(() => inTransaction(work));
       // Each listener runs on its own, so that its failure cannot make a stored change look failed.
-      for (const listener of listeners) void Promise.resolve().then(listener);
+      if (!quiet) for (const listener of listeners) void Promise.resolve().then(listener);
       return result;
     },
     onChange(listener) {

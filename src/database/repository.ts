@@ -3,6 +3,7 @@ import type { Clock, Ledger, NewId, StockRepository } from '@/stock/ports';
 
 import type { Database, Sql } from './connection';
 import { countStore } from './stores/counts';
+import { draftStore } from './stores/drafts';
 import { importStore } from './stores/imports';
 import { itemStore } from './stores/items';
 import { journalStore } from './stores/journal';
@@ -15,6 +16,7 @@ export function repositoryOn(sql: Sql): StockRepository {
     journal: journalStore(sql),
     counts: countStore(sql),
     imports: importStore(sql),
+    drafts: draftStore(sql),
   };
 }
 
@@ -30,10 +32,10 @@ export function ledgerOn(database: Database, clock: Clock, newId: NewId): SqlLed
     database,
     clock,
     newId,
-    transact: (work) =>
+    transact: (work, options) =>
       database.write((sql) => {
         const now = clock.now();
         return work({ ...repositoryOn(sql), now: now.toISOString(), today: localDay(now), newId });
-      }),
+      }, options),
   };
 }

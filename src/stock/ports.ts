@@ -1,6 +1,7 @@
 import type { Day } from '@/shared/utils/day';
 
 import type { CountStore } from './ports/counts';
+import type { DraftStore } from './ports/drafts';
 import type { ImportStore } from './ports/imports';
 import type { ItemStore } from './ports/items';
 import type { JournalStore } from './ports/journal';
@@ -19,6 +20,7 @@ export interface StockRepository {
   journal: JournalStore;
   counts: CountStore;
   imports: ImportStore;
+  drafts: DraftStore;
 }
 
 /** What a command works with. The time is read once, after the transaction has begun. */
@@ -28,7 +30,12 @@ export interface Transaction extends StockRepository {
   newId: NewId;
 }
 
+export interface WriteOptions {
+  /** Sends no change signal. For storing text as it is typed, where the screen already shows it. */
+  quiet?: boolean;
+}
+
 export interface Ledger {
   /** Runs `work` alone, as one transaction: all of it is stored, or none. */
-  transact<T>(work: (tx: Transaction) => Promise<T>): Promise<T>;
+  transact<T>(work: (tx: Transaction) => Promise<T>, options?: WriteOptions): Promise<T>;
 }

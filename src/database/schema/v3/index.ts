@@ -1,5 +1,6 @@
 import type { MigrationStep } from '@/database/migrations';
 
+import { DRAFTS } from './drafts';
 import { ITEM_MEASURES } from './items';
 import { PREFERENCES } from './preferences';
 
@@ -7,4 +8,5 @@ export const VERSION_3: readonly MigrationStep[] = [
   // The order matters: a step may use what an earlier one made.
   ITEM_MEASURES,
   PREFERENCES,
+  DRAFTS,
 ];
