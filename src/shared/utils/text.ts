@@ -1,14 +1,25 @@
-/** Users' text as it is stored: one Unicode form, trimmed, and without control characters (a NUL cuts text short in SQLite). */
+// Control characters (a NUL cuts text short in SQLite), soft hyphens, zero-width spaces and direction marks.
+const INVISIBLE =
+  /[\u0000-\u0008\u000B-\u001F\u007F-\u009F\u00AD\u061C\u180E\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+const OTHER_SPACES = /[\u00A0\u1680\u2000-\u200A\u2028\u2029\u202F\u205F\u3000]/g;
+const JOINERS = /[\u200C\u200D]+/g;
+
+/** A joiner shapes the word in Persian and Indic scripts, and builds emoji. After a Latin letter or a digit it does nothing. */
+const keptJoiner = (joiners: string, at: number, text: string) => (text.charCodeAt(at - 1) >= 0x600 ? joiners : '');
+
+/**
+ * Typed, scanned or imported text as it is stored: one Unicode form, trimmed, with plain spaces, and without the invisible
+ * characters that come with pasted text and would keep two equal-looking texts from matching.
+ */
 export function cleanText(text: string): string {
-  return text
-    .normalize('NFC')
-    .replace(/[\u0000-\u0008\u000B-\u001F\u007F]/g, '')
-    .trim();
+  if (/^[ -~]*$/.test(text)) return text.trim();
+  return text.replace(INVISIBLE, '').replace(OTHER_SPACES, ' ').replace(JOINERS, keptJoiner).normalize('NFC').trim();
 }
 
 /** As `cleanText`, for text that must fit on one line. */
 export function cleanLine(text: string): string {
-  return cleanText(text).replace(/\s*[\t\n]\s*/g, ' ');
+  // Each run of spaces is matched once. A pattern that looked for the line break in it would take quadratic time.
+  return cleanText(text).replace(/\s{2,}|[\t\n]/g, (run) => (/[\t\n]/.test(run) ? ' ' : run));
 }
 
 // Latin, Hebrew and Arabic marks, which people leave out when they search.
@@ -23,5 +34,7 @@ export function foldText(text: string): string {
     .toUpperCase()
     .toLowerCase()
     .replace(ACCENTS, '')
+    .replace(JOINERS, '')
+    .replace(/ {2,}/g, ' ')
     .replace(/[øłđðþæœς’]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }

@@ -3,9 +3,11 @@ import type { MigrationStep } from '@/database/migrations';
 import { DRAFTS } from './drafts';
 import { ITEM_MEASURES } from './items';
 import { PREFERENCES } from './preferences';
+import { cleanStoredText } from './storedText';
 
 export const VERSION_3: readonly MigrationStep[] = [
   // The order matters: a step may use what an earlier one made.
+  cleanStoredText,
   ITEM_MEASURES,
   PREFERENCES,
   DRAFTS,
