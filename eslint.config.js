@@ -7,6 +7,7 @@ const LAYERS = ['app', 'features', 'providers', 'store', 'services', 'database',
 
 // A feature imports only those before it. Pages that compose several features come last.
 const FEATURES = [
+  'spreadsheet',
   'history',
   'lots',
   'items',

@@ -1,4 +1,5 @@
 import { required } from '@/shared/utils/errors';
+import type { OnProgress } from '@/shared/utils/progress';
 
 import { connect, type Database, type Sql, type SqlDriver } from './connection';
 import { applySteps, MIGRATIONS } from './migrations';
@@ -44,11 +45,7 @@ function copyStatement({ name, columns, hasGeneratedColumns }: Table): string {
 }
 
 /** Gives `live` the rows of `staged` in place of its own, in one transaction. Both must be at the current version. */
-export async function replaceContent(
-  live: Database,
-  staged: Database,
-  onProgress: (done: number, total: number) => void,
-): Promise<void> {
+export async function replaceContent(live: Database, staged: Database, onProgress: OnProgress): Promise<void> {
   const { file, tables } = await staged.read(async (sql) => {
     const tables = await readTables(sql);
     await sql.script('PRAGMA shrink_memory');
@@ -65,7 +62,7 @@ export async function replaceContent(
     await attached;
     await withoutTriggers(sql, async () => {
       for (const [index, table] of tables.entries()) {
-        onProgress(index, tables.length);
+        await onProgress(index / tables.length);
         await sql.script(copyStatement(table));
       }
     });

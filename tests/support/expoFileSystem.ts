@@ -10,6 +10,8 @@ const onDisk = (uri) => uri.replace('file://', '').replace('content://', `${root
 /** What tests can see and do behind the app's back. */
 export const disk = {
   openHandles: 0,
+  /** Addresses whose provider pipes the content, so that its size is given as 0. */
+  piped: new Set(),
   put(uri, content) {
     fs.mkdirSync(path.dirname(onDisk(uri)), { recursive: true });
     fs.writeFileSync(onDisk(uri), content);
@@ -18,6 +20,7 @@ export const disk = {
   get: (uri) => fs.readFileSync(onDisk(uri)),
   cachedFiles: () => fs.readdirSync(`${root}/cache`, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile()),
   reset() {
+    disk.piped.clear();
     fs.rmSync(root, { recursive: true, force: true });
     for (const folder of ['cache', 'document']) fs.mkdirSync(`${root}/${folder}`, { recursive: true });
   },
@@ -58,7 +61,7 @@ export class File extends Entry {
   create() {
     fs.writeFileSync(onDisk(this.uri), '', { flag: 'wx' });
   }
-  write(text, { encoding }) {
+  write(text, { encoding = undefined } = {}) {
     fs.writeFileSync(onDisk(this.uri), text, encoding);
   }
   async bytes() {
@@ -68,6 +71,7 @@ export class File extends Entry {
     return disk.get(this.uri).toString('base64');
   }
   async copy(target) {
+    if (disk.piped.has(this.uri)) return target.create();
     await fs.promises.copyFile(onDisk(this.uri), onDisk(target.uri), fs.constants.COPYFILE_EXCL);
   }
   async move(target) {

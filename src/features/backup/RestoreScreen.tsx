@@ -81,11 +81,7 @@ export function RestoreScreen() {
       return (
         <Screen {...screen} footer={<Button label="Cancel" variant="secondary" onPress={goBack} />}>
           <Card>
-            <Progress
-              label={state.percent < 100 ? 'Reading the backup' : 'Checking its figures'}
-              done={state.percent}
-              total={100}
-            />
+            <Progress label={state.share < 0.95 ? 'Reading the backup' : 'Checking its figures'} done={state.share} total={1} />
             <Txt variant="meta">{UNCHANGED}</Txt>
           </Card>
         </Screen>
@@ -105,7 +101,7 @@ export function RestoreScreen() {
       return (
         <Screen {...screen}>
           <Card>
-            <Progress label="Restoring" done={state.percent} total={100} />
+            <Progress label="Restoring" done={state.share} total={1} />
             <Txt variant="meta">If the app closes now, it opens with either all the old data or all the new.</Txt>
           </Card>
         </Screen>

@@ -5,15 +5,15 @@ import { openScratch } from '@/database/expoScratch';
 import type { PickedFile } from '@/services/files/types';
 import { photoFolder } from '@/services/photos/folder';
 import { messageOf } from '@/shared/utils/errors';
+import { showingProgress } from '@/shared/utils/progress';
 
-import { percentProgress } from './percentProgress';
 import type { StagedBackup } from './stageBackup';
 
 export type RestoreStep =
   | { step: 'choose'; refusal?: string }
-  | { step: 'check'; percent: number }
+  | { step: 'check'; share: number }
   | { step: 'review'; backup: StagedBackup }
-  | { step: 'replace'; percent: number };
+  | { step: 'replace'; share: number };
 
 /** The one restore that can be under way. It starts before its screen opens, and has the only scratch database. */
 export const useRestoreStep = create<{ current: RestoreStep }>(() => ({ current: { step: 'choose' } }));
@@ -35,11 +35,11 @@ export function checkBackup(database: Database, getFile: () => Promise<PickedFil
   dropRestore();
   const { signal } = (check = new AbortController());
   const showUnlessDropped = (next: RestoreStep) => signal.aborted || show(next);
-  show({ step: 'check', percent: 0 });
+  show({ step: 'check', share: 0 });
   work = work.then(async () => {
     try {
       const [{ stageBackup }, file] = await Promise.all([import('./stageBackup'), getFile()]);
-      const onProgress = percentProgress((percent) => show({ step: 'check', percent }), signal);
+      const onProgress = showingProgress((share) => show({ step: 'check', share }), signal);
       const backup = await stageBackup({ database, photos: photoFolder, openScratch }, file, onProgress);
       showUnlessDropped({ step: 'review', backup });
       return backup;
@@ -55,8 +55,8 @@ export async function replaceWith(backup: StagedBackup): Promise<void> {
   const { signal } = check;
   if (signal.aborted || (await work) !== backup) throw new Error('Another backup was opened meanwhile.');
   const showUnlessDropped = (next: RestoreStep) => signal.aborted || show(next);
-  show({ step: 'replace', percent: 0 });
-  const replaced = backup.restore(percentProgress((percent) => showUnlessDropped({ step: 'replace', percent })));
+  show({ step: 'replace', share: 0 });
+  const replaced = backup.restore(showingProgress((share) => showUnlessDropped({ step: 'replace', share })));
   work = replaced.then(
     () => backup.discard().then(() => null),
     () => {

@@ -4,12 +4,13 @@ import { fillScratch, replaceContent, type Scratch } from '@/database/scratch';
 import { changeSettings } from '@/database/stores/settings';
 import type { PickedFile } from '@/services/files/types';
 import type { PhotoFolder } from '@/services/photos/types';
+import type { OnProgress } from '@/shared/utils/progress';
 
 import { readPhotoNames, readTotals } from './data/backup.repository';
 import { lineReader } from './file/lines';
 import { readManifest } from './file/manifest';
 import { damaged } from './file/refusals';
-import type { OnProgress, Totals } from './types';
+import type { Totals } from './types';
 import { checkPhotoName, unpackPhotos, unpackTables } from './unpackBackup';
 import { removeUnusedPhotos } from './unusedPhotos';
 
@@ -55,13 +56,13 @@ async function requirePhotos(photos: PhotoFolder, names: readonly string[]): Pro
   if (!names.every((name) => stored.has(name))) throw new Error('The photos changed since the check. Choose the backup again.');
 }
 
-/** Unpacks and checks the whole file, without touching the present data. `onProgress` counts bytes. */
+/** Unpacks and checks the whole file, without touching the present data. */
 export async function stageBackup(target: RestoreTarget, file: PickedFile, onProgress: OnProgress): Promise<StagedBackup> {
   const { database, photos } = target;
   const keeper = await photoKeeper(target);
   const scratch = await target.openScratch();
   const discardScratch = () => scratch.discard().catch(() => undefined);
-  const reader = lineReader(file, (bytes) => onProgress(bytes, file.size));
+  const reader = lineReader(file, onProgress);
   try {
     const manifest = await readManifest(reader);
     const staged = await fillScratch(scratch, manifest.schema, (sql, tables) => unpackTables(reader, manifest, sql, tables));

@@ -1,6 +1,3 @@
-/** Told how far long work has come. It may throw, to stop the work. */
-export type OnProgress = (done: number, total: number) => void;
-
 /** What a ledger holds, for telling a backup from the present data. */
 export interface Totals {
   items: number;

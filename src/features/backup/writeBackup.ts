@@ -5,11 +5,11 @@ import { dumpTable, readTables } from '@/database/tables';
 import type { WriteBytes } from '@/services/files/types';
 import type { PhotoFolder } from '@/services/photos/types';
 import { sumOf } from '@/shared/utils/numbers';
+import type { OnProgress } from '@/shared/utils/progress';
 
 import { readPhotoNames } from './data/backup.repository';
 import { FORMAT, FORMAT_VERSION, photoLine, rowsLine, type Manifest } from './file/format';
 import { lineWriter } from './file/lines';
-import type { OnProgress } from './types';
 
 /** Streams the whole ledger to `write`, and gives the moment that it shows. No change can come between its first line and its last. */
 export function writeBackup(
@@ -37,7 +37,7 @@ export function writeBackup(
     let done = 0;
     async function put(line: string) {
       await writer.line(line);
-      onProgress(++done, total);
+      await onProgress(++done / total);
     }
     await writer.line(JSON.stringify(manifest));
     for (const table of tables) {

@@ -1,18 +1,16 @@
 import { router } from 'expo-router';
 import { create } from 'zustand';
 
-import { TABLE_SHARE } from '@/config/import';
 import type { SqlLedger } from '@/database/repository';
 import { FORMAT } from '@/features/backup/file/format';
 import { checkBackup } from '@/features/backup/restoreFlow';
 import type { PickedFile } from '@/services/files/types';
 import { localDay } from '@/shared/utils/day';
 import { messageOf } from '@/shared/utils/errors';
-import { partOf } from '@/stock/import/steps';
+import { letScreenDraw, showingProgress } from '@/shared/utils/progress';
 import type { ImportSource } from '@/stock/import/types';
 import type { Transfer } from '@/store/transfer.store';
 
-import { showingProgress } from './progress';
 import type { ReadList } from './reader/list';
 import { Question, type Answers, type Table } from './reader/types';
 
@@ -52,21 +50,14 @@ export function dropImport(): void {
   begin({ step: 'choose' });
 }
 
-const progressOn = (show: Show, from: number, to: number) =>
-  partOf(
-    showingProgress((share) => show({ step: 'read', share })),
-    from,
-    to,
-  );
-
 function start(work: (show: Show) => Promise<void>): void {
   const show = begin({ step: 'read', share: 0 });
   work(show).catch((error: unknown) => show({ step: 'choose', refusal: messageOf(error) }));
 }
 
 async function settle(ledger: SqlLedger, show: Show, origin: Pick<OpenList, 'title' | 'source'>, table: Table, answers: Answers) {
-  const { readList } = await import('./sheetWork');
-  const onProgress = progressOn(show, TABLE_SHARE, 1);
+  const { readList } = await import('./reader/lazyReader');
+  const onProgress = showingProgress((share) => show({ step: 'read', share }));
   const list = await readList(table, { today: localDay(ledger.clock.now()), answers, onProgress });
   const readWith = (given: Answers) => start((next) => settle(ledger, next, origin, table, given));
   if (list instanceof Question) {
@@ -91,16 +82,17 @@ export function openFile(ledger: SqlLedger, getFile: () => Promise<PickedFile>):
       checkBackup(ledger.database, async () => file);
       return router.replace('/restore');
     }
-    const { readTable } = await import('./sheetWork');
-    const table = await readTable(file, progressOn(show, 0, TABLE_SHARE));
-    await settle(ledger, show, { title: file.name, source: 'FILE' }, table, {});
+    const { readTable } = await import('./reader/lazyReader');
+    await letScreenDraw();
+    const table = await readTable(file);
+    await settle(ledger, show, { title: file.name ?? 'From another app', source: 'FILE' }, table, {});
   });
 }
 
 export function openTransfer(ledger: SqlLedger, transfer: Transfer | null): void {
   start(async (show) => {
     if (!transfer) throw new Error('The scanned list is no longer here. Scan its codes again.');
-    const { readTransfer } = await import('./sheetWork');
+    const { readTransfer } = await import('./reader/lazyReader');
     await settle(ledger, show, { title: 'From the PC tool', source: 'QR' }, readTransfer(transfer), {});
   });
 }

@@ -6,9 +6,6 @@ import { FILE_CHUNK_BYTES } from '@/config/files';
 
 import type { Files, PickedFile } from './types';
 
-/** Reading and writing are synchronous, so a long file would otherwise hold up the screen until its end. */
-const letScreenDraw = () => new Promise<void>((resolve) => setTimeout(resolve));
-
 /** A place in a cache folder that holds one file at a time, so that copies of large backups do not pile up. */
 function onlyFileIn(folderName: string, name: string): File {
   const folder = new Directory(Paths.cache, folderName);
@@ -17,7 +14,7 @@ function onlyFileIn(folderName: string, name: string): File {
   return new File(folder, name);
 }
 
-function pickedFile(file: File, name: string): PickedFile {
+function pickedFile(file: File, name: string | null): PickedFile {
   return {
     name,
     size: file.size,
@@ -25,7 +22,7 @@ function pickedFile(file: File, name: string): PickedFile {
     async *chunks() {
       const handle = file.open(FileMode.ReadOnly);
       try {
-        for (let chunk; (chunk = handle.readBytes(FILE_CHUNK_BYTES)).length > 0; await letScreenDraw()) yield chunk;
+        for (let chunk; (chunk = handle.readBytes(FILE_CHUNK_BYTES)).length > 0;) yield chunk;
       } finally {
         handle.close();
       }
@@ -47,7 +44,10 @@ export const files: Files = {
     const source = new File(uri);
     const kept = onlyFileIn('incoming', 'file');
     await source.copy(kept);
-    const picked = pickedFile(kept, source.name);
+    // Android copies as many bytes as the source says it has, and one that is piped from a mail or cloud app says 0.
+    if (kept.size === 0) kept.write(await source.bytes());
+    // A `content://` address ends in an id, not in the file's name.
+    const picked = pickedFile(kept, uri.startsWith('file:') ? source.name : null);
     // iOS hands over a copy in the app's own Inbox, and never clears it.
     if (uri.startsWith('file:') && uri.includes('/Documents/Inbox/')) source.delete();
     return picked;
@@ -57,10 +57,7 @@ export const files: Files = {
     file.create();
     const handle = file.open(FileMode.WriteOnly);
     try {
-      await produce(async (bytes) => {
-        handle.writeBytes(bytes);
-        await letScreenDraw();
-      }).finally(() => handle.close());
+      await produce(async (bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
     } catch (error) {
       file.delete();
       throw error;

@@ -1,11 +1,11 @@
 /** A file that the user handed to the app. It can be read any number of times, until the next one is picked or opened. */
 export interface PickedFile {
-  /** Another app's file may come without its real name, so tell formats apart by their content. */
-  name: string;
+  /** Another app's file may come without a name, so tell formats apart by their content. */
+  name: string | null;
   /** In bytes, known before anything is read. */
   size: number;
   bytes(): Promise<Uint8Array>;
-  /** The content a piece at a time. The screen gets a turn between pieces. */
+  /** The content a piece at a time. */
   chunks(): AsyncIterable<Uint8Array>;
 }
 

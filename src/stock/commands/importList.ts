@@ -2,7 +2,7 @@ import { required } from '@/shared/utils/errors';
 
 import type { DraftItem } from '../import/catalogue';
 import { isGood, planImport, receiptsOf, type GoodRow, type PlannedRow } from '../import/plan';
-import type { OnProgress } from '../import/steps';
+import type { OnProgress } from '@/shared/utils/progress';
 import { tallyOf } from '../import/tally';
 import type { ImportList, ImportSource } from '../import/types';
 import type { Ledger, Transaction } from '../ports';

@@ -6,7 +6,7 @@ import { identityKey, lotName } from '../rules/lotIdentity';
 import { checkQuantity } from '../rules/quantity';
 import { catalogueOf, itemsMeantBy, type Catalogue, type DraftItem, type ItemStep } from './catalogue';
 import { findRepeats } from './repeats';
-import { mapInSteps, type OnProgress } from './steps';
+import { mapInSteps, type OnProgress } from '@/shared/utils/progress';
 import type { ImportList, ImportRow, RowPlace, RowValues } from './types';
 
 export interface PlannedReceipt extends Receipt {

@@ -73,7 +73,7 @@ test('a photo that cannot be written stops the restore, and its part is removed'
   };
   const target = withBackups(await openShop(), photos);
   const before = await target.content();
-  await expect(target.restore(await (await stockedShop()).backup())).rejects.toThrow('No space left');
+  await expect(target.restore(await (await stockedShop()).backup())).rejects.toThrow('storage is full');
   expect(await target.content()).toEqual(before);
 });
 
@@ -88,8 +88,8 @@ test('a photo that goes between the check and the swap stops the swap', async ()
 test('a check that is stopped at its last line leaves nothing behind', async () => {
   const target = await otherShop();
   const before = await target.content();
-  function onProgress(done, total) {
-    if (done === total) throw new Error('Stopped.');
+  function onProgress(share) {
+    if (share === 1) throw new Error('Stopped.');
   }
   await expect(target.stage(await (await stockedShop()).backup(), { onProgress })).rejects.toThrow('Stopped.');
   expect(await target.content()).toEqual(before);

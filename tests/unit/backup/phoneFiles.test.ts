@@ -44,6 +44,13 @@ test('a picked file has its name and size, reads whole or in pieces, and replace
   expect(disk.cachedFiles()).toHaveLength(1);
 });
 
+test('a file that another app pipes arrives whole, and only a real name is kept', async () => {
+  disk.piped.add(disk.put('content://mail/attachment/4471', 'name\nMiso'));
+  const piped = await files.open('content://mail/attachment/4471');
+  expect([piped.name, piped.size, Buffer.from(await piped.bytes()).toString()]).toEqual([null, 9, 'name\nMiso']);
+  expect((await files.open(disk.put(`${Paths.document.uri}/till.csv`, 'name'))).name).toBe('till.csv');
+});
+
 test('backing out of the picker gives nothing', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
   expect(await files.pick()).toBeNull();

@@ -115,8 +115,8 @@ test('damage inside a compressed part is refused too, and never hangs', async ()
 });
 
 test('a small workbook that unpacks to a huge one is refused before it is unpacked', async () => {
-  const bytes = zipSync({ 'xl/sharedStrings.xml': new Uint8Array(201 * 2 ** 20) }, { level: 1 });
-  await expect(listOf(bytes)).rejects.toThrow('unpacks to more than 200 MB');
+  const bytes = zipSync({ 'xl/sharedStrings.xml': new Uint8Array(101 * 2 ** 20) }, { level: 1 });
+  await expect(listOf(bytes)).rejects.toThrow('unpacks to more than 100 MB');
 });
 
 test('whatever lists follow each other, Apply stores exactly what the preview showed', async () => {

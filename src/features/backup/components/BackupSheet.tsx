@@ -8,7 +8,7 @@ import { toast } from '@/shared/components/toast';
 import { Txt } from '@/shared/components/Txt';
 import { useAction } from '@/shared/hooks/useAction';
 
-import { useBackup } from '../hooks/useBackup';
+import { causeOf, useBackup } from '../hooks/useBackup';
 
 /** Makes a backup while it is open. The share sheet does not say whether the file was kept, so this asks. */
 export function BackupSheet({ onClose }: { onClose(): void }) {
@@ -21,30 +21,30 @@ export function BackupSheet({ onClose }: { onClose(): void }) {
   });
 
   switch (backup.step) {
-    case 'write':
+    case 'working':
       return (
         <Sheet title="Create backup" onClose={onClose} footer={<Button label="Cancel" variant="quiet" onPress={onClose} />}>
-          <Progress label="Writing the backup" done={backup.percent} total={100} />
+          <Progress label="Writing the backup" done={backup.share} total={1} />
         </Sheet>
       );
     case 'failed':
       return (
         <Sheet title="No backup was made" onClose={onClose} footer={<Button label="Try again" onPress={backup.again} />}>
-          <Callout tone="danger" message={backup.cause} />
+          <Callout tone="danger" message={causeOf(backup.error)} />
         </Sheet>
       );
-    case 'shared':
+    case 'done':
       return (
         <Sheet
           title="Did you save the file?"
           onClose={onClose}
           footer={
             <>
-              <Button label="Yes, it is saved" busy={record.busy} onPress={() => void record.run(backup.createdAt)} />
+              <Button label="Yes, it is saved" busy={record.busy} onPress={() => void record.run(backup.result.createdAt)} />
               <Button label="No, not saved" variant="quiet" onPress={onClose} />
             </>
           }>
-          <Txt variant="strong">{backup.name}</Txt>
+          <Txt variant="strong">{backup.result.name}</Txt>
           <Txt>Keep it away from this phone, in your mail or cloud drive. Anyone who has the file can read your stock.</Txt>
           {record.error ? <Callout tone="danger" message={record.error} /> : null}
         </Sheet>

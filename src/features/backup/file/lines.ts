@@ -2,6 +2,7 @@ import { buf as crc32 } from 'crc-32';
 
 import { MAX_BACKUP_LINE_BYTES } from '@/config/backup';
 import type { PickedFile, WriteBytes } from '@/services/files/types';
+import type { OnProgress } from '@/shared/utils/progress';
 
 import { checksumLine } from './format';
 import { cutOff, damaged } from './refusals';
@@ -51,8 +52,7 @@ async function* splitLines(chunks: AsyncIterable<Uint8Array>): AsyncGenerator<Ui
 
 export type LineReader = ReturnType<typeof lineReader>;
 
-/** `onProgress` is told the bytes read so far. It may throw, to stop the reading. */
-export function lineReader(file: PickedFile, onProgress: (bytes: number) => void) {
+export function lineReader(file: PickedFile, onProgress: OnProgress) {
   const lines = splitLines(file.chunks());
   const decoder = new TextDecoder();
   let crc = 0;
@@ -62,7 +62,7 @@ export function lineReader(file: PickedFile, onProgress: (bytes: number) => void
     if (!bytes) throw cutOff();
     crc = crc32(bytes, crc);
     position += bytes.length;
-    onProgress(position);
+    await onProgress(position / file.size);
     return decoder.decode(bytes.subarray(0, -1));
   }
   return {

@@ -1,8 +1,8 @@
-import type { ExportTable, ExportValue } from '@/features/import/workbookBytes';
 import { EXPORT_PAGE_ITEMS } from '@/config/import';
 import type { Sql } from '@/database/connection';
 import { FEFO_ORDER } from '@/database/stores/lots';
-import type { OnProgress } from '@/stock/import/steps';
+import type { CellValue, Worksheet } from '@/features/spreadsheet/types';
+import type { OnProgress } from '@/shared/utils/progress';
 
 export type ExportKind = 'items' | 'stock';
 
@@ -27,14 +27,18 @@ const EXPORTS: Record<ExportKind, { columns: Record<string, string>; join: strin
 };
 
 /** Active items by name, or their lots that hold stock. Inside one `database.read`, all pages are of one moment. */
-export async function readExport(sql: Sql, what: ExportKind, onProgress?: OnProgress): Promise<ExportTable> {
+export async function readExport(
+  sql: Sql,
+  what: ExportKind,
+  onProgress?: OnProgress,
+): Promise<Pick<Worksheet, 'headings' | 'rows'>> {
   const { columns, join, order } = EXPORTS[what];
   const ends = await sql.all<{ nameKey: string }>(
     `SELECT name_key AS nameKey FROM (SELECT name_key, row_number() OVER (ORDER BY name_key) AS place FROM items WHERE archived = 0)
      WHERE place % ? = 0 ORDER BY place`,
     EXPORT_PAGE_ITEMS,
   );
-  const rows: ExportValue[][] = [];
+  const rows: CellValue[][] = [];
   for (let page = 0; page <= ends.length; page++) {
     // Of items that share a name, one without codes goes first: read back, it would otherwise match its namesake.
     // One JSON value crosses from SQLite much faster than as many rows. A blob sorts after any text.
@@ -45,7 +49,7 @@ export async function readExport(sql: Sql, what: ExportKind, onProgress?: OnProg
       ends[page - 1]?.nameKey ?? '',
       ends[page]?.nameKey ?? null,
     );
-    for (const row of JSON.parse(found?.rows ?? '[]') as ExportValue[][]) rows.push(row);
+    for (const row of JSON.parse(found?.rows ?? '[]') as CellValue[][]) rows.push(row);
     await onProgress?.((page + 1) / (ends.length + 1));
   }
   return { headings: Object.keys(columns), rows };

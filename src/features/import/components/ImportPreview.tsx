@@ -15,7 +15,7 @@ import { tallyOf, type ImportTally } from '@/stock/import/tally';
 
 import { useImportFile } from '../hooks/useImportFile';
 import type { OpenList } from '../importFlow';
-import { showingProgress } from '../progress';
+import { showingProgress } from '@/shared/utils/progress';
 import { kindWords, repeatWords } from '../words';
 import { ImportFrame, ImportProgress } from './ImportFrame';
 import { PlannedRowView } from './PlannedRowView';

@@ -8,7 +8,7 @@ import { importList, type ImportOutcome } from '@/stock/commands/importList';
 import { receiptsOf, type PlannedReceipt, type PlannedRow } from '@/stock/import/plan';
 
 import type { OpenList } from '../importFlow';
-import { showingProgress } from '../progress';
+import { showingProgress } from '@/shared/utils/progress';
 import { repeatWords } from '../words';
 import { ImportProgress } from './ImportFrame';
 import { ImportPreview } from './ImportPreview';

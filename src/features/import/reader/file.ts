@@ -1,6 +1,5 @@
 import { MAX_IMPORT_MB } from '@/config/import';
 import type { PickedFile } from '@/services/files/types';
-import type { OnProgress } from '@/stock/import/steps';
 import { accepted, Refusal } from '@/stock/refusal';
 
 import { readPart } from '../transfer/readPart';
@@ -31,13 +30,13 @@ function readToolFile(text: string): Table {
 }
 
 /** A workbook, delimited text or a file of the PC tool, told apart by content: a file from another app may have no name. */
-export async function readTable(file: Pick<PickedFile, 'size' | 'bytes'>, onProgress?: OnProgress): Promise<Table> {
+export async function readTable(file: Pick<PickedFile, 'size' | 'bytes'>): Promise<Table> {
   if (file.size > MAX_IMPORT_MB * 2 ** 20) {
     throw new Refusal('invalid-input', `This file is larger than ${MAX_IMPORT_MB} MB, the limit for one import. Split it.`);
   }
   const bytes = await file.bytes();
-  if (isWorkbook(bytes)) return readWorkbook(bytes, onProgress);
+  if (isWorkbook(bytes)) return readWorkbook(bytes);
   const text = textOf(bytes);
   if (!/\S/.test(text)) throw new Refusal('malformed', 'This file is empty.');
-  return /^\s*\{/.test(text) ? readToolFile(text) : readDelimited(text, onProgress);
+  return /^\s*\{/.test(text) ? readToolFile(text) : readDelimited(text);
 }

@@ -1,7 +1,7 @@
 import { MAX_IMPORT_ROWS } from '@/config/import';
 import type { Day } from '@/shared/utils/day';
 import { countOf } from '@/shared/utils/numbers';
-import { mapInSteps, partOf, type OnProgress } from '@/stock/import/steps';
+import { mapInSteps, partOf, type OnProgress } from '@/shared/utils/progress';
 import type { ImportList } from '@/stock/import/types';
 import { Refusal } from '@/stock/refusal';
 

@@ -1,4 +1,4 @@
-import { mapInSteps, type OnProgress } from '@/stock/import/steps';
+import { mapInSteps, type OnProgress } from '@/shared/utils/progress';
 import { Refusal } from '@/stock/refusal';
 
 import { withoutExponent } from './codes';

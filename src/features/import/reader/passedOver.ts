@@ -1,5 +1,5 @@
 import { sumOf } from '@/shared/utils/numbers';
-import { mapInSteps, type OnProgress } from '@/stock/import/steps';
+import { mapInSteps, type OnProgress } from '@/shared/utils/progress';
 
 import type { Columns } from './columns';
 import { shownText, type Table, type TableRow } from './types';

@@ -1,24 +1,8 @@
-import type { Day } from '@/shared/utils/day';
+import type { Cell, GridRow, NumberCell } from '@/features/spreadsheet/types';
 import type { ImportKind } from '@/stock/import/types';
 
-/** What a workbook or a JSON row holds as a number. */
-export interface NumberCell {
-  value: number;
-  /** As the spreadsheet shows it. */
-  shown: string;
-  /** The spreadsheet shows it as a date. */
-  isDate?: boolean;
-  /** The expiry that it stands for, where it can be a date. */
-  day?: Day;
-}
-
-export type Cell = string | NumberCell;
-
-export interface TableRow {
-  /** Its row number in the spreadsheet. */
-  line: number;
-  cells: readonly (Cell | undefined)[];
-}
+export type { Cell, NumberCell };
+export type TableRow = GridRow;
 
 /** A list as it was found in a file, a paste or a transfer, before any cell is understood. */
 export interface Table {

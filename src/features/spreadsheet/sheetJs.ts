@@ -1,0 +1,3 @@
+export { separatedRows, workbookGrids } from './library/readGrids';
+export { unpackWorkbook } from './library/unpackWorkbook';
+export { workbookBytes } from './library/workbookBytes';
