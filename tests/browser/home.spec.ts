@@ -27,7 +27,7 @@ test('each count on Home opens the list that it counts', async ({ app }) => {
   await expect(app.text('Lot K0928')).toHaveCount(0);
   await app.tab('Home');
   await app.tap('3 Due in 14 days');
-  await expect(app.text(/^Due · /)).toHaveText(['Due · D-day', 'Due · D-5', 'Due · D-12']);
+  await expect(app.text(/ · D-/)).toHaveText(['Last day today · D-day', '5 days left · D-5', '12 days left · D-12']);
   await app.choose('All');
   await expect(app.heading('Later')).toBeVisible();
   await app.check('expiring');
@@ -77,11 +77,11 @@ test('sample data goes whole, except what the user worked on and keeps', async (
 test('counts and D-values roll over at midnight, and on return to the app', async ({ app, page }) => {
   await app.seed((shop) => shop.stock('Feta', ['F1', '2027-03-10', 4], ['F2', '2027-03-12', 4]));
   await app.open();
-  await expect(app.text('Due · D-day')).toBeVisible();
+  await expect(app.text('Last day today')).toBeVisible();
   await expect(app.button('0 Expired lots')).toBeVisible();
   await page.clock.fastForward('12:00:30');
   await expect(app.button('1 Expired lots')).toBeVisible();
-  await expect(app.text('Due · D-1')).toBeVisible();
+  await expect(app.text('1 day left')).toBeVisible();
 
   await page.clock.pauseAt(new Date('2027-03-11T01:00:10Z'));
   await page.clock.setSystemTime(new Date('2027-03-13T09:00:00Z'));

@@ -18,7 +18,7 @@ test('acceptance 2, 3 and 12: boxes make a lot, an equal receipt merges, with no
   await app.field('Lot number').fill('A1');
   await app.field('Expiry').fill('20270531');
   await expect(app.text('Mon 31 May 2027')).toBeVisible();
-  await expect(app.text('Later · D-82')).toBeVisible();
+  await expect(app.text('2 months left')).toBeVisible();
   await app.tap('Boxes');
   await app.field('Boxes').fill('3');
   await expect(app.text('New lot: 36 ea')).toBeVisible();

@@ -12,6 +12,10 @@ export interface Settings {
   currency: string | null;
   /** The days of trade that an order should cover. */
   coverDays: number;
+  /** The name of the label paper last chosen. */
+  labelPaper: string | null;
+  /** Heads a delivery note. */
+  shopName: string | null;
 }
 
 const COLUMNS: Record<keyof Settings, string> = {
@@ -21,6 +25,8 @@ const COLUMNS: Record<keyof Settings, string> = {
   lastBackupAt: 'last_backup_at',
   currency: 'currency',
   coverDays: 'cover_days',
+  labelPaper: 'label_sheet',
+  shopName: 'shop_name',
 };
 
 const listed = (format: (name: string, column: string) => string) =>

@@ -13,6 +13,7 @@ import { Blank } from '@/shared/components/states';
 import { Txt } from '@/shared/components/Txt';
 import { countOf } from '@/shared/utils/numbers';
 import { lotCaption } from '@/stock/rules/lotIdentity';
+import { WHOLE } from '@/stock/rules/quantity';
 
 import { ANSWER_WORDS, MovedQuestion } from './components/MovedQuestion';
 import { ResultRow } from './components/ResultRow';
@@ -60,7 +61,7 @@ function Review({ facts, zeroing, onZeroing }: { facts: ReviewFacts; zeroing: bo
   function renderRow(row: ReviewRow) {
     if (row.section === 'differences') return <ResultRow result={row.result} mixUpWith={row.mixUpWith} />;
     if (row.section === 'skipped')
-      return <LotRow lot={{ ...row.line, qty: row.line.book }} itemName={row.itemName} unit={row.unit} />;
+      return <LotRow lot={{ ...row.line, qty: row.line.book }} itemName={row.itemName} measure={{ ...WHOLE, unit: row.unit }} />;
     const { line, itemName, unit } = row;
     if (row.section === 'unreadable') {
       const clear = (

@@ -39,7 +39,8 @@ function ExpiringRow({ lot }: { lot: NamedLot }) {
     <LotRow
       lot={lot}
       itemName={lot.itemName}
-      unit={lot.unit}
+      measure={lot}
+      withDValue
       onPress={() => router.push({ pathname: '/ship', params: { itemId: lot.itemId, firstLotId: lot.id } })}
       aside={<IconButton icon="delete-outline" label={`Write off ${lotName(lot)} of ${lot.itemName}`} onPress={writeOff} />}
     />

@@ -44,7 +44,7 @@ export function WriteOffExpiredScreen() {
           reviewed.length > 0 && <Callout tone="warning" message="Each of these lots is set to 0, and booked as expired waste." />
         }
         keyOf={(lot) => lot.id}
-        renderRow={(lot) => <LotRow lot={lot} itemName={lot.itemName} unit={lot.unit} />}
+        renderRow={(lot) => <LotRow lot={lot} itemName={lot.itemName} measure={lot} />}
         empty={<Blank icon="check" title="Nothing has expired" message="There is nothing to write off." />}
       />
     </Screen>

@@ -99,7 +99,7 @@ function ItemPage({ itemId }: { itemId: number }) {
               <LotRow
                 key={lot.id}
                 lot={lot}
-                unit={item.unit}
+                measure={item}
                 note={`Received ${formatDay(localDay(lot.receivedAt))}`}
                 onPress={() => router.push(`/lot/${lot.id}`)}
               />

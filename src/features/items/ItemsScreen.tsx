@@ -39,9 +39,7 @@ const BLANKS: Record<ItemFilter | 'search', { icon: IconName; title: string; mes
 
 function Hit({ hit }: { hit: SearchHit }) {
   if ('item' in hit) return <ItemRow item={hit.item} onPress={() => router.push(`/item/${hit.item.id}`)} />;
-  return (
-    <LotRow lot={hit.lot} itemName={hit.lot.itemName} unit={hit.lot.unit} onPress={() => router.push(`/lot/${hit.lot.id}`)} />
-  );
+  return <LotRow lot={hit.lot} itemName={hit.lot.itemName} measure={hit.lot} onPress={() => router.push(`/lot/${hit.lot.id}`)} />;
 }
 
 export function ItemsScreen() {

@@ -5,7 +5,6 @@ import { useLoaded } from '@/shared/hooks/useLoaded';
 import { useParams } from '@/shared/hooks/useParams';
 import { idParam } from '@/shared/utils/navigation';
 
-import { readLabelSheet } from './data/labels.repository';
 import { LABELS_LOOK } from './look';
 
 const loadForm = () => import('./components/LabelsForm');
@@ -13,8 +12,7 @@ const loadForm = () => import('./components/LabelsForm');
 export function LabelsScreen() {
   const itemId = idParam(useParams<'itemId'>().itemId) ?? 0;
   const item = useRead(['item', itemId], (sql) => readItem(sql, itemId));
-  const sheet = useRead(['labelSheet'], readLabelSheet);
   const form = useLoaded('labels form', loadForm);
-  if (item && sheet && form) return <form.LabelsForm item={item} sheet={sheet} />;
+  if (item && form) return <form.LabelsForm item={item} />;
   return <Pending record={item === null ? null : undefined} what="item" look={LABELS_LOOK} />;
 }

@@ -1,17 +1,17 @@
 import { create } from 'qrcode';
 
+import { htmlText } from '@/shared/utils/html';
 import { formatExpiry } from '@/stock/rules/expiry';
 import { lotTitle } from '@/stock/rules/lotIdentity';
 import type { LotIdentity } from '@/stock/types';
 
 import { fitText, LINE_HEIGHT } from './fitText';
 import { lotCode } from './lotCode';
-import { COLUMNS, LABELS_PER_SHEET, sheetsNeeded, type LabelSheet } from './sheets';
+import { COLUMNS, LABELS_PER_PAGE, pagesNeeded, type LabelPaper } from './paper';
 
 interface LabelOrder {
-  itemName: string;
-  lots: readonly { lot: LotIdentity & { uuid: string }; copies: number }[];
-  sheet: LabelSheet;
+  lots: readonly { lot: LotIdentity & { uuid: string; itemName: string }; copies: number }[];
+  paper: LabelPaper;
   /** Places at the start of the first sheet that are already used. */
   skipped: number;
 }
@@ -35,42 +35,62 @@ const STYLE = `@page { size: A4; margin: 0 }
 
 export const expiryLine = ({ expiry }: LotIdentity): string => `${expiry === null ? '' : 'Exp '}${formatExpiry(expiry)}`;
 
-const asText = (text: string) => text.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`);
+// Scoring all eight masks is most of the cost of a code. A UUID is random, so any one mask leaves it evenly patterned.
+const QR_OPTIONS = { errorCorrectionLevel: 'M', maskPattern: 0 } as const;
 
 function qrDrawing(text: string): string {
-  const { size, data } = create(text, { errorCorrectionLevel: 'M' }).modules;
-  const rows = Array.from({ length: size }, (_, row) => data.subarray(row * size, (row + 1) * size).join(''));
-  const bars = rows.flatMap((modules, row) =>
-    [...modules.matchAll(/1+/g)].map(({ 0: run, index }) => `M${index} ${row}h${run.length}v1h-${run.length}z`),
-  );
-  return `<path transform="translate(0 ${(INK.height - QR_SIDE) / 2}) scale(${QR_SIDE / size})" d="${bars.join('')}"/>`;
+  const { size, data } = create(
+    [{ mode: 'byte', data: Uint8Array.from(text, (sign) => sign.charCodeAt(0)) }],
+    QR_OPTIONS,
+  ).modules;
+  let bars = '';
+  for (let row = 0; row < size; row++) {
+    for (let column = 0, run = 0; column <= size; column++) {
+      if (column < size && data[row * size + column]) run++;
+      else if (run > 0) {
+        bars += `M${column - run} ${row}h${run}v1h-${run}z`;
+        run = 0;
+      }
+    }
+  }
+  return `<path transform="translate(0 ${(INK.height - QR_SIDE) / 2}) scale(${QR_SIDE / size})" d="${bars}"/>`;
 }
 
 // Drawn at the page's 16px and scaled down, since a web view enlarges any font under its minimum size.
 function textDrawing(text: string, box: typeof NAME): string {
   const { size, lines } = fitText(text, { width: INK.width - TEXT_LEFT, height: box.height }, box.size);
-  const drawn = lines.map((line, index) => `<text y="${16 * (index * LINE_HEIGHT + 0.9)}">${asText(line)}</text>`);
+  const drawn = lines.map((line, index) => `<text y="${16 * (index * LINE_HEIGHT + 0.9)}">${htmlText(line)}</text>`);
   return `<g transform="translate(${TEXT_LEFT} ${box.top}) scale(${size / 16})">${drawn.join('')}</g>`;
 }
 
-function placed(drawing: string, place: number, sheet: LabelSheet): string {
-  const x = sheet.left + (place % COLUMNS) * sheet.pitch + (sheet.width - INK.width) / 2;
-  const y = sheet.top + Math.floor(place / COLUMNS) * sheet.height + (sheet.height - INK.height) / 2;
+/** Fits each distinct text once, since the labels of a run share their names and dates. */
+function textDrawer(box: typeof NAME): (text: string) => string {
+  const drawn = new Map<string, string>();
+  return (text) => {
+    const drawing = drawn.get(text) ?? textDrawing(text, box);
+    drawn.set(text, drawing);
+    return drawing;
+  };
+}
+
+function placed(drawing: string, place: number, paper: LabelPaper): string {
+  const x = paper.left + (place % COLUMNS) * paper.pitch + (paper.width - INK.width) / 2;
+  const y = paper.top + Math.floor(place / COLUMNS) * paper.height + (paper.height - INK.height) / 2;
   // A drawing of its own clips whatever an unusually wide font would push into the next label.
   return `<svg x="${x}" y="${y}" width="${INK.width}" height="${INK.height}">${drawing}</svg>`;
 }
 
 /** The labels as an HTML document of A4 pages. It refers to nothing outside itself. */
-export function labelPages({ itemName, lots, sheet, skipped }: LabelOrder): string {
-  const name = textDrawing(itemName, NAME);
+export function labelPages({ lots, paper, skipped }: LabelOrder): string {
+  const [name, number, expiry] = [textDrawer(NAME), textDrawer(LOT), textDrawer(EXPIRY)];
   const labels = lots.flatMap(({ lot, copies }) => {
-    const drawing = qrDrawing(lotCode(lot.uuid)) + name + textDrawing(lotTitle(lot), LOT) + textDrawing(expiryLine(lot), EXPIRY);
+    const drawing = qrDrawing(lotCode(lot.uuid)) + name(lot.itemName) + number(lotTitle(lot)) + expiry(expiryLine(lot));
     return Array<string>(copies).fill(drawing);
   });
-  const pages = Array.from({ length: sheetsNeeded(labels.length, skipped) }, (_, page) => {
-    const places = Array.from({ length: LABELS_PER_SHEET }, (_, place) => {
-      const drawing = labels[page * LABELS_PER_SHEET + place - skipped];
-      return drawing === undefined ? '' : placed(drawing, place, sheet);
+  const pages = Array.from({ length: pagesNeeded(labels.length, skipped) }, (_, page) => {
+    const places = Array.from({ length: LABELS_PER_PAGE }, (_, place) => {
+      const drawing = labels[page * LABELS_PER_PAGE + place - skipped];
+      return drawing === undefined ? '' : placed(drawing, place, paper);
     });
     return `${PAGE}${places.join('')}</svg>`;
   });

@@ -3,7 +3,7 @@ import { formatNumber, sumOf } from '@/shared/utils/numbers';
 import { Refusal } from '@/stock/refusal';
 
 import type { LabelLot } from './data/labels.repository';
-import { LABELS_PER_SHEET } from './sheets';
+import { LABELS_PER_PAGE } from './paper';
 
 /** A typed whole number up to `most`; blank is 0. */
 function readUpTo(typed: string, most: number): number | Refusal {
@@ -14,7 +14,7 @@ function readUpTo(typed: string, most: number): number | Refusal {
 }
 
 export const readCopies = (typed: string) => readUpTo(typed, MAX_LABELS);
-export const readSkipped = (typed: string) => readUpTo(typed, LABELS_PER_SHEET - 1);
+export const readSkipped = (typed: string) => readUpTo(typed, LABELS_PER_PAGE - 1);
 
 interface LabelRun {
   lots: { lot: LabelLot; copies: number }[];

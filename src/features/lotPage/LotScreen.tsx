@@ -42,7 +42,7 @@ function LotPage({ lot, item }: { lot: Lot; item: Item }) {
       footer={takesStock && <MoveButtons itemId={item.id} lotId={lot.id} canShip={lot.qty > 0} />}>
       <HistoryList scope={{ of: 'lot', id: lot.id }} title="Trace">
         <Card flush>
-          <LotRow lot={lot} unit={`${item.unit} left`} note={`Received ${formatDay(localDay(lot.receivedAt))}`} />
+          <LotRow lot={lot} measure={item} note={`Received ${formatDay(localDay(lot.receivedAt))}`} />
           <LastCountedRow lotId={lot.id} />
           <Row
             icon="package-variant-closed"

@@ -79,7 +79,7 @@ function CorrectionForm({ lot, item }: { lot: Lot; item: Item }) {
       error={save.error}
       footer={<Button label="Save" disabled={!changed || expiry === undefined} busy={save.busy} onPress={save.run} />}>
       <Card flush>
-        <LotRow lot={lot} unit={item.unit} />
+        <LotRow lot={lot} measure={item} />
       </Card>
       <Card>
         <LotIdentityFields itemId={item.id} value={draft} onChange={(changes) => setDraft({ ...draft, ...changes })} />

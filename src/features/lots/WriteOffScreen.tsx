@@ -70,7 +70,7 @@ function WriteOffForm({ lot: current, item }: { lot: Lot; item: Item }) {
       error={save.error}
       footer={<Button label={label} disabled={qty === null || reason === null} busy={save.busy} onPress={save.run} />}>
       <Card flush>
-        <LotRow lot={lot} unit={item.unit} />
+        <LotRow lot={lot} measure={item} />
       </Card>
       <Card>
         <Field

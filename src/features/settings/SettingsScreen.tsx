@@ -11,6 +11,7 @@ import { Txt } from '@/shared/components/Txt';
 
 import { CurrencySettings } from './CurrencySettings';
 import { ImportExportSettings } from './ImportExportSettings';
+import { ShopSettings } from './ShopSettings';
 
 const WINDOWS = WARNING_WINDOWS.map((days) => ({ value: days as number, label: `${days} days` }));
 
@@ -30,7 +31,8 @@ export function SettingsScreen() {
         <ChipChoice label="Warning window" options={WINDOWS} value={warnDays} onChange={(days) => change({ warnDays: days })} />
       </Card>
       <NoticeSettings />
-      <SectionTitle>Money</SectionTitle>
+      <SectionTitle>Your shop</SectionTitle>
+      <ShopSettings />
       <CurrencySettings />
       <SectionTitle>Backup</SectionTitle>
       <BackupSettings />

@@ -1,9 +1,12 @@
+import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
 import * as fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 
 import { readLabelLots } from '@/features/labels/data/labels.repository';
-import { fitText, LINE_HEIGHT } from '@/features/labels/fitText';
+import { fitText } from '@/features/labels/fitText';
+import { labelPages } from '@/features/labels/labelPages';
 import { readLabelRun } from '@/features/labels/labelRun';
+import { PAPERS } from '@/features/labels/paper';
 import { files } from '@/services/files/files';
 import { printer } from '@/services/print/printer';
 
@@ -24,25 +27,48 @@ vi.mock('expo-file-system', () => ({
 }));
 vi.mock('@/services/files/files', async () => ({ files: (await import('@/services/files/fake')).fakeFiles() }));
 
-test('a phone renders A4 without margins, shares it under its name, and keeps no second copy', async () => {
-  await printer.offer('labels', 'pages');
-  expect(phone.options).toMatchObject({ width: 595, height: 842, textZoom: 100, margins: { top: 0, left: 0 } });
+const MM_PER_POINT = 25.4 / 72;
+
+test('a phone is asked for an A4 page that holds one drawn page, shares it under its name, and keeps no second copy', async () => {
+  const lot = { uuid: crypto.randomUUID(), itemName: 'Feta', lotNo: 'F1', expiry: null };
+  const html = labelPages({ lots: [{ lot, copies: 1 }], paper: PAPERS[0], skipped: 0 });
+  await printer.offer('labels', html);
+
+  // The drawing is as wide as what the margins leave, and its unit must come out as a millimetre.
+  const { width, height, margins } = phone.options;
+  const [drawnWidth, drawnHeight] = /viewBox="0 0 (\d+) (\d+)"/.exec(html).slice(1).map(Number);
+  const pointsPerUnit = (width - margins.left - margins.right) / drawnWidth;
+  expect(pointsPerUnit * MM_PER_POINT).toBeCloseTo(1, 2);
+  expect(height * MM_PER_POINT).toBeCloseTo(297, 0);
+  expect(drawnHeight * pointsPerUnit).toBeLessThan(height - margins.top - margins.bottom);
   expect(files.shared).toMatchObject([{ name: 'labels.pdf', mimeType: 'application/pdf' }]);
-  expect(new TextDecoder().decode(await files.shared[0].bytes())).toBe('%PDF pages');
+  expect(new TextDecoder().decode(await files.shared[0].bytes())).toBe(`%PDF ${html}`);
   expect(phone.cache.size).toBe(0);
 });
 
-test('any name of up to 100 characters is kept whole inside its box', () => {
+test('any name of up to 100 characters is kept whole, and fits its box when set in a real font', () => {
+  // Liberation Sans has the widths of Helvetica and Arial, in which labels print.
+  GlobalFonts.registerFromPath('node_modules/pdfjs-dist/standard_fonts/LiberationSans-Bold.ttf', 'Printed');
+  const pen = Object.assign(createCanvas(1, 1).getContext('2d'), { font: '100px Printed' });
+  expect(pen.measureText('W').width).toBeCloseTo(94.4, 0);
+
   const box = { width: 33, height: 13 };
-  const unit = fc.oneof(
-    fc.constantFrom(' ', 'W', 'i', '김', 'é', 'कि'),
-    fc.string({ unit: 'grapheme', minLength: 1, maxLength: 1 }),
+  const letter = fc.oneof(fc.constantFrom(...' WM@iéÆЩЖΩ'), fc.string({ unit: 'grapheme-ascii', minLength: 1, maxLength: 1 }));
+  const runs = fc.array(fc.tuple(letter, fc.integer({ min: 1, max: 20 })), { maxLength: 30 });
+  const names = runs.map((pairs) =>
+    pairs
+      .map(([one, times]) => one.repeat(times))
+      .join('')
+      .slice(0, 100),
   );
   fc.assert(
-    fc.property(fc.string({ unit, maxLength: 50, size: 'max' }), (name) => {
+    fc.property(fc.oneof(names, fc.string({ unit: letter, maxLength: 100, size: 'max' })), (name) => {
       const { size, lines } = fitText(name, box, 3.8);
       expect(lines.join('').replace(/\s/g, '')).toBe(name.replace(/\s/g, ''));
-      expect(lines.length * size * LINE_HEIGHT).toBeLessThanOrEqual(box.height);
+      const widest = Math.max(...lines.map((line) => pen.measureText(line.trimEnd()).width));
+      expect((widest / 100) * size).toBeLessThanOrEqual(box.width);
+      expect(lines.length * size).toBeLessThan(box.height);
+      expect(size).toBeGreaterThan(1.5);
     }),
     { seed: 4, numRuns: 200 },
   );

@@ -22,7 +22,7 @@ export function SellFirst() {
             key={lot.id}
             lot={lot}
             itemName={lot.itemName}
-            unit={lot.unit}
+            measure={lot}
             onPress={() => router.push({ pathname: '/ship', params: { itemId: lot.itemId, firstLotId: lot.id } })}
           />
         ))}

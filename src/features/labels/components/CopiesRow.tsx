@@ -8,29 +8,31 @@ import { Column, Line, useSurface } from '@/shared/components/layout';
 import { SPACE } from '@/shared/constants/theme';
 import { Refusal } from '@/stock/refusal';
 import { lotCaption } from '@/stock/rules/lotIdentity';
-import type { Lot } from '@/stock/types';
 
+import type { LabelLot } from '../data/labels.repository';
 import { readCopies } from '../labelRun';
 
 interface Props {
-  lot: Lot;
-  unit: string;
+  lot: LabelLot;
+  /** The list mixes items. */
+  named: boolean;
   typed: string;
   onChange(typed: string): void;
 }
 
-export function CopiesRow({ lot, unit, typed, onChange }: Props) {
+export function CopiesRow({ lot, named, typed, onChange }: Props) {
   const copies = readCopies(typed);
+  const which = named ? `${lot.itemName}, ${lotCaption(lot)}` : lotCaption(lot);
   const step = (by: number) => onChange(String(Math.min(MAX_LABELS, Math.max(0, (copies instanceof Refusal ? 0 : copies) + by))));
   return (
     <View>
-      <LotRow lot={lot} unit={unit} />
+      <LotRow lot={lot} measure={lot} itemName={named ? lot.itemName : undefined} />
       <Line gap="sm" style={[styles.stepper, useSurface()]}>
-        <IconButton icon="minus" label={`One less of ${lotCaption(lot)}`} onPress={() => step(-1)} />
+        <IconButton icon="minus" label={`One less of ${which}`} onPress={() => step(-1)} />
         <Column grow>
           <Field
             hideLabel
-            label={`Copies of ${lotCaption(lot)}`}
+            label={`Copies of ${which}`}
             inputMode="numeric"
             selectTextOnFocus
             placeholder="0"
@@ -40,7 +42,7 @@ export function CopiesRow({ lot, unit, typed, onChange }: Props) {
             error={copies instanceof Refusal ? copies.message : null}
           />
         </Column>
-        <IconButton icon="plus" label={`One more of ${lotCaption(lot)}`} onPress={() => step(1)} />
+        <IconButton icon="plus" label={`One more of ${which}`} onPress={() => step(1)} />
       </Line>
     </View>
   );

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { useToday } from '@/providers/CalendarProvider';
+import { useSettings, useToday } from '@/providers/CalendarProvider';
 import { usePages } from '@/providers/reads';
 import { printer } from '@/services/print/printer';
 import { Button } from '@/shared/components/Button';
@@ -19,19 +19,20 @@ import { readLabelLots, type LabelLot } from '../data/labels.repository';
 import { labelPages } from '../labelPages';
 import { readLabelRun } from '../labelRun';
 import { LABELS_LOOK } from '../look';
-import { LABELS_PER_SHEET, sheetsNeeded, type LabelSheet } from '../sheets';
+import { LABELS_PER_PAGE, pagesNeeded, paperNamed } from '../paper';
 import { CopiesRow } from './CopiesRow';
 import { LabelPreview } from './LabelPreview';
 import { PaperCard } from './PaperCard';
 
-export function LabelsForm({ item, sheet }: { item: Item; sheet: LabelSheet }) {
+export function LabelsForm({ item }: { item: Item }) {
   const today = useToday();
+  const paper = paperNamed(useSettings().labelPaper);
   const pages = usePages<LabelLot>(['labelLots', item.id], (sql, after) => readLabelLots(sql, item.id, after));
   const lots = pages.rows ?? [];
   const [copies, setCopies] = useState<{ typed: Record<number, string>; cleared?: true }>({ typed: {} });
   const [used, setUsed] = useState('');
   // One each, unless that would print lots which have not been on the screen.
-  const usual = copies.cleared || lots.length > LABELS_PER_SHEET ? '' : '1';
+  const usual = copies.cleared || lots.length > LABELS_PER_PAGE ? '' : '1';
   const copiesOf = (lot: LabelLot) => copies.typed[lot.id] ?? usual;
   const run = readLabelRun(lots, copiesOf, used);
   const ready = run instanceof Refusal || run.total === 0 ? null : run;
@@ -41,18 +42,19 @@ export function LabelsForm({ item, sheet }: { item: Item; sheet: LabelSheet }) {
   useLeaveGuard(copies !== printed && Object.keys(copies.typed).length > 0);
 
   const print = useAction(async () => {
-    await printer.offer(`labels-${today}`, labelPages({ ...accepted(run), itemName: item.name, sheet }));
+    await printer.offer(`labels-${today}`, labelPages({ ...accepted(run), paper }));
     setPrinted(copies);
   });
   const printLabel = ready
-    ? `Print ${countOf(ready.total, 'label')} on ${countOf(sheetsNeeded(ready.total, ready.skipped), 'sheet')}`
+    ? `Print ${countOf(ready.total, 'label')} on ${countOf(pagesNeeded(ready.total, ready.skipped), 'sheet')}`
     : 'Print labels';
 
   return (
     <Screen
       {...LABELS_LOOK}
       list
-      subtitle={item.name}
+      title={item.name}
+      subtitle={LABELS_LOOK.title}
       error={run instanceof Refusal ? run.message : print.error}
       footer={
         previewed && <Button icon="printer-outline" label={printLabel} disabled={!ready} busy={print.busy} onPress={print.run} />
@@ -63,8 +65,8 @@ export function LabelsForm({ item, sheet }: { item: Item; sheet: LabelSheet }) {
         header={
           previewed && (
             <>
-              <LabelPreview itemName={item.name} lot={previewed} />
-              <PaperCard sheet={sheet} used={used} onUsedChange={setUsed} />
+              <LabelPreview lot={previewed} />
+              <PaperCard paper={paper} used={used} onUsedChange={setUsed} />
               <Cluster spread>
                 <SectionTitle>Lots and copies</SectionTitle>
                 <Button compact variant="quiet" label="Clear all" onPress={() => setCopies({ typed: {}, cleared: true })} />
@@ -75,7 +77,7 @@ export function LabelsForm({ item, sheet }: { item: Item; sheet: LabelSheet }) {
         renderRow={(lot) => (
           <CopiesRow
             lot={lot}
-            unit={item.unit}
+            named={false}
             typed={copiesOf(lot)}
             onChange={(text) => setCopies((last) => ({ ...last, typed: { ...last.typed, [lot.id]: text } }))}
           />

@@ -1,35 +1,28 @@
-import { useLedger } from '@/providers/LedgerProvider';
+import { useChangeSettings } from '@/providers/settings';
 import { ChipChoice } from '@/shared/components/Chip';
-import { attempt } from '@/shared/components/dialog';
 import { Field } from '@/shared/components/Field';
 import { Card } from '@/shared/components/layout';
 import { Txt } from '@/shared/components/Txt';
 import { Refusal } from '@/stock/refusal';
 
-import { saveLabelSheet } from '../data/labels.repository';
 import { readSkipped } from '../labelRun';
-import { SHEETS, type LabelSheet } from '../sheets';
+import { PAPERS, type LabelPaper } from '../paper';
 
 interface Props {
-  sheet: LabelSheet;
+  paper: LabelPaper;
   used: string;
   onUsedChange(typed: string): void;
 }
 
-const OPTIONS = SHEETS.map(({ name }) => ({ value: name as string, label: name }));
+const OPTIONS = PAPERS.map(({ name }) => ({ value: name as string, label: name }));
 
-export function PaperCard({ sheet, used, onUsedChange }: Props) {
-  const { database } = useLedger();
+export function PaperCard({ paper, used, onUsedChange }: Props) {
+  const change = useChangeSettings();
   const skipped = readSkipped(used);
   return (
     <Card>
       <Txt variant="label">A4 paper with 3 × 8 labels of</Txt>
-      <ChipChoice
-        label="Label size"
-        options={OPTIONS}
-        value={sheet.name}
-        onChange={(name) => attempt('The size was not saved', () => saveLabelSheet(database, name))}
-      />
+      <ChipChoice label="Label size" options={OPTIONS} value={paper.name} onChange={(labelPaper) => change({ labelPaper })} />
       <Field
         label="Labels already used"
         hint="On the first sheet, counted along each row. Print at 100%, not “fit to page”."

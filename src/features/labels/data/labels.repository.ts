@@ -1,28 +1,20 @@
-import type { Database, Sql } from '@/database/connection';
-import { FEFO_ORDER, LOT_COLUMNS, NEVER_DUE } from '@/database/stores/lots';
 import { PAGE_SIZE } from '@/config/limits';
-import type { Lot } from '@/stock/types';
+import type { Sql } from '@/database/connection';
+import { FEFO_ORDER, LOT_COLUMNS } from '@/database/stores/lots';
+import type { NamedLot } from '@/features/lots/data/lots.repository';
 
-import { sheetNamed, type LabelSheet } from '../sheets';
-
-export interface LabelLot extends Lot {
+export interface LabelLot extends NamedLot {
   uuid: string;
 }
 
+const LABEL_LOTS = `SELECT ${LOT_COLUMNS}, l.uuid, i.name AS itemName, i.unit, i.fractional
+  FROM lots l CROSS JOIN items i ON i.id = l.item_id`;
+
 /** An item's lots in stock, in FEFO order. */
-export function readLabelLots(sql: Sql, itemId: number, after: Lot | null): Promise<LabelLot[]> {
-  return sql.all(
-    `SELECT ${LOT_COLUMNS}, l.uuid FROM lots l WHERE l.item_id = ? AND l.qty > 0 AND (${FEFO_ORDER}) > (?, ?, ?)
-     ORDER BY ${FEFO_ORDER} LIMIT ${PAGE_SIZE}`,
-    ...[itemId, after ? (after.expiry ?? NEVER_DUE) : '', after?.receivedAt ?? '', after?.id ?? 0],
-  );
-}
-
-/** The paper last chosen. */
-export async function readLabelSheet(sql: Sql): Promise<LabelSheet> {
-  return sheetNamed((await sql.first<{ name: string | null }>('SELECT label_sheet AS name FROM settings'))?.name ?? null);
-}
-
-export function saveLabelSheet(database: Database, name: string): Promise<void> {
-  return database.write((sql) => sql.run('UPDATE settings SET label_sheet = ?', name));
+export function readLabelLots(sql: Sql, itemId: number, after: LabelLot | null): Promise<LabelLot[]> {
+  const following = after ? `AND (${FEFO_ORDER}) > (SELECT ${FEFO_ORDER} FROM lots l WHERE l.id = :afterId)` : '';
+  return sql.all(`${LABEL_LOTS} WHERE l.item_id = :itemId AND l.qty > 0 ${following} ORDER BY ${FEFO_ORDER} LIMIT ${PAGE_SIZE}`, {
+    itemId,
+    afterId: after?.id ?? 0,
+  });
 }

@@ -1,20 +1,19 @@
 import { useSettings, useToday } from '@/providers/CalendarProvider';
 import { Pill } from '@/shared/components/Pill';
-import type { Tone } from '@/shared/constants/theme';
+import { Txt } from '@/shared/components/Txt';
 import type { Day } from '@/shared/utils/day';
-import { dValue, expiryStatus, type ExpiryStatus } from '@/stock/rules/expiry';
+import { timeLeft } from '@/shared/utils/timeWords';
+import { dValue, expiryStatus } from '@/stock/rules/expiry';
 
-export const STATUS_LOOKS: Record<ExpiryStatus, { word: string; tone: Tone }> = {
-  expired: { word: 'Expired', tone: 'danger' },
-  due: { word: 'Due', tone: 'warning' },
-  later: { word: 'Later', tone: 'good' },
-};
-
-/** A lot's status with its D-value: "Due · D-5". A lot with no expiry has neither. */
-export function ExpiryPill({ expiry }: { expiry: Day | null }) {
+/** The time that a lot has left, in words. Only a lot that is due or expired gets a pill. */
+export function ExpiryPill({ expiry, withDValue }: { expiry: Day | null; withDValue?: boolean }) {
   const today = useToday();
   const { warnDays } = useSettings();
   if (expiry === null) return null;
-  const { word, tone } = STATUS_LOOKS[expiryStatus(expiry, today, warnDays)];
-  return <Pill tone={tone} label={`${word} · ${dValue(expiry, today)}`} />;
+  const status = expiryStatus(expiry, today, warnDays);
+  const time = timeLeft(expiry, today);
+  const days = withDValue ? ` · ${dValue(expiry, today)}` : '';
+  if (status === 'later') return <Txt variant="meta">{time + days}</Txt>;
+  if (status === 'expired') return <Pill tone="danger" label={`Expired ${time.toLowerCase()}${days}`} />;
+  return <Pill tone="warning" label={(expiry === today ? 'Last day today' : time) + days} />;
 }

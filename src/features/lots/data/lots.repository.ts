@@ -11,10 +11,11 @@ import type { Item, Lot } from '@/stock/types';
 export interface NamedLot extends Lot {
   itemName: string;
   unit: string;
+  fractional: 0 | 1;
 }
 
 /** Selects a `NamedLot`; it goes on with a WHERE. */
-export const NAMED_LOTS = `SELECT ${LOT_COLUMNS}, i.name AS itemName, i.unit FROM lots l CROSS JOIN items i ON i.id = l.item_id`;
+export const NAMED_LOTS = `SELECT ${LOT_COLUMNS}, i.name AS itemName, i.unit, i.fractional FROM lots l CROSS JOIN items i ON i.id = l.item_id`;
 
 export async function readLot(sql: Sql, lotId: number): Promise<{ lot: Lot; item: Item } | null> {
   const [lot] = await lotStore(sql).byIds([lotId]);

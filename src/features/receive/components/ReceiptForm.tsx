@@ -42,7 +42,7 @@ export function ReceiptForm(options: ReceiptOptions) {
       action={<ChangeItemButton form="/receive" memo={draft.memo} />}>
       {lockedLot && item.lotTracking && (
         <Card flush>
-          <LotRow lot={lockedLot} unit={item.unit} note="Locked to this lot" />
+          <LotRow lot={lockedLot} measure={item} note="Locked to this lot" />
         </Card>
       )}
       {asksForLot && fromScan && (

@@ -31,7 +31,7 @@ export function LotSheet({ match: { item, lot }, onGo, onClose }: Props) {
   return (
     <Sheet title={item.name} onClose={onClose} footer={actions}>
       <Card flush>
-        <LotRow lot={lot} unit={item.unit} onPress={() => onGo(to.history)} />
+        <LotRow lot={lot} measure={item} onPress={() => onGo(to.history)} />
       </Card>
       <Callout
         icon="lock-outline"

@@ -9,6 +9,7 @@ import { Txt } from '@/shared/components/Txt';
 import { foldText } from '@/shared/utils/text';
 import { lotCaption } from '@/stock/rules/lotIdentity';
 import type { Lot } from '@/stock/types';
+import { WHOLE } from '@/stock/rules/quantity';
 
 /** More lots than fit on a screen. */
 const WORTH_SEARCHING = 7;
@@ -24,7 +25,7 @@ interface Props {
 export function LotChooser({ title, lots, unit, onChoose, onClose }: Props) {
   const [search, setSearch] = useState('');
   const key = foldText(search);
-  const rowOf = (lot: Lot) => <LotRow key={lot.id} lot={lot} unit={unit} onPress={() => onChoose(lot)} />;
+  const rowOf = (lot: Lot) => <LotRow key={lot.id} lot={lot} measure={{ ...WHOLE, unit }} onPress={() => onChoose(lot)} />;
   // A few lots sit at the bottom of the screen, in reach of the thumb.
   if (lots.length <= WORTH_SEARCHING)
     return (

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+
+import { MAX_NAME_LENGTH } from '@/config/limits';
+import { useSettings } from '@/providers/CalendarProvider';
+import { useChangeSettings } from '@/providers/settings';
+import { Button } from '@/shared/components/Button';
+import { Field } from '@/shared/components/Field';
+import { Card } from '@/shared/components/layout';
+import { Row } from '@/shared/components/Row';
+import { Sheet } from '@/shared/components/Sheet';
+import { useSheetGuard } from '@/shared/hooks/useLeaveGuard';
+import { cleanLine } from '@/shared/utils/text';
+
+function ShopNameSheet({ current, onClose }: { current: string; onClose(): void }) {
+  const change = useChangeSettings();
+  const [typed, setTyped] = useState(current);
+  const close = useSheetGuard(typed !== current, onClose);
+  const save = () => change({ shopName: cleanLine(typed) || null }).then(onClose);
+  return (
+    <Sheet title="Your shop" onClose={close} footer={<Button label="Save" onPress={save} />}>
+      <Field
+        autoFocus
+        label="Shop name"
+        hint="It heads your delivery notes."
+        autoCapitalize="words"
+        maxLength={MAX_NAME_LENGTH}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={save}
+      />
+    </Sheet>
+  );
+}
+
+export function ShopSettings() {
+  const { shopName } = useSettings();
+  const [open, setOpen] = useState(false);
+  return (
+    <Card flush>
+      <Row icon="storefront-outline" title="Shop name" meta={shopName ?? 'For delivery notes'} onPress={() => setOpen(true)} />
+      {open && <ShopNameSheet current={shopName ?? ''} onClose={() => setOpen(false)} />}
+    </Card>
+  );
+}
