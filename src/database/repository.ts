@@ -8,6 +8,7 @@ import { importStore } from './stores/imports';
 import { itemStore } from './stores/items';
 import { journalStore } from './stores/journal';
 import { lotStore } from './stores/lots';
+import { noticeStore } from './stores/notices';
 
 export function repositoryOn(sql: Sql): StockRepository {
   return {
@@ -16,6 +17,7 @@ export function repositoryOn(sql: Sql): StockRepository {
     journal: journalStore(sql),
     counts: countStore(sql),
     imports: importStore(sql),
+    notices: noticeStore(sql),
     drafts: draftStore(sql),
   };
 }

@@ -6,6 +6,7 @@ import type { ImportStore } from './ports/imports';
 import type { ItemStore } from './ports/items';
 import type { JournalStore } from './ports/journal';
 import type { LotStore } from './ports/lots';
+import type { NoticeStore } from './ports/notices';
 
 export interface Clock {
   now(): Date;
@@ -20,6 +21,7 @@ export interface StockRepository {
   journal: JournalStore;
   counts: CountStore;
   imports: ImportStore;
+  notices: NoticeStore;
   drafts: DraftStore;
 }
 

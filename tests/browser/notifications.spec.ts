@@ -36,7 +36,7 @@ test('a drop and an expiry are announced, and each opens its list', async ({ app
 
   await expect(async () => {
     await page.clock.fastForward('07:00:00');
-    expect((await shown()).slice(1)).toEqual(['1 lot is near expiry. Newly booked: Feta (F1) D-5']);
+    expect((await shown()).slice(1)).toEqual(['1 lot is near expiry. Newly due: Feta (F1) D-5']);
   }).toPass({ intervals: [500], timeout: 15_000 });
   await tapLatest();
   await expect(app.heading('Expiring')).toBeVisible();

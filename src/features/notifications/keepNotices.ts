@@ -16,6 +16,7 @@ export function keepNotices(ledger: SqlLedger, scheduler: Scheduler, report: (st
   let timer: ReturnType<typeof setTimeout> | undefined;
   let queue = Promise.resolve();
   let asked = false;
+  let armed = false;
 
   /** True once: after that, only Settings asks. */
   function mayAsk(): boolean {
@@ -27,9 +28,12 @@ export function keepNotices(ledger: SqlLedger, scheduler: Scheduler, report: (st
   function syncNow(): Promise<void> {
     clearTimeout(timer);
     queue = queue
-      .then(() => syncNotices(ledger, scheduler, mayAsk))
+      .then(() => syncNotices(ledger, scheduler, { mayAsk, armed }))
       .then(
-        (access) => report({ access, fault: null }),
+        (access) => {
+          armed = true;
+          report({ access, fault: null });
+        },
         (error) => report({ fault: messageOf(error) }),
       );
     return queue;

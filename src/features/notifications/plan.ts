@@ -1,43 +1,34 @@
-import dayjs from 'dayjs';
-
 import { MAX_PENDING_NOTICES } from '@/config/notifications';
 import type { Sql } from '@/database/connection';
-import type { Settings } from '@/database/stores/settings';
 import type { TimedNotice } from '@/services/notifications/types';
-import { addToDay, localDay, type Day } from '@/shared/utils/day';
+import { addToDay } from '@/shared/utils/day';
+import type { NoticeSchedule } from '@/stock/ports/notices';
 import { lastDueDay } from '@/stock/rules/expiry';
 
-import { readArrivals, readExpiryDays } from './data/notices.repository';
+import { readExpiryDays, readUnannounced } from './data/notices.repository';
+import { noticeTime, windowOn } from './schedule';
 import { expiryNotice, LAST_NOTICE_LINE } from './wording';
 
-/** The expiry notices that should be pending at `now`: one a day at most, for the nearest days that have any. */
-export async function planNotices(sql: Sql, now: Date, { warnDays, notifyTime }: Settings): Promise<TimedNotice[]> {
-  const timeOn = (day: Day) => dayjs(`${day}T${notifyTime}`).toDate();
-  const today = localDay(now);
-  const first = timeOn(today) > now ? today : addToDay(today, 1);
-  const dayBefore = addToDay(first, -1);
-
+/** The expiry notices of a schedule: one a day at most, for the nearest days that have any. */
+export async function planNotices(sql: Sql, schedule: NoticeSchedule): Promise<TimedNotice[]> {
+  const { firstDay, warnDays } = schedule;
   // Every expiry past the window adds a day of its own, so this many are enough to fill the plan and one more.
-  const expiries = await readExpiryDays(sql, first, MAX_PENDING_NOTICES + warnDays + 1);
-  // What came in since the last notice time may have missed its warning day.
-  const arrived = await readArrivals(sql, {
-    since: timeOn(dayBefore),
-    from: dayBefore,
-    before: lastDueDay(first, warnDays),
-    except: first,
-  });
+  const expiries = await readExpiryDays(sql, firstDay, MAX_PENDING_NOTICES + warnDays + 1);
+  // Lots that are inside the window without having passed its edge: booked there, or reached by a wider window.
+  const unannounced = await readUnannounced(sql, { ...windowOn(firstDay, schedule), day: firstDay });
 
   const expiryDays = [...expiries.keys()];
-  const candidates = [...expiryDays, ...expiryDays.map((day) => addToDay(day, -warnDays)), ...(arrived.count > 0 ? [first] : [])];
-  const days = [...new Set(candidates)].filter((day) => day >= first).sort();
+  const warningDays = expiryDays.map((day) => addToDay(day, -warnDays));
+  const candidates = [...expiryDays, ...warningDays, ...(unannounced.count > 0 ? [firstDay] : [])];
+  const days = [...new Set(candidates)].filter((day) => day >= firstDay).sort();
   return days.slice(0, MAX_PENDING_NOTICES).map((day, index) => {
     const notice = expiryNotice(day, warnDays, {
       expiring: expiries.get(day),
-      arrived: day === first ? arrived : undefined,
+      unannounced: day === firstDay ? unannounced : undefined,
       warned: expiries.get(lastDueDay(day, warnDays)),
     });
     const runsOut = index === MAX_PENDING_NOTICES - 1 && days.length > MAX_PENDING_NOTICES;
     const body = runsOut ? `${notice.body}\n${LAST_NOTICE_LINE}` : notice.body;
-    return { ...notice, body, id: `expiry-${day}`, at: timeOn(day).getTime() };
+    return { ...notice, body, id: `expiry-${day}`, at: noticeTime(day, schedule).getTime() };
   });
 }

@@ -17,12 +17,23 @@ const day = (offset) => addToDay(TODAY, offset);
 /** A shop at noon on 10 March 2027, with notices at 09:00 and a window of 14 days. */
 async function openPhone({ scheduler = fakeScheduler(), ...options } = {}) {
   const shop = await openShop(options);
-  const sync = () => syncNotices(shop.ledger, scheduler, () => true);
+  const sync = () => syncNotices(shop.ledger, scheduler, { mayAsk: () => true, armed: true });
   return {
     ...shop,
     scheduler,
     sync,
     setTime: (offset, time) => shop.clock.set(new Date(`${day(offset)}T${time}`)),
+    /** Lets the time pass with the app closed, then opens it. */
+    async liveUntil(offset, time) {
+      this.setTime(offset, time);
+      await scheduler.deliver(shop.clock.now());
+      await sync();
+    },
+    bodies: () => scheduler.shown.map(({ body }) => body),
+    async change(settings) {
+      await changeSettings(shop.ledger.database, settings);
+      await sync();
+    },
     async planned() {
       await sync();
       return (await scheduler.pending()).map(({ at, title, body }) => [formatInstant(new Date(at)), title, body]);
@@ -61,12 +72,12 @@ describe('expiry', () => {
     expect((await phone.planned())[0]).toEqual([
       '11 Mar 2027, 09:00',
       '2 lots are near expiry',
-      'Newly booked: Feta (F2) D+1, Feta (F1) D-4',
+      'Newly due: Feta (F2) D+1, Feta (F1) D-4',
     ]);
-    phone.setTime(1, '16:00');
+    await phone.liveUntil(1, '16:00');
     expect(await phone.planned()).toEqual([['15 Mar 2027, 09:00', '1 lot expires today', 'Today: Feta (F1)']]);
     await correctLot(phone.ledger, { lotId: await phone.lotId('F3'), to: { lotNo: 'F3', expiry: day(9) } });
-    expect((await phone.planned())[0]).toEqual(['12 Mar 2027, 09:00', '1 lot is near expiry', 'Newly booked: Feta (F3) D-7']);
+    expect((await phone.planned())[0]).toEqual(['12 Mar 2027, 09:00', '1 lot is near expiry', 'Newly due: Feta (F3) D-7']);
   });
 
   test('700 lots over two years leave 60 notices, for the nearest days, refilled as time passes', async () => {
@@ -74,8 +85,7 @@ describe('expiry', () => {
     const offsets = Array.from({ length: 700 }, (_, lot) => 15 + ((lot * 37) % 730));
     await phone.stock('Olives', ...offsets.map((offset, lot) => [`L${lot}`, day(offset), 1]));
     for (const passed of [0, 300]) {
-      phone.setTime(passed, '20:00');
-      await phone.sync();
+      await phone.liveUntil(passed, '20:00');
       const pending = await phone.scheduler.pending();
       const wanted = new Set(offsets.flatMap((offset) => [offset, offset - 14]).filter((offset) => offset > passed));
       expect(pending.map(({ at }) => localDay(new Date(at)))).toEqual([...wanted].map(day).sort().slice(0, 60));
@@ -87,7 +97,6 @@ describe('expiry', () => {
     vi.stubEnv('TZ', 'Europe/Lisbon');
     const phone = await openPhone();
     await phone.stock('Pesto', ['P1', day(30), 1]);
-    await phone.sync();
     await changeSettings(phone.ledger.database, { warnDays: 30, notifyTime: '18:30' });
     await phone.sync();
     expect((await phone.scheduler.pending()).map(({ at }) => new Date(at).toISOString())).toEqual([
@@ -104,9 +113,61 @@ describe('expiry', () => {
     const before = await phone.planned();
     const calls = [vi.spyOn(phone.scheduler, 'schedule'), vi.spyOn(phone.scheduler, 'cancel'), vi.fn()];
     phone.ledger.database.onChange(calls[2]);
-    phone.setTime(1, '09:20');
     expect(await phone.planned()).toEqual(before);
     for (const call of calls) expect(call).not.toHaveBeenCalled();
+    phone.setTime(1, '09:20');
+    expect(await phone.planned()).toEqual(before);
+    expect(await phone.planned()).toEqual(before);
+    expect(calls.map((call) => call.mock.calls.length)).toEqual([0, 0, 1]);
+  });
+
+  test('a wider window announces the lots between the two, once, and no others again', async () => {
+    const phone = await openPhone();
+    await phone.stock('Feta', ['A', day(10), 1], ['B', day(20), 1], ['C', day(31), 1]);
+    await phone.sync();
+    await phone.liveUntil(1, '12:00');
+    for (const warnDays of [7, 30]) await phone.change({ warnDays });
+    await phone.liveUntil(2, '12:00');
+    await phone.liveUntil(9, '12:00');
+    expect(phone.bodies()).toEqual(['Newly due: Feta (A) D-9', 'Newly due: Feta (B) D-18, Feta (C) D-29']);
+  });
+
+  test.each([
+    ['later, after it came', '09:00', '18:00'],
+    ['earlier, to a time that has passed', '18:00', '09:00'],
+    ['later, before it came', '13:00', '18:00'],
+  ])('a notice comes once on the day that its time is moved %s', async (_, from, to) => {
+    const phone = await openPhone();
+    await phone.stock('Feta', ['A', day(15), 1]);
+    await phone.change({ notifyTime: from });
+    await phone.liveUntil(1, '12:00');
+    await phone.change({ notifyTime: to });
+    await phone.liveUntil(1, '23:00');
+    expect(phone.bodies()).toEqual(['In 14 days: Feta (A)']);
+    await phone.liveUntil(5, '23:00');
+    expect(phone.bodies()).toHaveLength(1);
+  });
+
+  test('more stock does not announce a lot again, and one that entered while notices were off is not lost', async () => {
+    const phone = await openPhone();
+    const itemId = await phone.stock('Feta', ['A', day(15), 1], ['B', day(17), 1]);
+    await phone.sync();
+    await phone.liveUntil(1, '12:00');
+    await receive(phone.ledger, { itemId, lotNo: 'A', expiry: day(15), qty: 5 });
+    await phone.change({ notificationsOn: false });
+    await phone.liveUntil(4, '12:00');
+    await phone.change({ notificationsOn: true });
+    await phone.liveUntil(6, '12:00');
+    expect(phone.bodies()).toEqual(['In 14 days: Feta (A)', 'Newly due: Feta (B) D-12']);
+  });
+
+  test('a clock that ran a year ahead does not silence the notices', async () => {
+    const phone = await openPhone();
+    await phone.stock('Feta', ['A', day(15), 1]);
+    await phone.liveUntil(365, '12:00');
+    await phone.liveUntil(0, '13:00');
+    await phone.liveUntil(1, '12:00');
+    expect(phone.bodies()).toEqual(['In 14 days: Feta (A)']);
   });
 
   test('a notice that arrives while the plan is being made is not sent again', async () => {
@@ -170,6 +231,14 @@ describe('low stock', () => {
     phone = await openPhone({ scheduler, bytes: phone.driver.exportBytes() });
     expect([await move(-1), await move(2), await move(1), await move(-4)]).toEqual([1, 1, 1, 2]);
     expect(scheduler.shown[1]).toEqual({ title: '1 item is below safety stock', body: 'Olive oil (6 of 10 ea)', list: 'low' });
+  });
+
+  test('a weight shows in its unit', async () => {
+    const phone = await openPhone();
+    const itemId = await phone.stock({ name: 'Feta', unit: 'kg', fractional: true, safetyStock: 2500 }, ['A', null, 3000]);
+    await ship(phone.ledger, { itemId, qty: 654 });
+    await phone.sync();
+    expect(phone.bodies()).toEqual(['Feta (2.346 of 2.5 kg)']);
   });
 
   test('a new item has not dropped', async () => {

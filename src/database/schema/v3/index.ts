@@ -4,6 +4,7 @@ import { DRAFTS } from './drafts';
 import { ITEM_MEASURES } from './items';
 import { PREFERENCES } from './preferences';
 import { cleanStoredText } from './storedText';
+import { NOTICE_TABLES } from './notices';
 
 export const VERSION_3: readonly MigrationStep[] = [
   // The order matters: a step may use what an earlier one made.
@@ -11,4 +12,5 @@ export const VERSION_3: readonly MigrationStep[] = [
   ITEM_MEASURES,
   PREFERENCES,
   DRAFTS,
+  NOTICE_TABLES,
 ];

@@ -14,13 +14,12 @@ export interface HomeCounts {
 
 export async function readHomeCounts(sql: Sql, today: Day, warnDays: number): Promise<HomeCounts> {
   const counts = await sql.first<HomeCounts>(
-    `SELECT (SELECT count(*) FROM lots WHERE qty > 0 AND due < ?1) AS expiredLots,
-       (SELECT count(*) FROM lots WHERE qty > 0 AND due BETWEEN ?1 AND ?2) AS dueLots,
+    `SELECT (SELECT count(*) FROM lots WHERE qty > 0 AND due < :today) AS expiredLots,
+       (SELECT count(*) FROM lots WHERE qty > 0 AND due BETWEEN :today AND :lastDue) AS dueLots,
        (SELECT count(*) FROM items i INDEXED BY items_low WHERE ${IS_LOW}) AS lowItems,
-       EXISTS (SELECT 1 FROM items) AS hasItems,
+       EXISTS (SELECT 1 FROM items WHERE archived = 0) AS hasItems,
        EXISTS (SELECT 1 FROM items WHERE is_sample = 1) AS hasSamples`,
-    today,
-    lastDueDay(today, warnDays),
+    { today, lastDue: lastDueDay(today, warnDays) },
   );
   return required(counts, 'counts');
 }

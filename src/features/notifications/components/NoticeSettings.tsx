@@ -1,8 +1,7 @@
 import { Platform } from 'react-native';
 
-import { changeSettings, type Settings } from '@/database/stores/settings';
 import { useSettings } from '@/providers/CalendarProvider';
-import { useLedger } from '@/providers/LedgerProvider';
+import { useChangeSettings } from '@/providers/settings';
 import { scheduler } from '@/services/notifications/scheduler';
 import { openSystemSettings } from '@/services/systemSettings';
 import { Button } from '@/shared/components/Button';
@@ -18,9 +17,8 @@ import { useNoticeStatus } from '../noticeStatus';
 const WEB_LIMIT = Platform.OS === 'web' ? ' In a browser they come only while this tab is open.' : '';
 
 export function NoticeSettings() {
-  const { database } = useLedger();
   const { notificationsOn, notifyTime, warnDays } = useSettings();
-  const change = (changes: Partial<Settings>) => attempt('The setting was not saved', () => changeSettings(database, changes));
+  const change = useChangeSettings();
   return (
     <Card>
       <Toggle
