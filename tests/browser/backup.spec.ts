@@ -92,7 +92,7 @@ test('a restore over data compares the two and asks; declining keeps everything'
   await app.open('/settings');
   await chooseBackup(page, backup, 'Restore backup');
   await expect(page.getByRole('row', { name: /Lots in stock/ })).toHaveText('Lots in stock41');
-  await expect(app.text(/Stock was booked here after the backup was made/)).toBeVisible();
+  await expect(app.text(/Stock was booked here that is not in the backup/)).toBeVisible();
   await app.check('restore-review');
   await app.tap('Restore');
   await app.check('restore-confirm');

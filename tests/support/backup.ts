@@ -33,12 +33,17 @@ export function withBackups(shop, photos = fakePhotoFolder(), openScratch = memo
       const staged = await stage(bytes, options);
       await staged.restore(unwatched).finally(staged.discard);
     },
-    /** Everything that a restore replaces, but for the time of the last backup, which a restore sets. */
+    /** Everything that a restore replaces, but for the marks of the last backup, which a restore sets. */
     async content() {
       const tables = await shop.dump();
       return {
         ...tables,
-        settings: tables.settings.map((row) => ({ ...row, last_backup_at: null })),
+        settings: tables.settings.map((row) => ({
+          ...row,
+          last_backup_at: null,
+          backed_up_operation_id: 0,
+          items_changed_at: null,
+        })),
         schema: await shop.rows('SELECT name, sql FROM sqlite_master ORDER BY name'),
         photos: Object.fromEntries(photos.stored),
       };

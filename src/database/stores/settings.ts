@@ -46,3 +46,10 @@ export function changeSettings(database: Database, changes: Partial<Settings>): 
     await sql.run(`UPDATE settings SET ${listed((name, column) => `${column} = :${name}`)}`, settings);
   });
 }
+
+/** Records that a backup made at `createdAt` holds all that the ledger holds now. */
+export function recordBackup(database: Database, createdAt: string): Promise<void> {
+  const statement = `UPDATE settings SET last_backup_at = :createdAt, items_changed_at = NULL,
+    backed_up_operation_id = ifnull((SELECT max(id) FROM operations), 0)`;
+  return database.write((sql) => sql.run(statement, { createdAt }));
+}

@@ -1,12 +1,12 @@
 import { findFault } from '@/database/audit';
 import { StorageError, type Database } from '@/database/connection';
 import { fillScratch, replaceContent, type Scratch } from '@/database/scratch';
-import { changeSettings } from '@/database/stores/settings';
+import { recordBackup } from '@/database/stores/settings';
 import type { PickedFile } from '@/services/files/types';
 import type { PhotoFolder } from '@/services/photos/types';
 import type { OnProgress } from '@/shared/utils/progress';
 
-import { readPhotoNames, readTotals } from './data/backup.repository';
+import { holdsOperation, readLatestOperation, readPhotoNames, readTotals } from './data/backup.repository';
 import { lineReader } from './file/lines';
 import { readManifest } from './file/manifest';
 import { damaged } from './file/refusals';
@@ -24,6 +24,8 @@ export interface RestoreTarget {
 export interface StagedBackup {
   createdAt: string;
   totals: Totals;
+  /** When this phone's latest entry was booked, if the backup does not hold it. */
+  missingEntryAt: string | null;
   /** Puts it in place of the present data, in one transaction. If that fails, it can be tried again. */
   restore(onProgress: OnProgress): Promise<void>;
   /** Frees the scratch database, and the photos of whichever side lost. Never fails. */
@@ -73,10 +75,13 @@ export async function stageBackup(target: RestoreTarget, file: PickedFile, onPro
     const fault = await staged.read(findFault);
     if (fault) throw damaged(fault);
     // The restored data has a backup: this one.
-    await changeSettings(staged, { lastBackupAt: manifest.createdAt });
+    await recordBackup(staged, manifest.createdAt);
+    const latest = await database.read(readLatestOperation);
+    const isHeld = latest !== null && (await staged.read((sql) => holdsOperation(sql, latest.uuid)));
     return {
       createdAt: manifest.createdAt,
       totals: { ...(await staged.read(readTotals)), photos: photoNames.length },
+      missingEntryAt: latest && !isHeld ? latest.at : null,
       async restore(onRestoreProgress) {
         await requirePhotos(photos, photoNames);
         await replaceContent(database, staged, onRestoreProgress);

@@ -4,6 +4,4 @@ export interface Totals {
   lots: number;
   movements: number;
   photos: number;
-  /** When the last entry was booked. */
-  lastEntryAt: string | null;
 }

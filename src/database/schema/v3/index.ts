@@ -5,6 +5,7 @@ import { ITEM_MEASURES } from './items';
 import { PREFERENCES } from './preferences';
 import { cleanStoredText } from './storedText';
 import { NOTICE_TABLES } from './notices';
+import { BACKUP_MARKS } from './backups';
 
 export const VERSION_3: readonly MigrationStep[] = [
   // The order matters: a step may use what an earlier one made.
@@ -13,4 +14,5 @@ export const VERSION_3: readonly MigrationStep[] = [
   PREFERENCES,
   DRAFTS,
   NOTICE_TABLES,
+  BACKUP_MARKS,
 ];

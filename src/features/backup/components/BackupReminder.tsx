@@ -13,7 +13,7 @@ import { BackupSheet } from './BackupSheet';
 export function BackupReminder() {
   const today = useToday();
   const { lastBackupAt } = useSettings();
-  const overdue = useRead(['backup overdue', lastBackupAt, today], (sql) => readBackupOverdue(sql, lastBackupAt, today));
+  const overdue = useRead(['backup overdue', today], (sql) => readBackupOverdue(sql, today));
   const [backingUp, setBackingUp] = useState(false);
   if (!overdue && !backingUp) return null;
   return (

@@ -1,4 +1,4 @@
-import { changeSettings } from '@/database/stores/settings';
+import { recordBackup } from '@/database/stores/settings';
 import { useLedger } from '@/providers/LedgerProvider';
 import { Button } from '@/shared/components/Button';
 import { Callout } from '@/shared/components/Callout';
@@ -15,7 +15,7 @@ export function BackupSheet({ onClose }: { onClose(): void }) {
   const { database } = useLedger();
   const backup = useBackup();
   const record = useAction(async (createdAt: string) => {
-    await changeSettings(database, { lastBackupAt: createdAt });
+    await recordBackup(database, createdAt);
     toast('Backup made');
     onClose();
   });

@@ -24,7 +24,7 @@ export const holdsNothing = (totals: Totals) => totals.items + totals.movements 
 export function RestoreReview({ backup, present }: { backup: StagedBackup; present: Totals | undefined }) {
   const [backingUp, setBackingUp] = useState(false);
   if (!present) return <Busy />;
-  const { lastEntryAt } = present;
+  const { missingEntryAt } = backup;
   return (
     <>
       <Callout
@@ -42,8 +42,8 @@ export function RestoreReview({ backup, present }: { backup: StagedBackup; prese
           tone="warning"
           message="Restoring replaces everything on this phone."
           detail={
-            lastEntryAt && lastEntryAt > backup.createdAt
-              ? `Stock was booked here after the backup was made, last on ${formatInstant(lastEntryAt)}. Those entries will be lost.`
+            missingEntryAt
+              ? `Stock was booked here that is not in the backup, last on ${formatInstant(missingEntryAt)}. Those entries will be lost.`
               : undefined
           }>
           <Button label="Back up this phone first" variant="secondary" compact onPress={() => setBackingUp(true)} />
