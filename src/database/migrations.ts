@@ -20,14 +20,18 @@ export const MIGRATIONS: readonly (readonly MigrationStep[])[] = [
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
+export async function readVersion(sql: Sql): Promise<number> {
+  return (await sql.first<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
+}
+
 /** Runs migration steps, and fails if a table that is still there has lost a row. Call it in a transaction, with foreign keys off. */
-export async function applySteps(sql: Sql, steps: readonly MigrationStep[], onStep?: (done: number) => void): Promise<void> {
+export async function applySteps(sql: Sql, steps: readonly MigrationStep[], onProgress?: (share: number) => void): Promise<void> {
   const before = await countRows(sql);
   for (const [index, step] of steps.entries()) {
     await (typeof step === 'string' ? sql.script(step) : step(sql));
-    onStep?.(index + 1);
+    onProgress?.((index + 1) / steps.length);
   }
   for (const [table, rows] of await countRows(sql)) {
-    if (rows < (before.get(table) ?? 0)) throw new Error(`The upgrade would have lost rows of ${table}. Nothing was changed.`);
+    if (rows < (before.get(table) ?? 0)) throw new Error(`The upgrade would have lost rows of ${table}.`);
   }
 }

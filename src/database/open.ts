@@ -1,11 +1,18 @@
+import { messageOf, required } from '@/shared/utils/errors';
+
 import { findFault } from './audit';
-import { connect, type Database, type Sql, type SqlDriver } from './connection';
-import { applySteps, MIGRATIONS, SCHEMA_VERSION } from './migrations';
+import { connect, StorageError, type Database, type Sql, type SqlDriver } from './connection';
+import { applySteps, MIGRATIONS, readVersion, SCHEMA_VERSION } from './migrations';
 
 const CONNECTION_SETTINGS = `
   PRAGMA journal_mode = WAL;
   PRAGMA cache_size = -32000;
   PRAGMA temp_store = MEMORY;`;
+
+/** An upgrade writes the largest tables anew, with more indexes, and SQLite's log holds a second copy until the commit. */
+const ROOM_PER_STORED_BYTE = 3;
+const MEGABYTE = 1_000_000;
+const LEAST_MEGABYTES = 10;
 
 export class NewerDatabaseError extends Error {
   constructor(version: number) {
@@ -17,21 +24,60 @@ export class NewerDatabaseError extends Error {
   }
 }
 
-async function migrate(sql: Sql, version: number): Promise<void> {
-  await applySteps(sql, MIGRATIONS.slice(version).flat());
-  const fault = version > 0 && (await findFault(sql));
-  if (fault) throw new Error(`The upgrade was stopped because ${fault}. Nothing was changed.`);
-  await sql.script(`PRAGMA user_version = ${SCHEMA_VERSION}`);
+/** The upgrade was rolled back. `database` is still at its earlier version: it can be backed up, but not worked in. */
+export class UpgradeError extends Error {
+  constructor(
+    readonly database: Database,
+    storedBytes: number,
+    cause: unknown,
+  ) {
+    const megabytes = Math.max(LEAST_MEGABYTES, Math.ceil((storedBytes * ROOM_PER_STORED_BYTE) / MEGABYTE));
+    const reason =
+      cause instanceof StorageError && cause.mayBeFull
+        ? `The storage is full. Free ${megabytes} MB for the upgrade, then try again.`
+        : messageOf(cause);
+    super(`${reason} Your stock is stored as it was.`, { cause });
+    this.name = 'UpgradeError';
+  }
 }
 
-/** Brings the database to the current version, in one transaction. One from a newer app is refused before anything is written. */
-export async function openDatabase(driver: SqlDriver): Promise<Database> {
+async function readStoredBytes(sql: Sql): Promise<number> {
+  const size = 'SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size';
+  return required(await sql.first<{ bytes: number }>(size), 'database size').bytes;
+}
+
+async function audit(sql: Sql): Promise<void> {
+  const fault = await findFault(sql);
+  if (fault) throw new Error(`The upgrade was stopped because ${fault}.`);
+}
+
+async function upgrade(database: Database, version: number, onProgress?: (share: number) => void): Promise<void> {
+  const storedBytes = await database.read(readStoredBytes);
+  const steps = [...MIGRATIONS.slice(version).flat(), audit, `PRAGMA user_version = ${SCHEMA_VERSION}`];
+  onProgress?.(0);
+  await database
+    .write((sql) => applySteps(sql, steps, onProgress))
+    .catch((cause: unknown) => {
+      throw new UpgradeError(database, storedBytes, cause);
+    });
+  // The log has grown to the size of the ledger. Should this fail, SQLite still reads the commit from the log.
+  await database.read((sql) => sql.script('PRAGMA wal_checkpoint(TRUNCATE)')).catch(() => undefined);
+}
+
+/**
+ * Brings the database to the current version, in one transaction. One from a newer app is refused before anything is written.
+ * `onUpgrade` is called only where a stored ledger is upgraded, with the share that is done.
+ */
+export async function openDatabase(driver: SqlDriver, onUpgrade?: (share: number) => void): Promise<Database> {
   const database = connect(driver);
-  const stored = await database.read((sql) => sql.first<{ user_version: number }>('PRAGMA user_version'));
-  const version = stored?.user_version ?? 0;
+  const version = await database.read(readVersion);
   if (version > SCHEMA_VERSION) throw new NewerDatabaseError(version);
-  await database.read((sql) => sql.script(`${CONNECTION_SETTINGS} PRAGMA foreign_keys = OFF`));
-  if (version < SCHEMA_VERSION) await database.write((sql) => migrate(sql, version));
-  await database.read((sql) => sql.script('PRAGMA foreign_keys = ON'));
+  if (version < SCHEMA_VERSION) {
+    // SQLite takes this setting only outside a transaction.
+    await database.read((sql) => sql.script(`${CONNECTION_SETTINGS} PRAGMA foreign_keys = OFF`));
+    if (version > 0) await upgrade(database, version, onUpgrade);
+    else await database.write((sql) => applySteps(sql, [...MIGRATIONS.flat(), `PRAGMA user_version = ${SCHEMA_VERSION}`]));
+  }
+  await database.read((sql) => sql.script(`${CONNECTION_SETTINGS} PRAGMA foreign_keys = ON`));
   return database;
 }

@@ -1,3 +1,4 @@
+import type { ComponentProps, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { restartApp } from '@/services/restart';
@@ -15,14 +16,22 @@ function causeOf(error: unknown): string {
     : message;
 }
 
-/** Stands in for the whole app when it cannot show figures that can be trusted. */
-export function FailureScreen({ title, error }: { title: string; error: unknown }) {
+/** A message in place of the whole app. */
+export function WholeScreen(message: ComponentProps<typeof Blank>) {
   return (
     <ScrollView style={{ backgroundColor: useHue().page }} contentContainerStyle={[pageStyles.content, styles.centre]}>
-      <Blank icon="database-alert-outline" title={title} message={causeOf(error)}>
-        <Button label="Try again" onPress={restartApp} />
-      </Blank>
+      <Blank {...message} />
     </ScrollView>
+  );
+}
+
+/** Stands in for the whole app when it cannot show figures that can be trusted. */
+export function FailureScreen({ title, error, children }: { title: string; error: unknown; children?: ReactNode }) {
+  return (
+    <WholeScreen icon="database-alert-outline" title={title} message={causeOf(error)}>
+      <Button label="Try again" onPress={restartApp} />
+      {children}
+    </WholeScreen>
   );
 }
 

@@ -1,7 +1,7 @@
 import { uuid } from 'expo-modules-core';
 
 import { openExpoDriver } from '@/database/expoDriver';
-import { openDatabase } from '@/database/open';
+import { openDatabase, UpgradeError } from '@/database/open';
 import { ledgerOn, type SqlLedger } from '@/database/repository';
 import { keepStorage } from '@/services/keepStorage';
 
@@ -10,10 +10,15 @@ const systemClock = { now: () => new Date() };
 let opening: Promise<SqlLedger> | undefined;
 
 /** The app's one ledger. Every caller shares the first call's connection. */
-export function openLedger(): Promise<SqlLedger> {
+export function openLedger(onUpgrade: (share: number) => void): Promise<SqlLedger> {
   keepStorage();
   opening ??= openExpoDriver()
-    .then(openDatabase)
+    .then((driver) => openDatabase(driver, onUpgrade))
     .then((database) => ledgerOn(database, systemClock, uuid.v4));
   return opening;
+}
+
+/** Where `openLedger` failed in an upgrade: the ledger as it was stored, good only for making a backup. */
+export function unupgradedLedger(error: unknown): SqlLedger | null {
+  return error instanceof UpgradeError ? ledgerOn(error.database, systemClock, uuid.v4) : null;
 }

@@ -1,5 +1,5 @@
 import { BACKUP_ROWS_PER_LINE } from '@/config/backup';
-import { SCHEMA_VERSION } from '@/database/migrations';
+import { readVersion } from '@/database/migrations';
 import type { SqlLedger } from '@/database/repository';
 import { dumpTable, readTables } from '@/database/tables';
 import type { WriteBytes } from '@/services/files/types';
@@ -26,7 +26,7 @@ export function writeBackup(
     const manifest: Manifest = {
       format: FORMAT,
       version: FORMAT_VERSION,
-      schema: SCHEMA_VERSION,
+      schema: await readVersion(sql),
       createdAt: clock.now().toISOString(),
       tables: tables.map(({ name, columns, rows }) => ({ name, columns, rows })),
       photos: photoNames.length,

@@ -1,9 +1,6 @@
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 
-import { removeScratch } from '@/database/expoScratch';
-import type { SqlLedger } from '@/database/repository';
-import { sweepPhotos } from '@/features/backup/sweepPhotos';
 import { NoticeKeeper } from '@/features/notifications/NoticeKeeper';
 import { AppProviders } from '@/providers/AppProviders';
 import { FailureScreen } from '@/providers/FailureScreen';
@@ -12,10 +9,10 @@ import { DialogHost } from '@/shared/components/dialog';
 import { watchBrowserExit } from '@/shared/hooks/useBrowserExit';
 import { useHue } from '@/shared/hooks/useHue';
 
-watchBrowserExit();
+import { OpeningFailure } from './OpeningFailure';
+import { tidyUp } from './tidyUp';
 
-/** Removes what an edit or an interrupted restore left behind. The ledger is sound whether or not this works. */
-const tidyUp = ({ database }: SqlLedger) => Promise.allSettled([sweepPhotos(database), removeScratch()]);
+watchBrowserExit();
 
 function Screens() {
   return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: useHue().page } }} />;
@@ -24,7 +21,7 @@ function Screens() {
 export function RootLayout() {
   return (
     <ThemeProvider>
-      <AppProviders prepare={tidyUp}>
+      <AppProviders prepare={tidyUp} Failure={OpeningFailure}>
         {/* It lies on the header, which is dark in both appearances. */}
         <StatusBar style="light" />
         <Screens />

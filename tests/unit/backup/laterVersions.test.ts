@@ -21,7 +21,7 @@ async function laterApp() {
   const { withBackups } = await import('../../support/backup');
   return async () => {
     const shop = await openShop();
-    await shop.read((sql) => sql.script(NEXT_MIGRATION));
+    await shop.read((sql) => sql.script(`${NEXT_MIGRATION} PRAGMA user_version = ${migrations.SCHEMA_VERSION + 1}`));
     return withBackups(shop);
   };
 }

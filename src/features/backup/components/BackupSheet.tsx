@@ -1,4 +1,3 @@
-import { recordBackup } from '@/database/stores/settings';
 import { useLedger } from '@/providers/LedgerProvider';
 import { Button } from '@/shared/components/Button';
 import { Callout } from '@/shared/components/Callout';
@@ -8,17 +7,29 @@ import { toast } from '@/shared/components/toast';
 import { Txt } from '@/shared/components/Txt';
 import { useAction } from '@/shared/hooks/useAction';
 
-import { causeOf, useBackup } from '../hooks/useBackup';
+import { causeOf, useBackup, useRecordBackup } from '../hooks/useBackup';
 
-/** Makes a backup while it is open. The share sheet does not say whether the file was kept, so this asks. */
+/** Makes a backup of the open ledger while it is shown. */
 export function BackupSheet({ onClose }: { onClose(): void }) {
-  const { database } = useLedger();
-  const backup = useBackup();
-  const record = useAction(async (createdAt: string) => {
-    await recordBackup(database, createdAt);
+  const recordBackup = useRecordBackup();
+  async function onSaved(createdAt: string) {
+    await recordBackup(createdAt);
     toast('Backup made');
     onClose();
-  });
+  }
+  return <BackupSteps ledger={useLedger()} onSaved={onSaved} onClose={onClose} />;
+}
+
+interface StepsProps {
+  ledger: ReturnType<typeof useLedger>;
+  onSaved(createdAt: string): Promise<void>;
+  onClose(): void;
+}
+
+/** The share sheet does not say whether the file was kept, so this asks. */
+export function BackupSteps({ ledger, onSaved, onClose }: StepsProps) {
+  const backup = useBackup(ledger);
+  const record = useAction(onSaved);
 
   switch (backup.step) {
     case 'working':

@@ -1,5 +1,6 @@
 import { StorageError } from '@/database/connection';
 import type { SqlLedger } from '@/database/repository';
+import { recordBackup } from '@/database/stores/settings';
 import { useLedger } from '@/providers/LedgerProvider';
 import { files } from '@/services/files/files';
 import { photoFolder } from '@/services/photos/folder';
@@ -21,7 +22,12 @@ async function shareBackup(ledger: SqlLedger, onProgress: OnProgress) {
 }
 
 /** Makes a backup and offers it in the share sheet, starting at once. Unmounting stops it. */
-export function useBackup() {
-  const ledger = useLedger();
+export function useBackup(ledger: SqlLedger) {
   return useLongWork((onProgress) => shareBackup(ledger, onProgress));
+}
+
+/** Gives the way to note that the backup made at a moment was kept. */
+export function useRecordBackup(): (createdAt: string) => Promise<void> {
+  const { database } = useLedger();
+  return (createdAt) => recordBackup(database, createdAt);
 }
