@@ -50,7 +50,7 @@ test('book 20, count 18, ship 5, reload, "I counted before" leaves 13', async ({
   await app.tap(/Olive oil/);
   await app.field('Quantity').fill('5');
   await app.tap('Confirm');
-  await expect(app.heading('Item')).toBeVisible();
+  await expect(app.heading('Lots')).toBeVisible();
 
   await app.open();
   await expect(app.text('1 of 2 lots')).toBeVisible();

@@ -62,7 +62,7 @@ test('sample data goes whole, except what the user worked on and keeps', async (
   await app.tap(/Tahini/);
   await app.field('Quantity').fill('2');
   await app.tap('Confirm');
-  await expect(app.heading('Item')).toBeVisible();
+  await expect(app.heading('Lots')).toBeVisible();
   await app.tap('Back');
   await app.tap('Remove sample data');
   await expect(app.text(/• Tahini, 300 g/)).toBeVisible();

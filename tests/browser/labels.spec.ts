@@ -44,7 +44,7 @@ test('25 labels fill two A4 pages, and a printed one opens its lot, locked', asy
   await app.tap('Keep editing');
   const pages = await print(app, page, 'Print 25 labels on 2 sheets', 'labels-wide');
   await app.tap('Back');
-  await expect(app.heading('Item')).toBeVisible();
+  await expect(app.heading('Lots')).toBeVisible();
 
   expect(pages.map(({ size }) => size.join())).toEqual(['210,297', '210,297']);
   const decoded = [];

@@ -56,7 +56,7 @@ test('acceptance 4: Save waits for an expiry or "No expiry"', async ({ app }) =>
   await expect(app.text(/Whole numbers only; use a smaller unit such as g/)).toBeVisible();
   await app.field('Quantity').fill('5');
   await app.tap('Save');
-  await expect(app.heading('Item')).toBeVisible();
+  await expect(app.heading('Lots')).toBeVisible();
   expect(await (await app.stored()).rows('SELECT expiry, no_expiry_confirmed AS confirmed, qty FROM lots')).toEqual([
     { expiry: null, confirmed: 1, qty: 5 },
   ]);
@@ -99,7 +99,7 @@ test('a delivery goes on from lot to lot and item to item, with its memo', async
   await expect(app.field('Expiry')).toHaveCount(0);
   await app.field('Quantity').fill('9');
   await app.tap('Save');
-  await expect(app.heading('Item')).toBeVisible();
+  await expect(app.heading('Lots')).toBeVisible();
 
   const stored = await app.stored();
   expect(await stored.lots()).toEqual([
@@ -141,5 +141,5 @@ test('Back asks before it drops typed work', async ({ app, page }) => {
   await expect(app.field('Lot number')).toHaveValue('A1');
   await app.tap('Back');
   await app.tap('Leave');
-  await expect(app.heading('Item')).toBeVisible();
+  await expect(app.heading('Lots')).toBeVisible();
 });

@@ -13,7 +13,7 @@ async function type(app, code) {
 }
 
 async function expectItem(app, name) {
-  await expect(app.heading('Item')).toBeVisible();
+  await expect(app.heading('Lots')).toBeVisible();
   await expect(app.text(name).first()).toBeVisible();
 }
 

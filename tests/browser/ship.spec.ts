@@ -20,7 +20,7 @@ async function openShip(app, ...lots) {
 /** Confirms, and gives the stored shipment as [lot, quantity, proposed lot]. */
 async function confirm(app) {
   await app.tap('Confirm');
-  await expect(app.heading('Item')).toBeVisible();
+  await expect(app.heading('Lots')).toBeVisible();
   const rows = await (
     await app.stored()
   ).rows(

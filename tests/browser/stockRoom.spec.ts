@@ -82,7 +82,7 @@ test('redoing a receipt in the middle of a delivery returns to the half-typed on
   await app.choose('No expiry');
   await app.field('Quantity').fill('12');
   await app.tap('Save');
-  await expect(app.heading('Item')).toBeVisible();
+  await expect(app.heading('Lots')).toBeVisible();
   expect(await (await app.stored()).lots()).toEqual([
     ['A1', '2027-05-31', 36],
     ['B2', null, 12],
@@ -154,7 +154,7 @@ test('a lot that is scanned before the item is chosen is the one that ships, and
   await expect(app.field(/^Take from lot A1/)).toBeFocused();
   await page.keyboard.type('1');
   await app.tap('Confirm');
-  await expect(app.heading('Item')).toBeVisible();
+  await expect(app.heading('Lots')).toBeVisible();
   expect((await (await app.stored()).lots()).map((lot) => lot[2])).toEqual([19, 8]);
 });
 

@@ -57,7 +57,8 @@ function ItemPage({ itemId }: { itemId: number }) {
     <Screen
       list
       {...LOOK}
-      subtitle={item.name}
+      title={item.name}
+      subtitle={item.archived ? 'Archived item' : LOOK.title}
       action={
         <IconButton
           onHeader

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { repositoryOn } from '@/database/repository';
 import { useUndo } from '@/features/history/hooks/useUndo';
 import { Pending } from '@/shared/components/Pending';
 import { useBookingKey, useLedger } from '@/providers/LedgerProvider';
@@ -13,27 +12,28 @@ import { Txt } from '@/shared/components/Txt';
 import { useAction } from '@/shared/hooks/useAction';
 import { useLeaveGuard } from '@/shared/hooks/useLeaveGuard';
 import { goBack } from '@/shared/utils/navigation';
-import { formatNumber } from '@/shared/utils/numbers';
-import { correctLot, needsConfirmation, planCorrection, type CorrectionPlan } from '@/stock/commands/correctLot';
+import { correctLot, needsConfirmation, type CorrectionPlan } from '@/stock/commands/correctLot';
 import { lotCaption } from '@/stock/rules/lotIdentity';
+import { formatAmount, formatQuantity } from '@/stock/rules/quantity';
 import type { Item, Lot } from '@/stock/types';
 
 import { LotIdentityFields, type IdentityDraft } from './components/LotIdentityFields';
 import { LotRow } from './components/LotRow';
+import { readCorrectionPlan } from './data/correction.repository';
 import { draftOfExpiry, expiryOfDraft } from './expiryDraft';
 import { useLotParam } from './hooks/useLotParam';
 
 const LOOK = { hue: 'sky', icon: 'pencil-outline', title: 'Correct lot' } as const;
 
-function confirmPlan({ lot, to, target, clearedEntries }: CorrectionPlan): Promise<boolean> {
-  const sum = target && `${formatNumber(target.qty)} + ${formatNumber(lot.qty)} = ${formatNumber(target.qty + lot.qty)}`;
+function confirmPlan({ lot, to, target, clearedEntries }: CorrectionPlan, item: Item): Promise<boolean> {
+  const sum =
+    target &&
+    `${formatQuantity(target.qty, item)} + ${formatQuantity(lot.qty, item)} = ${formatAmount(target.qty + lot.qty, item)}`;
   const paragraphs = [
     sum
       ? `${lotCaption(to)} already exists. This lot's stock moves there: ${sum}.`
       : `The open count has found ${lotCaption(to)}.`,
-    ...clearedEntries.map(
-      (entry) => `The open count forgets the ${entry.counted ?? entry.unreadable} counted for ${lotCaption(entry)}.`,
-    ),
+    ...clearedEntries.map((entry) => `The open count forgets what was counted for ${lotCaption(entry)}.`),
   ];
   return confirm({
     title: target ? 'Merge the two lots?' : 'Count this lot again?',
@@ -59,9 +59,9 @@ function CorrectionForm({ lot, item }: { lot: Lot; item: Item }) {
   const save = useAction(async () => {
     if (expiry === undefined) return;
     const to = { lotNo: draft.lotNo, expiry };
-    const plan = await ledger.database.read((sql) => planCorrection(repositoryOn(sql), lot.id, to));
+    const plan = await ledger.database.read((sql) => readCorrectionPlan(sql, lot.id, to));
     const confirmed = needsConfirmation(plan);
-    if (confirmed && !(await confirmPlan(plan))) return;
+    if (confirmed && !(await confirmPlan(plan, item))) return;
     const id = await correctLot(ledger, { key, lotId: lot.id, to, confirmed });
     announce(`${plan.target ? 'Merged into' : 'Corrected to'} ${lotCaption(plan.to)}.`, {
       id,
@@ -75,7 +75,8 @@ function CorrectionForm({ lot, item }: { lot: Lot; item: Item }) {
   return (
     <Screen
       {...LOOK}
-      subtitle={item.name}
+      title={item.name}
+      subtitle={LOOK.title}
       error={save.error}
       footer={<Button label="Save" disabled={!changed || expiry === undefined} busy={save.busy} onPress={save.run} />}>
       <Card flush>

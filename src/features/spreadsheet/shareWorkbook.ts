@@ -1,5 +1,6 @@
 import type { Files } from '@/services/files/types';
 import { letScreenDraw, partOf, type OnProgress } from '@/shared/utils/progress';
+import { fileNameOf } from '@/shared/utils/text';
 
 import { loadSheetJs } from './loadSheetJs';
 import type { Worksheet } from './types';
@@ -23,7 +24,7 @@ export async function shareWorkbook(files: Files, request: WorkbookRequest, onPr
   await letScreenDraw();
   const bytes = workbookBytes(worksheets);
   await onProgress?.(1);
-  const fileName = `${request.name.replace(/[^\p{L}\p{M}\d-]+/gu, '-').slice(0, 60)}.xlsx`;
+  const fileName = `${fileNameOf(request.name)}.xlsx`;
   await files.share(fileName, XLSX_TYPE, (write) => write(bytes));
   return fileName;
 }

@@ -2,7 +2,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { StyleSheet, View } from 'react-native';
 
-import { ROUND, SIZE, type Tone } from '../constants/theme';
+import { ROUND, SIZE, type HueName, type Tone } from '../constants/theme';
 import { useTint } from '../hooks/useHue';
 import { Txt } from './Txt';
 
@@ -16,8 +16,8 @@ export function Icon({ name, color, size = 20 }: { name: IconName; color: string
 }
 
 /** The soft-tint square that starts a row. */
-export function IconTile({ name, tone, size = SIZE.badge }: { name: IconName; tone?: Tone; size?: number }) {
-  const { ink, soft } = useTint(tone);
+export function IconTile({ name, tone, hue, size = SIZE.badge }: { name: IconName; tone?: Tone; hue?: HueName; size?: number }) {
+  const { ink, soft } = useTint(tone, hue);
   return (
     <View style={[styles.tile, { backgroundColor: soft, width: size, height: size }]}>
       <Icon name={name} color={ink} size={size * 0.55} />

@@ -21,6 +21,8 @@ interface Props<Entry> {
   empty?: ReactElement;
   /** The list returns to its top whenever this changes: give it the search or filter. */
   startOver?: string;
+  /** For rows under a tall header, on a screen that every save returns to: fewer are drawn ahead, so there is less to lay out. */
+  lean?: boolean;
   ref?: Ref<FlatList<Entry> | null>;
 }
 
@@ -36,6 +38,7 @@ export function PagedList<Entry>({
   footer,
   empty,
   startOver,
+  lean,
   ref,
 }: Props<Entry>) {
   const list = useRef<FlatList<Entry>>(null);
@@ -66,8 +69,8 @@ export function PagedList<Entry>({
       onScrollToIndexFailed={() => undefined}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
-      initialNumToRender={10}
-      windowSize={5}
+      initialNumToRender={lean ? 4 : 10}
+      windowSize={lean ? 3 : 5}
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}

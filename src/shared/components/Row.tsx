@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE, type Tone } from '../constants/theme';
+import { SPACE, type HueName, type Tone } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 import { useStacked } from '../hooks/useTextSize';
 import { Icon, IconTile, type IconName } from './Icon';
@@ -16,6 +16,8 @@ interface Props {
   children?: ReactNode;
   icon?: IconName;
   tone?: Tone;
+  /** Tints the icon of a row that leads to another section. */
+  hue?: HueName;
   /** In place of the icon. */
   leading?: ReactNode;
   /** Bold at the right, with `unit` under it. With large text it goes under the title. */
@@ -29,7 +31,7 @@ interface Props {
 }
 
 /** A row of a flush `Card` or a `CardSlice`. */
-export function Row({ title, meta, children, icon, tone, leading, amount, unit, trailing, onPress, aside }: Props) {
+export function Row({ title, meta, children, icon, tone, hue, leading, amount, unit, trailing, onPress, aside }: Props) {
   const { color } = useTheme();
   const stacked = useStacked();
   const figure = amount !== undefined && (
@@ -44,7 +46,7 @@ export function Row({ title, meta, children, icon, tone, leading, amount, unit, 
   );
   const content = (
     <>
-      {leading ?? (icon && !stacked && <IconTile name={icon} tone={tone} />)}
+      {leading ?? (icon && !stacked && <IconTile name={icon} tone={tone} hue={hue} />)}
       <Column gap="xxs" grow>
         <Txt variant="strong">{title}</Txt>
         {stacked && figure}

@@ -11,9 +11,9 @@ export function useHue(name?: HueName): Hue {
   return useTheme().hues[name ?? screenHue];
 }
 
-/** A tone's colours, or the screen's own where there is no tone. */
-export function useTint(tone?: Tone): Tint {
-  const hue = useHue();
+/** A tone's colours, or a hue's where there is no tone. */
+export function useTint(tone?: Tone, hueName?: HueName): Tint {
+  const hue = useHue(hueName);
   const { tones } = useTheme();
   return tone ? tones[tone] : hue;
 }

@@ -38,3 +38,6 @@ export function foldText(text: string): string {
     .replace(/ {2,}/g, ' ')
     .replace(/[øłđðþæœς’]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }
+
+/** Text, which may be the user's own, as a file's name without its extension. */
+export const fileNameOf = (text: string): string => text.replace(/[^\p{L}\p{M}\d-]+/gu, '-').slice(0, 60);

@@ -1,51 +1,47 @@
-import { Card, Column, Line } from '@/shared/components/layout';
+import { ItemPhoto } from '@/features/items/components/ItemPhoto';
+import type { ListedItem } from '@/features/items/data/items.repository';
 import { Callout } from '@/shared/components/Callout';
+import { Column, Line } from '@/shared/components/layout';
 import { SummaryStrip } from '@/shared/components/SummaryStrip';
 import { Txt } from '@/shared/components/Txt';
 import { SPACE } from '@/shared/constants/theme';
-import { formatNumber } from '@/shared/utils/numbers';
+import { formatAmount, formatQuantity } from '@/stock/rules/quantity';
 import { isLow } from '@/stock/rules/safetyStock';
 
-import type { ListedItem } from '@/features/items/data/items.repository';
-import { ItemPhoto } from '@/features/items/components/ItemPhoto';
-
-/** A longer name may be cut short in the header. */
-const HEADER_NAME_LENGTH = 36;
-
-/** What an item is and how much there is of it. */
+/** What an item is and how much there is of it. A figure that is 0 and says nothing is left out. */
 export function ItemSummary({ item }: { item: ListedItem }) {
   const facts = [
     item.sku && `SKU ${item.sku}`,
     item.ean13 && `Barcode ${item.ean13}`,
     item.gtin14 && `Case ${item.gtin14}`,
-    item.unitsPerBox && `${formatNumber(item.unitsPerBox)} per box`,
+    item.unitsPerBox && `${formatQuantity(item.unitsPerBox, item)} per box`,
     !item.lotTracking && 'Lot tracking off',
     item.isSample && 'Sample item',
   ].filter(Boolean);
+  const others = [
+    { label: 'Expired', qty: item.expiredQty, tone: 'danger' as const },
+    { label: 'Safety stock', qty: item.safetyStock },
+  ].filter(({ qty }) => qty > 0);
   return (
     <>
       <SummaryStrip
         figures={[
-          { label: `In stock (${item.unit})`, value: formatNumber(item.onHand) },
-          { label: 'Expired', value: formatNumber(item.expiredQty), tone: item.expiredQty > 0 ? 'danger' : undefined },
-          { label: 'Safety', value: formatNumber(item.safetyStock) },
+          { label: 'In stock', value: formatAmount(item.onHand, item) },
+          ...others.map(({ qty, ...figure }) => ({ ...figure, value: formatQuantity(qty, item) })),
         ]}
       />
       {item.archived && <Callout tone="neutral" message="This item is archived. Its history is kept." />}
       {isLow(item) && (
-        <Callout tone="warning" message={`${formatNumber(item.safetyStock - item.onHand)} ${item.unit} below safety stock.`} />
+        <Callout tone="warning" message={`${formatAmount(item.safetyStock - item.onHand, item)} below safety stock.`} />
       )}
-      {(facts.length > 0 || item.photo || item.note || item.name.length > HEADER_NAME_LENGTH) && (
-        <Card>
-          <Line>
-            {item.photo && <ItemPhoto photo={item.photo} size={SPACE.vast} />}
-            <Column gap="xxs" grow>
-              <Txt variant="strong">{item.name}</Txt>
-              {facts.length > 0 && <Txt variant="meta">{facts.join(' · ')}</Txt>}
-              {item.note && <Txt variant="meta">{item.note}</Txt>}
-            </Column>
-          </Line>
-        </Card>
+      {(facts.length > 0 || item.photo || item.note) && (
+        <Line>
+          {item.photo && <ItemPhoto photo={item.photo} size={SPACE.vast} />}
+          <Column gap="xxs" grow>
+            {facts.length > 0 && <Txt variant="meta">{facts.join(' · ')}</Txt>}
+            {item.note && <Txt variant="meta">{item.note}</Txt>}
+          </Column>
+        </Line>
       )}
     </>
   );
