@@ -9,6 +9,7 @@ import { MaxTextScale } from '../hooks/useTextSize';
 import { goBack } from '../utils/navigation';
 import { Banner, type BannerProps } from './Banner';
 import { Callout } from './Callout';
+import { DoubleTapCover } from './DoubleTapCover';
 import { Footer } from './Footer';
 import { KeyboardRoom } from './KeyboardRoom';
 import { ToastSlot } from './toast';
@@ -59,6 +60,7 @@ export function Screen({ hue, tab, list, toolbar, footer, error, children, onBac
               {footer}
             </Footer>
           ) : null}
+          {!tab && <DoubleTapCover />}
         </KeyboardRoom>
       </View>
     </HueContext>

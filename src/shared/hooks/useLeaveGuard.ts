@@ -5,12 +5,18 @@ import { useRef } from 'react';
 import { confirmLeaving } from '../components/dialog';
 import { useBrowserExit } from './useBrowserExit';
 
-/** Asks before a screen with unsaved typing is left. Call the result just before leaving with the work saved. */
-export function useLeaveGuard(hasUnsavedWork: boolean): () => void {
+/**
+ * Asks before a screen with unsaved typing is left. Call the result just before leaving with the work saved. A form with steps
+ * of its own gives `mayLeave`, which is told whether this is a plain Back.
+ */
+export function useLeaveGuard(
+  hasUnsavedWork: boolean,
+  mayLeave: (goingBack: boolean) => Promise<boolean> = confirmLeaving,
+): () => void {
   const navigation = useNavigation();
   const released = useRef(false);
   usePreventRemove(hasUnsavedWork, async ({ data }) => {
-    released.current ||= await confirmLeaving();
+    released.current ||= await mayLeave(data.action.type === 'GO_BACK' || data.action.type === 'POP');
     if (released.current) navigation.dispatch(data.action);
   });
   useBrowserExit(hasUnsavedWork, () => released.current);
