@@ -9,12 +9,16 @@ import { itemStore } from './stores/items';
 import { journalStore } from './stores/journal';
 import { lotStore } from './stores/lots';
 import { noticeStore } from './stores/notices';
+import { partyStore } from './stores/parties';
+import { recordStore } from './stores/records';
 
 export function repositoryOn(sql: Sql): StockRepository {
   return {
     items: itemStore(sql),
     lots: lotStore(sql),
     journal: journalStore(sql),
+    records: recordStore(sql),
+    parties: partyStore(sql),
     counts: countStore(sql),
     imports: importStore(sql),
     notices: noticeStore(sql),

@@ -7,6 +7,7 @@ import type { ItemStore } from './ports/items';
 import type { JournalStore } from './ports/journal';
 import type { LotStore } from './ports/lots';
 import type { NoticeStore } from './ports/notices';
+import type { PartyStore, RecordStore } from './ports/records';
 
 export interface Clock {
   now(): Date;
@@ -19,6 +20,8 @@ export interface StockRepository {
   items: ItemStore;
   lots: LotStore;
   journal: JournalStore;
+  records: RecordStore;
+  parties: PartyStore;
   counts: CountStore;
   imports: ImportStore;
   notices: NoticeStore;

@@ -12,6 +12,13 @@ export type RefusalCode =
   | 'insufficient'
   | 'total-differs'
   | 'expired'
+  | 'held'
+  | 'short-dated'
+  | 'locked'
+  | 'future'
+  | 'counted'
+  | 'too-many'
+  | 'returned'
   | 'unconfirmed'
   | 'stale'
   | 'already-undone'
@@ -25,8 +32,12 @@ export type RefusalCode =
 interface RefusalDetails {
   /** With `insufficient`: how much there is. */
   available?: number;
+  /** The item that `available` is a quantity of. */
+  itemId?: number;
   /** The input at fault, where a form has several. */
   field?: string;
+  /** The line at fault, from 0, where a record has several. */
+  line?: number;
 }
 
 /**
@@ -50,8 +61,25 @@ export function accepted<T>(result: T | Refusal): T {
   return result;
 }
 
-export function found<T>(record: T | null | undefined, what: 'item' | 'lot' | 'entry'): T {
-  return accepted(record ?? new Refusal('not-found', `This ${what} no longer exists.`));
+type Findable = 'item' | 'lot' | 'entry' | 'party';
+
+export const notFound = (what: Findable) => new Refusal('not-found', `This ${what} no longer exists.`);
+
+export function found<T>(record: T | null | undefined, what: Findable): T {
+  return accepted(record ?? notFound(what));
+}
+
+/** The first of these results that is a refusal. */
+export function firstRefusal(...results: unknown[]): Refusal | null {
+  return results.find((result) => result instanceof Refusal) ?? null;
+}
+
+export function withDetails(refusal: Refusal, details: RefusalDetails): Refusal {
+  return new Refusal(refusal.code, refusal.message, { ...refusal.details, ...details });
+}
+
+export function onLine(line: number, refusal: Refusal | null, itemId?: number): Refusal | null {
+  return refusal && withDetails(refusal, itemId === undefined ? { line } : { line, itemId });
 }
 
 /** A rule's result as a form needs it: the value, or else the message to show beside the field. */

@@ -48,6 +48,10 @@ export interface Lot extends ItemLotIdentity {
   id: number;
   qty: number;
   receivedAt: string;
+  /** The day of its first receipt. */
+  receivedOn: Day;
+  /** 1 while a hold covers it. */
+  held: number;
   /** The lot that took this one over, until this one holds stock again. */
   mergedInto: number | null;
 }
@@ -55,13 +59,46 @@ export interface Lot extends ItemLotIdentity {
 export type MovementType = 'RECEIVE' | 'SHIP' | 'ADJUST';
 export type Source = 'MANUAL' | 'SCAN' | 'IMPORT' | 'COUNT';
 export type WriteOffReason = 'EXPIRED' | 'DAMAGED' | 'OWN_USE' | 'RETURNED' | 'RECALL';
-export type OperationKind = 'RECEIVE' | 'SHIP' | 'WRITE_OFF' | 'CORRECT' | 'MERGE' | 'COUNT' | 'IMPORT' | 'UNDO';
+/** A delivery is a RECEIVE, and an order a SHIP. An IMPORT holds records, or in older ledgers the receipts themselves. */
+export type OperationKind =
+  'RECEIVE' | 'SHIP' | 'OPENING' | 'RETURN' | 'AMEND' | 'WRITE_OFF' | 'CORRECT' | 'MERGE' | 'COUNT' | 'IMPORT' | 'UNDO';
+
+/** The figure of a report that a movement belongs to. */
+export type Flow = 'IN' | 'OUT' | 'WASTE' | 'COUNT' | 'OPENING' | 'MERGE';
+
+/** `before` is "I counted before this", and `after` is "My count already includes it". */
+export type CountAnswer = 'before' | 'after';
+
+export interface RecordDetails {
+  /** The supplier's or customer's name. */
+  party: string | null;
+  reference: string | null;
+  note: string | null;
+}
+
+export interface Party {
+  id: number;
+  name: string;
+  /** The least number of days that goods must have left for this customer. */
+  minDays: number | null;
+}
 
 /** One user action. Its movements are shown together and undone together. */
-export interface Operation {
+export interface Operation extends RecordDetails {
   id: number;
   kind: OperationKind;
+  /** When it was entered. */
   at: string;
+  /** When the goods moved. */
+  day: Day;
+  /** The amendment that last changed the day. */
+  datedBy: number | null;
+  /** 1 where it was dated back or imported. */
+  isLate: number;
+  counted: CountAnswer | null;
+  /** What it amends or undoes, or the order that it returns goods from. */
+  parentId: number | null;
+  importId: number | null;
   undoneBy: number | null;
 }
 
@@ -70,11 +107,23 @@ export interface MovementDetails {
   /** Signed: stock in is positive. */
   qty: number;
   source: Source;
+  /** Where it is not that of its operation. */
+  day?: Day;
+  /** The operation that it counts for, where that is not the one that writes it. */
+  recordId?: number;
+  /** Its place in that record. */
+  line?: number;
   unitCost?: number | null;
   memo?: string | null;
   reason?: WriteOffReason | null;
+  /** 1 for opening stock. */
+  isOpening?: number;
   /** The lot that FEFO proposed, where the user took this one in its place. */
   proposedLotId?: number | null;
+  /** On a return: the order that the goods come back from. */
+  orderId?: number | null;
+  /** On a count's or a merge's late adjustment: the record that made it necessary. */
+  offsetsId?: number | null;
   /** The movement that this one undoes. */
   reversesId?: number | null;
 }

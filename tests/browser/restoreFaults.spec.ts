@@ -1,4 +1,4 @@
-import { postReceipts } from '@/stock/commands/receive';
+import { deliver } from '@/stock/commands/deliver';
 
 import { stockedShop } from '../support/backup';
 import { expect } from './app';
@@ -16,7 +16,7 @@ test.beforeAll(async () => {
     qty: 1,
     memo: 'm'.repeat(900),
   }));
-  await shop.ledger.transact((tx) => postReceipts(tx, { kind: 'IMPORT' }, 'IMPORT', receipts));
+  await deliver(shop.ledger, { lines: receipts });
   backup = await shop.backup();
   restored = await shop.content();
 });

@@ -71,6 +71,20 @@ export function countStore(sql: Sql): CountStore {
       await store.start({ uuid, scopeItemId, at });
       await store.addLines(await sql.all(`${ENTERED_LINES} WHERE c.session_id = ?`, id));
     },
+    async addSpotCount({ operationId, uuid, at, lots }) {
+      await sql.run(
+        `INSERT INTO count_sessions (uuid, state, started_at, applied_at, operation_id, after_movement_id)
+         VALUES (:uuid, 'APPLIED', :at, :at, :operationId, 0)`,
+        { uuid, at, operationId },
+      );
+      await inBulk(
+        sql,
+        `INSERT INTO count_lines (item_id, lot_id, book_qty, counted_qty, session_id, after_operation_id)
+         SELECT *, (SELECT max(id) FROM count_sessions), :operationId - 1 FROM ${jsonRows('item_id, lot_id, book_qty, counted_qty')}`,
+        lots.map((lot) => [lot.itemId, lot.lotId, lot.bookQty, lot.counted]),
+        { operationId },
+      );
+    },
     widen: () => sql.script(widening("state = 'OPEN'")),
     discard: () =>
       sql.script(`DELETE FROM count_lines WHERE session_id = ${OPEN_SESSION};

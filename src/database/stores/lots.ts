@@ -6,34 +6,74 @@ import { inBulk, insertedIds, jsonRows, type BulkRow } from '../bulk';
 import type { Sql } from '../connection';
 
 /** Selects a `Lot` from `lots l`. */
-export const LOT_COLUMNS =
-  'l.id, l.item_id AS itemId, l.lot_no AS lotNo, l.expiry, l.qty, l.received_at AS receivedAt, l.merged_into AS mergedInto';
+export const LOT_COLUMNS = `l.id, l.item_id AS itemId, l.lot_no AS lotNo, l.expiry, l.qty, l.received_at AS receivedAt, l.received_on AS receivedOn,
+  l.merged_into AS mergedInto, l.id IN held_lots AS held`;
 
-/** The one definition of FEFO order, over `lots l`. The index lots_fefo holds it. */
-export const FEFO_ORDER = 'l.due, l.received_at, l.id';
+/** `compareFefo` in SQL, over `lots l`. The index lots_fefo holds it. */
+export const FEFO_ORDER = 'l.due, l.received_on, l.id';
 
 /** `lots.due` of a lot with no expiry. */
 export const NEVER_DUE = '9999-12-31';
 
-/** A table `given` of the identities in `?1`, as `identityValues` writes them. */
+/** A table `given` of the identities in `:rows`, as `identityValues` writes them. */
 export const GIVEN_IDENTITIES = `${jsonRows('item_id, lot_no, expiry')} given`;
 /** Joins `lots l` to `given`. */
 export const HAS_GIVEN_IDENTITY = `l.item_id = given.item_id AND l.lot_no = given.lot_no AND l.due = ifnull(given.expiry, '${NEVER_DUE}')`;
 
 export const identityValues = ({ itemId, lotNo, expiry }: ItemLotIdentity): BulkRow => [itemId, lotNo, expiry];
 
-// Each lot holds at least one, so no more lots than the quantity need be added up.
-const ENOUGH_FOR = `
-  WITH front AS (
-    SELECT l.id, sum(l.qty) OVER (ORDER BY ${FEFO_ORDER}) - l.qty AS ahead FROM lots l INDEXED BY lots_fefo
-    WHERE l.item_id = ?1 AND l.qty > 0 AND l.due >= ?3 ORDER BY ${FEFO_ORDER} LIMIT ?2)
-  SELECT ${LOT_COLUMNS} FROM (SELECT id FROM front WHERE ahead < ?2 UNION SELECT value FROM json_each(?4)) wanted
-    CROSS JOIN lots l ON l.id = wanted.id
-  WHERE l.item_id = ?1 AND l.qty > 0 ORDER BY ${FEFO_ORDER}`;
+const AROUND = `
+  WITH RECURSIVE named (id) AS (
+    SELECT value FROM json_each(:lotIds) UNION SELECT merged_into FROM named CROSS JOIN lots USING (id) WHERE merged_into IS NOT NULL)
+  SELECT ${LOT_COLUMNS} FROM (
+    SELECT id FROM named UNION SELECT l.id FROM json_each(:itemIds) j CROSS JOIN lots l ON l.item_id = j.value AND l.qty > 0
+  ) wanted CROSS JOIN lots l ON l.id = wanted.id`;
+
+const CHANGES_AFTER = `
+  SELECT m.lot_id AS lotId, m.day, sum(m.qty) AS qty FROM json_each(:itemIds) j CROSS JOIN movements m ON m.item_id = j.value AND m.day > :day
+  GROUP BY m.day, m.lot_id ORDER BY m.day`;
+
+// The plus keeps SQLite on the lot's movements, of which there are fewer than a count of the whole shop has.
+const netOf = (record: string, lot: string) =>
+  `(SELECT ifnull(sum(qty), 0) FROM movements WHERE lot_id = ${lot} AND operation_id >= ${record} AND +record_id = ${record})`;
+
+const COUNTS_SINCE = `
+  SELECT l.item_id AS itemId, l.id AS lotId, c.operation_id AS operationId, c.day, c.after_operation_id AS afterOperationId,
+    c.qty - ${netOf('c.operation_id', 'l.id')} AS bookQty
+  FROM json_each(:itemIds) j CROSS JOIN lots l ON l.item_id = j.value CROSS JOIN lot_counts c ON c.lot_id = l.id
+  WHERE c.day >= :day OR c.operation_id > :operationId ORDER BY c.operation_id`;
+
+const MERGES_OF = `
+  SELECT c.lot_id AS lotId, o.id AS operationId, o.day, -${netOf('o.id', 'c.lot_id')} AS bookQty
+  FROM json_each(:rows) j CROSS JOIN lot_corrections c ON c.lot_id = j.value CROSS JOIN operations o ON o.id = c.operation_id
+  WHERE o.kind = 'MERGE' AND o.undone_by IS NULL ORDER BY o.id`;
+
+// Merges are followed by their records, since a merged lot that holds stock again no longer points to the lot that took it over.
+const TRACED = `
+  WITH RECURSIVE merges AS MATERIALIZED (
+    SELECT c.lot_id, c.merged_into FROM lots own CROSS JOIN lot_corrections c ON c.item_id = own.item_id
+      CROSS JOIN operations o ON o.id = c.operation_id
+    WHERE own.id = :lotId AND o.kind = 'MERGE' AND o.undone_by IS NULL),
+  traced (id) AS (
+    SELECT l.id FROM lots own CROSS JOIN lots l ON l.item_id = own.item_id AND +l.lot_key = own.lot_key
+    WHERE own.id = :lotId AND (l.lot_key <> '' OR l.id = own.id)
+    UNION SELECT merges.lot_id FROM traced CROSS JOIN merges ON merges.merged_into = traced.id
+    UNION SELECT merges.merged_into FROM traced CROSS JOIN merges ON merges.lot_id = traced.id)
+  SELECT ${LOT_COLUMNS} FROM traced CROSS JOIN lots l ON l.id = traced.id ORDER BY ${FEFO_ORDER}`;
+
+const HELD_NUMBERS = `
+  SELECT given.item_id AS itemId, given.lot_no AS lotNo, given.expiry FROM ${jsonRows('item_id, lot_no, expiry, lot_key')} given
+    CROSS JOIN holds h ON h.item_id = given.item_id AND h.lot_key = given.lot_key AND h.lot_id IS NULL`;
+
+const NEW_LOT_COLUMNS = 'item_id, lot_no, expiry, lot_key, uuid, received_on';
+const ADD_LOTS = `INSERT INTO lots (${NEW_LOT_COLUMNS}, received_at, is_sample)
+  SELECT *, :at, (SELECT is_sample FROM items WHERE id = item_id) FROM ${jsonRows(NEW_LOT_COLUMNS)} RETURNING id`;
+
+const keyedValues = (lot: ItemLotIdentity): BulkRow => [...identityValues(lot), foldText(lot.lotNo)];
 
 export function lotStore(sql: Sql): LotStore {
   return {
-    byIds: (ids) => inBulk(sql, `SELECT ${LOT_COLUMNS} FROM json_each(?1) j CROSS JOIN lots l ON l.id = j.value`, ids),
+    byIds: (ids) => inBulk(sql, `SELECT ${LOT_COLUMNS} FROM json_each(:rows) j CROSS JOIN lots l ON l.id = j.value`, ids),
     byIdentities: (identities) =>
       inBulk(
         sql,
@@ -41,27 +81,40 @@ export function lotStore(sql: Sql): LotStore {
         identities.map(identityValues),
       ),
     inStock: (itemId, limit = -1) =>
-      sql.all(
-        `SELECT ${LOT_COLUMNS} FROM lots l WHERE l.item_id = ? AND l.qty > 0 ORDER BY ${FEFO_ORDER} LIMIT ?`,
+      sql.all(`SELECT ${LOT_COLUMNS} FROM lots l WHERE l.item_id = :itemId AND l.qty > 0 ORDER BY ${FEFO_ORDER} LIMIT :limit`, {
         itemId,
         limit,
-      ),
-    enoughFor: (itemId, qty, goodOn, alsoIds) => sql.all(ENOUGH_FOR, itemId, qty, goodOn ?? '', JSON.stringify(alsoIds)),
+      }),
+    around: (itemIds, lotIds) => sql.all(AROUND, { itemIds: JSON.stringify(itemIds), lotIds: JSON.stringify(lotIds) }),
+    changesAfter: (itemIds, day) => sql.all(CHANGES_AFTER, { itemIds: JSON.stringify(itemIds), day }),
+    countsSince: (itemIds, day, operationId) => sql.all(COUNTS_SINCE, { itemIds: JSON.stringify(itemIds), day, operationId }),
+    mergesOf: (lotIds) => inBulk(sql, MERGES_OF, lotIds),
     async add(lots, at) {
-      const columns = 'item_id, lot_no, expiry, uuid, lot_key';
-      const statement = `INSERT INTO lots (${columns}, received_at, is_sample)
-        SELECT *, ?2, (SELECT is_sample FROM items WHERE id = item_id) FROM ${jsonRows(columns)} RETURNING id`;
-      return insertedIds(
-        await inBulk(
-          sql,
-          statement,
-          lots.map((lot) => [...identityValues(lot), lot.uuid, foldText(lot.lotNo)]),
-          at,
-        ),
-      );
+      const rows = lots.map((lot) => [...keyedValues(lot), lot.uuid, lot.receivedOn]);
+      return insertedIds(await inBulk(sql, ADD_LOTS, rows, { at }));
     },
     setIdentity: (id, { lotNo, expiry }) =>
-      sql.run('UPDATE lots SET lot_no = ?, lot_key = ?, expiry = ? WHERE id = ?', lotNo, foldText(lotNo), expiry, id),
-    setMergedInto: (id, target) => sql.run('UPDATE lots SET merged_into = ? WHERE id = ?', target, id),
+      sql.run('UPDATE lots SET lot_no = :lotNo, lot_key = :key, expiry = :expiry WHERE id = :id', {
+        id,
+        lotNo,
+        expiry,
+        key: foldText(lotNo),
+      }),
+    setMergedInto: (id, target) => sql.run('UPDATE lots SET merged_into = :target WHERE id = :id', { id, target }),
+
+    traced: (lotId) => sql.all(TRACED, { lotId }),
+    heldNumbers: (identities) => inBulk(sql, HELD_NUMBERS, identities.map(keyedValues)),
+    hold: (lotId, at) =>
+      sql.run(
+        `INSERT INTO holds (item_id, lot_key, lot_id, at) SELECT item_id, lot_key, iif(lot_key = '', id, NULL), :at
+         FROM lots WHERE id = :lotId ON CONFLICT DO NOTHING`,
+        { lotId, at },
+      ),
+    release: (lotId) =>
+      sql.run(
+        `DELETE FROM holds WHERE lot_id = :lotId
+           OR (lot_id IS NULL AND (item_id, lot_key) = (SELECT item_id, lot_key FROM lots WHERE id = :lotId))`,
+        { lotId },
+      ),
   };
 }

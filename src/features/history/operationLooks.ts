@@ -26,6 +26,14 @@ export const OPERATION_LOOKS: Record<OperationKind, OperationLook> = {
     icon: 'tray-arrow-up',
     tone: 'warning',
   },
+  OPENING: {
+    title: 'Opening stock',
+    noun: 'opening stock',
+    undoing: 'Its quantities are taken off the lots again.',
+    icon: 'tray-arrow-down',
+  },
+  RETURN: { title: 'Returned', noun: 'return', undoing: 'Its quantities are taken off the lots again.', icon: 'keyboard-return' },
+  AMEND: { title: 'Amended', noun: 'amendment', undoing: '', icon: 'pencil-outline' },
   WRITE_OFF: {
     title: 'Written off',
     noun: 'write-off',

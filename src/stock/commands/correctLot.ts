@@ -1,4 +1,4 @@
-import type { Ledger, StockRepository } from '../ports';
+import type { Ledger, StockRepository, Transaction } from '../ports';
 import { book, post, stockInRefusal, type Entry } from '../posting';
 import { accepted, found, Refusal } from '../refusal';
 import { hasEntry, type CountLine } from '../rules/count';
@@ -42,6 +42,14 @@ function transfer(from: Lot, to: Lot): Entry[] {
   ];
 }
 
+/** Gives a lot another number and expiry. A hold follows it, and stays on the earlier number too, which is what was recalled. */
+export async function renameLot(tx: Transaction, lotId: number, identity: LotIdentity): Promise<void> {
+  const lot = found((await tx.lots.byIds([lotId]))[0], 'lot');
+  if (lot.held && lot.lotNo === '') await tx.lots.release(lotId);
+  await tx.lots.setIdentity(lotId, identity);
+  if (lot.held) await tx.lots.hold(lotId, tx.now);
+}
+
 export interface CorrectionRequest extends Booking {
   lotId: number;
   to: LotIdentity;
@@ -66,8 +74,9 @@ export function correctLot(ledger: Ledger, request: CorrectionRequest): Promise<
       // The target may itself have been merged away before; clearing that keeps the chain free of loops.
       await tx.lots.setMergedInto(target.id, null);
       await tx.lots.setMergedInto(lot.id, target.id);
+      if (lot.held) await tx.lots.hold(target.id, tx.now);
     } else {
-      await tx.lots.setIdentity(lot.id, to);
+      await renameLot(tx, lot.id, to);
     }
     await tx.journal.addCorrection(operationId, {
       itemId: lot.itemId,

@@ -2,11 +2,10 @@ import { addToDay, startOfDay } from '@/shared/utils/day';
 import { required } from '@/shared/utils/errors';
 
 import type { Ledger, Transaction } from '../ports';
-import { Refusal } from '../refusal';
+import { accepted, Refusal } from '../refusal';
 import { ITEM_DEFAULTS } from '../rules/itemDetails';
 import type { ItemDetails } from '../types';
-import { postReceipts } from './receive';
-import { postShipment } from './ship';
+import { postBatch, type BatchRecord } from './batch';
 
 /** A sample item with its past. Days count from today, so the stock is as fresh on any day. */
 export interface SampleItem extends Partial<ItemDetails> {
@@ -34,12 +33,14 @@ export function loadSamples(ledger: Ledger, samples: readonly SampleItem[]): Pro
     );
     for (const event of events.sort((a, b) => b.daysAgo - a.daysAgo)) {
       const then = daysEarlier(tx, event.daysAgo);
-      if ('lotNo' in event) {
-        const expiry = event.expiresIn === null ? null : addToDay(tx.today, event.expiresIn);
-        await postReceipts(then, { kind: 'RECEIVE', isSample: true }, 'MANUAL', [{ ...event, expiry }]);
-      } else {
-        await postShipment(then, event, true);
-      }
+      const record: BatchRecord =
+        'lotNo' in event
+          ? {
+              kind: 'RECEIVE',
+              lines: [{ ...event, expiry: event.expiresIn === null ? null : addToDay(tx.today, event.expiresIn) }],
+            }
+          : { kind: 'SHIP', lines: [event] };
+      accepted((await postBatch(then, { records: [record], source: 'MANUAL', isSample: true })).refusals[0]);
     }
   });
 }

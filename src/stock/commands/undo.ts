@@ -1,86 +1,152 @@
 import { required } from '@/shared/utils/errors';
-import { formatNumber } from '@/shared/utils/numbers';
 
-import type { Ledger, Transaction } from '../ports';
-import { post, type Entry } from '../posting';
-import { found, Refusal } from '../refusal';
+import type { Ledger, StockRepository, Transaction } from '../ports';
+import { post, reversalOf, stockInRefusal, type Entry } from '../posting';
+import { earliest } from '../records/draft';
+import { shift, shortfallOf } from '../records/position';
+import { Projection } from '../records/projection';
+import { firstRefusal, found, Refusal } from '../refusal';
 import { lotName, sameIdentity } from '../rules/lotIdentity';
-import type { Correction, Movement } from '../types';
-import { needsConfirmation, planCorrection } from './correctLot';
+import { formatAmount } from '../rules/quantity';
+import type { Correction, Item, Lot, Movement, Operation, OperationKind, Quantity } from '../types';
+import { needsConfirmation, planCorrection, renameLot } from './correctLot';
 
-async function refuseIfSettled(tx: Transaction, operationId: number): Promise<void> {
-  const settlement = await tx.journal.settlementAfter(operationId);
-  if (!settlement) return;
-  const lot = found((await tx.lots.byIds([settlement.lotId]))[0], 'lot');
-  const name = `${lotName(lot)} of ${found(await tx.items.byId(lot.itemId), 'item').name}`;
-  throw new Refusal(
-    'settled',
+export interface UndoPlan {
+  operation: Operation;
+  /** How each lot's quantity will change, over all items. A lot that stays as it is has no row. */
+  moves: { item: Item; lot: Lot; qty: Quantity }[];
+  refusal: Refusal | null;
+}
+
+const AMEND_IT = 'Use Amend instead, which can also remove lines.';
+
+/** The way on where an undo is refused, beside undoing what stands in its way. */
+const ADVICE: Partial<Record<OperationKind, string>> = {
+  RECEIVE: AMEND_IT,
+  OPENING: AMEND_IT,
+  SHIP: AMEND_IT,
+  IMPORT: 'You can also amend the records that it brought.',
+  RETURN: 'If the goods are not there, count the lot.',
+  WRITE_OFF: 'If the goods are still there, count the lot.',
+  COUNT: 'If its figure was wrong, count the lot again.',
+  MERGE: 'To part the two lots as they are now, count them.',
+};
+
+const advised = (text: string, { kind }: Operation) => [text, ADVICE[kind]].filter(Boolean).join(' ');
+
+function ruledOut(operation: Operation): Refusal | null {
+  if (operation.undoneBy !== null) return new Refusal('already-undone', 'This has already been undone.');
+  if (operation.kind === 'UNDO') return new Refusal('already-undone', 'An undo cannot be undone. Book the entry again.');
+  return operation.kind === 'AMEND'
+    ? new Refusal('invalid-input', 'An amendment cannot be undone. Amend the record again.')
+    : null;
+}
+
+async function settled(
+  repository: StockRepository,
+  operation: Operation,
+  movements: readonly Movement[],
+): Promise<Refusal | null> {
+  const settlement = await repository.journal.settlementAfter(operation.id, [...new Set(movements.map(({ lotId }) => lotId))]);
+  if (!settlement) return null;
+  const lot = found((await repository.lots.byIds([settlement.lotId]))[0], 'lot');
+  const name = `${lotName(lot)} of ${found(await repository.items.byId(lot.itemId), 'item').name}`;
+  const text =
     settlement.by === 'COUNT'
-      ? `A count has since settled the quantity of ${name}. Undo that count first, or count the lot again.`
-      : `Since then, ${name} was merged into another lot. Undo the merge first.`,
-  );
+      ? `A count has since settled the quantity of ${name}, and would have to be undone first.`
+      : `Since then, ${name} was merged into another lot, and that would have to be undone first.`;
+  return new Refusal('settled', advised(text, operation));
 }
 
-async function oppositesOf(tx: Transaction, movements: readonly Movement[]): Promise<Entry[]> {
-  const net = new Map<number, number>();
-  for (const { lotId, qty } of movements) net.set(lotId, (net.get(lotId) ?? 0) + qty);
-  const lots = new Map((await tx.lots.byIds([...net.keys()])).map((lot) => [lot.id, lot]));
-  for (const lot of lots.values()) {
-    const added = net.get(lot.id) ?? 0;
-    if (added > lot.qty) {
-      const { name } = found(await tx.items.byId(lot.itemId), 'item');
-      throw new Refusal(
-        'already-used',
-        `This added ${formatNumber(added)} to ${lotName(lot)} of ${name}, which has only ${formatNumber(lot.qty)} left. ` +
-          'First undo what took the rest. If only the quantity was wrong, first receive the right quantity, then undo this.',
-      );
-    }
-  }
-  return movements.map(({ id, lotId, qty, type, source, unitCost, reason }) => ({
-    lot: required(lots.get(lotId), 'moved lot'),
-    qty: -qty,
-    type,
-    source,
-    unitCost,
-    reason,
-    reversesId: id,
-  }));
+async function returned(repository: StockRepository, { id, kind }: Operation): Promise<Refusal | null> {
+  if ((kind !== 'SHIP' && kind !== 'IMPORT') || !(await repository.records.hasReturn(id))) return null;
+  return new Refusal('returned', 'Some of these goods have been returned. Undo the return first, or amend the order.');
 }
 
-/** Gives a lot that was corrected in place its earlier number and expiry. */
-async function restoreIdentity(tx: Transaction, undoId: number, correction: Correction): Promise<void> {
-  const { lotId, from, to } = correction;
-  const lot = found((await tx.lots.byIds([lotId]))[0], 'lot');
-  if (!sameIdentity(lot, to)) throw new Refusal('settled', 'The lot has been corrected again since. Undo that first.');
-  if (needsConfirmation(await planCorrection(tx, lotId, from))) {
-    throw new Refusal('settled', 'Another lot now has the earlier number and expiry. Correct this lot to merge the two.');
-  }
-  await tx.counts.removeLines([{ itemId: lot.itemId, ...from }]);
-  await tx.lots.setIdentity(lotId, from);
-  await tx.journal.addCorrection(undoId, { ...correction, from: to, to: from });
+function alreadyUsed(projection: Projection, operation: Operation): Refusal | null {
+  const position = projection.positions().find((each) => shortfallOf(each) > 0);
+  if (!position) return null;
+  const item = required(projection.item(position.lot.itemId), 'item');
+  const text =
+    `Without this, ${lotName(position.lot)} of ${item.name} would be ${formatAmount(shortfallOf(position), item)} short of ` +
+    'what has since gone from it, and that would have to be undone first.';
+  return new Refusal('already-used', advised(text, operation));
 }
 
-/** Parts two merged lots again. As with the merge, what was counted for the pair no longer fits either. */
-async function unmerge(tx: Transaction, lotId: number, targetId: number): Promise<void> {
-  await tx.lots.setMergedInto(lotId, null);
-  await tx.counts.removeLines(await tx.lots.byIds([lotId, targetId]));
+/** Why a lot that was corrected in place cannot have its earlier number and expiry back. */
+async function cannotRestore(repository: StockRepository, { lotId, from, to }: Correction): Promise<Refusal | null> {
+  const lot = found((await repository.lots.byIds([lotId]))[0], 'lot');
+  if (!sameIdentity(lot, to)) return new Refusal('settled', 'The lot has been corrected again since. Undo that first.');
+  const plan = await planCorrection(repository, lotId, from).catch((error) => firstRefusal(error) ?? Promise.reject(error));
+  if (plan instanceof Refusal) return plan;
+  if (!needsConfirmation(plan)) return null;
+  return new Refusal('settled', 'Another lot now has the earlier number and expiry. Correct this lot to merge the two.');
 }
 
-/** Takes a whole operation back with linked opposite movements. Gives the id of the undo. */
-export function undo(ledger: Ledger, operationId: number): Promise<number> {
-  return ledger.transact(async (tx) => {
-    const operation = found(await tx.journal.operationById(operationId), 'entry');
-    if (operation.undoneBy !== null) throw new Refusal('already-undone', 'This has already been undone.');
-    if (operation.kind === 'UNDO') throw new Refusal('already-undone', 'An undo cannot be undone. Book the entry again.');
-    await refuseIfSettled(tx, operationId);
-
-    const undoId = await post(tx, { kind: 'UNDO' }, await oppositesOf(tx, await tx.journal.movementsOf(operationId)));
-    await tx.journal.markUndone(operationId, undoId);
-    await tx.counts.shiftBaselines(operationId);
-
-    const correction = await tx.journal.correctionOf(operationId);
-    if (correction?.mergedInto) await unmerge(tx, correction.lotId, correction.mergedInto);
-    else if (correction) await restoreIdentity(tx, undoId, correction);
-    return undoId;
+async function draftUndo(repository: StockRepository, operationId: number) {
+  const operation = found(await repository.journal.operationById(operationId), 'entry');
+  const movements = ruledOut(operation) ? [] : await repository.journal.toUndo(operationId);
+  const projection = await Projection.read(repository, {
+    lots: movements,
+    lowered: movements.flatMap(({ itemId, qty }) => (qty > 0 ? itemId : [])),
+    since: earliest(
+      movements.map(({ day }) => day),
+      operation.day,
+    ),
+    late: false,
   });
+  // Stock comes back before any goes, so that no lot is below zero on the way.
+  const entries = [...movements.filter(({ qty }) => qty < 0), ...movements.filter(({ qty }) => qty > 0)].map(
+    (movement): Entry => {
+      const position = projection.position(movement.lotId);
+      shift(position, movement.day, -movement.qty);
+      return { ...reversalOf(movement), lot: position.lot };
+    },
+  );
+  const moves = [...new Set(movements.map(({ lotId }) => projection.position(lotId)))]
+    .map(({ lot, qty }) => ({ item: required(projection.item(lot.itemId), 'item'), lot, qty: qty - lot.qty }))
+    .filter(({ qty }) => qty !== 0);
+  const correction = ['CORRECT', 'MERGE'].includes(operation.kind) ? await repository.journal.correctionOf(operationId) : null;
+  const refusal =
+    ruledOut(operation) ??
+    (await settled(repository, operation, movements)) ??
+    (await returned(repository, operation)) ??
+    alreadyUsed(projection, operation) ??
+    entries
+      .map(({ lot, qty }) => (qty > 0 ? stockInRefusal(required(projection.item(lot.itemId), 'item'), lot) : null))
+      .find(Boolean) ??
+    (correction && !correction.mergedInto ? await cannotRestore(repository, correction) : null);
+  return { entries, correction, plan: { operation, moves, refusal } };
+}
+
+/** What undoing an operation would move, and why it cannot be done. */
+export async function planUndo(repository: StockRepository, operationId: number): Promise<UndoPlan> {
+  return (await draftUndo(repository, operationId)).plan;
+}
+
+/** `undo` as a part of another command's transaction. */
+export async function undoIn(tx: Transaction, operationId: number): Promise<number> {
+  const { entries, correction, plan } = await draftUndo(tx, operationId);
+  if (plan.refusal) throw plan.refusal;
+  const undoId = await post(tx, { kind: 'UNDO', parentId: operationId }, entries);
+  await tx.journal.markUndone(operationId, undoId);
+  await tx.counts.shiftBaselines(operationId);
+  if (!correction) return undoId;
+
+  const { itemId, lotId, from, to, mergedInto } = correction;
+  if (mergedInto) {
+    await tx.lots.setMergedInto(lotId, null);
+    // As with the merge, what was counted for the pair no longer fits either lot.
+    await tx.counts.removeLines(await tx.lots.byIds([lotId, mergedInto]));
+  } else {
+    await tx.counts.removeLines([{ itemId, ...from }]);
+    await renameLot(tx, lotId, from);
+    await tx.journal.addCorrection(undoId, { ...correction, from: to, to: from });
+  }
+  return undoId;
+}
+
+/** Takes a whole operation back with linked opposite movements, each on the day of the one that it reverses. Gives the id of the undo. */
+export function undo(ledger: Ledger, operationId: number): Promise<number> {
+  return ledger.transact((tx) => undoIn(tx, operationId));
 }

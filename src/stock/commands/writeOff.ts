@@ -19,6 +19,7 @@ export function writeOff(ledger: Ledger, request: WriteOff): Promise<number> {
     const [lot] = await tx.lots.byIds([request.lotId]);
     const { reason, source = 'MANUAL', key } = request;
     const memo = accepted(checkMemo(request.memo));
+    if (reason === 'RECALL') await tx.lots.hold(request.lotId, tx.now);
     return post(tx, { kind: 'WRITE_OFF', key }, [{ lot: found(lot, 'lot'), type: 'ADJUST', qty: -qty, reason, source, memo }]);
   });
 }

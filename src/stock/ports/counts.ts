@@ -18,6 +18,14 @@ export interface CountStore {
   start(count: { uuid: string; scopeItemId: number | null; at: string }): Promise<void>;
   /** Opens a new count with the scope and figures of the one that this operation applied. */
   startFrom(operationId: number, count: { uuid: string; at: string }): Promise<void>;
+  /** Stores a count that this operation has already applied, whether or not another is open. */
+  addSpotCount(count: {
+    operationId: number;
+    uuid: string;
+    at: string;
+    day: string;
+    lots: readonly { itemId: number; lotId: number; bookQty: number; counted: number }[];
+  }): Promise<void>;
   widen(): Promise<void>;
   discard(): Promise<void>;
   /** Closes it as applied by this operation, and drops its blank lines. */

@@ -1,30 +1,40 @@
-import type { Day } from '@/shared/utils/day';
-import { formatNumber, sumOf } from '@/shared/utils/numbers';
+import { addToDay, type Day } from '@/shared/utils/day';
+import { sumOf } from '@/shared/utils/numbers';
 
-import { Refusal } from '../refusal';
-import type { Lot, LotIdentity } from '../types';
+import { firstRefusal, Refusal } from '../refusal';
+import type { Lot, LotIdentity, Quantity } from '../types';
 import { isExpired } from './expiry';
 import { lotName } from './lotIdentity';
-import { checkQuantity } from './quantity';
+import { checkQuantity, formatQuantity, WHOLE, type Scale } from './quantity';
 
-/**
- * An item's lots that hold stock, in FEFO order: by expiry with no expiry last, then by first receipt. To check one shipment, those
- * that FEFO would propose and those that were taken are enough.
- */
+/** What an order that is being amended has from a lot, and how much of that has come back. */
+export interface Kept {
+  qty: Quantity;
+  returned: Quantity;
+}
+
+/** An item's lots in FEFO order, each with what it can give as its `qty`, and the terms of the order that takes from them. */
 export interface Shelf {
   lots: readonly Lot[];
+  /** The order's day. */
   today: Day;
   includeExpired: boolean;
+  /** The earliest expiry that the customer takes. See `earliestExpiry`. */
+  goodUntil?: Day | null;
+  includeShort?: boolean;
+  /** By lot id. These quantities are part of the lots' `qty`, and stay with the order whatever has become of the lot. */
+  kept?: ReadonlyMap<number, Kept>;
+  scale?: Scale;
 }
 
 export interface Take {
   lotId: number;
-  qty: number;
+  qty: Quantity;
 }
 
 export interface ShippedRow {
   lot: Lot;
-  qty: number;
+  qty: Quantity;
   proposedLotId: number | null;
 }
 
@@ -32,64 +42,125 @@ export interface ShippedRow {
 export interface Steering {
   /** Rows that the user set. They stay as set. */
   fixed?: readonly Take[];
-  /** Filled before any other lot, even when it has expired: the check then asks for "include expired". */
+  /** Filled before any other lot, even when it may not be shipped: the check then says why. */
   firstLotId?: number;
   /** No lot but the first may be used. */
   locked?: boolean;
 }
 
-export function mayShip({ today, includeExpired }: Shelf, lot: Lot): boolean {
-  return includeExpired || !isExpired(lot.expiry, today);
+/** What keeps a lot from being shipped. */
+export type Bar = 'held' | 'expired' | 'short-dated';
+
+/** The order of `lots_fefo`: by expiry with no expiry last, then by the day of the first receipt, then by order of entry. */
+export function compareFefo(a: Lot, b: Lot): number {
+  const [first, second] = [`${a.expiry ?? 'none'} ${a.receivedOn}`, `${b.expiry ?? 'none'} ${b.receivedOn}`];
+  return first === second ? a.id - b.id : first < second ? -1 : 1;
 }
 
-export function availableOn(shelf: Shelf): number {
-  return sumOf(shelf.lots, (lot) => (mayShip(shelf, lot) ? lot.qty : 0));
+/** The earliest expiry that leaves a customer's least number of days. */
+export function earliestExpiry(day: Day, minDays: number | null | undefined): Day | null {
+  return minDays ? addToDay(day, minDays) : null;
+}
+
+export function barOf({ today, includeExpired, goodUntil, includeShort }: Omit<Shelf, 'lots'>, lot: Lot): Bar | null {
+  if (lot.held) return 'held';
+  if (!includeExpired && isExpired(lot.expiry, today)) return 'expired';
+  return !includeShort && goodUntil && isExpired(lot.expiry, goodUntil) ? 'short-dated' : null;
+}
+
+export const mayShip = (shelf: Omit<Shelf, 'lots'>, lot: Lot): boolean => barOf(shelf, lot) === null;
+
+const keptFrom = (shelf: Shelf, lot: Lot): Quantity => shelf.kept?.get(lot.id)?.qty ?? 0;
+const usableIn = (shelf: Shelf, lot: Lot): Quantity => (mayShip(shelf, lot) ? lot.qty : Math.min(lot.qty, keptFrom(shelf, lot)));
+
+export function availableOn(shelf: Shelf): Quantity {
+  return sumOf(shelf.lots, (lot) => usableIn(shelf, lot));
+}
+
+export interface LeftOut {
+  held: Quantity;
+  expired: Quantity;
+  shortDated: Quantity;
+}
+
+/** The stock that FEFO passes over, by the reason. */
+export function leftOutOf(shelf: Shelf): LeftOut {
+  const barred = (bar: Bar) => sumOf(shelf.lots, (lot) => (barOf(shelf, lot) === bar ? lot.qty - usableIn(shelf, lot) : 0));
+  return { held: barred('held'), expired: barred('expired'), shortDated: barred('short-dated') };
 }
 
 /** The rows that the user set, with the rest of `qty` filled greedily. It comes up short where the shelf does. */
-export function splitShipment(shelf: Shelf, qty: number, { fixed = [], firstLotId, locked }: Steering = {}): Take[] {
+export function splitShipment(shelf: Shelf, qty: Quantity, { fixed = [], firstLotId, locked }: Steering = {}): Take[] {
   const fixedQty = new Map(fixed.map((take) => [take.lotId, take.qty]));
   const first = shelf.lots.filter((lot) => lot.id === firstLotId);
-  const others = locked ? [] : shelf.lots.filter((lot) => lot.id !== firstLotId && (fixedQty.has(lot.id) || mayShip(shelf, lot)));
-  const order = [...first, ...others];
+  const order = [...first, ...(locked ? [] : shelf.lots.filter((lot) => lot.id !== firstLotId))];
+  const taken = new Map(fixedQty);
   let rest = qty - sumOf(order, (lot) => fixedQty.get(lot.id) ?? 0);
-  return order.flatMap((lot) => {
-    const set = fixedQty.get(lot.id);
-    if (set !== undefined) return { lotId: lot.id, qty: set };
-    if (rest <= 0) return [];
-    const taken = Math.min(rest, lot.qty);
-    rest -= taken;
-    return { lotId: lot.id, qty: taken };
-  });
+  // An amended order keeps first what has been returned against it, then what it had, so the latest-expiring lot gets goods back first.
+  const limits = [
+    (lot: Lot) => shelf.kept?.get(lot.id)?.returned ?? 0,
+    (lot: Lot) => keptFrom(shelf, lot),
+    (lot: Lot) => (lot.id === firstLotId ? lot.qty : usableIn(shelf, lot)),
+  ];
+  for (const limitOf of limits) {
+    for (const lot of order) {
+      if (rest <= 0) break;
+      const had = taken.get(lot.id) ?? 0;
+      const more = fixedQty.has(lot.id) ? 0 : Math.min(rest, limitOf(lot) - had);
+      if (more <= 0) continue;
+      taken.set(lot.id, had + more);
+      rest -= more;
+    }
+  }
+  return order.filter((lot) => taken.has(lot.id)).map((lot) => ({ lotId: lot.id, qty: taken.get(lot.id) ?? 0 }));
 }
 
-export function onlyAvailable(available: number, inLot?: LotIdentity): Refusal {
+export function onlyAvailable(available: Quantity, inLot?: LotIdentity, scale: Scale = WHOLE): Refusal {
   const where = inLot ? ` in ${lotName(inLot)}` : '';
-  return new Refusal('insufficient', `Only ${formatNumber(available)} available${where}`, { available });
+  return new Refusal('insufficient', `Only ${formatQuantity(available, scale)} available${where}`, { available });
+}
+
+const BAR_ADVICE: Record<Bar, (lot: string) => string> = {
+  held: (lot) => `There is a hold on ${lot}. Take another lot, or release the hold first.`,
+  expired: (lot) => `Turn on "Include expired" to ship ${lot}, or write it off.`,
+  'short-dated': (lot) => `Turn on "Include short-dated" to ship ${lot}: it has fewer days left than this customer takes.`,
+};
+
+/** The shelf as far as a lock leaves it open. */
+export function withinLock(shelf: Shelf, { locked, firstLotId }: Steering): Shelf {
+  return locked ? { ...shelf, lots: shelf.lots.filter((lot) => lot.id === firstLotId) } : shelf;
 }
 
 /** The movements that shipping `takes` would write, or why it cannot be done. */
-export function checkShipment(shelf: Shelf, qty: number, takes: readonly Take[]): ShippedRow[] | Refusal {
-  const invalid = [checkQuantity(qty), ...takes.map((take) => checkQuantity(take.qty, 0))].find(
-    (result) => result instanceof Refusal,
-  );
+export function checkShipment(
+  shelf: Shelf,
+  qty: Quantity,
+  takes: readonly Take[],
+  steering: Steering = {},
+): ShippedRow[] | Refusal {
+  const { scale = WHOLE } = shelf;
+  const invalid = firstRefusal(checkQuantity(qty), ...takes.map((take) => checkQuantity(take.qty, 0)));
   if (invalid) return invalid;
 
-  const lotsById = new Map(shelf.lots.map((lot) => [lot.id, lot]));
-  const taken = new Map<Lot, number>();
+  const taken = new Map<Lot, Quantity>();
   for (const take of takes.filter((row) => row.qty > 0)) {
-    const lot = lotsById.get(take.lotId);
+    if (steering.locked && take.lotId !== steering.firstLotId) return new Refusal('locked', 'Only the scanned lot may be used.');
+    const lot = shelf.lots.find(({ id }) => id === take.lotId);
     if (!lot) return new Refusal('insufficient', 'A chosen lot has no stock left.', { available: 0 });
-    if (!mayShip(shelf, lot))
-      return new Refusal('expired', `Turn on "Include expired" to ship ${lotName(lot)}, or write it off.`);
-    taken.set(lot, (taken.get(lot) ?? 0) + take.qty);
+    const amount = (taken.get(lot) ?? 0) + take.qty;
+    const bar = amount > keptFrom(shelf, lot) && barOf(shelf, lot);
+    if (bar) return new Refusal(bar, BAR_ADVICE[bar](lotName(lot)));
+    taken.set(lot, amount);
   }
 
-  const available = availableOn(shelf);
-  if (qty > available) return onlyAvailable(available);
-  for (const [lot, amount] of taken) if (amount > lot.qty) return onlyAvailable(lot.qty, lot);
+  const open = withinLock(shelf, steering);
+  const available = availableOn(open);
+  if (qty > available) return onlyAvailable(available, steering.locked ? open.lots[0] : undefined, scale);
+  for (const [lot, amount] of taken) if (amount > lot.qty) return onlyAvailable(lot.qty, lot, scale);
   const total = sumOf(takes, (take) => take.qty);
-  if (total !== qty) return new Refusal('total-differs', `The lots add up to ${formatNumber(total)}, not ${formatNumber(qty)}.`);
+  if (total !== qty) {
+    return new Refusal('total-differs', `The lots add up to ${formatQuantity(total, scale)}, not ${formatQuantity(qty, scale)}.`);
+  }
 
   const proposal = new Map(splitShipment(shelf, qty).map((take) => [take.lotId, take.qty]));
   const passedOver = shelf.lots.find((lot) => (taken.get(lot) ?? 0) < (proposal.get(lot.id) ?? 0));

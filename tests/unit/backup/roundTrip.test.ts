@@ -6,7 +6,8 @@ import { readTotals } from '@/features/backup/data/backup.repository';
 import { removeUnusedPhotos } from '@/features/backup/unusedPhotos';
 import { writeBackup } from '@/features/backup/writeBackup';
 import { archiveItem } from '@/stock/commands/items';
-import { postReceipts, receive } from '@/stock/commands/receive';
+import { deliver } from '@/stock/commands/deliver';
+import { receive } from '@/stock/commands/receive';
 
 import { EVERY_BYTE, otherShop, rewritten, stockedShop, withBackups } from '../../support/backup';
 import { openShop } from '../../support/shop';
@@ -31,7 +32,7 @@ test.each([-1, 0, 1])('a table that fills two lines, give or take %i rows, is wh
   const itemId = await source.stock('Salt');
   const length = 2 * BACKUP_ROWS_PER_LINE + extra;
   const receipts = Array.from({ length }, (_, index) => ({ itemId, lotNo: `L${index}`, expiry: null, qty: 1 }));
-  await source.ledger.transact((tx) => postReceipts(tx, { kind: 'IMPORT' }, 'IMPORT', receipts));
+  await deliver(source.ledger, { lines: receipts });
   const target = await otherShop();
   await target.restore(await source.backup());
   expect(await target.content()).toEqual(await source.content());
@@ -75,8 +76,10 @@ test('the restored ledger is live: it signals once, keeps its guards, and never 
   await receive(target.ledger, { itemId: 1, lotNo: 'A1', expiry: '2027-05-31', qty: 6 });
   expect((await target.lots())[0]).toEqual(['A1', '2027-05-31', 46]);
   expect(await target.stock('Pesto')).toBe(71);
-  await expect(target.rows('UPDATE lots SET qty = 1')).rejects.toThrow('only by a movement');
-  await expect(target.rows('DELETE FROM items')).rejects.toThrow('FOREIGN KEY');
+  await expect(target.rows('UPDATE lots SET qty = 1')).rejects.toMatchObject({
+    detail: expect.stringMatching('only by a movement'),
+  });
+  await expect(target.rows('DELETE FROM items')).rejects.toMatchObject({ detail: expect.stringMatching('FOREIGN KEY') });
   expect(await target.rows("SELECT name FROM pragma_database_list WHERE name = 'staged'")).toEqual([]);
 });
 

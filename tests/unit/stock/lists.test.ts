@@ -5,7 +5,8 @@ import { readHistoryPage } from '@/features/history/data/history.repository';
 import { readSearchPage } from '@/features/items/data/search.repository';
 import { readRecentExpiries } from '@/features/lots/data/lots.repository';
 import { addToDay } from '@/shared/utils/day';
-import { postReceipts, receive } from '@/stock/commands/receive';
+import { deliver } from '@/stock/commands/deliver';
+import { receive } from '@/stock/commands/receive';
 import { undo } from '@/stock/commands/undo';
 
 import { openShop, TODAY } from '../../support/shop';
@@ -22,7 +23,7 @@ beforeAll(async () => {
     expiry: index % 19 === 18 ? null : addToDay(TODAY, (index % 19) - 5),
     qty: 1,
   }));
-  await shop.ledger.transact((tx) => postReceipts(tx, { kind: 'IMPORT' }, 'IMPORT', receipts));
+  await deliver(shop.ledger, { lines: receipts });
 });
 
 test('search pages through equal names, then lot numbers, with none missed or repeated', async () => {

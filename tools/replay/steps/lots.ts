@@ -1,16 +1,19 @@
+import { repositoryOn } from '@/database/repository';
 import { journalStore } from '@/database/stores/journal';
 import { lotStore } from '@/database/stores/lots';
 import { readItemStock } from '@/features/items/data/items.repository';
 import { localDay, type Day } from '@/shared/utils/day';
 import { required } from '@/shared/utils/errors';
 import { correctLot } from '@/stock/commands/correctLot';
+import { planOrder } from '@/stock/commands/order';
 import { receive } from '@/stock/commands/receive';
 import { ship } from '@/stock/commands/ship';
 import { undo } from '@/stock/commands/undo';
 import { writeOff } from '@/stock/commands/writeOff';
 import { accepted } from '@/stock/refusal';
-import { checkShipment, splitShipment, type Take } from '@/stock/rules/fefo';
+import type { WriteOffReason } from '@/stock/types';
 
+import { deliveryLine, orderLine } from '../lines';
 import type { LotRef, Stage, Steps } from '../stage';
 
 interface LotStep {
@@ -27,12 +30,6 @@ interface ShipStep extends Omit<LotStep, 'lot'> {
 
 const todayOn = (stage: Stage) => localDay(stage.ledger.clock.now());
 
-async function takesOf(stage: Stage, item: string, rows: NonNullable<ShipStep['take']>): Promise<Take[]> {
-  const takes = [];
-  for (const [lotNo, expiry, qty] of rows) takes.push({ lotId: (await stage.lot(item, [lotNo, expiry])).id, qty });
-  return takes;
-}
-
 function shippedBy(stage: Stage, operationId: number) {
   return stage.ledger.database.read(async (sql) => {
     const refOf = async (lotId: number): Promise<LotRef> => {
@@ -48,8 +45,8 @@ function shippedBy(stage: Stage, operationId: number) {
 }
 
 export const steps: Steps = {
-  async receive(stage, { item, lot: [lotNo, expiry], qty, as }: LotStep) {
-    stage.remember(as, await receive(stage.ledger, { itemId: await stage.itemId(item), lotNo, expiry, qty }));
+  async receive(stage, step: LotStep) {
+    stage.remember(step.as, await receive(stage.ledger, await deliveryLine(stage, step)));
   },
   async stock(stage, { item }: LotStep) {
     const itemId = await stage.itemId(item);
@@ -58,21 +55,21 @@ export const steps: Steps = {
     );
     return { lots: required(stock, 'item').lots.map((lot) => [lot.lotNo, lot.expiry, lot.qty]) };
   },
-  async propose(stage, { item, qty, includeExpired = false }: ShipStep) {
-    const itemId = await stage.itemId(item);
-    const lots = await stage.ledger.database.read((sql) => lotStore(sql).inStock(itemId));
-    const shelf = { lots, today: todayOn(stage), includeExpired };
-    const rows = accepted(checkShipment(shelf, qty, splitShipment(shelf, qty)));
-    return { take: rows.map((row) => [row.lot.lotNo, row.lot.expiry, row.qty]) };
+  async propose(stage, step: ShipStep) {
+    const request = { lines: [await orderLine(stage, step)], includeExpired: step.includeExpired };
+    const plan = await stage.ledger.database.read((sql) => planOrder(repositoryOn(sql), request, todayOn(stage)));
+    accepted(plan.refusal);
+    return { take: plan.lines.flatMap(({ rows }) => rows.map((row) => [row.lot.lotNo, row.lot.expiry, row.qty])) };
   },
-  async ship(stage, { item, qty, includeExpired, take, as }: ShipStep) {
-    const takes = take && (await takesOf(stage, item, take));
-    const operationId = await ship(stage.ledger, { itemId: await stage.itemId(item), qty, includeExpired, takes });
-    stage.remember(as, operationId);
+  async ship(stage, step: ShipStep) {
+    const operationId = await ship(stage.ledger, { ...(await orderLine(stage, step)), includeExpired: step.includeExpired });
+    stage.remember(step.as, operationId);
     return { shipped: await shippedBy(stage, operationId) };
   },
-  async writeOff(stage, { item, lot, qty, as }: LotStep) {
-    stage.remember(as, await writeOff(stage.ledger, { lotId: (await stage.lot(item, lot)).id, qty, reason: 'EXPIRED' }));
+  async writeOff(stage, step: LotStep & { reason?: WriteOffReason }) {
+    const { qty } = await deliveryLine(stage, step);
+    const lotId = (await stage.lot(step.item, step.lot)).id;
+    stage.remember(step.as, await writeOff(stage.ledger, { lotId, qty, reason: step.reason ?? 'EXPIRED' }));
   },
   async correct(stage, { item, lot, to: [lotNo, expiry], as }: LotStep & { to: LotRef }) {
     stage.remember(

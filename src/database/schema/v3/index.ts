@@ -2,7 +2,9 @@ import type { MigrationStep } from '@/database/migrations';
 
 import { DRAFTS } from './drafts';
 import { ITEM_MEASURES } from './items';
+import { LOT_COUNTS } from './lotCounts';
 import { PREFERENCES } from './preferences';
+import { RECORD_STEPS } from './records';
 import { cleanStoredText } from './storedText';
 import { NOTICE_TABLES } from './notices';
 import { BACKUP_MARKS } from './backups';
@@ -10,6 +12,8 @@ import { BACKUP_MARKS } from './backups';
 export const VERSION_3: readonly MigrationStep[] = [
   // The order matters: a step may use what an earlier one made.
   cleanStoredText,
+  ...RECORD_STEPS,
+  LOT_COUNTS,
   ITEM_MEASURES,
   PREFERENCES,
   DRAFTS,

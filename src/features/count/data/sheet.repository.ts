@@ -69,7 +69,7 @@ function pageOf({ scopeItemId, filter }: SheetQuery): string {
   const worthOpening = `(?6 = '' OR ${itemMatches} OR i.id IN (SELECT item_id FROM lots INDEXED BY lots_fefo WHERE qty > 0 AND instr(lot_key, ?6) > 0))`;
   const inStock = (items: string, order: string) => `
     SELECT * FROM (
-      SELECT ${SHEET_COLUMNS}, l.due, l.received_at AS receivedAt, l.id AS serial
+      SELECT ${SHEET_COLUMNS}, l.due, l.received_on AS receivedAt, l.id AS serial
       FROM count_sessions s CROSS JOIN items i CROSS JOIN lots l INDEXED BY lots_fefo ON l.item_id = i.id AND l.qty > 0
         LEFT JOIN count_lines c ON c.lot_id = l.id AND c.session_id = s.id
       WHERE s.id = (SELECT id FROM session) AND ${items} AND ${wanted('l.lot_key')} ORDER BY ${order} LIMIT ${PAGE_SIZE})`;
@@ -86,7 +86,7 @@ function pageOf({ scopeItemId, filter }: SheetQuery): string {
     UNION ALL ${laterItems}
     UNION ALL
     SELECT * FROM (
-      SELECT ${SHEET_COLUMNS}, coalesce(l.due, c.new_expiry, '${NEVER_DUE}') AS due, ifnull(l.received_at, 'found') AS receivedAt,
+      SELECT ${SHEET_COLUMNS}, coalesce(l.due, c.new_expiry, '${NEVER_DUE}') AS due, ifnull(l.received_on, 'found') AS receivedAt,
         ifnull(l.id, c.id) AS serial
       FROM count_sessions s CROSS JOIN count_lines c INDEXED BY count_lines_extra ON c.session_id = s.id AND c.extra = 1
         CROSS JOIN items i ON i.id = c.item_id LEFT JOIN lots l ON l.id = c.lot_id
@@ -110,10 +110,10 @@ const LEAD_IN = 3;
 /** Where the sheet starts when it is opened at a lot: at its item, or in a long item just above the lot. */
 export async function readPlaceBefore(sql: Sql, lotId: number): Promise<SheetPlace | null> {
   return sql.first(
-    `SELECT i.name_key AS nameKey, i.id AS itemId, ifnull(above.due, '') AS due, ifnull(above.received_at, '') AS receivedAt,
+    `SELECT i.name_key AS nameKey, i.id AS itemId, ifnull(above.due, '') AS due, ifnull(above.received_on, '') AS receivedAt,
        ifnull(above.id, 0) AS serial
      FROM lots own JOIN items i ON i.id = own.item_id LEFT JOIN lots above ON above.id = (
-       SELECT l.id FROM lots l WHERE l.item_id = own.item_id AND l.qty > 0 AND (${FEFO_ORDER}) < (own.due, own.received_at, own.id)
+       SELECT l.id FROM lots l WHERE l.item_id = own.item_id AND l.qty > 0 AND (${FEFO_ORDER}) < (own.due, own.received_on, own.id)
        ORDER BY ${FEFO_ORDER.replaceAll(',', ' DESC,')} DESC LIMIT 1 OFFSET ${LEAD_IN})
      WHERE own.id = ?`,
     lotId,

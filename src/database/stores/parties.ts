@@ -1,0 +1,44 @@
+import { required } from '@/shared/utils/errors';
+import { foldText } from '@/shared/utils/text';
+import type { PartyStore } from '@/stock/ports/records';
+
+import { inBulk, jsonRows } from '../bulk';
+import type { Sql } from '../connection';
+
+/** Selects a `Party` from `parties p`. */
+export const PARTY_COLUMNS = 'p.id, p.name, p.min_days AS minDays';
+
+/** The form in which a party's name or a reference is matched. */
+export const keyOf = (text: string | null | undefined): string | null => (text ? foldText(text) : null);
+
+/** Adds the parties that these records name for the first time. */
+export async function addParties(sql: Sql, records: readonly { party?: string | null; isSample?: boolean }[]): Promise<void> {
+  const columns = 'name, name_key, is_sample';
+  await inBulk(
+    sql,
+    `INSERT INTO parties (${columns}) SELECT * FROM ${jsonRows(columns)} WHERE true ON CONFLICT DO NOTHING`,
+    records.flatMap(({ party, isSample = false }) => (party ? [[party, keyOf(party), isSample]] : [])),
+  );
+}
+
+export function partyStore(sql: Sql): PartyStore {
+  return {
+    byId: (id) => sql.first(`SELECT ${PARTY_COLUMNS} FROM parties p WHERE p.id = :id`, { id }),
+    byNames: (names) =>
+      inBulk(sql, `SELECT ${PARTY_COLUMNS} FROM json_each(:rows) j CROSS JOIN parties p ON p.name_key = j.value`, [
+        ...new Set(names.map(foldText)),
+      ]),
+    async save({ id = null, name, minDays }) {
+      const saved = await sql.first<{ id: number }>(
+        `INSERT INTO parties (id, name, name_key, min_days) VALUES (:id, :name, :key, :minDays)
+         ON CONFLICT (id) DO UPDATE SET name = :name, name_key = :key, min_days = :minDays, is_sample = 0 RETURNING id`,
+        { id, name, key: keyOf(name), minDays },
+      );
+      return required(saved, 'saved party').id;
+    },
+    async replace(id, byId) {
+      await sql.run('UPDATE operations SET party_id = :byId WHERE party_id = :id', { id, byId });
+      await sql.run('DELETE FROM parties WHERE id = :id', { id });
+    },
+  };
+}

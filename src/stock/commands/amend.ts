@@ -1,0 +1,2 @@
+export { amendDelivery, planDeliveryAmendment } from './amendDelivery';
+export { amendOrder, planOrderAmendment } from './amendOrder';

@@ -1,0 +1,63 @@
+import { required } from '@/shared/utils/errors';
+
+import type { Transaction } from '../ports';
+import { postAll, postingAt, type Posting } from '../posting';
+import { onLine, type Refusal } from '../refusal';
+import type { Timing } from '../rules/lateEntry';
+import { identityKey } from '../rules/lotIdentity';
+import type { Lot, Quantity } from '../types';
+import { Draft } from './draft';
+import { canGive } from './position';
+import type { Projection } from './projection';
+import { draftReceipts } from './receipts';
+import type { DeliveryLine, OrderLine } from './types';
+
+/** Stock that the owner found while making up an order. */
+export interface FoundStock {
+  draft: Draft;
+  /** By the order's lines. */
+  refusals: (Refusal | null)[];
+  /** What each lot holds with it. */
+  figures: { lot: Lot; counted: Quantity; found: Quantity }[];
+}
+
+export const foundOn = ({ itemId, found = [] }: OrderLine): DeliveryLine[] => found.map((lot) => ({ ...lot, itemId }));
+
+export function draftFound(projection: Projection, lines: readonly OrderLine[], timing: Timing): FoundStock {
+  const draft = new Draft(projection);
+  const refusals = lines.map((line, index) => {
+    const planned = draftReceipts(draft, foundOn(line), timing, { type: 'ADJUST', source: 'COUNT' });
+    return onLine(index, planned.find((each) => each.refusal)?.refusal ?? null);
+  });
+  const figures = new Map<string, FoundStock['figures'][number]>();
+  for (const { lot, qty } of draft.own()) {
+    const position = projection.positionFor(lot, timing.day);
+    const found = qty + (figures.get(identityKey(lot))?.found ?? 0);
+    figures.set(identityKey(lot), { lot: position.lot, found, counted: Math.max(found, canGive(position, timing)) });
+  }
+  return { draft, refusals, figures: [...figures.values()] };
+}
+
+/** Posts an order or its amendment, after a count of any stock that was found for it. Gives the former's id. */
+export async function postWithFound(
+  tx: Transaction,
+  { draft, figures }: FoundStock,
+  { day }: Timing,
+  postingFor: (ownId: number) => Posting,
+): Promise<number> {
+  const count: Posting[] = figures.length > 0 ? [{ draft: { kind: 'COUNT', day }, entries: draft.entries(postingAt(0)) }] : [];
+  const ids = await postAll(tx, [...count, postingFor(postingAt(count.length))]);
+  if (figures.length > 0) {
+    const stored = new Map((await tx.lots.byIdentities(figures.map(({ lot }) => lot))).map((lot) => [identityKey(lot), lot.id]));
+    const lots = figures.map(({ lot, counted, found }) => {
+      return {
+        itemId: lot.itemId,
+        lotId: required(stored.get(identityKey(lot)), 'found lot'),
+        bookQty: counted - found,
+        counted,
+      };
+    });
+    await tx.counts.addSpotCount({ operationId: required(ids[0], 'count'), uuid: tx.newId(), at: tx.now, day, lots });
+  }
+  return required(ids.at(-1), 'new operation');
+}
