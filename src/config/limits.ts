@@ -5,6 +5,7 @@ export const MAX_COST_DECIMALS = 4;
 export const MAX_NAME_LENGTH = 100;
 export const MAX_SKU_LENGTH = 64;
 export const MAX_UNIT_LENGTH = 20;
+export const MAX_CATEGORY_LENGTH = 40;
 export const MAX_LOT_NO_LENGTH = 64;
 export const MAX_NOTE_LENGTH = 1000;
 

@@ -79,6 +79,9 @@ test("a DataMatrix of an unknown case links to its product, and keeps the case's
   await expect(app.text('It looks like a case of Olive oil.')).toBeVisible();
   await app.check('scan-unknown');
   await app.tap('Link to Olive oil');
+  await app.field('It holds').fill('12');
+  await app.check('scan-pack-size');
+  await app.tap('Link barcode');
   await expectLotFields(app, 'A%41&b', '20271130');
   expect(await (await app.stored()).rows('SELECT gtin14 FROM items')).toEqual([{ gtin14: '19521234543210' }]);
 });
@@ -88,8 +91,9 @@ test('other barcodes and QRs are read, and an unknown one starts an item', async
   await app.open('/scan');
   await expect(app.text('Unrecognised code')).toBeVisible();
   for (const [symbology, text, shown] of [
-    ['upca', '036000291452', '0036000291452'],
-    ['ean8', '96385074', '0000096385074'],
+    ['upca', '036000291452', '036000291452'],
+    ['ean8', '96385074', '96385074'],
+    ['upce', '04252614', '042100005264'],
     ['itf14', '19521234543210', '19521234543210'],
   ]) {
     await camera.showCode(symbology, text);
@@ -129,7 +133,8 @@ test('with the camera denied, typed codes still lead everywhere', async ({ app, 
   await app.tap('Link to an item');
   await app.check('scan-link');
   await app.tap(/Olive oil/);
-  await app.tap('Replace');
+  await app.field('It holds').fill('2');
+  await app.tap('Link barcode');
   await expectItem(app, 'Olive oil');
   await app.tap('Back');
 
@@ -137,7 +142,7 @@ test('with the camera denied, typed codes still lead everywhere', async ({ app, 
   await app.tap(/Halva/);
   await expectLotFields(app, 'N1', '20271130');
   expect(await (await app.stored()).rows('SELECT ean13, archived FROM items')).toEqual([
-    { ean13: '0036000291452', archived: 0 },
+    { ean13: EAN, archived: 0 },
     { ean13: '0000096385074', archived: 0 },
   ]);
 });

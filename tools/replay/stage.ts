@@ -1,12 +1,14 @@
 import dayjs from 'dayjs';
 
 import type { SqlLedger } from '@/database/repository';
+import { itemStore } from '@/database/stores/items';
 import { lotStore } from '@/database/stores/lots';
 import type { Day } from '@/shared/utils/day';
 import { addItem } from '@/stock/commands/items';
 import { accepted, found } from '@/stock/refusal';
 import { checkIdentity } from '@/stock/rules/lotIdentity';
-import type { ItemLotIdentity, Lot } from '@/stock/types';
+import { inUnits, stepsOf } from '@/stock/rules/quantity';
+import type { Item, ItemLotIdentity, Lot, Quantity } from '@/stock/types';
 
 import { memoryDriver, memoryLedger, settableClock } from '../memoryLedger';
 
@@ -18,6 +20,11 @@ export interface Stage {
   ledger: SqlLedger;
   /** The id of the item with this name. It is created when it is first named. */
   itemId(name: string): Promise<number>;
+  item(name: string): Promise<Item>;
+  /** A scenario's quantity, which is in the item's unit, as the steps that commands take. */
+  steps(item: string, qty: number, least?: 0 | 1): Promise<Quantity>;
+  /** Steps in the unit of the item with this name or id. */
+  units(item: string | number, steps: Quantity): Promise<number>;
   identity(item: string, lot: LotRef): Promise<ItemLotIdentity>;
   lot(item: string, lot: LotRef): Promise<Lot>;
   /** Lets a later `undo` step name this operation. */
@@ -35,14 +42,18 @@ export async function openStage(today: Day): Promise<Stage> {
   const clock = settableClock(dayjs(`${today}T12:00`).toDate());
   let driver = await memoryDriver();
   const operations = new Map<string | undefined, number>();
+  const itemWithId = async (id: number) => found(await stage.ledger.database.read((sql) => itemStore(sql).byId(id)), 'item');
   const stage: Stage = {
     ledger: await memoryLedger(clock, driver),
     async itemId(name) {
       const item = await stage.ledger.database.read((sql) =>
-        sql.first<{ id: number }>('SELECT id FROM items WHERE name = ?', name),
+        sql.first<{ id: number }>('SELECT id FROM items WHERE name = :name', { name }),
       );
       return item?.id ?? addItem(stage.ledger, { name });
     },
+    item: async (name) => itemWithId(await stage.itemId(name)),
+    steps: async (item, qty, least = 0) => accepted(stepsOf(qty, await stage.item(item), least)),
+    units: async (item, steps) => inUnits(steps, await (typeof item === 'string' ? stage.item(item) : itemWithId(item))),
     identity: async (item, [lotNo, expiry]) => ({
       itemId: await stage.itemId(item),
       ...accepted(checkIdentity({ lotNo, expiry })),

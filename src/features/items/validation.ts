@@ -3,7 +3,7 @@ import { ITEM_RULES } from '@/stock/rules/itemDetails';
 import { readQuantity, WHOLE } from '@/stock/rules/quantity';
 import type { ItemDetails } from '@/stock/types';
 
-export type TypedField = Exclude<keyof ItemDetails, 'fractional' | 'lotTracking' | 'photo'>;
+export type TypedField = Exclude<keyof ItemDetails, 'fractional' | 'lotTracking' | 'photo' | 'packs' | 'category'>;
 export type ItemForm = Record<TypedField, string>;
 export type ItemErrors = Partial<Record<keyof ItemDetails, string>>;
 

@@ -6,11 +6,11 @@ import { lotTitle } from '@/stock/rules/lotIdentity';
 import type { LotIdentity } from '@/stock/types';
 
 import { fitText, LINE_HEIGHT } from './fitText';
-import { lotCode } from './lotCode';
+import { lotCode, shortLotCode } from './lotCode';
 import { COLUMNS, LABELS_PER_PAGE, pagesNeeded, type LabelPaper } from './paper';
 
 interface LabelOrder {
-  lots: readonly { lot: LotIdentity & { uuid: string; itemName: string }; copies: number }[];
+  lots: readonly { lot: LotIdentity & { id: number; uuid: string; itemName: string }; copies: number }[];
   paper: LabelPaper;
   /** Places at the start of the first sheet that are already used. */
   skipped: number;
@@ -18,7 +18,9 @@ interface LabelOrder {
 
 // Millimetres. One design sits in the middle of either size of label, 5 or more from the paper's edges.
 const INK = { width: 58, height: 27 };
-const QR_SIDE = 22;
+const QR_SIDE = 21;
+/** The code for typing, four blank modules under the QR. */
+const SHORT_CODE = { baseline: 26.4, size: 2.8 };
 /** Leaves the four blank modules that a reader needs beside the QR. */
 const TEXT_LEFT = 25;
 const NAME = { top: 0, height: 13, size: 3.8 };
@@ -53,7 +55,7 @@ function qrDrawing(text: string): string {
       }
     }
   }
-  return `<path transform="translate(0 ${(INK.height - QR_SIDE) / 2}) scale(${QR_SIDE / size})" d="${bars}"/>`;
+  return `<path transform="scale(${QR_SIDE / size})" d="${bars}"/>`;
 }
 
 // Drawn at the page's 16px and scaled down, since a web view enlarges any font under its minimum size.
@@ -62,6 +64,9 @@ function textDrawing(text: string, box: typeof NAME): string {
   const drawn = lines.map((line, index) => `<text y="${16 * (index * LINE_HEIGHT + 0.9)}">${htmlText(line)}</text>`);
   return `<g transform="translate(${TEXT_LEFT} ${box.top}) scale(${size / 16})">${drawn.join('')}</g>`;
 }
+
+const shortCodeDrawing = (code: string) =>
+  `<text text-anchor="middle" transform="translate(${QR_SIDE / 2} ${SHORT_CODE.baseline}) scale(${SHORT_CODE.size / 16})">${code}</text>`;
 
 /** Fits each distinct text once, since the labels of a run share their names and dates. */
 function textDrawer(box: typeof NAME): (text: string) => string {
@@ -84,7 +89,8 @@ function placed(drawing: string, place: number, paper: LabelPaper): string {
 export function labelPages({ lots, paper, skipped }: LabelOrder): string {
   const [name, number, expiry] = [textDrawer(NAME), textDrawer(LOT), textDrawer(EXPIRY)];
   const labels = lots.flatMap(({ lot, copies }) => {
-    const drawing = qrDrawing(lotCode(lot.uuid)) + name(lot.itemName) + number(lotTitle(lot)) + expiry(expiryLine(lot));
+    const codes = qrDrawing(lotCode(lot.uuid)) + shortCodeDrawing(shortLotCode(lot));
+    const drawing = codes + name(lot.itemName) + number(lotTitle(lot)) + expiry(expiryLine(lot));
     return Array<string>(copies).fill(drawing);
   });
   const pages = Array.from({ length: pagesNeeded(labels.length, skipped) }, (_, page) => {

@@ -2,8 +2,8 @@ import type { Href } from 'expo-router';
 
 import type { Lot } from '@/stock/types';
 
-import { barcodeLink } from './linkBarcode';
-import type { GoodsMatch } from './lookUp';
+import type { GoodsMatch, UnclaimedMatch } from './lookUp';
+import { scanLine } from './scanLine';
 
 /** What a scanned code hands to Receive, directly or by way of a new item. */
 function scannedParams({ lotNo, expiry }: GoodsMatch) {
@@ -11,15 +11,25 @@ function scannedParams({ lotNo, expiry }: GoodsMatch) {
 }
 
 /** A product barcode opens its item. A GS1 code opens Receive, which asks for the item where the code names none. */
-export function goodsDestination(match: GoodsMatch, itemId?: number): Href {
-  if (match.kind === 'product' && itemId !== undefined) return { pathname: '/item/[id]', params: { id: itemId, source: 'SCAN' } };
-  return { pathname: '/receive', params: { ...(itemId !== undefined && { itemId }), ...scannedParams(match) } };
+export function goodsDestination(match: GoodsMatch): Href {
+  const { item, qty } = scanLine(match);
+  if (match.kind === 'product' && item) return { pathname: '/item/[id]', params: { id: item.id, source: 'SCAN' } };
+  return {
+    pathname: '/receive',
+    params: { ...(item && { itemId: item.id }), ...(qty !== null && { qty }), ...scannedParams(match) },
+  };
 }
 
-export function newItemDestination(match: GoodsMatch, gtin: string): Href {
-  const { field, value } = barcodeLink(gtin);
-  return { pathname: '/item/edit', params: { [field]: value, ...scannedParams(match) } };
+/** The quantity depends on the item that is yet to be made, so what the code says of it goes along. */
+export function newItemDestination(match: UnclaimedMatch) {
+  const { gtin, count, weights } = match;
+  return {
+    pathname: '/item/edit' as const,
+    params: { gtin, contents: JSON.stringify({ count, weights }), ...scannedParams(match) },
+  } satisfies Href;
 }
+
+export type NewItemDestination = ReturnType<typeof newItemDestination>;
 
 export function lotDestinations({ id, itemId }: Lot) {
   const locked = { itemId, lockedLotId: id, source: 'SCAN' };

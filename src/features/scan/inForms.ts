@@ -6,16 +6,18 @@ import type { Day } from '@/shared/utils/day';
 import { found, Refusal } from '@/stock/refusal';
 import { formatExpiry } from '@/stock/rules/expiry';
 import { BLANK_LOT, lotName } from '@/stock/rules/lotIdentity';
-import type { Item, ItemLotIdentity, Lot } from '@/stock/types';
+import type { Item, ItemLotIdentity, Lot, Quantity } from '@/stock/types';
 
 import { readMatchingLots } from './data/scan.repository';
 import type { GoodsMatch, Match } from './lookUp';
+import { scanLine } from './scanLine';
 
 /** What a code gives Receive. A part that it does not carry is left out; a null expiry is a label's "no expiry". */
 export interface ScannedFill {
   itemId?: number;
   lotNo?: string;
   expiry?: Day | null;
+  qty?: Quantity;
 }
 
 const unusable = (message: string) => new Refusal('invalid-input', message);
@@ -28,7 +30,7 @@ async function itemMeant(sql: Sql, match: Match, itemId?: number): Promise<Item 
   const open = itemId === undefined ? null : found(await readItem(sql, itemId), 'item');
   const { item } = match;
   if (match.kind !== 'label' && match.gtin !== null && !item) {
-    throw unusable('No item has this barcode yet. Scan it in the Scan tab to add an item, or to link it to one.');
+    throw unusable('No item has this barcode yet.');
   }
   if (item && open && item.id !== open.id) throw unusable(`This code belongs to ${item.name}, not ${open.name}.`);
   if (item?.archived) throw unusable(`${item.name} is archived. Scan it in the Scan tab to bring it back.`);
@@ -38,13 +40,15 @@ async function itemMeant(sql: Sql, match: Match, itemId?: number): Promise<Item 
 export async function fillFrom(sql: Sql, match: Match, itemId?: number): Promise<ScannedFill> {
   const item = await itemMeant(sql, match, itemId);
   if (match.kind === 'label') return { itemId: match.item.id, lotNo: match.lot.lotNo, expiry: match.lot.expiry };
-  if (itemId !== undefined && !namesLot(match)) {
-    throw unusable('This code has no lot or date in it. Look for another code on the case.');
+  const { qty } = scanLine(match, item);
+  if (itemId !== undefined && !namesLot(match) && qty === null) {
+    throw unusable('This code has no lot, date or quantity in it. Look for another code on the case.');
   }
   return {
     ...(item && { itemId: item.id }),
     ...(match.lotNo !== null && { lotNo: match.lotNo }),
     ...(match.expiry !== null && { expiry: match.expiry }),
+    ...(qty !== null && { qty }),
   };
 }
 

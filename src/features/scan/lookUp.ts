@@ -2,7 +2,7 @@ import type { Sql } from '@/database/connection';
 import type { ScannedCode } from '@/services/scanner/types';
 import type { Day } from '@/shared/utils/day';
 import { accepted, Refusal } from '@/stock/refusal';
-import { checkDigit } from '@/stock/rules/gtin';
+import { asEan8, checkDigit } from '@/stock/rules/gtin';
 import type { Item, Lot } from '@/stock/types';
 
 import { readCode, type GoodsReading } from './codes/readCode';
@@ -23,8 +23,11 @@ export interface GoodsMatch extends GoodsReading {
 
 export type Match = LabelMatch | GoodsMatch;
 
+export type UnclaimedMatch = GoodsMatch & { gtin: string };
+
 /** The code has a barcode that no active item has. */
-export const isUnclaimed = ({ gtin, item }: GoodsMatch): boolean => gtin !== null && (!item || item.archived);
+export const isUnclaimed = (match: Match): match is UnclaimedMatch =>
+  match.kind !== 'label' && match.gtin !== null && (!match.item || match.item.archived);
 
 /** Cases are often numbered with a first digit from 1 to 8 before the product's own digits. It is a habit, not a rule. */
 async function likelyContents(sql: Sql, gtin: string): Promise<Item | null> {
@@ -35,16 +38,19 @@ async function likelyContents(sql: Sql, gtin: string): Promise<Item | null> {
 }
 
 /** Reads a code and finds what it names in the ledger. Throws a refusal for one that cannot be used. */
-export async function lookUp(sql: Sql, code: ScannedCode, today: Day): Promise<Match> {
-  const reading = accepted(readCode(code, today));
+export async function lookUp(sql: Sql, code: ScannedCode, today: Day, forItem = false): Promise<Match> {
+  const reading = accepted(readCode(code, today, forItem));
   if (reading.kind === 'label') {
-    const labelled = await readLabelledLot(sql, reading.uuid);
+    const labelled = await readLabelledLot(sql, reading);
     if (!labelled || labelled.item.archived) {
       throw new Refusal('not-found', 'The lot on this label was deleted, or was never in this ledger.');
     }
     return { kind: 'label', ...labelled };
   }
   if (reading.gtin === null) return { ...reading, item: null, likelyItem: null };
+  const ean8 = code.type === 'typed' ? asEan8(code.text) : null;
+  const ean8Item = ean8 === null ? null : await readItemByGtin(sql, ean8);
+  if (ean8Item) return { ...reading, gtin: ean8, item: ean8Item, likelyItem: null };
   const item = await readItemByGtin(sql, reading.gtin);
   return { ...reading, item, likelyItem: item ? null : await likelyContents(sql, reading.gtin) };
 }

@@ -1,12 +1,15 @@
 import { Camera, CameraView, type BarcodeScanningResult, type BarcodeSettings } from 'expo-camera';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { signal } from '@/shared/utils/signal';
 
 import type { ScannedCode, Scanner, ViewfinderProps } from './types';
 
 // Android reports an EAN-13 that starts with 0 as a UPC-A.
-const SETTINGS: BarcodeSettings = { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'itf14', 'code128', 'datamatrix', 'qr'] };
+const SETTINGS: BarcodeSettings = { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'itf14', 'code128', 'datamatrix', 'qr'] };
+
+// About twice the size. iOS raises its largest zoom to this power, and Android multiplies its own by it.
+const closeZoom = () => (Platform.OS === 'ios' ? 0.15 : 0.25);
 
 const seen = signal<ScannedCode>();
 
@@ -18,12 +21,13 @@ function report({ type, raw, data }: BarcodeScanningResult): void {
   if (text && (type !== 'itf14' || text.length === 14)) seen.send({ type, text });
 }
 
-function Viewfinder({ torch, onReady, onFault }: ViewfinderProps) {
+function Viewfinder({ torch, zoomed, onReady, onFault }: ViewfinderProps) {
   return (
     <CameraView
       style={StyleSheet.absoluteFill}
       facing="back"
       enableTorch={torch}
+      zoom={zoomed ? closeZoom() : 0}
       barcodeScannerSettings={SETTINGS}
       onBarcodeScanned={report}
       onCameraReady={onReady}
@@ -38,5 +42,8 @@ export const cameraScanner: Scanner = {
     return granted || (ask && canAskAgain && (await Camera.requestCameraPermissionsAsync()).granted);
   },
   Viewfinder,
+  get readsOneAtATime() {
+    return Platform.OS === 'android';
+  },
   onCode: seen.listen,
 };

@@ -8,6 +8,8 @@ export interface ScannedCode {
 
 export interface ViewfinderProps {
   torch: boolean;
+  /** For a camera that cannot focus close: the code is held further off, and the picture enlarged. */
+  zoomed: boolean;
   onReady(): void;
   onFault(message: string): void;
 }
@@ -17,6 +19,8 @@ export interface Scanner {
   isAllowed(ask: boolean): Promise<boolean>;
   /** The camera runs for as long as this is mounted. Mount one at a time: on Android each stops all others. */
   Viewfinder: ComponentType<ViewfinderProps>;
+  /** Only the first code of a frame is reported, so another beside it has to be covered. */
+  readsOneAtATime?: boolean;
   /** Calls `listener` for each code in every frame. Gives the way to stop. */
   onCode(listener: (code: ScannedCode) => void): () => void;
 }

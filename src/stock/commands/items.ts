@@ -1,22 +1,27 @@
 import { required } from '@/shared/utils/errors';
-import { formatNumber } from '@/shared/utils/numbers';
 
 import type { Ledger, Transaction } from '../ports';
 import { accepted, found, Refusal } from '../refusal';
-import { gtinsOf } from '../rules/gtin';
+import { gtinsOf, printedBarcode } from '../rules/gtin';
 import { checkItemDetails, ITEM_DEFAULTS } from '../rules/itemDetails';
 import { isBlankLot, lotName } from '../rules/lotIdentity';
-import type { ItemDetails } from '../types';
+import { withBarcode } from '../rules/packs';
+import { formatAmount } from '../rules/quantity';
+import type { ItemDetails, Pack } from '../types';
 
 async function refuseTakenCodes(tx: Transaction, details: ItemDetails, ownId?: number): Promise<void> {
   const holders = await tx.items.activeByCodes(details.sku === null ? [] : [details.sku], gtinsOf(details));
   const other = holders.find((item) => item.id !== ownId);
   if (!other) return;
-  const field =
-    details.sku !== null && other.sku === details.sku ? 'sku' : gtinsOf(other).includes(`0${details.ean13}`) ? 'ean13' : 'gtin14';
-  throw new Refusal('duplicate', `${other.name} already has the ${field === 'sku' ? 'SKU' : 'barcode'} ${details[field]}.`, {
-    field,
-  });
+  if (details.sku !== null && other.sku === details.sku) {
+    throw new Refusal('duplicate', `${other.name} already has the SKU ${details.sku}.`, { field: 'sku' });
+  }
+  const gtin = required(
+    gtinsOf(details).find((own) => gtinsOf(other).includes(own)),
+    'shared barcode',
+  );
+  const field = gtin === `0${details.ean13}` ? 'ean13' : gtin === details.gtin14 ? 'gtin14' : 'packs';
+  throw new Refusal('duplicate', `${other.name} already has the barcode ${printedBarcode(gtin)}.`, { field });
 }
 
 /** Gives the new item's id. */
@@ -44,13 +49,24 @@ export function editItem(ledger: Ledger, id: number, changes: Partial<ItemDetail
   });
 }
 
+/** Gives an item one more barcode, with the size of the pack that it is on. */
+export function linkBarcode(ledger: Ledger, id: number, pack: Pack & { gtin: string }): Promise<void> {
+  return ledger.transact(async (tx) => {
+    const item = found(await tx.items.byId(id), 'item');
+    if (gtinsOf(item).includes(pack.gtin)) return;
+    const details = accepted(checkItemDetails({ ...item, ...withBarcode(item, pack) }));
+    await refuseTakenCodes(tx, details, id);
+    await tx.items.update([{ ...details, id }], tx.now);
+  });
+}
+
 export function archiveItem(ledger: Ledger, id: number): Promise<void> {
   return ledger.transact(async (tx) => {
     const item = found(await tx.items.byId(id), 'item');
     if (item.onHand > 0) {
       throw new Refusal(
         'has-stock',
-        `${item.name} still has ${formatNumber(item.onHand)} ${item.unit} in stock. Ship it or write it off first.`,
+        `${item.name} still has ${formatAmount(item.onHand, item)} in stock. Ship it or write it off first.`,
       );
     }
     await tx.items.setArchived(id, true, tx.now);

@@ -1,9 +1,9 @@
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_SKU_LENGTH, MAX_UNIT_LENGTH } from '@/config/limits';
+import { MAX_CATEGORY_LENGTH, MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_SKU_LENGTH, MAX_UNIT_LENGTH } from '@/config/limits';
 import { cleanLine, cleanText } from '@/shared/utils/text';
 
 import { Refusal } from '../refusal';
-import type { ItemDetails } from '../types';
-import { readEan13, readGtin } from './gtin';
+import type { ItemDetails, Pack } from '../types';
+import { gtinsOf, printedBarcode, readEan13, readGtin } from './gtin';
 import { checkQuantity } from './quantity';
 
 export const ITEM_DEFAULTS: Omit<ItemDetails, 'name'> = {
@@ -13,6 +13,8 @@ export const ITEM_DEFAULTS: Omit<ItemDetails, 'name'> = {
   unit: 'ea',
   fractional: false,
   unitsPerBox: null,
+  packs: [],
+  category: null,
   safetyStock: 0,
   lotTracking: true,
   photo: null,
@@ -30,6 +32,23 @@ export function checkMemo(memo: string | null | undefined): string | null | Refu
   return within(cleanText(memo ?? ''), MAX_NOTE_LENGTH, 'memo');
 }
 
+export function checkPack({ name, size, gtin }: Pack): Pack | Refusal {
+  const checkedName = within(cleanLine(name), MAX_UNIT_LENGTH, 'name of a pack') ?? '';
+  const checkedSize = size === null ? null : checkQuantity(size);
+  const checkedGtin = gtin?.trim() ? readGtin(gtin) : null;
+  if (checkedName instanceof Refusal) return checkedName;
+  if (checkedSize instanceof Refusal) return checkedSize;
+  if (checkedGtin instanceof Refusal) return checkedGtin;
+  return checkedSize === null && checkedGtin === null
+    ? new Refusal('invalid-input', 'A pack needs a size or a barcode.')
+    : { name: checkedName, size: checkedSize, gtin: checkedGtin };
+}
+
+function checkPacks(packs: readonly Pack[]): Pack[] | Refusal {
+  const checked = packs.map(checkPack);
+  return checked.find((pack) => pack instanceof Refusal) ?? (checked as Pack[]);
+}
+
 type FieldRules = { [Field in keyof ItemDetails]: (value: ItemDetails[Field]) => ItemDetails[Field] | Refusal };
 
 /** Each field's rule, declared once for the form, the importer and the command. A rule gives the value as it is stored. */
@@ -40,6 +59,8 @@ export const ITEM_RULES: FieldRules = {
   gtin14: (code) => (code?.trim() ? readGtin(code) : null),
   unit: (unit) => within(cleanLine(unit), MAX_UNIT_LENGTH, 'unit') ?? ITEM_DEFAULTS.unit,
   unitsPerBox: (units) => (units === null ? null : checkQuantity(units)),
+  packs: checkPacks,
+  category: (category) => within(cleanLine(category ?? ''), MAX_CATEGORY_LENGTH, 'category'),
   safetyStock: (qty) => checkQuantity(qty, 0),
   fractional: (on) => on,
   lotTracking: (on) => on,
@@ -58,5 +79,7 @@ export function checkItemDetails(details: ItemDetails): ItemDetails | Refusal {
     const refusal = check(field);
     if (refusal) return refusal;
   }
-  return checked;
+  const gtins = gtinsOf(checked);
+  const twice = checked.packs.find(({ gtin }) => gtin && gtins.indexOf(gtin) !== gtins.lastIndexOf(gtin))?.gtin;
+  return twice ? new Refusal('duplicate', `The barcode ${printedBarcode(twice)} is listed twice.`, { field: 'packs' }) : checked;
 }

@@ -1,8 +1,11 @@
 import { MAX_COST_DECIMALS, MAX_QUANTITY, MAX_UNIT_COST } from '@/config/limits';
 import { formatNumber } from '@/shared/utils/numbers';
+import { PHONE_DECIMAL_MARK, type DecimalMark } from '@/shared/utils/region';
 
 import { Refusal } from '../refusal';
 import type { Measure, Quantity } from '../types';
+import { plainNumber, readDecimal, twoWaysAdvice } from './decimal';
+import { placesBelowPriceUnit } from './knownUnits';
 
 /** An item's measure as far as its numbers go. SQLite gives the flag as 0 or 1. */
 export type Scale = { fractional: boolean | number };
@@ -11,8 +14,11 @@ export type Scale = { fractional: boolean | number };
 export const WHOLE: Scale = { fractional: false };
 
 const DECIMALS = 3;
+const CURRENCY = /^(?:[A-Z]{0,2}\p{Sc}|[A-Z]{3}) *| *(?:\p{Sc}|[A-Z]{3})$/gu;
 
-export const stepsPerUnit = (scale: Scale): number => (scale.fractional ? 10 ** DECIMALS : 1);
+export const decimalsOf = (scale: Scale): number => (scale.fractional ? DECIMALS : 0);
+
+export const stepsPerUnit = (scale: Scale): number => 10 ** decimalsOf(scale);
 
 /** The quantity in the item's unit, for a spreadsheet's cell or a chart. Never for arithmetic. */
 export const inUnits = (qty: Quantity, scale: Scale): number => qty / stepsPerUnit(scale);
@@ -20,9 +26,11 @@ export const inUnits = (qty: Quantity, scale: Scale): number => qty / stepsPerUn
 /** The quantity as a field holds it: "1200", "4.35". */
 export const quantityText = (qty: Quantity, scale: Scale): string => String(inUnits(qty, scale));
 
-/** "1,200", "4.35". */
-export const formatQuantity = (qty: Quantity, scale: Scale): string =>
-  scale.fractional ? quantityText(qty, scale) : formatNumber(qty);
+/** "1,200", "4.35". A comma groups only where it cannot be taken for a decimal mark: not in weights, nor where the keypad has it. */
+export function formatQuantity(qty: Quantity, scale: Scale, keypad: DecimalMark = PHONE_DECIMAL_MARK): string {
+  if (scale.fractional) return quantityText(qty, scale);
+  return keypad === ',' ? formatNumber(qty).replaceAll(',', '\u00A0') : formatNumber(qty);
+}
 
 /** "12 jar", "4.35 kg". */
 export const formatAmount = (qty: Quantity, measure: Scale & Pick<Measure, 'unit'>): string =>
@@ -32,34 +40,50 @@ export const formatAmount = (qty: Quantity, measure: Scale & Pick<Measure, 'unit
 export const formatChange = (qty: Quantity, scale: Scale): string =>
   `${qty > 0 ? '+' : qty < 0 ? '−' : ''}${formatQuantity(Math.abs(qty), scale)}`;
 
-const NOT_WHOLE = 'Whole numbers only; use a smaller unit such as g.';
-
 const invalid = (message: string) => new Refusal('invalid-quantity', message);
 
-/** A movement needs at least 1; a count or a safety stock may be 0. */
-export function checkQuantity(qty: number, least: 0 | 1 = 1): number | Refusal {
-  if (qty > MAX_QUANTITY) return invalid(`The quantity can be at most ${formatNumber(MAX_QUANTITY)}.`);
+const tooFine = (scale: Scale) =>
+  invalid(
+    scale.fractional
+      ? `The quantity can have at most ${DECIMALS} decimals.`
+      : 'Whole numbers only. For decimals, turn on “Sold by weight or volume” in the item.',
+  );
+
+/** A movement needs at least one step; a count or a safety stock may be 0. `scale` words the refusal. */
+export function checkQuantity(qty: number, least: 0 | 1 = 1, scale: Scale = WHOLE): Quantity | Refusal {
+  if (qty > MAX_QUANTITY) return invalid(`The quantity can be at most ${formatQuantity(MAX_QUANTITY, scale)}.`);
   if (qty < 0) return invalid('The quantity cannot be negative.');
-  if (!Number.isInteger(qty)) return invalid(NOT_WHOLE);
-  return qty < least ? invalid('The quantity must be at least 1.') : qty;
+  if (!Number.isInteger(qty)) return tooFine(scale);
+  return qty < least ? invalid(`The quantity must be at least ${formatQuantity(1, scale)}.`) : qty;
 }
 
-function readFraction(text: string, least: 0 | 1): Quantity | Refusal {
-  const [, whole, decimals = ''] = /^(?=.*\d)(-?\d*)(?:[.,](\d*?)0*)?$/.exec(text) ?? [];
-  if (whole === undefined) return invalid('Type the quantity in digits, such as 4.35.');
-  if (decimals.length > DECIMALS) return invalid(`The quantity can have at most ${DECIMALS} decimals.`);
-  return checkQuantity(Number(whole + decimals.padEnd(DECIMALS, '0')) || 0, least);
+/** A number in the item's unit, from a spreadsheet's cell for instance, as steps. It is never rounded. */
+export function stepsOf(amount: number, scale: Scale, least: 0 | 1 = 1): Quantity | Refusal {
+  const exact = amount * stepsPerUnit(scale);
+  // 4.35 × 1000 is 4349.999… in binary, so the nearest step is tested by going back.
+  const nearest = Math.round(exact);
+  if (inUnits(nearest, scale) === amount) return checkQuantity(nearest || 0, least, scale);
+  return exact < 0 || exact > MAX_QUANTITY ? checkQuantity(exact, least, scale) : tooFine(scale);
 }
 
-/** Reads a typed quantity; blank is null. "1,200" and "1.200" are refused, since either could be a fraction. */
-export function readQuantity(typed: string, scale: Scale, least: 0 | 1 = 1): Quantity | null | Refusal {
-  const text = typed.normalize('NFKC').trim().replace('−', '-');
+/** Reads a typed quantity; blank is null. It takes back whatever `formatQuantity` shows. */
+export function readQuantity(
+  typed: string,
+  scale: Scale,
+  least: 0 | 1 = 1,
+  keypad: DecimalMark = PHONE_DECIMAL_MARK,
+): Quantity | null | Refusal {
+  const text = plainNumber(typed);
   if (text === '') return null;
-  if (scale.fractional) return readFraction(text, least);
-  if (/^-?(\d+|\d{1,3}( \d{3})+)$/.test(text)) return checkQuantity(Number(text.replaceAll(' ', '')) || 0, least);
-  if (/^[1-9]\d{0,2}([.,]\d{3})+$/.test(text))
-    return invalid(`Whole numbers only, without separators: ${text.replace(/\D/g, '')}.`);
-  return invalid(/^-?[\d.,]+$/.test(text) ? NOT_WHOLE : 'Type the quantity in digits.');
+  const number = readDecimal(text, keypad, !scale.fractional);
+  if (number === null) return invalid(`Type the quantity in digits${scale.fractional ? `, such as 4${keypad}35` : ''}.`);
+  if ('asThousands' in number) {
+    return invalid(
+      scale.fractional ? twoWaysAdvice(text, number) : `Whole numbers only. For thousands, type ${number.asThousands}.`,
+    );
+  }
+  if (number.decimals.length > decimalsOf(scale)) return tooFine(scale);
+  return checkQuantity(Number(number.whole + number.decimals.padEnd(decimalsOf(scale), '0')) || 0, least, scale);
 }
 
 /** Boxes × units per box, plus loose units. Null until there are boxes or loose units. */
@@ -76,25 +100,27 @@ export function readBoxes(
   if (loose instanceof Refusal) return loose;
   if (boxes === null && loose === null) return null;
   if (boxes && perBox === null) return invalid('Say how many units a box holds.');
-  return checkQuantity((boxes ?? 0) * (perBox ?? 0) + (loose ?? 0), least);
+  return checkQuantity((boxes ?? 0) * (perBox ?? 0) + (loose ?? 0), least, scale);
 }
 
-export function checkUnitCost(cost: number): number | Refusal {
+/** A cost per g or ml has three more decimals, so that it can be any cost per kg or l. */
+export function checkUnitCost(cost: number, unit = ''): number | Refusal {
   if (!(cost >= 0 && cost <= MAX_UNIT_COST)) {
     return new Refusal('invalid-input', `The unit cost must be from 0 to ${formatNumber(MAX_UNIT_COST)}.`);
   }
-  return Number(cost.toFixed(MAX_COST_DECIMALS)) === cost
+  const decimals = MAX_COST_DECIMALS + placesBelowPriceUnit(unit);
+  return Number(cost.toFixed(decimals)) === cost
     ? cost
-    : new Refusal('invalid-input', `The unit cost can have at most ${MAX_COST_DECIMALS} decimals.`);
+    : new Refusal('invalid-input', `The unit cost can have at most ${decimals} decimals.`);
 }
 
-/** Reads a typed cost; blank is null. A decimal keypad offers a point or a comma, by region. */
-export function readUnitCost(typed: string): number | null | Refusal {
-  const text = typed.normalize('NFKC').trim();
+/** Reads a typed cost, with or without a currency sign; blank is null. */
+export function readUnitCost(typed: string, unit = '', keypad: DecimalMark = PHONE_DECIMAL_MARK): number | null | Refusal {
+  const text = plainNumber(typed);
   if (text === '') return null;
-  if (!/^(\d+[.,]?\d*|[.,]\d+)$/.test(text)) return new Refusal('invalid-input', 'Type the cost in digits, such as 4.10.');
-  if (/^[1-9]\d{0,2},\d{3}$/.test(text)) {
-    return new Refusal('invalid-input', `${text} can be read two ways. Type ${text.replace(',', '')} or ${text}0.`);
-  }
-  return checkUnitCost(Number(text.replace(',', '.')));
+  const amount = text.replace(CURRENCY, '');
+  const number = readDecimal(amount, keypad, false);
+  if (number === null) return new Refusal('invalid-input', `Type the cost in digits, such as 4${keypad}10.`);
+  if ('asThousands' in number) return new Refusal('invalid-input', twoWaysAdvice(amount, number));
+  return checkUnitCost(Number(`${number.whole}.${number.decimals}0`), unit);
 }

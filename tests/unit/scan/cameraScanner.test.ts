@@ -4,9 +4,10 @@ import { cameraScanner } from '@/services/scanner/cameraScanner';
 
 const Camera = vi.hoisted(() => ({ getCameraPermissionsAsync: vi.fn(), requestCameraPermissionsAsync: vi.fn() }));
 vi.mock('expo-camera', () => ({ Camera, CameraView: 'CameraView' }));
-vi.mock('react-native', () => ({ StyleSheet: {} }));
+const Platform = vi.hoisted(() => ({ OS: 'ios' }));
+vi.mock('react-native', () => ({ StyleSheet: {}, Platform }));
 
-const propsWith = (torch) => cameraScanner.Viewfinder({ torch, onReady() {}, onFault() {} }).props;
+const propsWith = (torch, zoomed = false) => cameraScanner.Viewfinder({ torch, zoomed, onReady() {}, onFault() {} }).props;
 
 test('each phone’s way of reporting a code gives its raw text', () => {
   const seen = [];
@@ -26,6 +27,17 @@ test('each phone’s way of reporting a code gives its raw text', () => {
 test('the torch changes without a new handler, which would restart the camera', () => {
   expect(propsWith(true)).toMatchObject({ enableTorch: true, onBarcodeScanned: propsWith(false).onBarcodeScanned });
   expect(propsWith(false).barcodeScannerSettings.barcodeTypes).toEqual(expect.arrayContaining(['ean13', 'upc_a', 'datamatrix']));
+});
+
+// The formulas are those of CameraSessionManager.swift and ExpoCameraView.kt, with the largest zooms of common cameras.
+test.each([
+  ['ios', (zoom) => 123 ** zoom, false],
+  ['android', (zoom) => Math.max(1, zoom * 8), true],
+])('on %s, Zoom about doubles the picture, and a second barcode is explained only where it is lost', (system, factor, lost) => {
+  Platform.OS = system;
+  expect(factor(propsWith(false).zoom)).toBe(1);
+  expect(factor(propsWith(false, true).zoom)).toBeCloseTo(2, 0);
+  expect(cameraScanner.readsOneAtATime).toBe(lost);
 });
 
 test.each([

@@ -15,16 +15,23 @@ const TYPES = ['ean13', 'ean8', 'upc_a', 'itf14', 'code128', 'datamatrix', 'qr',
 
 function read(type, text, today = TODAY) {
   const reading = readCode({ type, text }, today);
-  return reading instanceof Refusal ? reading.code : Object.values(reading);
+  return reading instanceof Refusal ? reading.code : [reading.kind, reading.gtin, reading.lotNo, reading.expiry];
 }
 
 describe('scenarios', () => testScenarios('gs1.json'));
+describe('packs', () => testScenarios('packs.json'));
 
 test.each([
   ['ean13', '9521234543213', GTIN],
   ['ean13', '036000291452', '00036000291452'], // iOS drops the leading 0
   ['upc_a', '036000291452', '00036000291452'],
   ['ean8', '96385074', '00000096385074'],
+  ['upc_e', '04252614', '00042100005264'],
+  ['upc_e', '0042100005264', '00042100005264'], // a browser expands it
+  ['upc_e', '01234531', '00012300000451'],
+  ['upc_e', '01234543', '00012340000053'],
+  ['upc_e', '01234565', '00012345000065'],
+  ['ean8', '01234565', '00000001234565'],
   ['itf14', '19521234543210', '19521234543210'],
   ['code128', '9521234543213', GTIN],
   ['typed', ' 9 521234 543213 ', GTIN],
@@ -37,6 +44,10 @@ test.each([
   ['typed', `(01) ${GTIN} (17) 270531 (10) A(1)`, GTIN, 'A(1)', '2027-05-31'],
   ['typed', '(10)B7', null, 'B7', null],
   ['typed', `01${GTIN}1727053110B7`, GTIN, 'B7', '2027-05-31'],
+  ['typed', `01${GTIN}10B717270531`, GTIN, 'B7', '2027-05-31'],
+  ['typed', `01 ${GTIN} 10 M77 15 270405 3103 004350`, GTIN, 'M77', '2027-04-05'],
+  ['typed', `01${GTIN}1727053110L17270101`, GTIN, 'L17270101', '2027-05-31'],
+  ['code128', `01${GTIN}10B717270531`, GTIN, 'B717270531', null],
   ['code128', '1727053110B7', null, 'B7', '2027-05-31'],
   ['code128', `10B7${GS}17270531`, null, 'B7', '2027-05-31'],
   ['code128', `]C101${GTIN}${GS}17270531${GS}10B7${GS}`, GTIN, 'B7', '2027-05-31'],
@@ -52,6 +63,7 @@ test.each([
   ['a web address', 'qr', 'https://example.com/offers', 'malformed'],
   ['a pallet number alone', 'code128', ']C100395212340000000175', 'malformed'],
   ['a lot glued to the next fields', 'code128', `01${GTIN}10ABCDEFGHIJ1727053111260101`, 'malformed'],
+  ['a typed count that runs into a lot', 'typed', `02${GTIN}37510123`, 'malformed'],
   ['two lots', 'typed', '(10)A(10)B', 'malformed'],
   ['an empty lot', 'typed', `(01)${GTIN}(10)`, 'malformed'],
   ['a broken escape', 'qr', `https://brand.example/01/${GTIN}/10/%E0`, 'malformed'],
@@ -61,6 +73,11 @@ test.each([
   ['a very long text', 'qr', `01${GTIN}91${'9'.repeat(1e6)}`, 'malformed'],
 ])('%s is refused', (_, type, text, code) => {
   expect(read(type, text)).toBe(code);
+});
+
+test('a symbol with only a lot is read in a form that is open on an item', () => {
+  expect(read('code128', '10B7')).toBe('malformed');
+  expect(readCode({ type: 'code128', text: '10B7' }, TODAY, true)).toMatchObject({ gtin: null, lotNo: 'B7' });
 });
 
 test('the century is the one from 49 years back to 50 ahead', () => {

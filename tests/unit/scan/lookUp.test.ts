@@ -1,10 +1,10 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import { shortLotCode } from '@/features/labels/lotCode';
 import { countedFrom, fillFrom, lotFrom, shipmentFrom } from '@/features/scan/inForms';
-import { barcodeLink } from '@/features/scan/linkBarcode';
 import { lookUp } from '@/features/scan/lookUp';
 import { correctLot } from '@/stock/commands/correctLot';
-import { archiveItem } from '@/stock/commands/items';
+import { archiveItem, linkBarcode } from '@/stock/commands/items';
 import { ship } from '@/stock/commands/ship';
 
 import { openShop, TODAY } from '../../support/shop';
@@ -51,6 +51,19 @@ describe('looking up', () => {
     await expect(fill(OIL)).rejects.toThrow('Olive oil is archived');
     const successor = await shop.stock({ name: 'New oil', ean13: OIL });
     expect((await scan(OIL)).item.id).toBe(successor);
+  });
+
+  test('the short code on a label finds its lot, and a slip in it finds none', async () => {
+    const [lot] = await shop.rows("SELECT id, uuid FROM lots WHERE lot_no = 'B7'");
+    expect((await scan(shortLotCode(lot).toLowerCase())).lot.lotNo).toBe('B7');
+    await expect(scan(shortLotCode({ ...lot, id: lot.id - 1 }))).rejects.toMatchObject({ code: 'not-found' });
+  });
+
+  test('eight typed digits are an EAN-8 where an item has that, and else a UPC-E', async () => {
+    const mints = await shop.stock({ name: 'Mints', ean13: '012345000065' });
+    expect((await scan('01234565')).item.id).toBe(mints);
+    const gum = await shop.stock({ name: 'Gum', ean13: '0000001234565' });
+    expect((await scan('01234565')).item.id).toBe(gum);
   });
 
   test("another ledger's label is not recognised", async () => {
@@ -113,14 +126,17 @@ describe('picking a lot', () => {
 test('a code fills only the parts of a receipt that it carries', async () => {
   expect(await fill('(17)270531(10)N1', oil)).toStrictEqual({ itemId: oil, lotNo: 'N1', expiry: '2027-05-31' });
   expect(await fill('(10)N1')).toStrictEqual({ lotNo: 'N1' });
-  expect(await fill(OIL)).toStrictEqual({ itemId: oil });
-  await expect(fill(OIL, oil)).rejects.toThrow('no lot or date');
+  expect(await fill(OIL)).toStrictEqual({ itemId: oil, qty: 1 });
+  await expect(fill('(3103)004350', oil)).rejects.toThrow('no lot, date or quantity');
   await expect(fill(`(01)${OIL}(10)N1`, salt)).rejects.toThrow('belongs to Olive oil');
 });
 
-test('linking a barcode uses a free place before replacing one', () => {
-  expect(barcodeLink(OIL)).toEqual({ field: 'ean13', value: OIL.slice(1) });
-  expect(barcodeLink(CASE_OF_OIL)).toEqual({ field: 'gtin14', value: CASE_OF_OIL });
-  expect(barcodeLink(OIL, { ean13: SALT.slice(1), gtin14: null })).toEqual({ field: 'gtin14', value: OIL });
-  expect(barcodeLink(OIL, { ean13: SALT.slice(1), gtin14: CASE_OF_OIL }).field).toBe('ean13');
+test('an item keeps every barcode that is linked to it, each with its size, and no other item can take one', async () => {
+  const tray = { name: 'tray', size: 6, gtin: '29521234543217' };
+  await linkBarcode(shop.ledger, oil, { name: '', size: 12, gtin: CASE_OF_OIL });
+  await linkBarcode(shop.ledger, oil, tray);
+  await linkBarcode(shop.ledger, oil, tray);
+  const fills = await Promise.all([OIL, CASE_OF_OIL, tray.gtin].map((code) => fill(code)));
+  expect(fills.map(({ qty }) => qty)).toEqual([1, 12, 6]);
+  await expect(linkBarcode(shop.ledger, salt, tray)).rejects.toThrow('Olive oil already has the barcode 29521234543217.');
 });

@@ -57,3 +57,17 @@ test('coming back to the same code holds it, and a stopped camera acts on nothin
   view.film(5, 'A');
   expect([view.acted, [...view.held]]).toEqual([['A'], ['A']]);
 });
+
+test('coming back to a label with two codes acts on neither', () => {
+  const view = camera();
+  const stop = view.start();
+  view.film(0.1, 'A');
+  view.free = false;
+  view.film(0.3, 'A', 'B');
+  stop();
+  view.film(60);
+  view.free = true;
+  view.start();
+  view.film(5, 'B', 'A');
+  expect([view.acted, [...view.held]]).toEqual([['A'], ['A']]);
+});

@@ -21,7 +21,8 @@ interface Props {
 
 /** For a lot that sits in two places: 7 on the shelf + 2 × 12 in the back. */
 export function AddToFigure({ line, onAdd, onClose }: Props) {
-  const [draft, setDraft] = useState(emptyBoxes(line.unitsPerBox));
+  const item = { ...WHOLE, packs: [], ...line };
+  const [draft, setDraft] = useState(emptyBoxes(item));
   const [added, addedFault] = valueOrFault(readBoxes(draft, WHOLE, 0));
   const [total, totalFault] = added === null ? [null, null] : valueOrFault(checkQuantity((line.counted ?? 0) + added, 0));
   const fault = addedFault ?? totalFault;
@@ -49,7 +50,7 @@ export function AddToFigure({ line, onAdd, onClose }: Props) {
         />
       }>
       <Txt variant="meta">{`${line.itemName} · ${lotCaption(line)}`}</Txt>
-      <BoxFields value={draft} onChange={setDraft} />
+      <BoxFields item={item} value={draft} onChange={setDraft} />
       {fault ? (
         <FieldError>{fault}</FieldError>
       ) : (

@@ -116,7 +116,7 @@ export function CountSheet({ progress, firstLotId }: { progress: CountProgress; 
             <ScanButton
               label="Scan a lot"
               resolve={countedFrom}
-              onResult={(lot) => ('id' in lot ? openAt(lot) : setFinding(lot))}
+              onResult={(lot) => void ('id' in lot ? openAt(lot) : setFinding(lot))}
             />
             <Button grow variant="secondary" label="Found lot" onPress={() => setFinding({ itemId: progress.scopeItemId })} />
             <Button grow label="Review" disabled={failure !== undefined} onPress={openReview} />

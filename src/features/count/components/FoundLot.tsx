@@ -54,7 +54,7 @@ export function FoundLot({ start, onCounted, onClose }: Props) {
   const [draft, setDraft] = useState(initial);
   const quantity = useRef<TextInput>(null);
   const change = (changes: Partial<typeof draft>) => setDraft((current) => ({ ...current, ...changes }));
-  const [qty, qtyError] = valueOrFault(readQuantityDraft(draft, 0));
+  const [qty, qtyError] = valueOrFault(item ? readQuantityDraft(draft, item, 0) : null);
   const { lotNo, expiry } = item?.lotTracking ? { lotNo: draft.lotNo, expiry: expiryOfDraft(draft.expiry) } : BLANK_LOT;
 
   const matches = useLotMatches(itemId ?? 0, lotNo, expiry);
@@ -104,15 +104,7 @@ export function FoundLot({ start, onCounted, onClose }: Props) {
               onDone={() => quantity.current?.focus()}
             />
           )}
-          <QuantityField
-            autoFocus={!startsAtLot}
-            ref={quantity}
-            item={item}
-            value={draft}
-            onChange={change}
-            total={qty}
-            error={qtyError}
-          />
+          <QuantityField autoFocus={!startsAtLot} ref={quantity} item={item} value={draft} onChange={change} error={qtyError} />
           <SimilarLots lots={matches?.near} onUse={change} />
         </>
       )}

@@ -13,6 +13,7 @@ import { goBack } from '@/shared/utils/navigation';
 import { formatNumber } from '@/shared/utils/numbers';
 import { archiveItem } from '@/stock/commands/items';
 import { Refusal } from '@/stock/refusal';
+import { isRetail } from '@/stock/rules/gtin';
 import { BLANK_LOT } from '@/stock/rules/lotIdentity';
 import type { Item } from '@/stock/types';
 
@@ -23,9 +24,9 @@ import { formOfItem, readItemForm, type ItemErrors, type TypedField } from '../v
 export function useItemEditor(item: Item | null) {
   const ledger = useLedger();
   // A scanned code brings its barcode for this form, and its lot and date for the receipt that follows.
-  const { ean13, gtin14, lotNo, expiry, source, memo } = useParams<'ean13' | 'gtin14' | 'lotNo' | 'expiry' | 'source' | 'memo'>();
+  const { gtin, lotNo, expiry, source, memo } = useParams<'gtin' | 'lotNo' | 'expiry' | 'source' | 'memo'>();
   const [initial] = useState(() => ({
-    typed: formOfItem(item ?? { ean13, gtin14 }),
+    typed: formOfItem(item ?? (gtin && isRetail(gtin) ? { ean13: gtin.slice(1) } : { gtin14: gtin })),
     lotTracking: item?.lotTracking ?? true,
     photo: { stored: item?.photo ?? null, pendingUri: null } as PhotoDraft,
   }));
@@ -66,7 +67,13 @@ export function useItemEditor(item: Item | null) {
     const itemId = await saveItem(
       ledger,
       item,
-      { ...reading.details, fractional: false, lotTracking: draft.lotTracking },
+      {
+        ...reading.details,
+        fractional: false,
+        packs: item?.packs ?? [],
+        category: item?.category ?? null,
+        lotTracking: draft.lotTracking,
+      },
       draft.photo,
     ).catch(markField);
     release();

@@ -7,7 +7,7 @@ import { lotTitle } from '@/stock/rules/lotIdentity';
 
 import type { LabelLot } from '../data/labels.repository';
 import { expiryLine } from '../labelPages';
-import { lotCode } from '../lotCode';
+import { lotCode, shortLotCode } from '../lotCode';
 
 const QR_SIDE = 104;
 /** White around the code, without which it would not scan from a dark screen. */
@@ -25,6 +25,7 @@ export function LabelPreview({ lot }: { lot: LabelLot }) {
           <Txt variant="heading">{lot.itemName}</Txt>
           <Txt variant="label">{lotTitle(lot)}</Txt>
           <Txt variant="heading">{expiryLine(lot)}</Txt>
+          <Txt variant="meta">{shortLotCode(lot)}</Txt>
         </Column>
       </Line>
     </Card>

@@ -1,65 +1,87 @@
-import type { Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import type { TextInput } from 'react-native';
 
 import { Chip } from '@/shared/components/Chip';
 import { Field, FieldError } from '@/shared/components/Field';
 import { Cluster, Column } from '@/shared/components/layout';
 import { Txt } from '@/shared/components/Txt';
-import { formatNumber } from '@/shared/utils/numbers';
-import { readBoxes, readQuantity, WHOLE } from '@/stock/rules/quantity';
-import type { Item } from '@/stock/types';
+import { valueOrFault } from '@/stock/refusal';
+import { readPackSum, type PackSizes } from '@/stock/rules/packs';
+import { formatAmount, formatQuantity, quantityText, readBoxes } from '@/stock/rules/quantity';
 
-import { BoxFields, emptyBoxes, type BoxDraft } from './BoxFields';
+import { BoxFields, emptyBoxes, keypadFor, type BoxDraft } from './BoxFields';
 
 export interface QuantityDraft {
+  /** A number, or a sum such as "2 cases + 3". */
   qty: string;
   /** Set while the quantity is worked out from boxes. */
   boxes: BoxDraft | null;
 }
 
-export function readQuantityDraft({ qty, boxes }: QuantityDraft, least: 0 | 1 = 1) {
-  return boxes ? readBoxes(boxes, WHOLE, least) : readQuantity(qty, WHOLE, least);
+export function readQuantityDraft({ qty, boxes }: QuantityDraft, item: PackSizes, least: 0 | 1 = 1) {
+  return boxes ? readBoxes(boxes, item, least) : readPackSum(qty, item, least);
 }
 
 interface Props {
-  item: Pick<Item, 'unit' | 'unitsPerBox'>;
+  item: PackSizes;
   value: QuantityDraft;
   onChange(changes: Partial<QuantityDraft>): void;
-  /** What the draft comes to. */
-  total: number | null;
   error: string | null;
+  label?: string;
+  hint?: string;
+  /** In place of the unit. */
+  suffix?: string;
+  /** After the Boxes button. */
+  accessory?: ReactNode;
   autoFocus?: boolean;
+  onSubmitEditing?(): void;
   ref?: Ref<TextInput>;
 }
 
-/** A quantity: typed, or worked out as boxes × units per box. */
-export function QuantityField({ item, value, onChange, total, error, autoFocus, ref }: Props) {
+/** A quantity in the item's measure: typed, or worked out from its packs. Changing between the two keeps the figure. */
+export function QuantityField({ item, value, onChange, error, label = 'Quantity', hint, suffix, accessory, ...input }: Props) {
+  const [total] = valueOrFault(readQuantityDraft(value, item, 0));
+  const totalText = total === null ? null : quantityText(total, item);
   if (value.boxes) {
+    const { loose } = value.boxes;
     return (
       <Column gap="sm">
-        <BoxFields value={value.boxes} onChange={(boxes) => onChange({ boxes })} />
-        {error ? <FieldError>{error}</FieldError> : null}
+        <BoxFields item={item} value={value.boxes} onChange={(boxes) => onChange({ boxes })} />
+        {error ? <FieldError>{error}</FieldError> : hint ? <Txt variant="meta">{hint}</Txt> : null}
         <Cluster spread>
-          <Txt variant="figure">{`= ${formatNumber(total ?? 0)} ${item.unit}`}</Txt>
-          <Chip icon="numeric" label="Type the total" onPress={() => onChange({ boxes: null, qty: String(total ?? '') })} />
+          <Txt variant="figure">{`= ${formatAmount(total ?? 0, item)}`}</Txt>
+          <Chip icon="numeric" label="Type the total" onPress={() => onChange({ boxes: null, qty: totalText ?? loose })} />
+          {accessory}
         </Cluster>
       </Column>
     );
   }
+  // A sum, or a mark before three digits, is read back, so that no figure is taken another way than it was meant.
+  const readBack = total !== null && /[^\d., ]|[.,]\d{3}/.test(value.qty) && value.qty.trim() !== formatQuantity(total, item);
   return (
     <Field
       large
-      ref={ref}
-      label="Quantity"
-      inputMode="numeric"
+      {...input}
+      label={label}
+      inputMode={keypadFor(item)}
       enterKeyHint="done"
       selectTextOnFocus
-      autoFocus={autoFocus}
-      suffix={item.unit}
+      suffix={suffix ?? item.unit}
       value={value.qty}
       error={error}
+      hint={readBack ? `= ${formatAmount(total, item)}` : hint}
       onChangeText={(qty) => onChange({ qty })}
-      accessory={<Chip icon="package-variant" label="Boxes" onPress={() => onChange({ boxes: emptyBoxes(item.unitsPerBox) })} />}
+      accessory={
+        <>
+          {' '}
+          <Chip
+            icon="package-variant"
+            label="Boxes"
+            onPress={() => onChange({ boxes: { ...emptyBoxes(item), loose: totalText ?? value.qty } })}
+          />
+          {accessory}
+        </>
+      }
     />
   );
 }

@@ -64,7 +64,6 @@ export function ReceiptForm(options: ReceiptOptions) {
           item={item}
           value={draft}
           onChange={change}
-          total={reading.qty}
           error={reading.qtyError}
           autoFocus={!startsAtLot}
         />

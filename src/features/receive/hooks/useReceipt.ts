@@ -34,7 +34,7 @@ export function useReceipt({ item, initial, scanned, onAnotherLot }: ReceiptOpti
   const [scans, setScans] = useState(0);
   const fromScan = scanned || scans > 0;
   const release = useLeaveGuard(JSON.stringify(draft) !== JSON.stringify(initial));
-  const reading = readReceiptDraft(draft);
+  const reading = readReceiptDraft(draft, item);
   const { expiry, qty, unitCost } = reading;
   const { lotNo, memo } = draft;
   const matches = useLotMatches(item.id, lotNo, expiry);

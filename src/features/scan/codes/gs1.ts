@@ -2,17 +2,18 @@ import { calendarDay, lastDayOfMonth, type Day } from '@/shared/utils/day';
 import { Refusal } from '@/stock/refusal';
 import { checkExpiry } from '@/stock/rules/expiry';
 import { readGtin } from '@/stock/rules/gtin';
+import type { CodeContents } from '@/stock/rules/packs';
 
 import { checkField, malformed, type Gs1Field } from './gs1Fields';
 
 /** What a code says about goods. Null is a part that it does not carry. */
-export interface GoodsCode {
+export interface GoodsCode extends CodeContents {
   gtin: string | null;
   lotNo: string | null;
   expiry: Day | null;
 }
 
-const USED = ['01', '02', '10', '15', '17'];
+const USED = /^(0[12]|1[057]|3[07]|3[12]0[0-5])$/;
 const LOT_NUMBER = /^[A-Za-z0-9!"%&'()*+,\-./:;<=>?_]{1,20}$/;
 const YEARS_BACK = 49;
 
@@ -28,14 +29,21 @@ function readDate(digits: string, today: Day): Day | Refusal {
     : day;
 }
 
-/** Takes the GTIN, lot and expiry from a code's fields, and steps over the rest. */
+/** The last digit of (310n) and (320n) is the number of decimals. */
+function weightsIn(values: Map<string, string>): CodeContents['weights'] {
+  return [...values]
+    .filter(([ai]) => ai.length === 4)
+    .map(([ai, digits]) => ({ unit: ai.startsWith('310') ? 'kg' : 'lb', amount: Number(`${digits}e-${ai.slice(-1)}`) }));
+}
+
+/** Takes the GTIN, lot, expiry, count and net weight from a code's fields, and steps over the rest. */
 export function readGs1(fields: readonly Gs1Field[], today: Day): GoodsCode | Refusal {
   const values = new Map<string, string>();
   for (const field of fields) {
     const [ai, value] = field;
     const fault = checkField(field);
     if (fault) return fault;
-    if (!USED.includes(ai)) continue;
+    if (!USED.test(ai)) continue;
     if ((values.get(ai) ?? value) !== value) return malformed(`This code has two different values for (${ai}).`);
     values.set(ai, value);
   }
@@ -52,5 +60,8 @@ export function readGs1(fields: readonly Gs1Field[], today: Day): GoodsCode | Re
   if (lotNo !== null && !LOT_NUMBER.test(lotNo)) {
     return malformed('A GS1 lot number has up to 20 letters, digits or signs. This one does not fit.');
   }
-  return { gtin, lotNo, expiry };
+  // (37) counts what (02) names. Beside (01) it tells what is inside that one pack, whose size the item already knows.
+  const count = (values.has('01') && values.has('02') ? undefined : values.get('37')) ?? values.get('30');
+  if (count !== undefined && !/^\d{1,8}$/.test(count)) return malformed('The count in this code should have up to 8 digits.');
+  return { gtin, lotNo, expiry, count: count === undefined ? null : Number(count), weights: weightsIn(values) };
 }

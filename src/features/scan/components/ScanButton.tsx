@@ -1,39 +1,44 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
-import { Platform } from 'react-native';
 
-import type { Sql } from '@/database/connection';
-import { useToday } from '@/providers/CalendarProvider';
-import { useLedger } from '@/providers/LedgerProvider';
-import type { ScannedCode } from '@/services/scanner/types';
 import { IconButton } from '@/shared/components/Button';
+import { attempt } from '@/shared/components/dialog';
 import { Sheet } from '@/shared/components/Sheet';
 
-import { lookUp, type Match } from '../lookUp';
-import { ScanPanel } from './ScanPanel';
-
-const SHEET_CLOSING_MS = 150;
+import type { NewItemDestination } from '../destinations';
+import type { ScanReply } from '../hooks/useCodes';
+import { useLookUp, type Resolver } from '../hooks/useLookUp';
+import type { Match } from '../lookUp';
+import { afterSheetCloses, LinkingScanPanel } from './LinkingScanPanel';
 
 interface Props<Result> {
   label: string;
-  /** What the form needs from a code. A refusal is shown in the sheet, which stays open for another try. */
-  resolve(sql: Sql, match: Match): Promise<Result>;
-  onResult(result: Result): void;
+  /** The item that the form is open on. */
+  itemId?: number;
+  /** The sheet stays open for code after code, and shows what `onResult` replies to each. */
+  repeat?: boolean;
+  /** A refusal is shown in the sheet, which stays open for another try. */
+  resolve: Resolver<Result>;
+  onResult(result: Result): Promise<ScanReply | void> | ScanReply | void;
+  onNewItem?(destination: NewItemDestination): void;
 }
 
-/** A round button that scans one code for the form that it is in. It only reads the ledger. */
-export function ScanButton<Result>({ label, resolve, onResult }: Props<Result>) {
-  const { database } = useLedger();
-  const today = useToday();
+/** A round button that scans for the form that it is in. */
+export function ScanButton<Result>({ label, itemId, repeat, resolve, onResult, onNewItem }: Props<Result>) {
+  const { resolveWith } = useLookUp();
   const focused = useIsFocused();
   const [open, setOpen] = useState(false);
 
-  async function take(code: ScannedCode) {
-    const result = await database.read(async (sql) => resolve(sql, await lookUp(sql, code, today)));
+  async function take(match: Match) {
+    const result = await resolveWith(resolve, match);
+    if (repeat) return onResult(result);
     setOpen(false);
-    // The result may open another sheet, which iOS will not present while this one is still going.
-    if (Platform.OS === 'ios') setTimeout(() => onResult(result), SHEET_CLOSING_MS);
-    else onResult(result);
+    afterSheetCloses(() => attempt('The code could not be used', async () => onResult(result)));
+  }
+
+  function openNewItem(destination: NewItemDestination) {
+    setOpen(false);
+    onNewItem?.(destination);
   }
 
   return (
@@ -41,7 +46,7 @@ export function ScanButton<Result>({ label, resolve, onResult }: Props<Result>) 
       <IconButton icon="barcode-scan" label={label} onPress={() => setOpen(true)} />
       {open && focused && (
         <Sheet list title={label} onClose={() => setOpen(false)}>
-          <ScanPanel active onCode={take} />
+          <LinkingScanPanel itemId={itemId} onMatch={take} onNewItem={onNewItem && openNewItem} />
         </Sheet>
       )}
     </>

@@ -3,5 +3,7 @@ import { ScanButton } from './ScanButton';
 
 /** Fills an item's Receive form with a code's lot and date. */
 export function ScanFillButton({ itemId, onFill }: { itemId: number; onFill(fill: ScannedFill): void }) {
-  return <ScanButton label="Scan a code" resolve={(sql, match) => fillFrom(sql, match, itemId)} onResult={onFill} />;
+  return (
+    <ScanButton label="Scan a code" itemId={itemId} resolve={(sql, match) => fillFrom(sql, match, itemId)} onResult={onFill} />
+  );
 }

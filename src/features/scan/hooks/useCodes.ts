@@ -62,5 +62,5 @@ export function useCodes(scanner: Scanner | null, paused: boolean, action: CodeA
     setHeld(null);
   }
 
-  return { reply, held, submit, forget, onCameraReady: watcher.holdLatest };
+  return { reply, held, submit, forget, onCameraReady: watcher.holdAllInSight };
 }

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { Platform } from 'react-native';
+
+import type { ScannedCode } from '@/services/scanner/types';
+
+import type { NewItemDestination } from '../destinations';
+import type { ScanReply } from '../hooks/useCodes';
+import { useLookUp } from '../hooks/useLookUp';
+import { isUnclaimed, type Match, type UnclaimedMatch } from '../lookUp';
+import { ScanPanel } from './ScanPanel';
+import { UnknownBarcodeSheet } from './UnknownBarcodeSheet';
+
+const SHEET_CLOSING_MS = 150;
+
+/** iOS will not present or dismiss a sheet while another is still closing. */
+export function afterSheetCloses(work: () => void): void {
+  if (Platform.OS === 'ios') setTimeout(work, SHEET_CLOSING_MS);
+  else work();
+}
+
+interface Props {
+  active?: boolean;
+  paused?: boolean;
+  /** The item that the form is open on. An unknown barcode is offered to it first. */
+  itemId?: number;
+  /** Gets only codes whose barcode, if they have one, is an active item's. What it throws is shown, and scanning goes on. */
+  onMatch(match: Match): Promise<ScanReply | void>;
+  /** Offers "New item" for an unknown barcode, and is to open the form at this address. */
+  onNewItem?(destination: NewItemDestination): void;
+  /** Sees each code first. Where it gives something, the code is not looked up. */
+  intercept?(code: ScannedCode): ScanReply | 'done' | null;
+}
+
+/** A `ScanPanel` that looks codes up. For a barcode that no item has, it lets the owner link it, and then goes on with it. */
+export function LinkingScanPanel({ active = true, paused = false, itemId, onMatch, onNewItem, intercept }: Props) {
+  const { find } = useLookUp(itemId !== undefined);
+  const [unknown, setUnknown] = useState<{ match: UnclaimedMatch; settle(linked: boolean): void } | null>(null);
+
+  async function act(code: ScannedCode): Promise<ScanReply | void> {
+    const reply = intercept?.(code);
+    if (reply) return reply === 'done' ? undefined : reply;
+    const match = await find(code);
+    if (!isUnclaimed(match)) return onMatch(match);
+    const linked = await new Promise<boolean>((settle) => setUnknown({ match, settle }));
+    if (linked) return onMatch(await find(code));
+  }
+
+  function close(linked: boolean) {
+    setUnknown(null);
+    afterSheetCloses(() => unknown?.settle(linked));
+  }
+
+  function openNewItem(destination: NewItemDestination) {
+    close(false);
+    afterSheetCloses(() => onNewItem?.(destination));
+  }
+
+  return (
+    <>
+      <ScanPanel active={active} paused={paused} onCode={act} />
+      {unknown && active && (
+        <UnknownBarcodeSheet
+          match={unknown.match}
+          openItemId={itemId}
+          onLinked={() => close(true)}
+          onNewItem={onNewItem && openNewItem}
+          onClose={() => close(false)}
+        />
+      )}
+    </>
+  );
+}
