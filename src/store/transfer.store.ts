@@ -2,10 +2,10 @@ import { create } from 'zustand';
 
 /** One QR code of the PC tool, or its file. Only the row reader looks inside a row. */
 export interface TransferPart {
-  v: 1;
+  v: 1 | 2;
   /** The same in all parts of one transfer. Other makers of this payload may leave it out. */
   id?: string;
-  kind: 'items' | 'receipts';
+  kind: 'items' | 'receipts' | 'sales';
   /** Counts from 1. */
   part: number;
   parts: number;

@@ -4,3 +4,10 @@ export async function chooseList(page, content, { name = 'delivery.csv', button 
   await page.getByRole('button', { name: button }).click();
   await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
 }
+
+/** Hands the app a list with headings that it has not seen, and confirms the columns step. */
+export async function chooseNewList(app, page, content, { kind = undefined, ...file } = {}) {
+  await chooseList(page, content, file);
+  if (kind) await app.choose(kind);
+  await app.tap('Continue');
+}

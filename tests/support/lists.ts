@@ -1,15 +1,17 @@
 import { CFB, utils, write } from 'xlsx';
 
-import { readTable } from '@/features/import/reader/file';
+import { suggestLayout } from '@/features/import/columns/suggest';
+import { changedLayout, readSource } from '@/features/import/listFor';
 import { readList } from '@/features/import/reader/list';
 import { fakeFile } from '@/services/files/fake';
 import { importList } from '@/stock/commands/importList';
 
 import { TODAY } from './shop';
 
-/** A file's list, or the question that it leaves open. */
-export async function listOf(content, answers = {}) {
-  return readList(await readTable(fakeFile('list', content)), { today: TODAY, answers });
+/** A file's list as the app suggests it, or the question that it leaves open. `kind` and `columns` are the owner's changes. */
+export async function listOf(content, { kind = undefined, columns = undefined, ...answers } = {}) {
+  const source = await readSource(fakeFile('list', content));
+  return readList(source, changedLayout(source, suggestLayout(source, []).layout, { kind, columns }), { today: TODAY, answers });
 }
 
 /** Each row's values, or its error. */

@@ -1,10 +1,10 @@
 import { writeFileSync } from 'node:fs';
 
 import { runCommand } from '../command';
-import { companionPage } from '../companion/build';
 import { exportBundles } from '../run';
+import { pcToolPage } from './pcTool';
 
 runCommand(async () => {
   exportBundles(['--platform', 'web', '--output-dir', 'dist']);
-  writeFileSync('dist/pc-tool.html', await companionPage());
+  writeFileSync('dist/pc-tool.html', await pcToolPage());
 });

@@ -9,6 +9,7 @@ import { useParams } from '@/shared/hooks/useParams';
 import { useTransferStore } from '@/store/transfer.store';
 
 import { ColumnGuide } from './components/ColumnGuide';
+import { ColumnsForm } from './components/ColumnsForm';
 import { ImportFrame, ImportProgress } from './components/ImportFrame';
 import { ImportReview } from './components/ImportReview';
 import { useImportFile } from './hooks/useImportFile';
@@ -30,7 +31,7 @@ export function ImportScreen() {
     case 'choose':
       return (
         <ImportFrame
-          subtitle="Items or receipts from a spreadsheet"
+          subtitle="Sales, deliveries or items from a file"
           footer={<Button label="Choose file" icon="folder-open-outline" onPress={chooseFile} />}>
           {state.refusal ? <Callout tone="danger" message={state.refusal} detail="Nothing was imported." /> : null}
           <ColumnGuide />
@@ -38,10 +39,13 @@ export function ImportScreen() {
       );
     case 'read':
       return <ImportProgress label="Reading the list" share={state.share} note="Nothing is saved until you apply it." />;
+    case 'columns':
+      return <ColumnsForm {...state} />;
     case 'ask':
       return (
         <ImportFrame
           subtitle={state.title}
+          onBack={state.back}
           footer={state.question.options.map(({ value, label }) => (
             <Button key={value} label={label} variant="secondary" onPress={() => state.answer(value)} />
           ))}>

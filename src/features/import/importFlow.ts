@@ -5,67 +5,105 @@ import type { SqlLedger } from '@/database/repository';
 import { FORMAT } from '@/features/backup/file/format';
 import { checkBackup } from '@/features/backup/restoreFlow';
 import type { PickedFile } from '@/services/files/types';
-import { localDay } from '@/shared/utils/day';
 import { messageOf } from '@/shared/utils/errors';
-import { letScreenDraw, showingProgress } from '@/shared/utils/progress';
+import { letScreenDraw, showingProgress, type OnProgress } from '@/shared/utils/progress';
 import type { ImportSource } from '@/stock/import/types';
 import type { Transfer } from '@/store/transfer.store';
 
+import type { Layout } from './columns/layout';
+import type { Suggestion } from './columns/suggest';
 import type { ReadList } from './reader/list';
-import { Question, type Answers, type Table } from './reader/types';
+import { Question, type Source } from './reader/types';
 
 export interface OpenList {
-  /** Made once per opened list, so that it is applied once. */
+  /** Made once per reading of a list, so that it is applied once. */
   key: string;
   /** The file's name, or where else the list came from. */
   title: string;
   source: ImportSource;
   list: ReadList;
-  /** Set where the user has answered a question: puts the questions again. */
-  askAgain?(): void;
+  /** Opens the columns step, after which any questions are put again. */
+  askAgain(): void;
+}
+
+export interface ColumnsStep {
+  step: 'columns';
+  title: string;
+  found: Source;
+  layout: Layout;
+  /** Why the list could not be read in the way that was last confirmed. */
+  refusal?: string;
+  /** What the app suggests where another row is the header. */
+  layoutUnder(headerAt: number): Layout;
+  confirm(layout: Layout): void;
+  /** Set where the step was opened from the preview. */
+  back?(): void;
 }
 
 type ImportStep =
   | { step: 'choose'; refusal?: string }
   | { step: 'read'; share: number }
-  | { step: 'ask'; title: string; question: Question; answer(value: string): void }
+  | ColumnsStep
+  | { step: 'ask'; title: string; question: Question; answer(value: string): void; back(): void }
   | { step: 'review'; open: OpenList };
 
 /** The one list that is being imported. Reading starts before its screen opens. */
 export const useImportStep = create<{ current: ImportStep }>(() => ({ current: { step: 'choose' } }));
 
-type Show = (step: ImportStep) => void;
+let running = new AbortController();
 
-let latest = 0;
-
-/** Gives the way to show the steps of new work. Whatever older work still shows is dropped. */
-function begin(first: ImportStep): Show {
-  const own = ++latest;
-  const show: Show = (current) => own === latest && useImportStep.setState({ current });
-  show(first);
-  return show;
+/** Shows a step, and stops whatever work was under way. */
+function show(current: ImportStep): void {
+  running.abort();
+  useImportStep.setState({ current });
 }
 
-export function dropImport(): void {
-  begin({ step: 'choose' });
+const choose = (refusal?: string): ImportStep => ({ step: 'choose', refusal });
+
+export const dropImport = (): void => show(choose());
+
+/** Shows the work's progress, then the step that it leads to. */
+function start(work: (onProgress: OnProgress) => Promise<ImportStep | void>, refused = choose): void {
+  show({ step: 'read', share: 0 });
+  const { signal } = (running = new AbortController());
+  work(showingProgress((share) => useImportStep.setState({ current: { step: 'read', share } }), signal))
+    .catch((error: unknown) => refused(messageOf(error)))
+    .then((next) => next && !signal.aborted && show(next));
 }
 
-function start(work: (show: Show) => Promise<void>): void {
-  const show = begin({ step: 'read', share: 0 });
-  work(show).catch((error: unknown) => show({ step: 'choose', refusal: messageOf(error) }));
-}
+const loadReader = () => import('./listFor');
 
-async function settle(ledger: SqlLedger, show: Show, origin: Pick<OpenList, 'title' | 'source'>, table: Table, answers: Answers) {
-  const { readList } = await import('./reader/lazyReader');
-  const onProgress = showingProgress((share) => show({ step: 'read', share }));
-  const list = await readList(table, { today: localDay(ledger.clock.now()), answers, onProgress });
-  const readWith = (given: Answers) => start((next) => settle(ledger, next, origin, table, given));
-  if (list instanceof Question) {
-    show({ step: 'ask', title: origin.title, question: list, answer: (value) => readWith({ ...answers, [list.id]: value }) });
-  } else {
-    const askAgain = Object.keys(answers).length > 0 ? () => readWith({}) : undefined;
-    show({ step: 'review', open: { ...origin, key: ledger.newId(), list, askAgain } });
+/** Takes a list that has been found through its columns step and its questions, to the preview. */
+async function firstStep(ledger: SqlLedger, origin: Pick<OpenList, 'title' | 'source'>, found: Source, onProgress: OnProgress) {
+  const { layoutUnder, readConfirmed, suggestionFor } = await loadReader();
+  const { title } = origin;
+
+  function columnsStep(layout: Layout, more?: Pick<ColumnsStep, 'refusal' | 'back'>): ColumnsStep {
+    const confirm = (chosen: Layout) => read({ layout: chosen, answers: {}, settled: false });
+    return { step: 'columns', title, found, layout, layoutUnder: (at) => layoutUnder(found, at), confirm, ...more };
   }
+
+  function read(reading: Suggestion): void {
+    start(
+      (progress) => stepAfter(reading, progress),
+      (refusal) => columnsStep(reading.layout, { refusal }),
+    );
+  }
+
+  async function stepAfter(reading: Suggestion, progress: OnProgress): Promise<ImportStep> {
+    const { layout, answers } = reading;
+    const list = await readConfirmed(ledger, found, reading, progress);
+    if (list instanceof Question) {
+      const answer = (value: string) => read({ layout, answers: { ...answers, [list.id]: value }, settled: false });
+      return { step: 'ask', title, question: list, answer, back: () => show(columnsStep(layout)) };
+    }
+    const askAgain = () => show(columnsStep(layout, { back: () => show(review) }));
+    const review: ImportStep = { step: 'review', open: { ...origin, key: ledger.newId(), list, askAgain } };
+    return review;
+  }
+
+  const suggestion = await suggestionFor(ledger, found);
+  return suggestion.settled ? stepAfter(suggestion, onProgress) : columnsStep(suggestion.layout);
 }
 
 async function isBackup(file: PickedFile): Promise<boolean> {
@@ -76,23 +114,22 @@ async function isBackup(file: PickedFile): Promise<boolean> {
 
 /** A backup is handed on to Restore: a file from another app may come without its name. */
 export function openFile(ledger: SqlLedger, getFile: () => Promise<PickedFile>): void {
-  start(async (show) => {
+  start(async (onProgress) => {
     const file = await getFile();
     if (await isBackup(file)) {
       checkBackup(ledger.database, async () => file);
       return router.replace('/restore');
     }
-    const { readTable } = await import('./reader/lazyReader');
+    const { readSource } = await loadReader();
     await letScreenDraw();
-    const table = await readTable(file);
-    await settle(ledger, show, { title: file.name ?? 'From another app', source: 'FILE' }, table, {});
+    return firstStep(ledger, { title: file.name ?? 'From another app', source: 'FILE' }, await readSource(file), onProgress);
   });
 }
 
 export function openTransfer(ledger: SqlLedger, transfer: Transfer | null): void {
-  start(async (show) => {
+  start(async (onProgress) => {
     if (!transfer) throw new Error('The scanned list is no longer here. Scan its codes again.');
-    const { readTransfer } = await import('./reader/lazyReader');
-    await settle(ledger, show, { title: 'From the PC tool', source: 'QR' }, readTransfer(transfer), {});
+    const { readTransfer } = await loadReader();
+    return firstStep(ledger, { title: 'From the PC tool', source: 'QR' }, readTransfer(transfer), onProgress);
   });
 }

@@ -1,5 +1,6 @@
+import { unzipSync, zipSync } from 'fflate';
 import { afterEach, expect, test, vi } from 'vitest';
-import { utils } from 'xlsx';
+import { read, utils, write } from 'xlsx';
 
 import { listOf, rowsOf, withSheetXml, workbook } from '../../support/lists';
 
@@ -51,7 +52,9 @@ test.each([
   ['lotNo', number(100000, '0.00E+00'), /digits are lost/],
   ['lotNo', 1.23456789012345e17, /digits are lost/],
   ['lotNo', number(46450, 'd-mmm'), /made this the date 4-Mar/],
-  ['qty', number(1.5, '0'), /Whole numbers/],
+  ['qty', number(1.5, '0'), 1.5],
+  ['sku', '1E+05', '1E+05'],
+  ['lotNo', '1.00E+05', '1.00E+05'],
   ['qty', number(46450, 'd-mmm'), /is a date/],
   ['sku', { t: 'e', v: 0x17 }, /shows #REF!/],
 ])('%s stored as %j gives %s', async (field, cell, expected) => {
@@ -85,6 +88,40 @@ test('a merged cell speaks for each of its rows, but a merged quantity is booked
   ];
   const bytes = workbook({ A: rows }, (book) => (book.Sheets.A['!merges'] = ['A2:A4', 'B2:B4', 'D3:D4'].map(utils.decode_range)));
   expect(await rowsOf(bytes)).toMatchObject([{ qty: 4 }, { name: 'Miso', lotNo: 'L1', qty: 5 }, 'The quantity is missing.']);
+});
+
+test('hidden rows are left out, and the list says so', async () => {
+  const bytes = workbook(
+    { A: dated('2027-01-01', '2027-02-02', '2027-03-03') },
+    (book) => (book.Sheets.A['!rows'] = [{}, {}, { hidden: true }]),
+  );
+  expect(await listOf(bytes)).toMatchObject({ rows: [{ line: 2 }, { line: 4 }], notes: ['1 hidden row left out.'] });
+});
+
+test.each(['xls', 'xlsb', 'ods'])('an %s workbook reads as an xlsx does', async (bookType) => {
+  const bytes = workbook({ A: dated('none', '2027-05-31') });
+  expect(await expiriesOf(write(read(bytes), { type: 'buffer', bookType }))).toEqual([null, '2027-05-31']);
+});
+
+test('an empty shared string does not shift those after it', async () => {
+  const parts = unzipSync(
+    write(
+      read(
+        workbook({
+          A: [
+            ['name', 'sku'],
+            ['Miso', 'gone'],
+            ['Oil', 'O1'],
+          ],
+        }),
+      ),
+      { type: 'buffer', bookSST: true },
+    ),
+  );
+  parts['xl/sharedStrings.xml'] = Buffer.from(
+    Buffer.from(parts['xl/sharedStrings.xml']).toString().replace('<si><t>gone</t></si>', '<si/>'),
+  );
+  expect(await rowsOf(zipSync(parts))).toEqual([{ name: 'Miso' }, { name: 'Oil', sku: 'O1' }]);
 });
 
 test.each(['A1:XFD1048576', 'A1:A1'])('a declared range of %s is not trusted', async (range) => {

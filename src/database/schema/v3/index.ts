@@ -3,6 +3,7 @@ import type { MigrationStep } from '@/database/migrations';
 import { DRAFTS } from './drafts';
 import { ITEM_MEASURES } from './items';
 import { LOT_COUNTS } from './lotCounts';
+import { LIST_LAYOUTS } from './listLayouts';
 import { PREFERENCES } from './preferences';
 import { RECORD_STEPS } from './records';
 import { cleanStoredText } from './storedText';
@@ -19,4 +20,5 @@ export const VERSION_3: readonly MigrationStep[] = [
   DRAFTS,
   NOTICE_TABLES,
   BACKUP_MARKS,
+  LIST_LAYOUTS,
 ];

@@ -13,19 +13,24 @@ export function ColumnGuide() {
       </Txt>
       <Card flush>
         <Row
-          icon="package-variant-closed"
-          title="Item list"
-          meta="Columns: name, sku, ean13, unit, unitsPerBox, safetyStock. A new item needs only its name."
+          icon="tray-arrow-up"
+          title="Sales and orders"
+          meta="From your till or web shop. Shopify and Square files come filled in."
         />
         <Row
           icon="tray-arrow-down"
-          title="Receiving list"
-          meta="The same, with lotNo, expiry and qty. The expiry is a date, or “none”."
+          title="A delivery"
+          meta="Your supplier’s list, or your own with name, lotNo, expiry and qty."
         />
         <Row
-          icon="format-header-pound"
-          title="Your own headings"
-          meta="Usual words such as Product name, Barcode, Batch, Best before and Quantity work too. Other columns are ignored."
+          icon="package-variant-closed"
+          title="Items and opening stock"
+          meta="From Shopify, Square, Loyverse, WooCommerce or Odoo, or your own with name, sku, ean13, unit, unitsPerBox and safetyStock."
+        />
+        <Row
+          icon="table-column"
+          title="Any other list"
+          meta="In any language. Say once what each column is, and it is remembered."
         />
       </Card>
     </>

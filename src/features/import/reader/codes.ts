@@ -1,6 +1,8 @@
+import type { Cell } from '@/features/spreadsheet/types';
 import { Refusal } from '@/stock/refusal';
+import { asEan8 } from '@/stock/rules/gtin';
 
-import { shownText, type Cell } from './types';
+import { shownText } from './types';
 
 const SCIENTIFIC = /^(\d)(?:[.,](\d+))?E\+(\d\d)$/i;
 const WHOLE_NUMBER = /^(\d{1,3}(?:[,.' ]\d{3})+|\d+)(?:[.,]0+)?$/;
@@ -22,9 +24,9 @@ export function withoutExponent(text: string): string | Refusal {
   return rest.length === Number(exponent) ? first + rest : lostDigits(text);
 }
 
-/** A SKU or lot number, as it was typed. */
-export function readCode(cell: Cell): string | Refusal {
-  if (typeof cell === 'string') return withoutExponent(shownText(cell));
+/** A code as it was typed. Only in delimited text, whose cells have no type, can 1E+05 be what is left of a number. */
+export function readCode(cell: Cell, delimited: boolean): string | Refusal {
+  if (typeof cell === 'string') return delimited ? withoutExponent(shownText(cell)) : shownText(cell);
   const { value, shown, isDate } = cell;
   if (isDate) {
     return new Refusal('malformed', `The spreadsheet made this the date ${shown}. Format the column as text and enter it again.`);
@@ -37,8 +39,10 @@ export function readCode(cell: Cell): string | Refusal {
 
 /** A barcode with the leading zeros that it lost as a number. Its check digit is tested afterwards. */
 export function readBarcode(cell: Cell): string | Refusal {
-  const code = readCode(cell);
+  const code = readCode(cell, true);
   if (code instanceof Refusal) return code;
   const digits = WHOLE_NUMBER.exec(code.normalize('NFKC'))?.[1]?.replace(/\D/g, '');
+  // Eight digits that are no EAN-8 may be a UPC-E, which padding would spoil.
+  if (digits?.length === 8 && !asEan8(digits)) return digits;
   return digits && digits.length >= SHORTEST_BARCODE ? digits.padStart(13, '0') : code;
 }

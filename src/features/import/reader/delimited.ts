@@ -3,20 +3,22 @@ import { loadSheetJs } from '@/features/spreadsheet/loadSheetJs';
 import type { GridRow } from '@/features/spreadsheet/types';
 import { Refusal } from '@/stock/refusal';
 
-import { MOST_ROWS, noHeader, tableIn, tooManyRows } from './table';
-import type { Table } from './types';
+import { emptyList, headerIn, MOST_ROWS, tooManyRows } from './source';
+import type { Source } from './types';
 
 // A list of one column is read with the first, so that commas in its names stay.
 const SEPARATORS = ['\t', ';', ','];
 const SEPARATOR_LINE = /^"?sep=(.)"?[\t;, ]*(?:\r*\n|\r)/i;
 const LINE_END = /\r{1,2}\n|\r/g;
-const TOP_LENGTH = 100_000;
+const TOP = { length: 100_000, lines: 2 * HEADER_SEARCH_ROWS };
 
-/** The header's width includes its empty last cells, which SheetJS leaves out. */
-function layoutWith(separator: string, top: string, rows: GridRow[]) {
-  const { score, headings, headerLine } = tableIn(rows);
-  const trailing = (top.split('\n')[headerLine - 1] ?? '').split(separator).reverse().findIndex(Boolean);
-  return { separator, score, width: headings.length + Math.max(trailing, 0) };
+/** The right separator shows the most headings, and the widest header. With none recognised, it parts the most rows. */
+function fitOf(separator: string, top: string, rows: readonly GridRow[]) {
+  const emptyEnds = top.split('\n', TOP.lines).map((line) => Math.max(0, line.split(separator).reverse().findIndex(Boolean)));
+  const { at, score } = headerIn(rows);
+  const { line = 0, cells = [] } = rows[at] ?? {};
+  const spread = score > 0 ? cells.length + (emptyEnds[line - 1] ?? 0) : rows.filter((row) => row.cells.length > 1).length;
+  return { separator, emptyEnds, score, spread };
 }
 
 function refuseOpenQuote({ line, cells }: GridRow): void {
@@ -25,19 +27,21 @@ function refuseOpenQuote({ line, cells }: GridRow): void {
   }
 }
 
-/** A CSV file's text, or cells pasted from a spreadsheet. The separator is the one under which a header appears. */
-export async function readDelimited(given: string): Promise<Table> {
+/** A CSV file's text, or cells pasted from a spreadsheet. */
+export async function readDelimited(given: string): Promise<Source> {
   const { separatedRows } = await loadSheetJs();
   const stated = SEPARATOR_LINE.exec(given);
   const text = given.slice(stated?.[0].length).replace(LINE_END, '\n');
-  const top = text.slice(0, TOP_LENGTH);
-  const { separator, score, width } = (stated?.[1] ? [stated[1]] : SEPARATORS)
-    .map((candidate) => layoutWith(candidate, top, separatedRows(top, candidate, 2 * HEADER_SEARCH_ROWS)))
-    .reduce((best, other) => ((other.score - best.score || other.width - best.width) > 0 ? other : best));
-  if (score === 0) throw noHeader();
+  const top = text.slice(0, TOP.length);
+  const { separator, emptyEnds } = (stated?.[1] ? [stated[1]] : SEPARATORS)
+    .map((candidate) => fitOf(candidate, top, separatedRows(top, candidate, TOP.lines)))
+    .reduce((best, other) => ((other.score - best.score || other.spread - best.spread) > 0 ? other : best));
+  // The top of a very long text is read first, so that one far past the row limit is refused quickly.
   const isLong = text.split('\n', 2 * MOST_ROWS).length === 2 * MOST_ROWS;
   if (isLong && separatedRows(text, separator, 2 * MOST_ROWS).length > MOST_ROWS) throw tooManyRows();
-  const { rows, headings } = tableIn(separatedRows(text, separator));
+  const rows = separatedRows(text, separator);
+  if (rows.length === 0) throw emptyList();
+  if (rows.length > MOST_ROWS) throw tooManyRows();
   rows.forEach(refuseOpenQuote);
-  return { rows, headings: Array.from({ length: width }, (_, index) => headings[index] ?? ''), separator };
+  return { rows, delimited: { separator, emptyEnds } };
 }

@@ -2,11 +2,13 @@ import { MAX_IMPORT_MB } from '@/config/import';
 import type { PickedFile } from '@/services/files/types';
 import { accepted, Refusal } from '@/stock/refusal';
 
-import { readPart } from '../transfer/readPart';
+import { readPart } from '../transfer/payload';
 import { readDelimited } from './delimited';
 import { readTransfer } from './transfer';
-import type { Table } from './types';
+import type { Source } from './types';
 import { isWorkbook, readWorkbook } from './workbook';
+
+export type ListFile = Pick<PickedFile, 'size' | 'bytes'>;
 
 function textOf(bytes: Uint8Array): string {
   try {
@@ -16,7 +18,7 @@ function textOf(bytes: Uint8Array): string {
   }
 }
 
-function readToolFile(text: string): Table {
+function readToolFile(text: string): Source {
   const part = accepted(
     readPart(text) ?? new Refusal('malformed', 'This is not a whole file of the PC tool. Save it again there.'),
   );
@@ -30,13 +32,12 @@ function readToolFile(text: string): Table {
 }
 
 /** A workbook, delimited text or a file of the PC tool, told apart by content: a file from another app may have no name. */
-export async function readTable(file: Pick<PickedFile, 'size' | 'bytes'>): Promise<Table> {
+export async function readSource(file: ListFile): Promise<Source> {
   if (file.size > MAX_IMPORT_MB * 2 ** 20) {
     throw new Refusal('invalid-input', `This file is larger than ${MAX_IMPORT_MB} MB, the limit for one import. Split it.`);
   }
   const bytes = await file.bytes();
   if (isWorkbook(bytes)) return readWorkbook(bytes);
   const text = textOf(bytes);
-  if (!/\S/.test(text)) throw new Refusal('malformed', 'This file is empty.');
   return /^\s*\{/.test(text) ? readToolFile(text) : readDelimited(text);
 }

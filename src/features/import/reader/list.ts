@@ -5,72 +5,83 @@ import { mapInSteps, partOf, type OnProgress } from '@/shared/utils/progress';
 import type { ImportList } from '@/stock/import/types';
 import { Refusal } from '@/stock/refusal';
 
-import { columnName, FIELDS, findColumns, isOnHand, RECEIPT_FIELDS, type Columns } from './columns';
+import { openPoint, type Layout } from '../columns/layout';
 import { findDateStyle } from './dateStyle';
 import { findDecimalMark } from './numbers';
-import { rowsWithoutData } from './passedOver';
+import { cancelled, withoutGoods } from './passedOver';
 import { rowReader } from './row';
-import { tooManyRows } from './table';
-import { Question, shownText, type Answers, type Table } from './types';
+import { tooManyRows } from './source';
+import { tableOf, type Table } from './table';
+import { Question, shownText, type Answers, type Source, type SourceRow } from './types';
 
 export interface ReadList extends ImportList {
+  /** The known layout that it has. */
+  origin?: string;
   /** What was left unread, in words for the owner. */
   notes: string[];
 }
 
-const LISTED_AT_MOST = 12;
+const LISTED_AT_MOST = 8;
 
 function listed(things: readonly (string | number)[]): string {
   const more = things.length - LISTED_AT_MOST;
   return things.slice(0, LISTED_AT_MOST).join(', ') + (more > 0 ? ` and ${more} more` : '');
 }
 
-function ignoredColumns({ headings, rows, separator }: Table, columns: Columns): string[] {
+function ignoredNote({ headings, rows, columns, known, delimited }: Table): string[] {
+  if (known) return [];
   const ignored = new Set(headings.flatMap((heading, index) => (heading ? [index] : [])));
   for (const { cells } of rows) cells.forEach((cell, index) => !ignored.has(index) && shownText(cell) && ignored.add(index));
   for (const index of Object.values(columns)) ignored.delete(index);
-  return [...ignored]
-    .filter((index) => !separator || index < headings.length)
+  const names = [...ignored]
+    .filter((index) => index < (delimited?.width ?? Infinity))
     .sort((a, b) => a - b)
-    .map((index) => columnName(headings[index], index));
+    .map((index) => (headings[index] ? `“${headings[index]}”` : `column ${index + 1}`));
+  return names.length > 0 ? [`${countOf(names.length, 'column')} ignored: ${listed(names)}.`] : [];
 }
 
-function columnsOf({ headings, kind }: Table, answers: Answers) {
-  const quantity = findColumns(headings, kind === 'items' ? [] : ['qty'], answers);
-  if (quantity instanceof Question) return quantity;
-  const receiving = kind === 'in' || quantity.qty !== undefined;
-  const columns = findColumns(headings, receiving ? FIELDS : FIELDS.filter((field) => !RECEIPT_FIELDS.includes(field)), answers);
-  return columns instanceof Question ? columns : { columns, receiving, opening: isOnHand(headings[columns.qty ?? -1] ?? '') };
-}
+const rowsNote = (what: string, rows: readonly SourceRow[]) =>
+  rows.length > 0 ? [`Passed over as ${what}: row ${listed(rows.map((row) => row.line))}.`] : [];
 
 /** The one row reader, for files, pasted lists and QR transfers. Gives the next open question, until `answers` settles all. */
 export async function readList(
-  table: Table,
+  source: Source,
+  layout: Layout,
   { today, answers = {}, onProgress }: { today: Day; answers?: Answers; onProgress?: OnProgress },
 ): Promise<ReadList | Question> {
-  const found = columnsOf(table, answers);
-  if (found instanceof Question) return found;
-  const { columns, receiving, opening } = found;
-  const passedOver = await rowsWithoutData(table, columns, partOf(onProgress, 0, 0.2));
-  const rows = table.rows.filter((row) => !passedOver.has(row));
+  const open = openPoint(layout);
+  if (open !== null || !layout.kind) return new Question('columns', open ?? '');
+  const table = tableOf(source, layout, layout.kind);
+  // A transfer holds only rows that were meant as data.
+  const [isWithoutGoods, isCancelled] = [source.kind ? () => false : withoutGoods(table), cancelled(table)];
+  const sorted = { read: [] as SourceRow[], noGoods: [] as SourceRow[], cancelled: [] as SourceRow[] };
+  const sort = (row: SourceRow) => sorted[isWithoutGoods(row) ? 'noGoods' : isCancelled(row) ? 'cancelled' : 'read'].push(row);
+  await mapInSteps(table.rows, sort, partOf(onProgress, 0, 0.2));
+  const rows = sorted.read;
   if (rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
-  if (rows.length === 0) throw new Refusal('invalid-input', 'This list has no rows under its header.');
+  if (rows.length === 0) {
+    throw new Refusal(
+      'invalid-input',
+      sorted.cancelled.length > 0 ? 'Every order in this list is cancelled.' : 'This list has no rows under its header.',
+    );
+  }
 
-  const mark = await findDecimalMark(table.rows, columns, answers, partOf(onProgress, 0.2, 0.4));
+  const mark = await findDecimalMark(table.rows, table.columns, answers, partOf(onProgress, 0.2, 0.4));
   if (mark instanceof Question) return mark;
-  const dates = findDateStyle(rows, columns.expiry ?? -1, today, answers);
-  if (dates instanceof Question) return dates;
+  const expiry = findDateStyle(rows, table.columns.expiry, 'date', today, answers);
+  if (expiry instanceof Question) return expiry;
+  const day = findDateStyle(rows, table.columns.day, 'day', today, answers);
+  if (day instanceof Question) return day;
 
-  const readRow = rowReader(table, { columns, mark, dates, needsQty: receiving, leastQty: opening ? 0 : 1 });
-  const ignored = ignoredColumns(table, columns);
-  const lines = [...passedOver].map((row) => row.line);
   return {
-    kind: opening ? 'opening' : receiving ? 'in' : 'items',
-    rows: await mapInSteps(rows, readRow, partOf(onProgress, 0.4, 1)),
+    kind: table.kind,
+    origin: layout.origin,
+    rows: await mapInSteps(rows, rowReader(table, { mark, expiry, day }), partOf(onProgress, 0.4, 1)),
     notes: [
-      ...(table.notes ?? []),
-      ...(ignored.length > 0 ? [`${countOf(ignored.length, 'column')} ignored: ${listed(ignored)}.`] : []),
-      ...(lines.length > 0 ? [`Passed over as totals, headings or remarks: row ${listed(lines)}.`] : []),
+      ...(source.notes ?? []),
+      ...ignoredNote(table),
+      ...rowsNote(table.known ? 'not about goods' : 'totals, headings or remarks', sorted.noGoods),
+      ...rowsNote('cancelled', sorted.cancelled),
     ],
   };
 }

@@ -1,15 +1,17 @@
+import type { Cell, GridRow } from '@/features/spreadsheet/types';
 import { mapInSteps, type OnProgress } from '@/shared/utils/progress';
 import { Refusal } from '@/stock/refusal';
 
+import type { Columns, Role } from '../columns/roles';
 import { withoutExponent } from './codes';
-import type { Columns, Field } from './columns';
-import { Question, type Answers, type Cell, type TableRow } from './types';
+import { Question, shownText, type Answers } from './types';
 
 export type DecimalMark = '.' | ',';
 
-const NUMBER_FIELDS: readonly Field[] = ['unitsPerBox', 'safetyStock', 'qty', 'unitCost'];
+const NUMBER_ROLES: readonly Role[] = ['unitsPerBox', 'safetyStock', 'qty', 'cases', 'unitCost'];
 
 const CURRENCY = /^(?:[A-Z]{0,2}[$€£¥₩₹₺₽]|[A-Z]{3} )\s*|\s*(?:[$€£¥₩₹₺₽]| [A-Z]{3})$/g;
+const LONGEST_NUMBER = 40;
 const TWO_WAYS = /^[-+]?[1-9]\d{0,2}[.,]\d{3}$/;
 // Groups of two are India's: 1,20,000.
 const SHAPES: Record<DecimalMark, RegExp> = {
@@ -17,12 +19,12 @@ const SHAPES: Record<DecimalMark, RegExp> = {
   ',': /^[-+]?(?:(?:\d+|[1-9]\d{0,2}(?:[ ']\d{3})+|[1-9]\d{0,2}(?:\.\d{3})+)(?:,\d*)?|,\d+)$/,
 };
 
-const plain = (text: string) => text.normalize('NFKC').trim().replace('−', '-').replaceAll('’', "'");
+const plain = (text: string) => shownText(text).slice(0, LONGEST_NUMBER).normalize('NFKC').replace('−', '-').replaceAll('’', "'");
 const amountIn = (text: string) => plain(text).replace(CURRENCY, '');
 
 /** The decimal mark that this text can only be read with, if any. 05.2027 could be a date, so it shows nothing. */
 function markShownBy(text: string): DecimalMark | null {
-  if (!/\d[.,]\d/.test(text) || /\d\.\d{4}|^\d{4}\.\d\d$/.test(text)) return null;
+  if (text.length > LONGEST_NUMBER || !/\d[.,]\d/.test(text) || /\d\.\d{4}|^\d{4}\.\d\d$/.test(text)) return null;
   const amount = amountIn(text);
   const point = SHAPES['.'].test(amount);
   return point === SHAPES[','].test(amount) ? null : point ? '.' : ',';
@@ -30,16 +32,16 @@ function markShownBy(text: string): DecimalMark | null {
 
 /** The mark that the list's numbers show, those in ignored columns included. It is asked for only where a figure depends on it. */
 export async function findDecimalMark(
-  rows: readonly TableRow[],
+  rows: readonly GridRow[],
   columns: Columns,
   answers: Answers,
   onProgress: OnProgress,
 ): Promise<DecimalMark | Question> {
-  const numberColumns = new Set(NUMBER_FIELDS.map((field) => columns[field]));
+  const numberColumns = new Set(NUMBER_ROLES.map((role) => columns[role]));
   const wordColumns = new Set(Object.values(columns).filter((index) => !numberColumns.has(index)));
   const marks = new Set<DecimalMark | null>();
   let open: { line: number; amount: string } | undefined;
-  function look({ line, cells }: TableRow) {
+  function look({ line, cells }: GridRow) {
     cells.forEach((cell, index) => {
       if (typeof cell !== 'string' || wordColumns.has(index) || !/[.,，．]/.test(cell)) return;
       marks.add(markShownBy(cell));
@@ -71,7 +73,7 @@ function numberIn(cell: Cell, text: (cell: string) => string, listMark: DecimalM
   const digits = withoutExponent(text(cell));
   if (digits instanceof Refusal) return digits;
   const mark = ([listMark, '.', ','] as const).find((candidate) => SHAPES[candidate].test(digits));
-  if (!mark) return new Refusal('invalid-quantity', `“${cell.trim()}” is not a number. Use digits only.`);
+  if (!mark) return new Refusal('invalid-quantity', `“${plain(cell)}” is not a number. Use digits only.`);
   return Number(digits.replace(mark === '.' ? /[ ',]/g : /[ '.]/g, '').replace(',', '.')) || 0;
 }
 

@@ -1,46 +1,61 @@
 import { sumOf } from '@/shared/utils/numbers';
-import { mapInSteps, type OnProgress } from '@/shared/utils/progress';
 
-import type { Columns } from './columns';
-import { shownText, type Table, type TableRow } from './types';
+import { NAMING_ROLES, QUANTITY_ROLES, VARIANT_ROLES, type Role } from '../columns/roles';
+import type { Table } from './table';
+import { shownText, type SourceRow } from './types';
 
-const TOTALS_LABEL = /^((grand |sub[- ]?)?totals?|sum)[\s:(]*((\d+ )?(items?|units?|lines?|rows?)|qty|quantity|stock)?[\s:)]*$/i;
+const TOTALS_LABEL =
+  /^((grand |sub[- ]?)?totals?|sum)[\s:(]{0,9}((\d+ )?(items?|units?|lines?|rows?)|qty|quantity|stock)?[\s:)]{0,9}$/i;
 /** Blank, or a line ruled with dashes and the like. */
 const FILLER = /^[\s\-–—_=*.`~]*$/;
+const CANCELLED_STATUS = /^(cancell?ed|void(ed)?)$/i;
+const NOT_CANCELLED = /^([-–—]?|0|no?|false|n\/a|none|null)$/i;
 
-/** The rows under the header that are not about an item: totals, the header again, rules and remarks. */
-export async function rowsWithoutData(
-  { headings, rows, kind }: Table,
-  { memo, ...columns }: Columns,
-  onProgress: OnProgress,
-): Promise<Set<TableRow>> {
-  // A transfer holds only rows that were meant as data.
-  if (kind) return new Set();
-  const { name, sku, ean13, gtin14, lotNo, expiry, unit, qty } = columns;
-  const readColumns = Object.values(columns);
-  const telling = [name, sku, ean13, gtin14, lotNo, expiry, qty === undefined ? unit : undefined].flatMap(
-    (column) => column ?? [],
-  );
-  const sums = new Map<number, number>();
+/** A row with none of these, such as one that only adds a picture or a remark, is about no goods. */
+const GOODS_ROLES: readonly Role[] = [
+  ...NAMING_ROLES,
+  ...VARIANT_ROLES,
+  ...QUANTITY_ROLES,
+  'unit',
+  'unitsPerBox',
+  'safetyStock',
+  'lotNo',
+  'expiry',
+  'unitCost',
+];
+
+/** Gives the test for a row that is not about goods: totals, the header again, rules, remarks and pictures. */
+export function withoutGoods({ kind, headings, rows, columns, known, text, tester }: Table): (row: SourceRow) => boolean {
+  const telling: Role[] = [...NAMING_ROLES, 'lotNo', 'expiry', ...(kind === 'items' ? (['unit'] as const) : [])];
+  const goodsRoles = GOODS_ROLES.filter((role) => columns[role] !== undefined);
+  const knownRules = (known?.passOver ?? []).map(tester);
+  const sums = new Map<Role, number>();
 
   /** A spreadsheet's totals row also adds up codes that look like numbers. */
-  function isSumOfColumn(text: string, column: number): boolean {
-    const whole = sums.get(column) ?? sumOf(rows, ({ cells }) => Number(shownText(cells[column])) || 0);
-    sums.set(column, whole);
-    return Number(text) * 2 === whole;
+  function isSumOfColumn(figure: string, role: Role): boolean {
+    const whole = sums.get(role) ?? sumOf(rows, (row) => Number(text(row, role)) || 0);
+    sums.set(role, whole);
+    return Number(figure) * 2 === whole;
   }
 
-  /** "Total" is also a yoghurt, so the row must have nothing else that an item or a lot has. */
-  function isTotals({ cells }: TableRow): boolean {
-    if (!cells.some((cell) => typeof cell === 'string' && TOTALS_LABEL.test(cell.trim()))) return false;
-    return telling.every((column) => {
-      const text = shownText(cells[column]);
-      return FILLER.test(text) || TOTALS_LABEL.test(text) || isSumOfColumn(text, column);
+  /** "Total" is also a yoghurt, so the row must have nothing else that an item, a lot or a sale has. */
+  function isTotals(row: SourceRow): boolean {
+    if (!row.cells.some((cell) => typeof cell === 'string' && TOTALS_LABEL.test(cell.trim()))) return false;
+    return [...telling, 'reference' as const, 'day' as const].every((role) => {
+      const shown = text(row, role);
+      return FILLER.test(shown) || TOTALS_LABEL.test(shown) || isSumOfColumn(shown, role);
     });
   }
 
-  const isFiller = ({ cells }: TableRow) => readColumns.every((column) => FILLER.test(shownText(cells[column])));
-  const repeatsHeader = ({ cells }: TableRow) => headings.every((heading, index) => shownText(cells[index]) === heading);
-  const passed = await mapInSteps(rows, (row) => isTotals(row) || isFiller(row) || repeatsHeader(row), onProgress);
-  return new Set(rows.filter((_, index) => passed[index]));
+  const isFiller = (row: SourceRow) => goodsRoles.every((role) => FILLER.test(text(row, role)));
+  const repeatsHeader = ({ cells }: SourceRow) => headings.every((heading, index) => shownText(cells[index]) === heading);
+  return (row) => isFiller(row) || isTotals(row) || repeatsHeader(row) || knownRules.some((applies) => applies(row));
+}
+
+/** Gives the test for a cancelled row. A web shop marks only an order's first row, which then speaks for those without a mark. */
+export function cancelled({ rows, text }: Table): (row: SourceRow) => boolean {
+  const says = (row: SourceRow) => CANCELLED_STATUS.test(text(row, 'status')) || !NOT_CANCELLED.test(text(row, 'cancelled'));
+  const orders = new Map([...rows].reverse().map((row) => [text(row, 'reference'), row]));
+  orders.delete('');
+  return (row) => says(text(row, 'status') || text(row, 'cancelled') ? row : (orders.get(text(row, 'reference')) ?? row));
 }

@@ -1,30 +1,36 @@
+import type { Cell } from '@/features/spreadsheet/types';
 import { cleanLine } from '@/shared/utils/text';
-import { FIELD_NAMES, type ImportRow, type RowValues } from '@/stock/import/types';
+import { FIELD_NAMES, type Field, type ImportRow, type RowFault, type RowValues } from '@/stock/import/types';
+import { checkDetail } from '@/stock/records/heading';
 import { Refusal } from '@/stock/refusal';
 import { checkMemo, ITEM_RULES } from '@/stock/rules/itemDetails';
 import { checkIdentity } from '@/stock/rules/lotIdentity';
-import { checkQuantity, checkUnitCost } from '@/stock/rules/quantity';
 
+import { isMeasure, unitIn } from '../columns/headings';
+import { NAMING_ROLES, partyRole, QUANTITY_ROLES, type Role } from '../columns/roles';
 import { readBarcode, readCode } from './codes';
-import { FIELDS, NAMING_FIELDS, type Columns, type Field } from './columns';
-import { expiryReader, type DateStyle } from './dates';
+import { dayReader, expiryReader, type DateStyle } from './dates';
 import { readAmount, readNumber, type DecimalMark } from './numbers';
-import { shownText, type Cell, type Table, type TableRow } from './types';
+import type { Table } from './table';
+import { shownText, type SourceRow } from './types';
+import { itemCells } from './variants';
 
-/** What the list as a whole has settled about its rows. */
-interface Layout {
-  columns: Columns;
+/** What the list as a whole has settled about its cells. */
+export interface CellStyle {
   mark: DecimalMark;
-  dates: DateStyle;
-  needsQty: boolean;
-  /** Opening stock may list an item that has none. */
-  leastQty: 0 | 1;
+  expiry: DateStyle;
+  day: DateStyle;
 }
 
 const SPREADSHEET_ERROR = /^#(#{2,}|N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL)!)$/;
 const PLACEHOLDER = /^([-–—]|n\/?a|none|null)$/i;
-/** In a name or a code, a placeholder could be meant. In these it cannot. */
-const PLACEHOLDER_FIELDS: readonly Field[] = ['ean13', 'gtin14', 'unitsPerBox', 'safetyStock', 'unitCost'];
+/** In a name, a code, a date or a quantity, a placeholder could be meant, or hide a mistake. */
+const TAKEN_AS_WRITTEN: readonly Field[] = ['name', 'sku', 'lotNo', 'expiry', 'qty', 'memo'];
+const YES = /^(y|yes|true|1|x)$/i;
+const NO = /^(n|no|false|0)$/i;
+/** Square writes "kg (0.000)". */
+const PRECISION = / ?\([\d.]+\)$/;
+const LABEL_LENGTH = 100;
 
 type CellReaders = { [Name in Field]: (cell: Cell) => RowValues[Name] | null | Refusal };
 
@@ -32,53 +38,84 @@ function checked<Value, Result>(value: Value | Refusal, rule: (value: Value) => 
   return value instanceof Refusal ? value : rule(value);
 }
 
-function cellReaders({ mark, dates, leastQty }: Layout): CellReaders {
+function readYesOrNo(text: string): boolean | Refusal {
+  return YES.test(text) || (NO.test(text) ? false : new Refusal('invalid-input', 'Write “yes” or “no”.'));
+}
+
+function cellReaders({ mark, expiry, day }: CellStyle, delimited: boolean): CellReaders {
+  const number = (cell: Cell) => readNumber(cell, mark);
+  const code = (cell: Cell) => readCode(cell, delimited);
   return {
     name: (cell) => ITEM_RULES.name(shownText(cell)),
-    sku: (cell) => checked(readCode(cell), ITEM_RULES.sku),
+    sku: (cell) => checked(code(cell), ITEM_RULES.sku),
     ean13: (cell) => checked(readBarcode(cell), ITEM_RULES.ean13),
     gtin14: (cell) => checked(readBarcode(cell), ITEM_RULES.gtin14),
-    unit: (cell) => ITEM_RULES.unit(shownText(cell)),
-    unitsPerBox: (cell) => checked(readNumber(cell, mark), ITEM_RULES.unitsPerBox),
-    safetyStock: (cell) => checked(readNumber(cell, mark), ITEM_RULES.safetyStock),
-    lotNo: (cell) => checked(readCode(cell), (lotNo) => checked(checkIdentity({ lotNo, expiry: null }), (lot) => lot.lotNo)),
-    expiry: expiryReader(dates),
-    qty: (cell) => checked(readNumber(cell, mark), (qty) => checkQuantity(qty, leastQty)),
-    unitCost: (cell) => checked(readAmount(cell, mark), checkUnitCost),
+    unit: (cell) => ITEM_RULES.unit(shownText(cell).replace(PRECISION, '')),
+    fractional: (cell) => readYesOrNo(shownText(cell)),
+    // Of a path such as "Pantry > Oils", the last step.
+    category: (cell) => ITEM_RULES.category(shownText(cell).split(' > ').at(-1) ?? ''),
+    unitsPerBox: number,
+    safetyStock: number,
+    lotNo: (cell) => checked(code(cell), (lotNo) => checked(checkIdentity({ lotNo, expiry: null }), (lot) => lot.lotNo)),
+    expiry: expiryReader(expiry),
+    qty: number,
+    cases: number,
+    unitCost: (cell) => readAmount(cell, mark),
     memo: (cell) => checkMemo(shownText(cell)),
+    party: (cell) => checkDetail('party', shownText(cell)),
+    reference: (cell) => checked(code(cell), (text) => checkDetail('reference', text)),
+    day: dayReader(day),
   };
 }
 
 /** Gives the reader of one table's rows. It knows nothing of the ledger, so the PC tool can use it too. */
-export function rowReader({ headings, separator }: Table, layout: Layout): (row: TableRow) => ImportRow {
-  const readers = cellReaders(layout);
-  const present = FIELDS.flatMap((field) => {
-    const column = layout.columns[field];
-    return column === undefined ? [] : [{ field, column }];
-  });
-  const naming = present.filter(({ field }) => NAMING_FIELDS.includes(field));
+export function rowReader(table: Table, style: CellStyle): (row: SourceRow) => ImportRow {
+  const { kind, headings, columns, known, delimited } = table;
+  const readers = cellReaders(style, Boolean(delimited));
+  const cellsOf = itemCells(table);
+  const roleOf = (field: Field): Role => (field !== 'party' ? field : partyRole(kind));
+  const fields = (Object.keys(readers) as Field[]).filter((field) => field === 'sku' || roleOf(field) in columns);
+  const headingUnit = known || columns.qty === undefined ? undefined : unitIn(headings[columns.qty] ?? '');
 
-  function valuesOf(cells: TableRow['cells']): RowValues | string {
-    if (separator && cells.slice(headings.length).some(shownText)) {
-      return `This row has more cells than the header has headings. Put quotes around a value that holds “${separator}”.`;
-    }
+  function readCells(cells: ReturnType<typeof cellsOf>) {
     const values: Record<string, unknown> = {};
-    for (const { field, column } of present) {
-      const cell = cells[column] ?? '';
+    const faults: RowFault[] = [];
+    for (const field of fields) {
+      const cell = cells[roleOf(field)] ?? '';
       const text = shownText(cell);
-      if (text === '' || (PLACEHOLDER.test(text) && PLACEHOLDER_FIELDS.includes(field))) continue;
-      if (SPREADSHEET_ERROR.test(text)) return `${FIELD_NAMES[field]}: The cell shows ${text} in place of a value.`;
-      const value = readers[field](cell);
-      if (value instanceof Refusal) return `${FIELD_NAMES[field]}: ${value.message}`;
-      if (value !== null || field === 'expiry') values[field] = value;
+      if (text === '' || (PLACEHOLDER.test(text) && !TAKEN_AS_WRITTEN.includes(field))) continue;
+      const value = SPREADSHEET_ERROR.test(text)
+        ? new Refusal('malformed', `The cell shows ${text} in place of a value.`)
+        : readers[field](cell);
+      if (value instanceof Refusal) faults.push({ field, message: `${FIELD_NAMES[field]}: ${value.message}` });
+      else if (value !== null || field === 'expiry') values[field] = value;
     }
-    if (!naming.some(({ field }) => field in values)) return 'The row needs a name, a SKU or a barcode.';
-    return layout.needsQty && !('qty' in values) ? 'The quantity is missing.' : values;
+    return { values: values as RowValues, faults };
   }
 
-  return ({ line, cells }) => {
-    const label = cleanLine(naming.map(({ column }) => shownText(cells[column])).find(Boolean) ?? '');
-    const values = valuesOf(cells);
-    return typeof values === 'string' ? { line, label, values: {}, faults: [{ message: values }] } : { line, label, values };
+  return (row) => {
+    const cells = cellsOf(row);
+    const label = cleanLine(
+      NAMING_ROLES.map((role) => shownText(cells[role]))
+        .find(Boolean)
+        ?.slice(0, LABEL_LENGTH) ?? '',
+    );
+    const { values, faults: found } = readCells(cells);
+    if (delimited && row.cells.length > delimited.width) {
+      const message = `This row has more cells than the header has headings. Put quotes around a value that holds “${delimited.separator}”.`;
+      return { line: row.line, label, values: { reference: values.reference }, faults: [{ message }] };
+    }
+    const faults = [...(row.faults ?? []), ...found];
+    const lacks = (wanted: readonly Field[]) =>
+      !wanted.some((field) => field in values || faults.some((fault) => fault.field === field));
+    // "Quantity (kg)" says what the figure counts, whatever unit the item is sold in. A looser remark gives way to the row's own.
+    if (headingUnit && (isMeasure(headingUnit) || !values.unit)) values.unit = headingUnit;
+    if (lacks(NAMING_ROLES)) faults.push({ field: 'name', message: 'The row needs a name, a SKU or a barcode.' });
+    if (kind !== 'items' && lacks(QUANTITY_ROLES)) {
+      // Tills and web shops leave the stock blank for what they do not count.
+      if (known && kind === 'opening') values.qty = 0;
+      else faults.push({ field: 'qty', message: 'The quantity is missing.' });
+    }
+    return { line: row.line, label, values, ...(faults.length > 0 && { faults }) };
   };
 }

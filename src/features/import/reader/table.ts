@@ -1,36 +1,64 @@
-import { HEADER_SEARCH_ROWS, MAX_IMPORT_ROWS } from '@/config/import';
-import type { GridRow } from '@/features/spreadsheet/types';
-import { formatNumber } from '@/shared/utils/numbers';
-import { cleanLine } from '@/shared/utils/text';
-import { Refusal } from '@/stock/refusal';
+import type { ImportKind } from '@/stock/import/types';
 
-import { headerScore } from './columns';
-import { shownText, type Table } from './types';
+import { keyOf } from '../columns/headings';
+import { columnsUnder, knownLayoutOf, type KnownLayout, type RowTest } from '../columns/knownLayouts';
+import { usedColumns, type Layout } from '../columns/layout';
+import { QUANTITY_ROLES, type Columns, type Role } from '../columns/roles';
+import { shownText, type Source, type SourceRow } from './types';
 
-/** Room beyond the row limit for totals and repeated headers, which are only told from data later. */
-const SPARE_ROWS = 500;
-/** A sheet with more filled rows than this is past the limit, whatever they hold. */
-export const MOST_ROWS = HEADER_SEARCH_ROWS + MAX_IMPORT_ROWS + SPARE_ROWS;
+/** A source's rows under its header, with what each column is. */
+export interface Table {
+  kind: ImportKind;
+  headings: readonly string[];
+  columns: Columns;
+  rows: readonly SourceRow[];
+  known?: KnownLayout;
+  /** In delimited text, a row that is wider than its header has a stray separator, and its cells have shifted. */
+  delimited?: { separator: string; width: number };
+  /** Blank where the list has no such column. */
+  text(row: SourceRow, role: Role): string;
+  /** Gives the test for one of a known layout's rules. */
+  tester(test: RowTest): (row: SourceRow) => boolean;
+}
 
-export const noHeader = () =>
-  new Refusal(
-    'malformed',
-    'No header row was found. The list needs a row of headings above its items, with at least one of name, sku or ean13.',
+/** A cell merged down over several rows speaks for each of them. A quantity must not be booked for each. */
+function withMerges(rows: readonly SourceRow[], { merges = [] }: Source, columns: Columns): readonly SourceRow[] {
+  const tall = merges.filter(
+    ({ column, firstLine, lastLine }) => lastLine > firstLine && !QUANTITY_ROLES.some((role) => columns[role] === column),
   );
+  if (tall.length === 0) return rows;
+  const copies = rows.map((row) => ({ ...row, cells: [...row.cells] }));
+  const places = new Map(copies.map(({ line }, place) => [line, place]));
+  for (const { column, firstLine, lastLine } of tall) {
+    const first = places.get(firstLine) ?? copies.length;
+    for (let place = first + 1, row; (row = copies[place]) && row.line <= lastLine; place++)
+      row.cells[column] = copies[first]?.cells[column];
+  }
+  return copies;
+}
 
-export const tooManyRows = () =>
-  new Refusal(
-    'invalid-input',
-    `This list has more than ${formatNumber(MAX_IMPORT_ROWS)} rows, the limit for one import. Split it.`,
-  );
-
-const headingsOf = (cells: GridRow['cells']) => Array.from(cells, (cell) => cleanLine(shownText(cell)));
-
-/** The header is the row near the top that names the most fields, so that a title such as "Items" is not taken for it. */
-export function tableIn(filled: readonly GridRow[]): Table & { score: number; headerLine: number } {
-  const scores = filled.slice(0, HEADER_SEARCH_ROWS).map(({ cells }) => headerScore(headingsOf(cells)));
-  const score = Math.max(0, ...scores);
-  const at = scores.indexOf(score);
-  const header = filled[at];
-  return { headings: headingsOf(header?.cells ?? []), rows: filled.slice(at + 1), score, headerLine: header?.line ?? 0 };
+export function tableOf(source: Source, layout: Layout, kind: ImportKind): Table {
+  const { headerAt, headings } = layout;
+  const columns = usedColumns(layout);
+  const header = source.rows[headerAt];
+  const keys = headings.map(keyOf);
+  return {
+    kind,
+    headings,
+    columns,
+    rows: withMerges(source.rows.slice(headerAt + 1), source, columns),
+    known: knownLayoutOf(headings),
+    delimited: source.delimited && {
+      separator: source.delimited.separator,
+      width: header ? header.cells.length + (source.delimited.emptyEnds[header.line - 1] ?? 0) : Infinity,
+    },
+    text: ({ cells }, role) => shownText(cells[columns[role] ?? -1]),
+    tester(test) {
+      const checks = Object.entries(test).map(([heading, pattern]) => ({
+        column: columnsUnder(heading, keys)[0] ?? -1,
+        pattern,
+      }));
+      return ({ cells }) => checks.every(({ column, pattern }) => pattern.test(shownText(cells[column])));
+    },
+  };
 }

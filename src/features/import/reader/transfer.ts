@@ -1,9 +1,12 @@
-import { MAX_IMPORT_ROWS } from '@/config/import';
+import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from '@/config/import';
+import { tooManyColumns } from '@/features/spreadsheet/limits';
+import type { Cell } from '@/features/spreadsheet/types';
 import type { Transfer } from '@/store/transfer.store';
 
-import { findColumns } from './columns';
-import { tooManyRows } from './table';
-import { Question, type Cell, type Table } from './types';
+import { meaningOf } from '../columns/headings';
+import { unpackTransfer } from '../transfer/payload';
+import { tooManyRows } from './source';
+import type { Source } from './types';
 
 function cellOf(value: unknown): Cell | undefined {
   if (typeof value === 'number') return { value, shown: String(value) };
@@ -13,20 +16,16 @@ function cellOf(value: unknown): Cell | undefined {
 }
 
 /** The rows' keys are the headings. A null expiry is "no expiry"; any other null is a blank. */
-export function readTransfer({ kind, rows }: Transfer): Table {
-  if (rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
-  const headings = [...new Set(rows.flatMap(Object.keys))];
-  const columns = findColumns(headings, ['expiry'], {});
-  const expiry = columns instanceof Question ? undefined : columns.expiry;
+export function readTransfer(transfer: Transfer): Source {
+  if (transfer.rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
+  const { kind, rows } = unpackTransfer(transfer);
+  const headings = [...new Set(rows.flatMap(({ values }) => [...values.keys()]))];
+  if (headings.length > MAX_IMPORT_COLUMNS) throw tooManyColumns();
+  const isExpiry = headings.map((heading) => meaningOf(heading)?.role === 'expiry');
+  const cellsOf = (values: ReadonlyMap<string, unknown>) =>
+    headings.map((key, column) => (isExpiry[column] && values.get(key) === null ? 'none' : cellOf(values.get(key))));
   return {
-    kind: kind === 'items' ? 'items' : 'in',
-    headings,
-    rows: rows.map((row, index) => {
-      const values = new Map(Object.entries(row));
-      const cells = headings.map((key, column) =>
-        column === expiry && values.get(key) === null ? 'none' : cellOf(values.get(key)),
-      );
-      return { line: index + 1, cells };
-    }),
+    kind,
+    rows: [{ line: 0, cells: headings }, ...rows.map(({ values, ...row }) => ({ ...row, cells: cellsOf(values) }))],
   };
 }

@@ -1,7 +1,7 @@
 import { Refusal } from '@/stock/refusal';
 import { useTransferStore, type TransferPart } from '@/store/transfer.store';
 
-import { readPart } from './readPart';
+import { readPart } from './payload';
 
 /** Without an id, other rows under the same part number are the only further sign of another transfer. */
 function belongTogether(a: TransferPart, b: TransferPart): boolean {

@@ -58,13 +58,14 @@ section {
 .rows {
   border: 1px solid var(--hairline);
   border-radius: 16px;
-  background: var(--white);
+  background: var(--surface);
 }
 .card {
   gap: 8px;
   padding: 16px;
 }
-.card label {
+.card label,
+summary {
   font-weight: 700;
 }
 .card p,
@@ -72,6 +73,35 @@ dialog p,
 caption {
   font-size: 14px;
   color: var(--secondary);
+}
+summary {
+  cursor: pointer;
+}
+.choices {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(210px, 1fr));
+  gap: 12px;
+  margin-top: 12px;
+}
+.choices + .choices {
+  max-height: 360px;
+  overflow-y: auto;
+  padding-top: 12px;
+  border-top: 1px solid var(--hairline);
+}
+.choice {
+  overflow-wrap: anywhere;
+}
+select {
+  width: 100%;
+  min-height: 44px;
+  margin: 4px 0;
+  padding: 0 8px;
+  border: 1px solid var(--outline);
+  border-radius: 12px;
+  font: inherit;
+  color: inherit;
+  background: var(--surface);
 }
 textarea {
   padding: 12px;
@@ -84,7 +114,7 @@ textarea {
   resize: vertical;
 }
 
-.notice {
+.callout {
   padding: 12px;
   border-radius: 12px;
   overflow-wrap: anywhere;

@@ -1,19 +1,23 @@
-import { FIELDS } from '@/features/import/reader/columns';
+import { formatDay } from '@/shared/utils/day';
 import { formatNumber } from '@/shared/utils/numbers';
-import { FIELD_NAMES, type ImportRow, type RowValues } from '@/stock/import/types';
+import { FIELD_NAMES, type Field, type ImportRow, type RowValues } from '@/stock/import/types';
 import { formatExpiry } from '@/stock/rules/expiry';
 
 import { element } from './dom';
 
 const SHOWN_ROWS = 200;
 
-function cellText(values: RowValues, field: keyof RowValues): string {
+function cellText(values: RowValues, field: Field): string {
+  if (field === 'day' && values.day) return formatDay(values.day);
+  if (field === 'fractional') return values.fractional ? 'Yes' : '';
   return field === 'expiry' && values.expiry !== undefined ? formatExpiry(values.expiry) : String(values[field] ?? '');
 }
 
 /** The rows as they were understood, bad ones first. */
 export function rowsTable(rows: readonly ImportRow[]): HTMLElement {
-  const fields = FIELDS.filter((field) => field === 'name' || rows.some((row) => field in row.values));
+  const fields = (Object.keys(FIELD_NAMES) as Field[]).filter(
+    (field) => field === 'name' || rows.some((row) => field in row.values),
+  );
   const shown = [...rows.filter((row) => row.faults), ...rows.filter((row) => !row.faults)].slice(0, SHOWN_ROWS);
   const body = shown.map((row) =>
     element(

@@ -4,7 +4,7 @@ import { build } from 'esbuild';
 
 import { FIXED, LIGHT } from '@/shared/constants/theme';
 
-const FOLDER = 'tools/companion';
+const FOLDER = 'src/pcTool';
 
 const { gradient, ...blue } = LIGHT.hues.blue;
 const THEME = {
@@ -31,7 +31,7 @@ async function bundled(file: string): Promise<string> {
 }
 
 /** The PC tool as one page that needs no other file. */
-export async function companionPage(): Promise<string> {
+export async function pcToolPage(): Promise<string> {
   const variables = Object.entries(THEME).map(([name, value]) => `--${name}:${value}`);
   const style = `:root{${variables.join(';')}}${await bundled('page.css')}`;
   // esbuild escapes a closing script tag, but not the opening of a comment, which can hide the real one from the browser.

@@ -12,19 +12,18 @@
   <body>
     <header>
       <h1>Lot Tracker PC tool</h1>
-      <p>Send an item list or a receiving list to your phone. It works offline, and uploads nothing.</p>
+      <p>Send a delivery, the day’s sales or your items to your phone. It works offline, and uploads nothing.</p>
     </header>
     <main>
       <section class="card">
         <label for="pasted">Paste your list, with its header row</label>
         <p id="hint">
-          Items: name, sku, ean13, unit, unitsPerBox, safetyStock. Receipts also have lotNo, expiry and qty. Usual headings such
-          as Product name, Batch and Best before work too.
+          Any headings will do: you say once what each column is. Columns that are not read stay on this computer.
         </p>
         <textarea
           id="pasted"
           aria-describedby="hint"
-          rows="9"
+          rows="6"
           wrap="off"
           spellcheck="false"
           autofocus

@@ -15,5 +15,7 @@ export function element<Tag extends keyof HTMLElementTagNameMap>(
   return made;
 }
 
-export const notice = (tone: 'info' | 'warning' | 'danger', ...children: (Node | string)[]) =>
-  element('div', { className: `notice ${tone}`, role: tone === 'danger' ? 'alert' : 'status' }, ...children);
+export const buttons = (...children: Node[]) => element('div', { className: 'buttons' }, ...children);
+
+export const callout = (tone: 'info' | 'warning' | 'danger', ...children: (Node | string)[]) =>
+  element('div', { className: `callout ${tone}`, role: tone === 'danger' ? 'alert' : 'status' }, ...children);
