@@ -1,5 +1,6 @@
 import { changeSettings, type Settings } from '@/database/stores/settings';
 import { attempt } from '@/shared/components/dialog';
+import { regionDateOrder, type DateOrder } from '@/shared/utils/region';
 import { moneyFormat, type MoneyFormat } from '@/stock/rules/money';
 
 import { useSettings } from './CalendarProvider';
@@ -9,6 +10,11 @@ import { useLedger } from './LedgerProvider';
 export function useMoney(): MoneyFormat {
   return moneyFormat(useSettings().currency);
 }
+
+const PHONE_DATE_ORDER = regionDateOrder();
+
+/** The order in which a typed date is read. */
+export const useDateOrder = (): DateOrder => useSettings().dateOrder ?? PHONE_DATE_ORDER;
 
 /** Stores a change of settings, and says so where that fails. */
 export function useChangeSettings() {

@@ -10,6 +10,15 @@ export interface Measure {
   fractional: boolean;
 }
 
+/** A way in which an item is packed or marked. It has a size, a barcode, or both. */
+export interface Pack {
+  /** May be empty. */
+  name: string;
+  size: Quantity | null;
+  /** Padded to 14 digits. */
+  gtin: string | null;
+}
+
 /** What the owner says about an item. */
 export interface ItemDetails extends Measure {
   name: string;
@@ -18,8 +27,11 @@ export interface ItemDetails extends Measure {
   ean13: string | null;
   /** The case barcode, padded to 14 digits. */
   gtin14: string | null;
-  unitsPerBox: number | null;
-  safetyStock: number;
+  unitsPerBox: Quantity | null;
+  /** Those beyond the barcode, and the case barcode with its units per box. */
+  packs: Pack[];
+  category: string | null;
+  safetyStock: Quantity;
   lotTracking: boolean;
   /** A file name in the photo folder. */
   photo: string | null;

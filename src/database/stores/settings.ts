@@ -1,4 +1,5 @@
 import { required } from '@/shared/utils/errors';
+import type { DateOrder } from '@/shared/utils/region';
 
 import type { Database, Sql } from '../connection';
 
@@ -16,6 +17,8 @@ export interface Settings {
   labelPaper: string | null;
   /** Heads a delivery note. */
   shopName: string | null;
+  /** How a typed date is read. With none, the phone's region decides. */
+  dateOrder: DateOrder | null;
 }
 
 const COLUMNS: Record<keyof Settings, string> = {
@@ -27,6 +30,7 @@ const COLUMNS: Record<keyof Settings, string> = {
   coverDays: 'cover_days',
   labelPaper: 'label_sheet',
   shopName: 'shop_name',
+  dateOrder: 'date_order',
 };
 
 const listed = (format: (name: string, column: string) => string) =>

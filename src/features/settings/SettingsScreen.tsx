@@ -10,6 +10,7 @@ import { Screen } from '@/shared/components/Screen';
 import { Txt } from '@/shared/components/Txt';
 
 import { CurrencySettings } from './CurrencySettings';
+import { DateOrderSettings } from './DateOrderSettings';
 import { ImportExportSettings } from './ImportExportSettings';
 import { ShopSettings } from './ShopSettings';
 
@@ -34,6 +35,7 @@ export function SettingsScreen() {
       <SectionTitle>Your shop</SectionTitle>
       <ShopSettings />
       <CurrencySettings />
+      <DateOrderSettings />
       <SectionTitle>Backup</SectionTitle>
       <BackupSettings />
       <SectionTitle>Spreadsheets</SectionTitle>

@@ -9,8 +9,12 @@ const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
 // A time with a zone could fall on another day here, unless it only marks the start or the end of the day.
 const TIME = /(?:,? |t)(?:\d\d?:\d\d(?::\d\d(?:\.\d+)?)?(?: ?[ap]m)?|(?:00:00:00|23:59:59)(?:\.\d+)? ?(?:z|utc|[+-]\d\d:?\d\d))$/;
 
-/** The 31st of May 2027 as each order writes it. */
-export const DATE_EXAMPLES: Record<DateOrder, string> = { dayFirst: '310527', monthFirst: '053127', yearFirst: '270531' };
+/** Each order, with the way in which it writes the 31st of May 2027. */
+export const DATE_STYLES: Record<DateOrder, { name: string; pattern: string; example: string }> = {
+  dayFirst: { name: 'Day first', pattern: 'DDMMYY', example: '310527' },
+  monthFirst: { name: 'Month first', pattern: 'MMDDYY', example: '053127' },
+  yearFirst: { name: 'Year first', pattern: 'YYMMDD', example: '270531' },
+};
 
 /** A date's numbers and words, with one space between them. */
 function partsOf(text: string): string {
@@ -77,6 +81,9 @@ export function dateIn(text: string, order: DateOrder): Day | Refusal | null {
     const found = form.exec(parts);
     if (found) return dayFrom(found[year] ?? '', found[month] ?? '', date === undefined ? undefined : found[date]);
   }
+  // 05/2027 from a number pad. With the month first, those digits are a whole date.
+  const [, monthAlone, itsYear] = /^(0[1-9]|1[0-2])(20\d\d)$/.exec(parts) ?? [];
+  if (monthAlone && itsYear && order !== 'monthFirst') return dayFrom(itsYear, monthAlone);
   const unordered = unorderedParts(text);
   if (unordered) return inOrder(unordered, order);
   const [, year, month, date] = /^(\d{4})(\d\d)(\d\d)$/.exec(parts) ?? [];
@@ -85,6 +92,6 @@ export function dateIn(text: string, order: DateOrder): Day | Refusal | null {
 
 /** As `dateIn`, with advice for text that is no date. */
 export function readDate(text: string, order: DateOrder): Day | Refusal {
-  const advice = `Type the date as ${DATE_EXAMPLES[order]} or 20270531 for 31 May 2027, or as 05/2027 for the end of a month.`;
+  const advice = `Type the date as ${DATE_STYLES[order].example} or 20270531 for 31 May 2027, or as 05/2027 for the end of a month.`;
   return dateIn(text, order) ?? new Refusal('invalid-date', advice);
 }

@@ -3,7 +3,8 @@ import { describe, expect, test } from 'vitest';
 
 import { foldText } from '@/shared/utils/text';
 import { Refusal } from '@/stock/refusal';
-import { expiryWarning, readExpiryDigits } from '@/stock/rules/expiry';
+import { readDate } from '@/stock/rules/dates';
+import { expiryWarning } from '@/stock/rules/expiry';
 import { readBoxes, readQuantity, readUnitCost, WHOLE } from '@/stock/rules/quantity';
 
 const SEEDED = { seed: 2027 };
@@ -71,7 +72,7 @@ describe('a typed expiry', () => {
       fc.property(parts, ([year, month, date]) => {
         const days = [0, 31, year % 4 === 0 ? 29 : 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31, 0][month];
         const texts = [year, month, date].map((part) => String(part).padStart(2, '0'));
-        const reading = readExpiryDigits(texts.join(''));
+        const reading = readDate(texts.join(''), 'monthFirst');
         const real = year >= 2000 && year <= 2099 && date >= 1 && date <= days;
         expect(reading instanceof Refusal ? null : reading).toBe(real ? texts.join('-') : null);
       }),

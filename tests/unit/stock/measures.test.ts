@@ -126,10 +126,18 @@ test.each(['96385074', '036000291452', '9521234543213', CASE])('%s is shown as i
 });
 
 describe('a date as it is printed', () => {
-  test.each(['31/05/27', '310527', '31052027', '31.5.2027', '05/2027', 'May 2027', '31 MAY 27', '20270531', '2027-05-31'])(
-    '%s is the 31st of May',
-    (text) => expect(readDate(text, 'dayFirst')).toBe('2027-05-31'),
-  );
+  test.each([
+    '31/05/27',
+    '310527',
+    '31052027',
+    '31.5.2027',
+    '05/2027',
+    '052027',
+    'May 2027',
+    '31 MAY 27',
+    '20270531',
+    '2027-05-31',
+  ])('%s is the 31st of May', (text) => expect(readDate(text, 'dayFirst')).toBe('2027-05-31'));
 
   test('follows the order, except that a valid YYYYMMDD always means that', () => {
     const inEachOrder = (text) => ['dayFirst', 'monthFirst', 'yearFirst'].map((order) => said(readDate(text, order)));
