@@ -6,6 +6,9 @@ export const MAX_NAME_LENGTH = 100;
 export const MAX_SKU_LENGTH = 64;
 export const MAX_UNIT_LENGTH = 20;
 export const MAX_CATEGORY_LENGTH = 40;
+export const MAX_PLACE_NAME_LENGTH = 30;
+/** The count list shows a chip for each. */
+export const MAX_PLACES = 8;
 export const MAX_LOT_NO_LENGTH = 64;
 export const MAX_NOTE_LENGTH = 1000;
 

@@ -1,6 +1,6 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { PAGE_SIZE } from '@/config/limits';
 import type { Sql } from '@/database/connection';
@@ -70,7 +70,12 @@ function usePageQuery<Row>(
   useEffect(() => {
     if (enabled && hasNextPage && !isFetching && wanted) void fetchNextPage();
   }, [enabled, hasNextPage, isFetching, wanted, reached, fetchNextPage]);
-  return { pages: { rows: data?.pages.flat(), loadMore: () => setWantedAfter(reached) }, refetch, enabled };
+  return {
+    pages: { rows: data?.pages.flat(), loadMore: () => setWantedAfter(reached) },
+    complete: !hasNextPage,
+    refetch,
+    enabled,
+  };
 }
 
 /** As `useRead`, for a list. `readPage` gives up to `PAGE_SIZE` rows that follow the row `after`. */
@@ -80,28 +85,15 @@ export function usePages<Row>(key: ReadKey, readPage: PageReader<Row>, options?:
 
 /**
  * As `usePages`, for a list that is typed into. Reading every loaded page again after each key would cost more the further
- * the user has scrolled, so that happens only when `revision` changes, its screen comes back or `refresh` is called.
- * In between, `replace` shows a row as it has just been stored.
+ * the user has scrolled, so that happens only when `revision` changes or its screen comes back. In between, the caller shows
+ * its own changes. `complete` is true once the last page has been read.
  */
-export function useEditedPages<Row>(key: ReadKey, readPage: PageReader<Row>, revision: string, keyOf: (row: Row) => string) {
-  const { pages, refetch, enabled } = usePageQuery(key, readPage, 'static');
-  const [edited, setEdited] = useState<ReadonlyMap<string, Row>>(new Map());
-
-  async function refresh() {
-    await refetch();
-    // Rows that were stored while the pages were being read may have been passed already, so those stay.
-    setEdited((now) => new Map([...now].filter(([rowKey, row]) => edited.get(rowKey) !== row)));
-  }
-  const onRevision = useEffectEvent(refresh);
+export function useEditedPages<Row>(key: ReadKey, readPage: PageReader<Row>, revision: string) {
+  const { pages, complete, refetch, enabled } = usePageQuery(key, readPage, 'static');
   const lastRead = useRef<string | null>(revision);
   useEffect(() => {
-    if (enabled && lastRead.current !== revision) void onRevision();
+    if (enabled && lastRead.current !== revision) void refetch();
     lastRead.current = enabled ? revision : null;
-  }, [enabled, revision]);
-
-  return {
-    pages: { ...pages, rows: pages.rows?.map((row) => edited.get(keyOf(row)) ?? row) },
-    replace: (row: Row) => setEdited((now) => new Map(now).set(keyOf(row), row)),
-    refresh,
-  };
+  }, [enabled, revision, refetch]);
+  return { ...pages, complete };
 }

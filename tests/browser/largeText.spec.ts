@@ -91,7 +91,7 @@ test('with text at 200% on a small phone, no main screen clips, breaks a word or
   await expectSound('ship', app.button('Confirm'));
   await app.field('Quantity').clear();
 
-  await app.open('/count?sheet=open');
+  await app.open('/count?resume=1');
   await app.field(/^Counted: .*L24-0712/).waitFor();
   await expectSound('count', app.button('Review'));
   await app.tap('Review');

@@ -4,13 +4,12 @@ import { startCount } from '@/stock/commands/countSession';
 import { ship } from '@/stock/commands/ship';
 
 import { expect, test } from './app';
+import { counted } from './counting';
 
 const OIL = { name: 'Olive oil', ean13: '9521234543213' };
 const A1 = ['A1', '2027-05-31', 20];
 const B2 = ['B2', '2027-08-31', 10];
 const KEYBOARD_OPEN = { width: 320, height: 330 };
-
-const counted = (app, lotNo) => app.field(new RegExp(`^Counted: .*Lot ${lotNo} `));
 
 async function scan(app, button, code) {
   await app.tap(button);
@@ -42,25 +41,28 @@ test('a double tap on Review does not apply the count', async ({ app, page }) =>
   expect(await (await app.stored()).lots()).toEqual([A1]);
 });
 
-test('mending a figure with Backspace keeps the question about what moved, and leaving it blank drops it', async ({
+test('mending a figure with Backspace keeps the question about what moved, and a new figure clears the answer', async ({
   app,
   page,
 }) => {
   await app.seed(countedThenShipped);
-  await app.open('/count?sheet=open');
+  await app.open('/count?resume=1');
   await counted(app, 'A1').click();
   for (const key of ['End', 'Backspace', 'Backspace', '1', '9']) await page.keyboard.press(key);
   await app.tap('Review');
-  await app.choose(/Leaves 14/);
+  await app.choose('Mends the earlier figure');
+  await app.choose('I counted before this');
   await app.tap('Back');
   await app.tap('Review');
-  await expect(page.getByRole('radio', { name: /Leaves 14/ })).toBeChecked();
+  await expect(app.text(/^Leaves 14/)).toBeVisible();
 
   await app.tap('Back');
   await counted(app, 'A1').clear();
   await counted(app, 'B2').click();
   await counted(app, 'A1').fill('14');
   await app.tap('Review');
+  await expect(app.button('Apply')).toBeDisabled();
+  await app.choose('Counted again just now');
   await expect(app.text('Book 15 → counted 14')).toBeVisible();
   await expect(page.getByRole('radio')).toHaveCount(0);
 });

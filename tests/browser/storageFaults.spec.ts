@@ -91,7 +91,7 @@ for (const [name, { route, prepare, button, done, after }] of Object.entries(COM
 
 test('a count entry that cannot be stored is marked on its row', async ({ app, page }) => {
   await seedShop(app);
-  await app.open('/count?sheet=open');
+  await app.open('/count?resume=1');
   const field = app.field(/^Counted: .*Lot P /);
   await field.waitFor();
   await page.workers()[0].evaluate(fillStorage, true);

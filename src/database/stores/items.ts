@@ -5,7 +5,6 @@ import type { Item, ItemDetails, Pack } from '@/stock/types';
 import { inBulk, insertedIds, jsonRows, type BulkRow } from '../bulk';
 import type { Sql } from '../connection';
 import { addToHours } from '../schema/v2/sums';
-import { widening } from './counts';
 
 /** The packs of `items i`, as JSON for `packsIn`. */
 export const PACKS = `(SELECT json_group_array(json_object('name', name, 'size', size, 'gtin', gtin))
@@ -63,8 +62,8 @@ const SAMPLE_ITEMS = '(SELECT id FROM items WHERE is_sample = 1)';
 // A count of a sample item goes too, unless it has lines for real lots: then it becomes a count of all items.
 const DELETE_SAMPLES = `
   PRAGMA defer_foreign_keys = ON;
-  ${widening(`scope_item_id IN ${SAMPLE_ITEMS} AND EXISTS (
-    SELECT 1 FROM count_lines WHERE session_id = count_sessions.id AND item_id NOT IN ${SAMPLE_ITEMS})`)};
+  UPDATE count_sessions SET scope_item_id = NULL WHERE scope_item_id IN ${SAMPLE_ITEMS} AND EXISTS (
+    SELECT 1 FROM count_lines WHERE session_id = count_sessions.id AND item_id NOT IN ${SAMPLE_ITEMS});
   CREATE TEMP TABLE touched AS
     SELECT operation_id AS id FROM movements WHERE item_id IN ${SAMPLE_ITEMS}
     UNION SELECT operation_id FROM lot_corrections WHERE item_id IN ${SAMPLE_ITEMS}

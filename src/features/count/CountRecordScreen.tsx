@@ -2,14 +2,15 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { useUndo } from '@/features/history/hooks/useUndo';
-import { Pending } from '@/shared/components/Pending';
+import { WorkbookSheet } from '@/features/spreadsheet/components/WorkbookSheet';
 import { useLedger } from '@/providers/LedgerProvider';
 import { usePages, useRead } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';
-import { ChipChoice } from '@/shared/components/Chip';
-import { Cluster } from '@/shared/components/layout';
 import { Callout } from '@/shared/components/Callout';
+import { Chip, ChipChoice } from '@/shared/components/Chip';
+import { Cluster } from '@/shared/components/layout';
 import { PagedList } from '@/shared/components/PagedList';
+import { Pending } from '@/shared/components/Pending';
 import { Screen } from '@/shared/components/Screen';
 import { Blank } from '@/shared/components/states';
 import { SummaryStrip } from '@/shared/components/SummaryStrip';
@@ -24,12 +25,15 @@ import { ResultRow } from './components/ResultRow';
 import { Totals } from './components/Totals';
 import {
   readCountRecord,
-  readRecordedDifferences,
   readRecordedLinePage,
+  readRecordedLines,
+  readWhyNotReopened,
   type CountRecord,
   type RecordedLine,
 } from './data/pastCounts.repository';
-import { COUNT_LOOK } from './types';
+import { resultWorkbook } from './resultWorkbook';
+import { COUNT_LOOK, OPEN_COUNT_ROUTE } from './types';
+import { headerOf } from './words';
 
 const LOOK = { ...COUNT_LOOK, title: 'Count result' };
 
@@ -46,28 +50,35 @@ export function CountRecordScreen() {
 }
 
 function RecordPage({ record }: { record: CountRecord }) {
+  const ledger = useLedger();
   const { askToUndo } = useUndo();
   const [shown, setShown] = useState('differences');
-  const lines = usePages<RecordedLine>(['countLines', record.sessionId], (sql, after) =>
-    readRecordedLinePage(sql, record, after),
-  );
-  const differences = useRead(['countDifferences', record.sessionId], (sql) => readRecordedDifferences(sql, record));
-  const ledger = useLedger();
+  const [sharing, setSharing] = useState(false);
+  const { sessionId, operationId } = record;
+  const lines = usePages<RecordedLine>(['countLines', sessionId], (sql, after) => readRecordedLinePage(sql, record, after));
+  const differences = useRead(['countDifferences', sessionId], (sql) => readRecordedLines(sql, record, 'differences'));
+  const whyNotReopened = useRead(['countReopening', sessionId], (sql) => readWhyNotReopened(sql, record));
   const reopen = useAction(async () => {
-    await reopenCount(ledger, record.operationId);
-    router.replace('/count?sheet=open');
+    await reopenCount(ledger, operationId);
+    router.replace(OPEN_COUNT_ROUTE);
   });
+  const undone = record.undoneBy !== null;
+  const reopening = whyNotReopened
+    ? `It cannot be reopened with its figures. ${whyNotReopened}`
+    : 'You can then reopen it with its figures.';
+
   const footer = (
     <Cluster>
-      {record.undoneBy !== null ? (
-        <Button grow variant="secondary" label="Reopen with these figures" busy={reopen.busy} onPress={reopen.run} />
-      ) : (
+      {!undone && (
         <Button
           grow
           variant="secondary"
           label="Undo this count"
-          onPress={() => askToUndo({ id: record.operationId, kind: 'COUNT' })}
+          onPress={() => askToUndo({ id: operationId, kind: 'COUNT' }, reopening)}
         />
+      )}
+      {undone && whyNotReopened === null && (
+        <Button grow variant="secondary" label="Reopen with these figures" busy={reopen.busy} onPress={reopen.run} />
       )}
       <Button grow label="Done" onPress={goBack} />
     </Cluster>
@@ -76,15 +87,20 @@ function RecordPage({ record }: { record: CountRecord }) {
     <Screen
       list
       {...LOOK}
-      subtitle={`${record.scopeName ?? 'All items'} · ${formatInstant(record.appliedAt)}`}
+      {...headerOf(LOOK.title, record.scopeName, formatInstant(record.appliedAt))}
       error={reopen.error}
       footer={footer}>
       <PagedList
         {...(shown === 'all' ? lines : { rows: differences })}
         header={
           <>
-            {record.undoneBy !== null && (
-              <Callout tone="neutral" icon="undo" message="This count was undone. Its differences no longer apply." />
+            {undone && (
+              <Callout
+                tone="neutral"
+                icon="undo"
+                message="This count was undone. Its differences no longer apply."
+                detail={whyNotReopened ? reopening : undefined}
+              />
             )}
             <SummaryStrip
               figures={[
@@ -94,13 +110,17 @@ function RecordPage({ record }: { record: CountRecord }) {
               ]}
             />
             <Totals results={differences ?? []} />
-            <ChipChoice label="Show" options={VIEWS} value={shown} onChange={setShown} />
+            <Cluster spread>
+              <ChipChoice label="Show" options={VIEWS} value={shown} onChange={setShown} />
+              <Chip icon="share-variant" label="Share" onPress={() => setSharing(true)} />
+            </Cluster>
           </>
         }
         keyOf={(line) => line.key}
         renderRow={(line) => <ResultRow result={line} />}
         empty={<Blank icon="check" title="No differences" message="The book matched the shelf for every lot that was counted." />}
       />
+      {sharing && <WorkbookSheet {...resultWorkbook(ledger, record)} title="Share as xlsx" onClose={() => setSharing(false)} />}
     </Screen>
   );
 }

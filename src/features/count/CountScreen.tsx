@@ -1,34 +1,35 @@
 import { router } from 'expo-router';
 
-import { Pending } from '@/shared/components/Pending';
 import { Button } from '@/shared/components/Button';
+import { Pending } from '@/shared/components/Pending';
 import { Screen } from '@/shared/components/Screen';
 import { Blank } from '@/shared/components/states';
 import { useParams } from '@/shared/hooks/useParams';
 import { idParam } from '@/shared/utils/navigation';
 
-import { CountSheet } from './components/CountSheet';
+import { CountList } from './components/CountList';
 import { CountStart } from './components/CountStart';
 import { useCountProgress } from './hooks/useCountProgress';
 import { COUNT_LOOK } from './types';
 
-/** `/count?itemId=&lotId=` asks for a count of that item, or of all. With `sheet`, it only shows the open one, so a reload never starts another. */
+/** `/count?itemId=&lotId=` asks for a count of that item, or of all. With `resume`, it only shows the open one, so a reload never starts another. */
 export function CountScreen() {
-  const params = useParams<'itemId' | 'lotId' | 'sheet'>();
+  const params = useParams<'itemId' | 'lotId' | 'resume'>();
   const progress = useCountProgress();
   const lotId = idParam(params.lotId);
   if (progress === undefined) return <Pending record={progress} what="count" look={COUNT_LOOK} />;
-  if (!params.sheet) {
+  if (!params.resume) {
     return (
       <CountStart
         open={progress}
         itemId={idParam(params.itemId) ?? null}
         lotId={lotId}
-        onReady={(atLotId) => router.setParams({ sheet: 'open', lotId: atLotId })}
+        onReady={(atLotId) => router.setParams({ resume: '1', lotId: atLotId })}
       />
     );
   }
-  return progress ? <CountSheet key={progress.id} progress={progress} firstLotId={lotId} /> : <NoOpenCount />;
+  if (!progress) return <NoOpenCount />;
+  return <CountList key={`${progress.id} ${progress.placeId}`} progress={progress} firstLotId={lotId} />;
 }
 
 export function NoOpenCount() {

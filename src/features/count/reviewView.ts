@@ -1,89 +1,46 @@
-import type { Refusal } from '@/stock/refusal';
-import {
-  differencesOf,
-  findMixUps,
-  movedSince,
-  reconcile,
-  type Answer,
-  type CountLine,
-  type EnteredLine,
-} from '@/stock/rules/count';
+import { findMixUps, type CountLot, type LineToSettle, type UncountedLot } from '@/stock/rules/count';
 import { identityKey } from '@/stock/rules/lotIdentity';
-import { questionKey, type GivenAnswers } from '@/store/countAnswers';
 
 import type { ReviewFacts } from './data/review.repository';
 import type { CountResult } from './types';
 
-interface Named {
-  key: string;
-  itemName: string;
-  unit: string;
-}
-
 export type ReviewRow =
-  | (Named & { section: 'unreadable' | 'moved'; line: EnteredLine })
-  | (Named & { section: 'skipped'; line: CountLine })
-  | { section: 'differences'; key: string; result: CountResult; mixUpWith?: CountLine };
+  | { section: 'unreadable' | 'moved'; key: string; line: LineToSettle }
+  | { section: 'skipped'; key: string; line: UncountedLot }
+  | { section: 'differences'; key: string; result: CountResult; mixUpWith?: CountLot };
 
 export interface ReviewView {
   rows: ReviewRow[];
   results: CountResult[];
-  moved: EnteredLine[];
-  answers: Record<number, Answer | undefined>;
-  zeroedLots: number;
-  refusal: Refusal | null;
+  moved: LineToSettle[];
 }
 
-/** Everything that the review shows, worked out by the rule that Apply runs. */
-export function viewReview(facts: ReviewFacts, given: GivenAnswers): ReviewView {
-  const moved = facts.lines.filter((line) => movedSince(line) !== 0);
-  const answers = Object.fromEntries(moved.map((line) => [line.id, given[questionKey(facts.progress, line)]]));
-  const reconciliation = reconcile(facts.lines, facts.uncounted, { answers, zeroUncounted: facts.zeroing });
-
-  const orderOf = (line: CountLine) => facts.items[line.itemId]?.order ?? 0;
-  const named = (section: string, line: CountLine): Named => ({
-    key: `${section} ${identityKey(line)}`,
-    itemName: facts.items[line.itemId]?.name ?? '',
-    unit: facts.items[line.itemId]?.unit ?? '',
-  });
-  const differences = differencesOf(reconciliation).sort((a, b) => orderOf(a.line) - orderOf(b.line));
-  const mixUps = findMixUps(differences);
-  const differenceRows = differences.map(({ line, counted, difference }) => {
-    const { key, itemName, unit } = named('difference', line);
-    const { itemId, lotId, lotNo, expiry, book } = line;
-    const unitCost = facts.costs[lotId ?? 0] ?? null;
-    const result = {
+/** Lays out the plan that Apply will book. */
+export function viewReview({ plan, placeFigures }: ReviewFacts): ReviewView {
+  const mixUps = findMixUps(plan.differences);
+  const differenceRows = plan.differences.map(({ line, difference, value }) => {
+    const key = `difference ${identityKey(line)}`;
+    const entered = 'later' in line ? line : null;
+    const result: CountResult = {
+      ...line,
       key,
-      itemId,
-      itemName,
-      unit,
-      lotNo,
-      expiry,
-      book,
-      counted,
+      counted: entered && entered.counted,
+      places: placeFigures.get(entered?.id ?? 0) ?? [],
+      allowedFor: entered?.later.filter(({ answer }) => answer === 'before').map(({ qty }) => qty) ?? [],
       difference,
-      unitCost,
-      found: Number(lotId === null),
+      value,
+      found: Number(line.lotId === null),
     };
     return { section: 'differences' as const, key, result, mixUpWith: mixUps.get(line) };
   });
-  const rowsOf = <Section extends string, Line extends CountLine>(section: Section, lines: Line[]) =>
-    lines.map((line) => ({ section, line, ...named(section, line) }));
+  const rowsOf = <Section extends string, Line extends CountLot>(section: Section, lines: Line[]) =>
+    lines.map((line) => ({ section, line, key: `${section} ${identityKey(line)}` }));
+  const unreadable = plan.lines.filter((line) => line.unreadable !== null);
+  const moved = plan.lines.filter((line) => line.unreadable === null && line.later.length > 0);
 
   return {
-    rows: [
-      ...rowsOf(
-        'unreadable',
-        facts.lines.filter((line) => line.unreadable !== null),
-      ),
-      ...rowsOf('moved', moved),
-      ...rowsOf('skipped', reconciliation.skipped),
-      ...differenceRows,
-    ],
+    rows: [...rowsOf('unreadable', unreadable), ...rowsOf('moved', moved), ...rowsOf('skipped', plan.skipped), ...differenceRows],
     results: differenceRows.map((row) => row.result),
     moved,
-    answers,
-    zeroedLots: reconciliation.zeroed.length,
-    refusal: reconciliation.refusal,
   };
 }

@@ -1,32 +1,31 @@
-import { countOf, formatMoney, formatNumber } from '@/shared/utils/numbers';
+import { formatAmount, stepsPerUnit } from '@/stock/rules/quantity';
+import type { Money } from '@/stock/rules/value';
 
 import type { CountResult } from './types';
 
 export interface Total {
   /** "5 jar, 2 bottle": quantities of different units are never added together. */
   units: string;
-  /** What the lots with a known cost come to; null where there is none. */
-  value: string | null;
+  /** What the lots with a cost come to; null where there is none. */
+  value: Money | null;
+  uncostedLots: number;
 }
 
-/** Costs have four decimals at most, so whole ten-thousandths add up exactly. */
-const COST_STEPS = 10_000;
+const FINEST = { fractional: true };
 
 /** The total of the results that are over (1) or short (−1). */
 export function totalOf(results: readonly CountResult[], sign: 1 | -1): Total {
+  const chosen = results.filter(({ difference }) => difference * sign > 0);
+  // One item may be kept in whole kg and another by weight, so a unit's sum is in the finest steps.
   const byUnit = new Map<string, number>();
-  let [steps, costed, uncosted] = [0, 0, 0];
-  for (const { unit, difference, unitCost } of results) {
-    const qty = difference * sign;
-    if (qty <= 0) continue;
-    byUnit.set(unit, (byUnit.get(unit) ?? 0) + qty);
-    steps += qty * Math.round((unitCost ?? 0) * COST_STEPS);
-    if (unitCost === null) uncosted++;
-    else costed++;
+  for (const result of chosen) {
+    const steps = (Math.abs(result.difference) * stepsPerUnit(FINEST)) / stepsPerUnit(result);
+    byUnit.set(result.unit, (byUnit.get(result.unit) ?? 0) + steps);
   }
-  const rest = uncosted > 0 ? `, and ${countOf(uncosted, 'lot')} with no known cost` : '';
+  const values = chosen.flatMap(({ value }) => value ?? []);
   return {
-    units: [...byUnit].map(([unit, qty]) => `${formatNumber(qty)} ${unit}`).join(', ') || 'nothing',
-    value: costed > 0 ? `Value ${formatMoney(steps / COST_STEPS)}${rest}` : null,
+    units: [...byUnit].map(([unit, qty]) => formatAmount(qty, { unit, ...FINEST })).join(', ') || 'nothing',
+    value: values.length > 0 ? values.reduce((sum, value) => sum + Math.abs(value), 0) : null,
+    uncostedLots: chosen.length - values.length,
   };
 }

@@ -1,86 +1,120 @@
+import { required } from '@/shared/utils/errors';
 import { cleanLine } from '@/shared/utils/text';
 
-import type { Ledger } from '../ports';
+import type { Ledger, Transaction } from '../ports';
 import { stockInRefusal } from '../posting';
 import { accepted, found, Refusal } from '../refusal';
-import { hasEntry, type CountLine, type EnteredLine } from '../rules/count';
-import { checkIdentity } from '../rules/lotIdentity';
-import { checkQuantity, readQuantity, WHOLE } from '../rules/quantity';
-import type { ItemLotIdentity } from '../types';
+import { asksOnRetyping, type Answer, type Figure, type LaterMovement, type PlacedLine, type RetypedAs } from '../rules/count';
+import { checkIdentity, identityKey } from '../rules/lotIdentity';
+import { checkQuantity, readQuantity, type Scale } from '../rules/quantity';
+import type { ItemLotIdentity, Quantity } from '../types';
 import { inOpenCount } from './countSession';
 
-type Figure = Pick<CountLine, 'counted' | 'unreadable'>;
+/** A lot in a place; without one, in the place that is being counted. An identity that no lot has is a found lot. */
+export type LotInPlace = ItemLotIdentity & { placeId?: number };
 
-/** When an entry keeps its line's baseline: never, where the line has an entry, or even where it is blank for the moment. */
-type Keeping = 'never' | 'ifEntered' | 'always';
+/** With `afresh`, the lot is known to have been counted just now, so nothing is asked. */
+function withFigure(line: PlacedLine, figure: Figure, afresh: boolean): PlacedLine {
+  const asks = !afresh && asksOnRetyping(line);
+  return { ...line, ...figure, moved: Number(asks), retyped: asks ? 'unanswered' : null };
+}
 
-/** Stores a line's figure. An identity that no lot has is a found lot. */
-function enter(
-  ledger: Ledger,
-  given: ItemLotIdentity,
-  figureAfter: (earlier: number) => Figure,
-  keeping: Keeping,
-): Promise<CountLine> {
-  return inOpenCount(ledger, async (tx) => {
-    const identity = { itemId: given.itemId, ...accepted(checkIdentity(given)) };
-    const [lot] = await tx.lots.byIdentities([identity]);
-    const book = lot?.qty ?? 0;
-    const earlier = await tx.counts.lineFor(identity);
-    const figure = figureAfter(earlier?.counted ?? 0);
-    if (figure.counted !== null) accepted(checkQuantity(figure.counted, 0));
-    const refusal = stockInRefusal(found(await tx.items.byId(identity.itemId), 'item'), identity);
-    if (refusal && (figure.counted ?? 0) > book) throw refusal;
+async function save(tx: Transaction, lines: readonly PlacedLine[]): Promise<PlacedLine[]> {
+  const lineIds = await tx.counts.saveFigures(lines, tx.today);
+  return lines.map((line, index) => ({ ...line, lineId: required(lineIds[index], 'count line') }));
+}
 
-    const kept = keeping === 'always' || (keeping === 'ifEntered' && hasEntry(earlier)) ? earlier : null;
-    const line = { ...identity, ...figure, lotId: lot?.id ?? null, book, baseline: kept?.baseline ?? book };
-    if (earlier) await tx.counts.updateLines([{ ...line, id: earlier.id }], kept === null);
-    else await tx.counts.addLines([line]);
-    return line;
+async function lineIn(tx: Transaction, lot: ItemLotIdentity, placeId: number): Promise<PlacedLine> {
+  return found((await tx.counts.inPlace([lot], placeId))[0], 'item');
+}
+
+export interface Change {
+  line: PlacedLine;
+  /** The figure that it had; null where there was none. */
+  before: Quantity | null;
+}
+
+function enter(ledger: Ledger, lot: LotInPlace, next: (earlier: Quantity) => Quantity | null, afresh: boolean): Promise<Change> {
+  return inOpenCount(ledger, async (tx, count) => {
+    const placeId = lot.placeId ?? count.placeId;
+    const asGiven = await lineIn(tx, lot, placeId);
+    const line = asGiven.lotId === null ? await lineIn(tx, { ...lot, ...accepted(checkIdentity(lot)) }, placeId) : asGiven;
+    const counted = next(line.counted ?? 0);
+    if (counted !== null) accepted(checkQuantity(counted, 0, line));
+    const refusal = stockInRefusal(found(await tx.items.byId(line.itemId), 'item'), line);
+    if (refusal && (counted ?? 0) > line.bookQty) throw refusal;
+    const [saved] = await save(tx, [withFigure(line, { counted, unreadable: null }, afresh)]);
+    return { line: required(saved, 'count line'), before: line.counted };
   });
 }
 
 /** A new count of the lot, made now. Null makes it "not counted". */
-export function enterCount(ledger: Ledger, lot: ItemLotIdentity, counted: number | null): Promise<CountLine> {
-  return enter(ledger, lot, () => ({ counted, unreadable: null }), 'never');
+export async function enterCount(ledger: Ledger, lot: LotInPlace, counted: Quantity | null): Promise<PlacedLine> {
+  return (await enter(ledger, lot, () => counted, true)).line;
 }
 
-/** Adds to the lot's figure, as for a second place where it sits, and keeps the line's baseline. */
-export function addToCount(ledger: Ledger, lot: ItemLotIdentity, more: number): Promise<CountLine> {
-  return enter(ledger, lot, (earlier) => ({ counted: earlier + more, unreadable: null }), 'ifEntered');
+/** Adds to the lot's figure, as for more cases or a scanned pack. */
+export function addToCount(ledger: Ledger, lot: LotInPlace, more: Quantity): Promise<Change> {
+  return enter(ledger, lot, (earlier) => earlier + more, false);
 }
 
-/**
- * Stores a row's text as it is typed, keeping the line's baseline. Text that is no quantity is stored too, in place of
- * the figure: otherwise "1.5" would leave the 1 that was typed on the way to it. With `midEdit`, the field has not been
- * left since the last key, so a blank on the way from 18 to 19 is an edit and not "Count again".
- */
-export function typeCount(ledger: Ledger, lot: ItemLotIdentity, text: string, { midEdit = false } = {}): Promise<CountLine> {
-  const reading = readQuantity(text, WHOLE, 0);
-  const figure =
-    reading instanceof Refusal ? { counted: null, unreadable: cleanLine(text) } : { counted: reading, unreadable: null };
-  return enter(ledger, lot, () => figure, midEdit ? 'always' : 'ifEntered');
+/** Gives the lot the figure that it had before an addition. */
+export async function takeBackAddition(ledger: Ledger, lot: LotInPlace, before: Quantity | null): Promise<PlacedLine> {
+  return (await enter(ledger, lot, () => before, false)).line;
 }
 
-/** "Count again": blanks these lines, and leaves them on the sheet. */
-export function blankLines(ledger: Ledger, lines: readonly EnteredLine[]): Promise<void> {
-  return inOpenCount(ledger, (tx) =>
-    tx.counts.updateLines(
-      lines.map(({ id, book }) => ({ id, baseline: book, counted: null, unreadable: null })),
-      true,
-    ),
-  );
+/** Text that is no quantity is kept in place of the figure: otherwise "1.5" would leave the 1 that was typed on the way to it. */
+function readFigure(text: string, scale: Scale): Figure {
+  const reading = readQuantity(text, scale, 0);
+  return reading instanceof Refusal ? { counted: null, unreadable: cleanLine(text) } : { counted: reading, unreadable: null };
 }
 
-/** Takes a found lot off the sheet. */
+export interface TypedFigure {
+  lot: ItemLotIdentity;
+  text: string;
+}
+
+/** Stores what was typed for any number of lots in a place, in a fixed number of statements. A lot's last text counts. */
+export function typeFigures(ledger: Ledger, typed: readonly TypedFigure[], placeId?: number): Promise<PlacedLine[]> {
+  const latest = new Map(typed.map((figure) => [identityKey(figure.lot), figure]));
+  const lots = [...latest.values()].map(({ lot }) => lot);
+  const textOf = (line: PlacedLine) => required(latest.get(identityKey(line)), 'typed figure').text;
+  return inOpenCount(ledger, async (tx, count) => {
+    const lines = await tx.counts.inPlace(lots, placeId ?? count.placeId);
+    return save(
+      tx,
+      lines.map((line) => withFigure(line, readFigure(textOf(line), line), false)),
+    );
+  });
+}
+
+/** Says what a new figure on a lot that had moved is. The answer can be changed. */
+export function answerRetyped(ledger: Ledger, lot: Required<LotInPlace>, retyped: RetypedAs): Promise<PlacedLine> {
+  return inOpenCount(ledger, async (tx) => {
+    const { lineId } = await lineIn(tx, lot, lot.placeId);
+    if (lineId !== null) await tx.counts.setRetyped(lineId, lot.placeId, retyped);
+    return lineIn(tx, lot, lot.placeId);
+  });
+}
+
+export function answerMovements(ledger: Ledger, movements: readonly LaterMovement[], answer: Answer): Promise<void> {
+  return inOpenCount(ledger, (tx) => tx.counts.saveAnswers(movements.map((movement) => ({ ...movement, answer }))));
+}
+
+/** "Count again": makes these lines "not counted" in every place, or only where they cannot be read. They stay on the list. */
+export function clearFigures(ledger: Ledger, lineIds: readonly number[], { unreadableOnly = false } = {}): Promise<void> {
+  return inOpenCount(ledger, (tx) => tx.counts.clearFigures(lineIds, unreadableOnly));
+}
+
+/** Takes a found lot off the list. */
 export function removeLine(ledger: Ledger, lot: ItemLotIdentity): Promise<void> {
   return inOpenCount(ledger, (tx) => tx.counts.removeLines([lot]));
 }
 
-/** Makes sure that a lot is on the sheet, though it is empty or outside the count's scope. */
+/** Makes sure that a lot is on the list, though it is empty or outside the count's scope. */
 export function listLot(ledger: Ledger, lotId: number): Promise<void> {
   return inOpenCount(ledger, async (tx) => {
     const lot = found((await tx.lots.byIds([lotId]))[0], 'lot');
-    if (await tx.counts.lineFor(lot)) return;
-    await tx.counts.addLines([{ ...lot, lotId, baseline: lot.qty, counted: null, unreadable: null }]);
+    if (!(await tx.counts.lineFor(lot))) await tx.counts.addLines([{ ...lot, lotId }]);
   });
 }

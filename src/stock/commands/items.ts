@@ -44,6 +44,11 @@ export function editItem(ledger: Ledger, id: number, changes: Partial<ItemDetail
       if (held) {
         throw new Refusal('has-stock', `Lot tracking must stay on while ${lotName(held)} holds stock.`, { field: 'lotTracking' });
       }
+      const counted = (await tx.counts.stockedLinesOf(id)).find((line) => !isBlankLot(line));
+      if (counted) {
+        const message = `Lot tracking must stay on while the open count has a figure for ${lotName(counted)}.`;
+        throw new Refusal('has-stock', message, { field: 'lotTracking' });
+      }
     }
     await tx.items.update([{ ...details, id }], tx.now);
   });
@@ -68,6 +73,11 @@ export function archiveItem(ledger: Ledger, id: number): Promise<void> {
         'has-stock',
         `${item.name} still has ${formatAmount(item.onHand, item)} in stock. Ship it or write it off first.`,
       );
+    }
+    const [counted] = await tx.counts.stockedLinesOf(id);
+    if (counted) {
+      const message = `The open count has a figure for ${lotName(counted)} of ${item.name}. Clear it, or finish the count first.`;
+      throw new Refusal('has-stock', message);
     }
     await tx.items.setArchived(id, true, tx.now);
   });

@@ -130,7 +130,6 @@ export async function undoIn(tx: Transaction, operationId: number): Promise<numb
   if (plan.refusal) throw plan.refusal;
   const undoId = await post(tx, { kind: 'UNDO', parentId: operationId }, entries);
   await tx.journal.markUndone(operationId, undoId);
-  await tx.counts.shiftBaselines(operationId);
   if (!correction) return undoId;
 
   const { itemId, lotId, from, to, mergedInto } = correction;

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 
 import { StorageError } from '@/database/connection';
-import { readProgress, readSheetPage } from '@/features/count/data/sheet.repository';
+import { readListPage } from '@/features/count/data/countList.repository';
+import { readProgress } from '@/features/count/data/progress.repository';
 import { localDay } from '@/shared/utils/day';
 import { Refusal } from '@/stock/refusal';
 
@@ -36,13 +37,13 @@ async function compare(shop, model) {
   }
   const progress = await shop.read(readProgress);
   assert.deepEqual(
-    progress && { countedLots: progress.countedLots, sheetLots: progress.sheetLots },
+    progress && { countedLots: progress.countedLots, listedLots: progress.listedLots },
     model.count && model.progress(),
   );
   if (!progress) return;
-  const query = { scopeItemId: progress.scopeItemId, filter: 'all', search: '' };
-  const sheet = await shop.allPages((sql, after) => readSheetPage(sql, query, after));
-  assert.equal(sheet.length, progress.sheetLots);
+  const query = { ...progress, filter: 'all', search: '' };
+  const lines = await shop.allPages((sql, after) => readListPage(sql, query, after));
+  assert.equal(lines.length, progress.listedLots);
 }
 
 const outcomeOf = (running) =>

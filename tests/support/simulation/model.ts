@@ -10,6 +10,7 @@ export function createModel() {
     model.count?.lines.find((line) => line.itemId === itemId && line.lotNo === lotNo && line.expiry === expiry);
   const lineOf = (lot) => lineAt(lot.itemId, lot.lotNo, lot.expiry);
   const dropLines = (...lines) => model.count && (model.count.lines = model.count.lines.filter((line) => !lines.includes(line)));
+  const countedStock = (itemId) => model.count?.lines.filter((line) => line.itemId === itemId && line.counted > 0) ?? [];
   const itemOf = (id) => model.items[id - 1];
   const expired = (lot) => lot.expiry !== null && lot.expiry < model.today;
   const barred = (lot) =>
@@ -148,12 +149,12 @@ export function createModel() {
       }
     },
     archive(itemId) {
-      if (inStock(itemId).length > 0) return 'has-stock';
+      if (inStock(itemId).length + countedStock(itemId).length > 0) return 'has-stock';
       itemOf(itemId).archived = true;
     },
     bringBack: (itemId) => void (itemOf(itemId).archived = false),
     setTracking({ itemId, on }) {
-      if (!on && inStock(itemId).some((lot) => lot.lotNo || lot.expiry)) return 'has-stock';
+      if (!on && [...inStock(itemId), ...countedStock(itemId)].some((lot) => lot.lotNo || lot.expiry)) return 'has-stock';
       itemOf(itemId).tracked = on;
     },
     startCount({ scope, keyedLate }) {
@@ -192,7 +193,7 @@ export function createModel() {
   /** What "212 of 700 lots" must say. */
   function progress() {
     const listed = model.lots.filter((lot) => lot.qty > 0 && (model.count.scope ?? lot.itemId) === lot.itemId && !lineOf(lot));
-    return { countedLots: model.count.lines.length, sheetLots: model.count.lines.length + listed.length };
+    return { countedLots: model.count.lines.length, listedLots: model.count.lines.length + listed.length };
   }
 
   return Object.assign(model, { rules, inStock, lotAt, progress });

@@ -1,5 +1,6 @@
 import type { MigrationStep } from '@/database/migrations';
 
+import { COUNT_STEPS } from './counts';
 import { DRAFTS } from './drafts';
 import { ITEM_MEASURES } from './items';
 import { LOT_COUNTS } from './lotCounts';
@@ -14,6 +15,7 @@ export const VERSION_3: readonly MigrationStep[] = [
   // The order matters: a step may use what an earlier one made.
   cleanStoredText,
   ...RECORD_STEPS,
+  ...COUNT_STEPS,
   LOT_COUNTS,
   ITEM_MEASURES,
   PREFERENCES,

@@ -1,63 +1,71 @@
 import { useState } from 'react';
 
-import { BoxFields, emptyBoxes } from '@/features/lots/components/BoxFields';
+import { readItem } from '@/features/items/data/items.repository';
+import { emptyBoxes } from '@/features/lots/components/BoxFields';
+import { QuantityField, readQuantityDraft, type QuantityDraft } from '@/features/lots/components/QuantityField';
+import { useLedger } from '@/providers/LedgerProvider';
+import { useRead } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';
-import { FieldError } from '@/shared/components/Field';
+import { Callout } from '@/shared/components/Callout';
 import { Sheet } from '@/shared/components/Sheet';
 import { Txt } from '@/shared/components/Txt';
+import { useAction } from '@/shared/hooks/useAction';
 import { useSheetGuard } from '@/shared/hooks/useLeaveGuard';
-import { formatNumber } from '@/shared/utils/numbers';
+import { addToCount } from '@/stock/commands/countEntry';
 import { valueOrFault } from '@/stock/refusal';
+import type { PlacedLine } from '@/stock/rules/count';
 import { lotCaption } from '@/stock/rules/lotIdentity';
-import { checkQuantity, readBoxes, WHOLE } from '@/stock/rules/quantity';
-
-import type { SheetLine } from '../data/sheet.repository';
+import { formatAmount, formatQuantity } from '@/stock/rules/quantity';
+import type { Item } from '@/stock/types';
 
 interface Props {
-  line: SheetLine;
-  onAdd(more: number): void;
+  line: PlacedLine;
+  onAdded(line: PlacedLine): void;
   onClose(): void;
 }
 
-/** For a lot that sits in two places: 7 on the shelf + 2 × 12 in the back. */
-export function AddToFigure({ line, onAdd, onClose }: Props) {
-  const item = { ...WHOLE, packs: [], ...line };
-  const [draft, setDraft] = useState(emptyBoxes(item));
-  const [added, addedFault] = valueOrFault(readBoxes(draft, WHOLE, 0));
-  const [total, totalFault] = added === null ? [null, null] : valueOrFault(checkQuantity((line.counted ?? 0) + added, 0));
-  const fault = addedFault ?? totalFault;
-  const close = useSheetGuard(draft.boxes !== '' || draft.loose !== '', onClose);
-  const terms = [
-    line.counted !== null && formatNumber(line.counted),
-    draft.boxes.trim() && `${draft.boxes} × ${draft.perBox}`,
-    draft.loose.trim(),
-  ];
+/** Adds packs and loose units to a lot's figure: 7 + 2 × 12. */
+export function AddToFigure(props: Props) {
+  const { itemId } = props.line;
+  const item = useRead(['item', itemId], (sql) => readItem(sql, itemId));
+  return item ? <AddForm {...props} item={item} /> : null;
+}
 
-  function count() {
-    if (added !== null) onAdd(added);
+function AddForm({ line, item, onAdded, onClose }: Props & { item: Item }) {
+  const ledger = useLedger();
+  const [draft, setDraft] = useState<QuantityDraft>({ qty: '', boxes: emptyBoxes(item) });
+  const [more, fault] = valueOrFault(readQuantityDraft(draft, item, 0));
+  const total = more === null ? null : (line.counted ?? 0) + more;
+  const close = useSheetGuard(more !== null || fault !== null, onClose);
+  const add = useAction(async () => {
+    if (more === null) return;
+    onAdded((await addToCount(ledger, line, more)).line);
     onClose();
-  }
+  });
 
+  const footer = (
+    <>
+      {add.error && <Callout tone="danger" message={add.error} />}
+      <Button
+        label={total === null ? 'Count' : `Count ${formatAmount(total, item)}`}
+        disabled={total === null}
+        busy={add.busy}
+        onPress={add.run}
+      />
+    </>
+  );
   return (
-    <Sheet
-      title={line.counted === null ? 'Count in boxes' : `Add to ${formatNumber(line.counted)}`}
-      onClose={close}
-      footer={
-        <Button
-          label={total === null ? 'Count' : `Count ${formatNumber(total)} ${line.unit}`}
-          disabled={total === null}
-          onPress={count}
-        />
-      }>
-      <Txt variant="meta">{`${line.itemName} · ${lotCaption(line)}`}</Txt>
-      <BoxFields item={item} value={draft} onChange={setDraft} />
-      {fault ? (
-        <FieldError>{fault}</FieldError>
-      ) : (
-        <Txt variant="figure" aria-live="polite">
-          {total === null ? ' ' : `${terms.filter(Boolean).join(' + ')} = ${formatNumber(total)}`}
-        </Txt>
-      )}
+    <Sheet title={item.name} onClose={close} footer={footer}>
+      <Txt variant="meta">
+        {lotCaption(line) + (line.counted === null ? '' : ` · adding to the ${formatQuantity(line.counted, item)} counted`)}
+      </Txt>
+      <QuantityField
+        autoFocus
+        item={item}
+        value={draft}
+        onChange={(changes) => setDraft({ ...draft, ...changes })}
+        error={fault}
+      />
     </Sheet>
   );
 }

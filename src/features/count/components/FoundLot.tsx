@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
-import { countStore } from '@/database/stores/counts';
 import { ItemChooser } from '@/features/items/components/ItemChooser';
 import { readItem } from '@/features/items/data/items.repository';
 import { LotIdentityFields, type IdentityDraft } from '@/features/lots/components/LotIdentityFields';
@@ -9,46 +8,48 @@ import { QuantityField, readQuantityDraft, type QuantityDraft } from '@/features
 import { SimilarLots } from '@/features/lots/components/SimilarLots';
 import { draftOfExpiry, expiryOfDraft, UNSET_EXPIRY } from '@/features/lots/expiryDraft';
 import { useLotMatches } from '@/features/lots/hooks/useLotMatches';
-import { useLedger } from '@/providers/LedgerProvider';
 import { useRead } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';
-import { ask } from '@/shared/components/dialog';
 import { Cluster } from '@/shared/components/layout';
 import { Callout } from '@/shared/components/Callout';
 import { Sheet } from '@/shared/components/Sheet';
-import { toast } from '@/shared/components/toast';
 import { Txt } from '@/shared/components/Txt';
-import { useAction } from '@/shared/hooks/useAction';
 import { useSheetGuard } from '@/shared/hooks/useLeaveGuard';
 import type { Day } from '@/shared/utils/day';
-import { formatNumber } from '@/shared/utils/numbers';
-import { addToCount, enterCount } from '@/stock/commands/countEntry';
-import { accepted, valueOrFault } from '@/stock/refusal';
+import { valueOrFault } from '@/stock/refusal';
 import { formatExpiry } from '@/stock/rules/expiry';
-import { BLANK_LOT, checkIdentity, lotCaption } from '@/stock/rules/lotIdentity';
+import { BLANK_LOT, lotCaption } from '@/stock/rules/lotIdentity';
+import { formatAmount } from '@/stock/rules/quantity';
+import type { Lot } from '@/stock/types';
+
+import type { CountProgress } from '../data/progress.repository';
+import type { FigureQueue } from '../figureQueue';
+import { useFoundLot } from '../hooks/useFoundLot';
 
 /** What is known of a found lot when its form opens: from the count's scope, or from a scanned code. */
 export interface FoundLotStart {
   itemId: number | null;
   lotNo?: string;
   expiry?: Day | null;
+  /** As the field holds it. */
+  qty?: string;
 }
 
 interface Props {
   start: FoundLotStart;
-  onCounted(): void;
+  progress: CountProgress;
+  queue: FigureQueue;
   onClose(): void;
 }
 
-/** Adds a lot that is on the shelf but not on the sheet. If the ledger knows the lot, the figure goes on that lot's line. */
-export function FoundLot({ start, onCounted, onClose }: Props) {
-  const ledger = useLedger();
+/** Adds a lot that is on the shelf but not on the list. If the ledger knows the lot, the figure goes on that lot's line. */
+export function FoundLot({ start, progress, queue, onClose }: Props) {
   const [itemId, setItemId] = useState(start.itemId);
   const item = useRead(['item', itemId], async (sql) => (itemId === null ? null : readItem(sql, itemId)));
   const [initial] = useState<IdentityDraft & QuantityDraft>({
     lotNo: start.lotNo ?? '',
     expiry: start.expiry ? draftOfExpiry(start.expiry) : UNSET_EXPIRY,
-    qty: '',
+    qty: start.qty ?? '',
     boxes: null,
   });
   const [draft, setDraft] = useState(initial);
@@ -61,29 +62,19 @@ export function FoundLot({ start, onCounted, onClose }: Props) {
   const startsAtLot = item?.lotTracking === true && initial.lotNo === '' && initial.expiry.digits === '';
   const close = useSheetGuard(draft !== initial, onClose);
 
-  const add = useAction(async () => {
-    if (!item || qty === null || expiry === undefined) return;
-    const lot = { itemId: item.id, ...accepted(checkIdentity({ lotNo, expiry })) };
-    const earlier = (await ledger.database.read((sql) => countStore(sql).lineFor(lot)))?.counted ?? null;
-    const how = earlier === null ? 'replace' : await askHowToJoin(lotCaption(lot), earlier, qty);
-    if (how === null) return;
-    const line = await (how === 'add' ? addToCount : enterCount)(ledger, lot, qty);
-    onCounted();
-    toast(`${item.name}, ${lotCaption(lot)}: ${formatNumber(line.counted ?? 0)} counted.`);
-    onClose();
-  });
+  const add = useFoundLot(queue, progress.placeId, onClose);
+  const save = () => item && qty !== null && expiry !== undefined && add.run({ itemId: item.id, lotNo, expiry }, qty);
+  const book = (lot: Lot) => (item && !progress.blind ? `, book ${formatAmount(lot.qty, item)}` : '');
 
   const footer = item && (
     <>
       {add.error && <Callout tone="danger" message={add.error} />}
       {expiry !== undefined && matches && (
         <Txt variant="label" centered>
-          {matches.exact
-            ? `Counts ${lotCaption(matches.exact)}, book ${formatNumber(matches.exact.qty)}`
-            : `New lot · ${formatExpiry(expiry)}`}
+          {matches.exact ? `Counts ${lotCaption(matches.exact)}${book(matches.exact)}` : `New lot · ${formatExpiry(expiry)}`}
         </Txt>
       )}
-      <Button label="Add to the count" disabled={qty === null || expiry === undefined} busy={add.busy} onPress={add.run} />
+      <Button label="Add to the count" disabled={qty === null || expiry === undefined} busy={add.busy} onPress={save} />
     </>
   );
   return (
@@ -110,15 +101,4 @@ export function FoundLot({ start, onCounted, onClose }: Props) {
       )}
     </Sheet>
   );
-}
-
-function askHowToJoin(lot: string, earlier: number, qty: number) {
-  return ask({
-    title: 'This lot is already counted',
-    message: `${lot} stands at ${formatNumber(earlier)} on the sheet.`,
-    choices: [
-      { value: 'add', label: `Add: ${formatNumber(earlier)} + ${formatNumber(qty)} = ${formatNumber(earlier + qty)}` },
-      { value: 'replace', label: `Replace with ${formatNumber(qty)}` },
-    ],
-  });
 }

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 
 import { useRead } from '@/providers/reads';
 import { Row } from '@/shared/components/Row';
-import { formatInstant } from '@/shared/utils/day';
-import { formatNumber } from '@/shared/utils/numbers';
+import { formatDay } from '@/shared/utils/day';
+import { formatAmount } from '@/stock/rules/quantity';
 
 import { readLastCounted } from '../data/pastCounts.repository';
 import { COUNT_LOOK } from '../types';
@@ -14,7 +14,7 @@ export function LastCountedRow({ lotId }: { lotId: number }) {
     <Row
       icon={COUNT_LOOK.icon}
       title="Last counted"
-      meta={last ? `${formatNumber(last.counted)} on ${formatInstant(last.at)}` : last === null ? 'Never' : ' '}
+      meta={last ? `${formatAmount(last.counted, last)} on ${formatDay(last.day)}` : last === null ? 'Never' : ' '}
       onPress={last ? () => router.push(`/count/${last.operationId}`) : undefined}
     />
   );

@@ -1,89 +1,71 @@
-import { StyleSheet } from 'react-native';
-
 import { Button } from '@/shared/components/Button';
-import { Icon } from '@/shared/components/Icon';
-import { Column } from '@/shared/components/layout';
+import { ChipChoice } from '@/shared/components/Chip';
+import { FieldError } from '@/shared/components/Field';
+import { Cluster, Column } from '@/shared/components/layout';
 import { Panel } from '@/shared/components/Panel';
-import { Tap } from '@/shared/components/Tap';
 import { Txt } from '@/shared/components/Txt';
-import { ROUND, SPACE } from '@/shared/constants/theme';
-import { useTheme } from '@/shared/hooks/useTheme';
-import { useHue } from '@/shared/hooks/useHue';
-import { formatNumber, formatSigned } from '@/shared/utils/numbers';
-import { movedSince, outcomeOf, type Answer, type EnteredLine } from '@/stock/rules/count';
+import { formatInstant } from '@/shared/utils/day';
+import { outcomeOf, type LineToSettle } from '@/stock/rules/count';
 import { lotCaption } from '@/stock/rules/lotIdentity';
+import { formatAmount, formatChange, formatQuantity } from '@/stock/rules/quantity';
 
-export const ANSWER_WORDS: Record<Answer, string> = {
-  before: 'I counted before this movement',
-  after: 'My count already includes it',
-};
+import type { ReviewActions } from '../hooks/useReview';
+import type { PlaceFigure } from '../types';
+import { ANSWERS, fullName, movementWords, placeWords } from '../words';
+import { RetypedQuestion } from './RetypedQuestion';
 
 interface Props {
-  line: EnteredLine;
-  itemName: string;
-  unit: string;
-  answer: Answer | undefined;
-  onAnswer(answer: Answer): void;
-  onCountAgain(): void;
+  line: LineToSettle;
+  places: readonly PlaceFigure[];
+  actions: ReviewActions;
 }
 
-/** A lot whose book moved after its figure was entered. Each answer is shown with what it would leave. */
-export function MovedQuestion({ line, itemName, unit, answer, onAnswer, onCountAgain }: Props) {
-  const hue = useHue();
-  const { color } = useTheme();
-  const moved = movedSince(line);
-  const story =
-    `You counted ${formatNumber(line.counted ?? 0)}. After that, ${formatNumber(Math.abs(moved))} ${unit} ` +
-    `${moved < 0 ? 'went out' : 'came in'}, and the book now says ${formatNumber(line.book)}.`;
+/** A lot that moved after its figure was entered: each movement with its own answer, and what the answers leave. */
+export function MovedQuestion({ line, places, actions }: Props) {
+  const { later, retypedIn } = line;
+  const outcome = outcomeOf(line);
+  const where = places.length > 0 ? ` (${placeWords(places, line)})` : '';
   return (
     <Panel testID="moved">
       <Column gap="xxs">
-        <Txt variant="strong">{itemName}</Txt>
+        <Txt variant="strong">{line.itemName}</Txt>
         <Txt variant="meta">{lotCaption(line)}</Txt>
-        <Txt>{story}</Txt>
+        <Txt>{`You counted ${formatAmount(line.counted ?? 0, line)}${where}. The book now says ${formatQuantity(line.bookQty, line)}.`}</Txt>
       </Column>
-      <Column gap="sm" role="radiogroup" aria-label={`${itemName}, ${lotCaption(line)}`}>
-        {(['before', 'after'] as const).map((option) => {
-          const outcome = outcomeOf(line, option);
-          const chosen = option === answer;
-          const result =
-            outcome &&
-            `Leaves ${formatNumber(outcome.counted)} · ${outcome.difference ? `adjusts by ${formatSigned(outcome.difference)}` : 'no adjustment'}`;
+      {retypedIn !== null ? (
+        <RetypedQuestion lot={line} answer={null} onAnswer={(retyped) => actions.answerRetyped(line, retypedIn, retyped)} />
+      ) : (
+        later.map((movement) => {
+          const words = [movementWords(movement.qty, line), movement.party, formatInstant(movement.at)]
+            .filter(Boolean)
+            .join(' · ');
           return (
-            <Tap
-              key={option}
-              role="radio"
-              aria-checked={chosen}
-              disabled={!outcome}
-              onPress={() => onAnswer(option)}
-              style={[
-                styles.option,
-                chosen ? { borderColor: hue.ink, backgroundColor: hue.page } : { borderColor: color.hairline },
-              ]}>
-              <Icon
-                name={!outcome ? 'cancel' : chosen ? 'radiobox-marked' : 'radiobox-blank'}
-                color={outcome ? hue.ink : color.placeholder}
+            <Column gap="xs" key={movement.recordId}>
+              <Txt variant="label">{words}</Txt>
+              <ChipChoice
+                label={`${fullName(line)}: ${words}`}
+                options={ANSWERS}
+                value={movement.answer}
+                onChange={(answer) => actions.answer([movement], answer)}
               />
-              <Column gap="xxs" grow>
-                <Txt variant="label">{ANSWER_WORDS[option]}</Txt>
-                <Txt variant="meta">{result ?? 'That cannot be, given what moved. If you did, count the lot again.'}</Txt>
-              </Column>
-            </Tap>
+            </Column>
           );
-        })}
-      </Column>
-      <Button compact variant="secondary" label="Count again" onPress={onCountAgain} />
+        })
+      )}
+      {outcome === 'impossible' && (
+        <FieldError>That cannot be, given what moved. Change an answer, or count the lot again.</FieldError>
+      )}
+      {typeof outcome === 'object' && (
+        <Txt variant="strong" aria-live="polite">
+          {`Leaves ${formatQuantity(outcome.result, line)} · ${outcome.difference ? `adjusts by ${formatChange(outcome.difference, line)}` : 'no adjustment'}`}
+        </Txt>
+      )}
+      <Cluster>
+        {retypedIn === null && later.length > 1 && (
+          <Button compact grow variant="secondary" label="Answer for this lot" onPress={() => actions.answerTogether([line])} />
+        )}
+        <Button compact grow variant="quiet" label="Count again" onPress={() => actions.countAgain([line])} />
+      </Cluster>
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({
-  option: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    padding: SPACE.md,
-    borderWidth: 1.5,
-    borderRadius: ROUND.control,
-  },
-});

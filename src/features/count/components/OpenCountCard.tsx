@@ -5,17 +5,20 @@ import { Card } from '@/shared/components/layout';
 import { Progress } from '@/shared/components/states';
 import { Txt } from '@/shared/components/Txt';
 
-import { progressWords, useCountProgress } from '../hooks/useCountProgress';
+import { useCountProgress } from '../hooks/useCountProgress';
+import { OPEN_COUNT_ROUTE } from '../types';
+import { progressWords } from '../words';
 
 /** For Home: the open count, if there is one. */
 export function OpenCountCard() {
   const progress = useCountProgress();
   if (!progress) return null;
+  const { scopeName, countedLots, listedLots } = progress;
   return (
     <Card>
-      <Txt variant="heading">{`Counting ${progress.scopeName ?? 'all items'}`}</Txt>
-      <Progress label={progressWords(progress)} done={progress.countedLots} total={progress.sheetLots} />
-      <Button compact hue="sky" label="Resume" onPress={() => router.push('/count?sheet=open')} />
+      <Txt variant="heading">{`Counting ${scopeName ?? 'all items'}`}</Txt>
+      <Progress label={progressWords(countedLots, progress)} done={countedLots} total={listedLots} />
+      <Button compact hue="sky" label="Resume" onPress={() => router.push(OPEN_COUNT_ROUTE)} />
     </Card>
   );
 }

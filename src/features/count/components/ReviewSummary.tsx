@@ -1,5 +1,5 @@
-import { Card } from '@/shared/components/layout';
 import { Callout } from '@/shared/components/Callout';
+import { Card } from '@/shared/components/layout';
 import { SummaryStrip } from '@/shared/components/SummaryStrip';
 import { Toggle } from '@/shared/components/Toggle';
 import { countOf, formatNumber } from '@/shared/utils/numbers';
@@ -17,6 +17,7 @@ interface Props {
 
 export function ReviewSummary({ facts, view, zeroing, onZeroing }: Props) {
   const { progress, uncountedLots, recomputedLots } = facts;
+  const { places } = progress;
   return (
     <>
       <SummaryStrip
@@ -26,12 +27,19 @@ export function ReviewSummary({ facts, view, zeroing, onZeroing }: Props) {
           { label: 'Not counted', value: formatNumber(uncountedLots) },
         ]}
       />
+      {places.length > 0 && (
+        <Callout
+          tone={places.some((place) => place.countedLots === 0) ? 'warning' : 'neutral'}
+          message={places.map((place) => `${place.name}: ${countOf(place.countedLots, 'lot')}`).join(' · ')}
+          detail="A lot’s count is the sum of its places. Where a place has no figure for it, none of it is taken to be there."
+        />
+      )}
       <Totals results={view.results} />
       {recomputedLots > 0 && (
         <Callout
-          tone="warning"
-          message={`${countOf(recomputedLots, 'lot')} moved after the count began, and before you counted.`}
-          detail="Differences are worked out against the book as it is now."
+          tone="neutral"
+          message={`${countOf(recomputedLots, 'lot')} changed in the book while the count was open.`}
+          detail="Your figures came after those goods moved, so they are compared with the book as it is now."
         />
       )}
       {uncountedLots > 0 && (
@@ -40,7 +48,7 @@ export function ReviewSummary({ facts, view, zeroing, onZeroing }: Props) {
             label="Set uncounted lots to zero"
             hint={
               facts.zeroing
-                ? `${countOf(view.zeroedLots, 'lot')} will be emptied.`
+                ? `${countOf(facts.plan.zeroed.length, 'lot')} will be emptied.`
                 : `Off: ${countOf(uncountedLots, 'uncounted lot')} will be left alone.`
             }
             value={zeroing}

@@ -1,8 +1,13 @@
 import { PAGE_SIZE } from '@/config/limits';
 import type { Sql } from '@/database/connection';
+import { repositoryOn } from '@/database/repository';
+import { FEFO_ORDER } from '@/database/stores/lots';
+import { reopenRefusal } from '@/stock/commands/countSession';
+import type { Quantity } from '@/stock/types';
 
-import type { CountResult } from '../types';
-import { LOT_COST } from './review.repository';
+import type { CountResult, PlaceFigure } from '../types';
+import { SCOPE_NAME } from './progress.repository';
+import { PLACE_FIGURES } from './review.repository';
 
 /** An applied count. Screens know it by its operation. */
 export interface CountRecord {
@@ -13,45 +18,73 @@ export interface CountRecord {
   countedLots: number;
   differences: number;
   undoneBy: number | null;
+  /** 1 where it has figures beyond the first place. */
+  hasPlaces: number;
 }
 
 const RECORDS = `
-  SELECT s.id AS sessionId, o.id AS operationId, o.at AS appliedAt, (SELECT name FROM items WHERE id = s.scope_item_id) AS scopeName,
-    s.counted_lots AS countedLots, (SELECT count(*) FROM movements WHERE operation_id = o.id) AS differences, o.undone_by AS undoneBy
+  SELECT s.id AS sessionId, o.id AS operationId, o.at AS appliedAt, ${SCOPE_NAME} AS scopeName, s.counted_lots AS countedLots,
+    (SELECT count(*) FROM count_lines WHERE session_id = s.id AND difference <> 0) AS differences, o.undone_by AS undoneBy,
+    EXISTS (SELECT 1 FROM count_figures WHERE session_id = s.id AND place_id > 1 AND qty IS NOT NULL) AS hasPlaces
   FROM count_sessions s CROSS JOIN operations o ON o.id = s.operation_id`;
 
 export function readCountRecord(sql: Sql, operationId: number): Promise<CountRecord | null> {
-  return sql.first(`${RECORDS} WHERE s.operation_id = ?`, operationId);
+  return sql.first(`${RECORDS} WHERE s.operation_id = :operationId`, { operationId });
 }
 
 export function readCountRecordPage(sql: Sql, after: CountRecord | null): Promise<CountRecord[]> {
-  return sql.all(`${RECORDS} WHERE s.id < ? ORDER BY s.id DESC LIMIT ${PAGE_SIZE}`, after?.sessionId ?? Number.MAX_SAFE_INTEGER);
+  return sql.all(`${RECORDS} WHERE s.operation_id < :before ORDER BY s.operation_id DESC LIMIT ${PAGE_SIZE}`, {
+    before: after?.operationId ?? Number.MAX_SAFE_INTEGER,
+  });
 }
 
-export type RecordedLine = CountResult & { lineId: number };
+/** Why the count cannot be reopened once it is undone, or null where it can. */
+export async function readWhyNotReopened(sql: Sql, { operationId }: CountRecord): Promise<string | null> {
+  return (await reopenRefusal(repositoryOn(sql), operationId))?.message ?? null;
+}
 
-const recordedLines = (unitCost: string) => `
-  SELECT c.id AS lineId, 'line ' || c.id AS key, i.id AS itemId, i.name AS itemName, i.unit, l.lot_no AS lotNo, l.expiry,
-    c.book_qty AS book, c.counted_qty AS counted, c.counted_qty - c.book_qty AS difference, ${unitCost} AS unitCost,
-    c.new_lot_no IS NOT NULL AND c.book_qty = 0 AS found
-  FROM count_lines c CROSS JOIN lots l ON l.id = c.lot_id CROSS JOIN items i ON i.id = l.item_id WHERE c.session_id = ?`;
+export type RecordedLine = CountResult & { lineId: number; sku: string | null };
+
+const RECORDED_LINES = `
+  SELECT c.id AS lineId, 'line ' || c.id AS key, i.id AS itemId, i.name AS itemName, i.sku, i.unit, i.fractional, l.lot_no AS lotNo,
+    l.expiry, c.book_qty AS bookQty, (SELECT sum(qty) FROM count_figures WHERE line_id = c.id) AS counted, c.difference, c.value,
+    c.new_lot_no IS NOT NULL AND c.book_qty = 0 AS found, iif(:hasPlaces, ${PLACE_FIGURES}, '[]') AS places,
+    (SELECT json_group_array(qty) FROM count_answers WHERE line_id = c.id AND NOT included) AS allowedFor
+  FROM count_lines c CROSS JOIN lots l ON l.id = c.lot_id CROSS JOIN items i ON i.id = l.item_id WHERE c.session_id = :sessionId`;
+
+async function recordedLines(sql: Sql, { sessionId, hasPlaces }: CountRecord, rest: string, after = 0): Promise<RecordedLine[]> {
+  type Stored = Omit<RecordedLine, 'places' | 'allowedFor'> & { places: string; allowedFor: string };
+  const rows = await sql.all<Stored>(`${RECORDED_LINES} ${rest}`, { sessionId, hasPlaces, after });
+  return rows.map((row) => ({
+    ...row,
+    places: JSON.parse(row.places) as PlaceFigure[],
+    allowedFor: JSON.parse(row.allowedFor) as Quantity[],
+  }));
+}
 
 /** By item name. */
-export function readRecordedDifferences(sql: Sql, { sessionId }: CountRecord): Promise<RecordedLine[]> {
-  return sql.all(`${recordedLines(LOT_COST)} AND c.counted_qty <> c.book_qty ORDER BY i.name_key, i.id, l.due`, sessionId);
+export function readRecordedLines(sql: Sql, record: CountRecord, which: 'all' | 'differences'): Promise<RecordedLine[]> {
+  return recordedLines(sql, record, `${which === 'all' ? '' : 'AND c.difference <> 0'} ORDER BY i.name_key, i.id, ${FEFO_ORDER}`);
 }
 
 /** Every counted lot, in the order in which they were counted. */
-export function readRecordedLinePage(sql: Sql, { sessionId }: CountRecord, after: RecordedLine | null): Promise<RecordedLine[]> {
-  return sql.all(`${recordedLines('NULL')} AND c.id > ? ORDER BY c.id LIMIT ${PAGE_SIZE}`, sessionId, after?.lineId ?? 0);
+export function readRecordedLinePage(sql: Sql, record: CountRecord, after: RecordedLine | null): Promise<RecordedLine[]> {
+  return recordedLines(sql, record, `AND c.id > :after ORDER BY c.id LIMIT ${PAGE_SIZE}`, after?.lineId);
+}
+
+export interface LastCounted {
+  operationId: number;
+  day: string;
+  counted: Quantity;
+  unit: string;
+  fractional: number;
 }
 
 /** The latest count of a lot that was not undone. */
-export function readLastCounted(sql: Sql, lotId: number): Promise<{ operationId: number; at: string; counted: number } | null> {
+export function readLastCounted(sql: Sql, lotId: number): Promise<LastCounted | null> {
   return sql.first(
-    `SELECT o.id AS operationId, o.at, c.counted_qty AS counted FROM count_lines c
-       CROSS JOIN count_sessions s ON s.id = c.session_id CROSS JOIN operations o ON o.id = s.operation_id
-     WHERE c.lot_id = ? AND o.undone_by IS NULL ORDER BY c.session_id DESC LIMIT 1`,
-    lotId,
+    `SELECT k.operation_id AS operationId, k.day, k.qty AS counted, i.unit, i.fractional
+     FROM lot_counts k CROSS JOIN items i ON i.id = k.item_id WHERE k.lot_id = :lotId ORDER BY k.operation_id DESC LIMIT 1`,
+    { lotId },
   );
 }

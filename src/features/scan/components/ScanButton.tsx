@@ -1,9 +1,12 @@
 import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/shared/components/Button';
 import { attempt } from '@/shared/components/dialog';
+import { Column } from '@/shared/components/layout';
 import { Sheet } from '@/shared/components/Sheet';
+import { SPACE } from '@/shared/constants/theme';
 
 import type { NewItemDestination } from '../destinations';
 import type { ScanReply } from '../hooks/useCodes';
@@ -21,10 +24,13 @@ interface Props<Result> {
   resolve: Resolver<Result>;
   onResult(result: Result): Promise<ScanReply | void> | ScanReply | void;
   onNewItem?(destination: NewItemDestination): void;
+  onOpen?(): void;
+  /** Above the camera. */
+  children?: ReactNode;
 }
 
 /** A round button that scans for the form that it is in. */
-export function ScanButton<Result>({ label, itemId, repeat, resolve, onResult, onNewItem }: Props<Result>) {
+export function ScanButton<Result>({ label, itemId, repeat, resolve, onResult, onNewItem, onOpen, children }: Props<Result>) {
   const { resolveWith } = useLookUp();
   const focused = useIsFocused();
   const [open, setOpen] = useState(false);
@@ -36,6 +42,11 @@ export function ScanButton<Result>({ label, itemId, repeat, resolve, onResult, o
     afterSheetCloses(() => attempt('The code could not be used', async () => onResult(result)));
   }
 
+  function show() {
+    onOpen?.();
+    setOpen(true);
+  }
+
   function openNewItem(destination: NewItemDestination) {
     setOpen(false);
     onNewItem?.(destination);
@@ -43,12 +54,21 @@ export function ScanButton<Result>({ label, itemId, repeat, resolve, onResult, o
 
   return (
     <>
-      <IconButton icon="barcode-scan" label={label} onPress={() => setOpen(true)} />
+      <IconButton icon="barcode-scan" label={label} onPress={show} />
       {open && focused && (
         <Sheet list title={label} onClose={() => setOpen(false)}>
+          {children && (
+            <Column gap="sm" style={styles.above}>
+              {children}
+            </Column>
+          )}
           <LinkingScanPanel itemId={itemId} onMatch={take} onNewItem={onNewItem && openNewItem} />
         </Sheet>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  above: { paddingHorizontal: SPACE.lg },
+});

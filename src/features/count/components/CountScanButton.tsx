@@ -1,0 +1,59 @@
+import { useState } from 'react';
+
+import { ScanButton } from '@/features/scan/components/ScanButton';
+import { Button } from '@/shared/components/Button';
+import { Callout } from '@/shared/components/Callout';
+import { Toggle } from '@/shared/components/Toggle';
+import { formatAmount, formatQuantity, quantityText } from '@/stock/rules/quantity';
+
+import { confirmOutsider } from '../confirmations';
+import type { CountProgress } from '../data/progress.repository';
+import { readCountScan, type CountScan } from '../data/scans.repository';
+import type { FigureQueue } from '../figureQueue';
+import { useScanAdding } from '../hooks/useScanAdding';
+import { fullName } from '../words';
+import type { FoundLotStart } from './FoundLot';
+
+interface Props {
+  progress: CountProgress;
+  queue: FigureQueue;
+  onLot(lotId: number): Promise<void>;
+  onFound(start: FoundLotStart): void;
+}
+
+/** A scan goes to its lot's field, or with adding turned on adds its pack to that lot. */
+export function CountScanButton({ progress, queue, onLot, onFound }: Props) {
+  const [adding, setAdding] = useState(false);
+  const { last, mend, take, forget } = useScanAdding(queue, progress.placeId);
+
+  async function use(scan: CountScan) {
+    const { item, lot, qty } = scan;
+    if (scan.isOutsider && !(await confirmOutsider(item.name, progress))) return;
+    if (adding) return take(scan);
+    return 'id' in lot ? onLot(lot.id) : onFound({ ...lot, qty: qty === null ? undefined : quantityText(qty, item) });
+  }
+
+  return (
+    <ScanButton
+      label="Scan a lot"
+      itemId={progress.scopeItemId ?? undefined}
+      repeat={adding}
+      resolve={readCountScan}
+      onOpen={forget}
+      onResult={use}>
+      <Toggle label="Each scan adds its pack" value={adding} onChange={setAdding} />
+      {last && (
+        <Callout
+          tone={mend.error ? 'danger' : 'good'}
+          message={
+            mend.error ??
+            `Added ${formatAmount(last.qty, last.line)}: ${formatQuantity(last.line.counted ?? 0, last.line)} counted`
+          }
+          detail={fullName(last.line)}>
+          <Button compact variant="secondary" label="Add another" onPress={() => mend.run('again')} />
+          <Button compact variant="quiet" label="Take it back" onPress={() => mend.run('back')} />
+        </Callout>
+      )}
+    </ScanButton>
+  );
+}
