@@ -22,6 +22,10 @@ const FAULTS: Record<string, string> = {
   'its sums for reports are not those of its movements': `
     SELECT 1 FROM items i WHERE on_hand <> (SELECT ifnull(sum(net), 0) FROM item_months WHERE item_id = i.id)
     UNION ALL SELECT 1 WHERE ${totalsOf('item_months')} <> ${totalsOf('unit_hours')}`,
+  'a reversal does not mirror the movement that it takes back': `
+    SELECT 1 FROM movements r LEFT JOIN movements m ON m.id = r.reverses_id
+    WHERE (r.reverses_id IS NOT NULL AND (m.reversed_by, m.lot_id, m.qty, m.day) IS NOT (r.id, r.lot_id, -r.qty, r.day))
+      OR (r.reversed_by IS NOT NULL AND r.id IS NOT (SELECT reverses_id FROM movements WHERE id = r.reversed_by))`,
   'merged lots lead round in a circle': `
     WITH RECURSIVE reached (start, lot) AS (
       SELECT id, merged_into FROM lots WHERE merged_into IS NOT NULL

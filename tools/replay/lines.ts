@@ -14,11 +14,12 @@ export interface LineStep {
 
 export async function deliveryLine(stage: Stage, { item, qty, lot, cost }: LineStep): Promise<DeliveryLine> {
   const [lotNo, expiry] = required(lot, 'lot of a delivery line');
-  return { itemId: await stage.itemId(item), lotNo, expiry, qty, unitCost: cost };
+  return { itemId: await stage.itemId(item), lotNo, expiry, qty: await stage.steps(item, qty), unitCost: cost };
 }
 
 export async function orderLine(stage: Stage, { item, qty, take }: LineStep): Promise<OrderLine> {
   const takes = [];
-  for (const [lotNo, expiry, taken] of take ?? []) takes.push({ lotId: (await stage.lot(item, [lotNo, expiry])).id, qty: taken });
-  return { itemId: await stage.itemId(item), qty, takes: take && takes };
+  for (const [lotNo, expiry, taken] of take ?? [])
+    takes.push({ lotId: (await stage.lot(item, [lotNo, expiry])).id, qty: await stage.steps(item, taken) });
+  return { itemId: await stage.itemId(item), qty: await stage.steps(item, qty), takes: take && takes };
 }

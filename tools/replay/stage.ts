@@ -38,16 +38,17 @@ export interface Stage {
 /** Each kind of step, by its `do`. A step gives its result, or nothing for `{}`. */
 export type Steps = Record<string, (stage: Stage, step: never) => Promise<object | void>>;
 
-export async function openStage(today: Day): Promise<Stage> {
+/** On an empty ledger, or on a copy of a stored one. */
+export async function openStage(today: Day, stored?: Uint8Array): Promise<Stage> {
   const clock = settableClock(dayjs(`${today}T12:00`).toDate());
-  let driver = await memoryDriver();
+  let driver = await memoryDriver(stored);
   const operations = new Map<string | undefined, number>();
   const itemWithId = async (id: number) => found(await stage.ledger.database.read((sql) => itemStore(sql).byId(id)), 'item');
   const stage: Stage = {
     ledger: await memoryLedger(clock, driver),
     async itemId(name) {
       const item = await stage.ledger.database.read((sql) =>
-        sql.first<{ id: number }>('SELECT id FROM items WHERE name = :name', { name }),
+        sql.first<{ id: number }>('SELECT id FROM items WHERE name = :name ORDER BY archived, id', { name }),
       );
       return item?.id ?? addItem(stage.ledger, { name });
     },

@@ -1,5 +1,6 @@
 import type { Day } from '@/shared/utils/day';
 import { required } from '@/shared/utils/errors';
+import { groupedBy } from '@/shared/utils/groups';
 
 import type { Ledger, StockRepository } from '../ports';
 import { book, post } from '../posting';
@@ -27,11 +28,7 @@ import type { Movement } from '../types';
 /** Pairs each line with a standing movement that already says the same. Gives the lines that have one, and the movements that are left. */
 function match({ standing, redated }: Amendment, checked: readonly (CheckedReceipt | Refusal)[]) {
   const keyOf = (lotId: number, { qty, unitCost }: CheckedReceipt['details']) => `${lotId} ${qty} ${unitCost}`;
-  const waiting = new Map<string, Movement[]>();
-  for (const movement of standing) {
-    const key = keyOf(movement.lotId, movement);
-    if (!waiting.get(key)?.push(movement)) waiting.set(key, [movement]);
-  }
+  const waiting: Map<string, Movement[]> = groupedBy(standing, (movement) => keyOf(movement.lotId, movement));
   const unchanged = checked.map(
     (line) =>
       !redated && !(line instanceof Refusal) && waiting.get(keyOf(line.position.lot.id, line.details))?.shift() !== undefined,

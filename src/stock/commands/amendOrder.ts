@@ -73,7 +73,7 @@ async function draftAmendment(repository: StockRepository, request: OrderRequest
   }
   const lines = planned.map((line, index) => ({
     ...line,
-    refusal: line.refusal ?? onLine(index, faults.get(line.item?.id ?? 0) ?? null),
+    refusal: line.refusal ?? onLine(index, faults.get(line.item?.id ?? 0) ?? null, line.item?.id),
   }));
   const changes = changesOf(draft, amendment);
   const changedItems = [

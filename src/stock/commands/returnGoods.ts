@@ -55,7 +55,7 @@ async function draftReturn(repository: StockRepository, request: ReturnRequest, 
     const message = `At most ${formatAmount(available, row.item)} of ${row.item.name} can still come back from ${lotName(row.lot)}.`;
     const position = projection.position(lotId);
     const refusal =
-      firstRefusal(checkQuantity(qty), qty > available && new Refusal('too-many', message, { available })) ??
+      firstRefusal(checkQuantity(qty, 1, row.item), qty > available && new Refusal('too-many', message, { available })) ??
       takeIn(draft, { position, details: { type: 'SHIP', qty, orderId, line, source: 'MANUAL' } }, heading.timing);
     if (refusal) return refusal;
     row.returned += qty;

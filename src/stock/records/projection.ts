@@ -57,10 +57,11 @@ export class Projection {
     const { lots: store } = repository;
     const takenFrom = unique(scope.takenFrom ?? []);
     const itemIds = unique([...takenFrom, ...named, ...[...identities, ...given].map((lot) => lot.itemId)]);
+    const lowered = unique([...takenFrom, ...(scope.lowered ?? [])]);
     const projection = new Projection();
     for (const item of await repository.records.items(itemIds)) projection.items.set(item.id, item);
+    if (scope.withHolds) projection.heldNumbers = new Set((await store.heldNumbers(identities)).map(identityKey));
 
-    const lowered = unique([...takenFrom, ...(scope.lowered ?? [])]);
     const changes = lowered.length > 0 ? await store.changesAfter(lowered, since) : [];
     const counts = scope.late ? await store.countsSince(itemIds, since, scope.recordId ?? null) : [];
     const lots = await store.byIdentities(identities);
@@ -81,7 +82,6 @@ export class Projection {
     for (const position of merged) {
       position.counts = position.counts.filter((count) => count.operationId < (position.merge?.operationId ?? Infinity));
     }
-    if (scope.withHolds) projection.heldNumbers = new Set((await store.heldNumbers(identities)).map(identityKey));
     return projection;
   }
 

@@ -32,7 +32,7 @@ export function checkReceipt(projection: Projection, line: DeliveryLine, timing:
   if (!item) return notFound('item');
   const identity = checkIdentity(line);
   const memo = checkMemo(line.memo);
-  const invalid = firstRefusal(checkQuantity(qty), unitCost === null ? null : checkUnitCost(unitCost));
+  const invalid = firstRefusal(checkQuantity(qty, 1, item), unitCost === null ? null : checkUnitCost(unitCost, item.unit));
   if (invalid) return invalid;
   if (identity instanceof Refusal) return identity;
   if (memo instanceof Refusal) return memo;

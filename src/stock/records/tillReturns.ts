@@ -2,7 +2,7 @@ import { required } from '@/shared/utils/errors';
 import { sumOf } from '@/shared/utils/numbers';
 
 import type { Shipped } from '../ports/records';
-import { firstRefusal, notFound, Refusal } from '../refusal';
+import { notFound, Refusal } from '../refusal';
 import type { Take } from '../rules/fefo';
 import { checkQuantity, formatAmount } from '../rules/quantity';
 import type { Quantity } from '../types';
@@ -22,14 +22,15 @@ export class LastShipped {
 
   takeBack(draft: Draft, itemId: number, qty: Quantity, line: number, { timing, source = 'MANUAL' }: Terms): Take[] | Refusal {
     const item = draft.projection.item(itemId);
-    const invalid = firstRefusal(!item && notFound('item'), checkQuantity(qty));
-    if (invalid) return invalid;
+    if (!item) return notFound('item');
+    const checked = checkQuantity(qty, 1, item);
+    if (checked instanceof Refusal) return checked;
     const open = (this.byItem.get(itemId) ?? [])
       .filter(({ day, taken, returned }) => day <= timing.day && taken > returned)
       .sort((a, b) => (a.day === b.day ? 0 : a.day < b.day ? -1 : 1));
     const available = sumOf(open, ({ taken, returned }) => taken - returned);
     if (qty > available) {
-      const most = formatAmount(available, required(item, 'item'));
+      const most = formatAmount(available, item);
       return new Refusal('too-many', `Only ${most} had been shipped and can come back.`, { available });
     }
 

@@ -11,7 +11,8 @@ import { ship } from '@/stock/commands/ship';
 import { undo } from '@/stock/commands/undo';
 import { writeOff } from '@/stock/commands/writeOff';
 import { accepted } from '@/stock/refusal';
-import type { WriteOffReason } from '@/stock/types';
+import { inUnits } from '@/stock/rules/quantity';
+import type { Item, WriteOffReason } from '@/stock/types';
 
 import { deliveryLine, orderLine } from '../lines';
 import type { LotRef, Stage, Steps } from '../stage';
@@ -30,7 +31,7 @@ interface ShipStep extends Omit<LotStep, 'lot'> {
 
 const todayOn = (stage: Stage) => localDay(stage.ledger.clock.now());
 
-function shippedBy(stage: Stage, operationId: number) {
+function shippedBy(stage: Stage, item: Item, operationId: number) {
   return stage.ledger.database.read(async (sql) => {
     const refOf = async (lotId: number): Promise<LotRef> => {
       const lot = required((await lotStore(sql).byIds([lotId]))[0], 'shipped lot');
@@ -38,7 +39,7 @@ function shippedBy(stage: Stage, operationId: number) {
     };
     const shipped = [];
     for (const { lotId, qty, proposedLotId } of await journalStore(sql).movementsOf(operationId)) {
-      shipped.push([...(await refOf(lotId)), -qty, proposedLotId === null ? null : await refOf(proposedLotId)]);
+      shipped.push([...(await refOf(lotId)), inUnits(-qty, item), proposedLotId === null ? null : await refOf(proposedLotId)]);
     }
     return shipped;
   });
@@ -53,18 +54,20 @@ export const steps: Steps = {
     const stock = await stage.ledger.database.read((sql) =>
       readItemStock(sql, itemId, todayOn(stage), Number.MAX_SAFE_INTEGER - 1),
     );
-    return { lots: required(stock, 'item').lots.map((lot) => [lot.lotNo, lot.expiry, lot.qty]) };
+    const { item: measure, lots } = required(stock, 'item');
+    return { lots: lots.map((lot) => [lot.lotNo, lot.expiry, inUnits(lot.qty, measure)]) };
   },
   async propose(stage, step: ShipStep) {
     const request = { lines: [await orderLine(stage, step)], includeExpired: step.includeExpired };
     const plan = await stage.ledger.database.read((sql) => planOrder(repositoryOn(sql), request, todayOn(stage)));
     accepted(plan.refusal);
-    return { take: plan.lines.flatMap(({ rows }) => rows.map((row) => [row.lot.lotNo, row.lot.expiry, row.qty])) };
+    const item = await stage.item(step.item);
+    return { take: plan.lines.flatMap(({ rows }) => rows.map((row) => [row.lot.lotNo, row.lot.expiry, inUnits(row.qty, item)])) };
   },
   async ship(stage, step: ShipStep) {
     const operationId = await ship(stage.ledger, { ...(await orderLine(stage, step)), includeExpired: step.includeExpired });
     stage.remember(step.as, operationId);
-    return { shipped: await shippedBy(stage, operationId) };
+    return { shipped: await shippedBy(stage, await stage.item(step.item), operationId) };
   },
   async writeOff(stage, step: LotStep & { reason?: WriteOffReason }) {
     const { qty } = await deliveryLine(stage, step);

@@ -117,6 +117,9 @@ CREATE INDEX movements_by_offset ON movements (offsets_id) WHERE offsets_id IS N
 -- What the ledger would hold if every record had been right at first: nothing undone, and nothing that an amendment replaced.
 CREATE VIEW standing_movements AS SELECT * FROM movements WHERE reverses_id IS NULL AND reversed_by IS NULL;
 
+-- The rule isLow. The index holds exactly these items; left to itself, SQLite would read all active ones.
+CREATE VIEW low_items AS SELECT * FROM items INDEXED BY items_low WHERE archived = 0 AND on_hand < safety_stock;
+
 -- A row holds a record's party, reference and note as they were before an edit.
 CREATE TABLE record_edits (
   id INTEGER PRIMARY KEY,

@@ -1,5 +1,6 @@
 import { PAGE_SIZE } from '@/config/limits';
 import type { Sql } from '@/database/connection';
+import { expiredOn } from '@/database/stockRules';
 import { NEVER_DUE } from '@/database/stores/lots';
 import { NAMED_LOTS, type NamedLot } from '@/features/lots/data/lots.repository';
 import { addToDay, type Day } from '@/shared/utils/day';
@@ -28,5 +29,5 @@ export function readExpiringPage(
 }
 
 export function readAllExpired(sql: Sql, today: Day): Promise<NamedLot[]> {
-  return sql.all(`${NAMED_LOTS} WHERE l.qty > 0 AND l.due < ? ORDER BY l.due, l.id`, today);
+  return sql.all(`${NAMED_LOTS} WHERE ${expiredOn(':today')} ORDER BY l.due, l.id`, { today });
 }

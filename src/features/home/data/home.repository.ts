@@ -1,5 +1,5 @@
 import type { Sql } from '@/database/connection';
-import { IS_LOW } from '@/features/items/data/items.repository';
+import { dueOn, expiredOn } from '@/database/stockRules';
 import type { Day } from '@/shared/utils/day';
 import { required } from '@/shared/utils/errors';
 import { lastDueDay } from '@/stock/rules/expiry';
@@ -14,9 +14,9 @@ export interface HomeCounts {
 
 export async function readHomeCounts(sql: Sql, today: Day, warnDays: number): Promise<HomeCounts> {
   const counts = await sql.first<HomeCounts>(
-    `SELECT (SELECT count(*) FROM lots WHERE qty > 0 AND due < :today) AS expiredLots,
-       (SELECT count(*) FROM lots WHERE qty > 0 AND due BETWEEN :today AND :lastDue) AS dueLots,
-       (SELECT count(*) FROM items i INDEXED BY items_low WHERE ${IS_LOW}) AS lowItems,
+    `SELECT (SELECT count(*) FROM lots l WHERE ${expiredOn(':today')}) AS expiredLots,
+       (SELECT count(*) FROM lots l WHERE ${dueOn(':today', ':lastDue')}) AS dueLots,
+       (SELECT count(*) FROM low_items) AS lowItems,
        EXISTS (SELECT 1 FROM items WHERE archived = 0) AS hasItems,
        EXISTS (SELECT 1 FROM items WHERE is_sample = 1) AS hasSamples`,
     { today, lastDue: lastDueDay(today, warnDays) },

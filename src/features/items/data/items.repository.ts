@@ -1,5 +1,6 @@
 import { PAGE_SIZE } from '@/config/limits';
 import type { Sql } from '@/database/connection';
+import { expiredOn } from '@/database/stockRules';
 import { ITEM_COLUMNS, itemStore, toItem, type ItemRow } from '@/database/stores/items';
 import { lotStore, NEVER_DUE } from '@/database/stores/lots';
 import type { Day } from '@/shared/utils/day';
@@ -14,19 +15,16 @@ export interface ListedItem extends Item {
   expiredQty: number;
 }
 
-/** Over `items i`. The index items_low holds exactly these. */
-export const IS_LOW = 'i.archived = 0 AND i.on_hand < i.safety_stock';
-
 const FILTERS: Record<ItemFilter, string> = {
   active: 'items i WHERE i.archived = 0',
-  low: `items i INDEXED BY items_low WHERE ${IS_LOW}`,
+  low: 'low_items i WHERE true',
   archived: 'items i WHERE i.archived = 1',
 };
 
 /** `?1` is today. */
 const LISTED_COLUMNS = `${ITEM_COLUMNS},
   nullif((SELECT min(due) FROM lots INDEXED BY lots_fefo WHERE item_id = i.id AND qty > 0), '${NEVER_DUE}') AS nearestExpiry,
-  (SELECT ifnull(sum(qty), 0) FROM lots INDEXED BY lots_fefo WHERE item_id = i.id AND qty > 0 AND due < ?1) AS expiredQty`;
+  (SELECT ifnull(sum(qty), 0) FROM lots l INDEXED BY lots_fefo WHERE item_id = i.id AND ${expiredOn('?1')}) AS expiredQty`;
 
 type ListedRow = ItemRow & Pick<ListedItem, 'nearestExpiry' | 'expiredQty'>;
 

@@ -1,7 +1,6 @@
 import { NAMES_PER_LINE } from '@/config/notifications';
 import type { Sql } from '@/database/connection';
 import { NEVER_DUE } from '@/database/stores/lots';
-import { IS_LOW } from '@/features/items/data/items.repository';
 import type { Day } from '@/shared/utils/day';
 import type { Scale } from '@/stock/rules/quantity';
 import type { Item } from '@/stock/types';
@@ -53,8 +52,8 @@ export type DroppedItem = Pick<Item, 'id' | 'name' | 'unit' | 'onHand' | 'safety
 export function readDrops(sql: Sql): Promise<DroppedItem[]> {
   // CASE keeps the order of its tests, so the history of an item that is already announced is not read.
   return sql.all(
-    `SELECT i.id, i.name, i.unit, i.fractional, i.on_hand AS onHand, i.safety_stock AS safetyStock FROM items i
-     WHERE ${IS_LOW} AND CASE WHEN i.id IN low_stock_notices THEN 0
+    `SELECT i.id, i.name, i.unit, i.fractional, i.on_hand AS onHand, i.safety_stock AS safetyStock FROM low_items i
+     WHERE CASE WHEN i.id IN low_stock_notices THEN 0
        ELSE EXISTS (SELECT 1 FROM movements WHERE item_id = i.id AND qty < 0) END
      ORDER BY i.name_key, i.id`,
   );
@@ -63,7 +62,7 @@ export function readDrops(sql: Sql): Promise<DroppedItem[]> {
 /** Items that were announced as low, and no longer are. */
 export async function readRecovered(sql: Sql): Promise<number[]> {
   const rows = await sql.all<{ id: number }>(
-    `SELECT item_id AS id FROM low_stock_notices WHERE NOT EXISTS (SELECT 1 FROM items i WHERE i.id = item_id AND ${IS_LOW})`,
+    `SELECT item_id AS id FROM low_stock_notices WHERE item_id NOT IN (SELECT id FROM low_items)`,
   );
   return rows.map(({ id }) => id);
 }
