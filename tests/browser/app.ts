@@ -46,6 +46,11 @@ function driverOf(page, appUrl, today, testInfo) {
       await page.clock.fastForward(DOUBLE_TAP_MS);
       await app.button(name).click();
     },
+    /** Taps Undo, and agrees to what it says that it will move. */
+    async undo() {
+      await app.tap('Undo');
+      await app.tap(/^Undo (?!this )[a-z]/);
+    },
     choose: (name) => page.getByRole('radio', exactly(name)).click(),
     tab: (name) => page.getByRole('tab', { name }).click(),
     /** Checks the screen for accessibility faults and for clipping at 320 wide. With SHOTS=folder, also saves its picture there. */

@@ -1,73 +1,42 @@
 import type { IconName } from '@/shared/components/Icon';
-import type { Tone } from '@/shared/constants/theme';
+import type { HueName } from '@/shared/constants/theme';
 import type { OperationKind, WriteOffReason } from '@/stock/types';
 
 interface OperationLook {
+  /** As history tells it. */
   title: string;
+  /** Inside a sentence. */
   noun: string;
-  /** What undoing it does. */
-  undoing: string;
   icon: IconName;
-  tone?: Tone;
+  hue: HueName;
 }
 
 export const OPERATION_LOOKS: Record<OperationKind, OperationLook> = {
-  RECEIVE: {
-    title: 'Received',
-    noun: 'receipt',
-    undoing: 'Its quantity is taken off the lot again.',
-    icon: 'tray-arrow-down',
-    tone: 'good',
-  },
-  SHIP: {
-    title: 'Shipped',
-    noun: 'shipment',
-    undoing: 'The stock returns to the lots that it came from.',
-    icon: 'tray-arrow-up',
-    tone: 'warning',
-  },
-  OPENING: {
-    title: 'Opening stock',
-    noun: 'opening stock',
-    undoing: 'Its quantities are taken off the lots again.',
-    icon: 'tray-arrow-down',
-  },
-  RETURN: { title: 'Returned', noun: 'return', undoing: 'Its quantities are taken off the lots again.', icon: 'keyboard-return' },
-  AMEND: { title: 'Amended', noun: 'amendment', undoing: '', icon: 'pencil-outline' },
-  WRITE_OFF: {
-    title: 'Written off',
-    noun: 'write-off',
-    undoing: 'The stock returns to every lot in it, for all items.',
-    icon: 'delete-outline',
-    tone: 'danger',
-  },
-  CORRECT: {
-    title: 'Lot corrected',
-    noun: 'correction',
-    undoing: 'The lot gets its earlier number and expiry back.',
-    icon: 'pencil-outline',
-  },
-  MERGE: {
-    title: 'Lots merged',
-    noun: 'merge',
-    undoing: 'The stock returns to the lot that it came from, and an open count forgets both lots.',
-    icon: 'call-merge',
-  },
-  COUNT: {
-    title: 'Counted',
-    noun: 'count',
-    undoing: 'Every difference that it booked is taken back, for all items.',
-    icon: 'clipboard-check-outline',
-  },
-  IMPORT: {
-    title: 'Imported',
-    noun: 'import',
-    undoing: 'Every receipt in it is taken back, for all items.',
-    icon: 'file-import-outline',
-    tone: 'good',
-  },
-  UNDO: { title: 'Undo', noun: 'undo', undoing: '', icon: 'undo', tone: 'neutral' },
+  RECEIVE: { title: 'Received', noun: 'delivery', icon: 'tray-arrow-down', hue: 'orange' },
+  SHIP: { title: 'Shipped', noun: 'order', icon: 'tray-arrow-up', hue: 'emerald' },
+  OPENING: { title: 'Opening stock', noun: 'opening stock', icon: 'flag-outline', hue: 'orange' },
+  RETURN: { title: 'Returned', noun: 'return', icon: 'keyboard-return', hue: 'emerald' },
+  AMEND: { title: 'Amended', noun: 'amendment', icon: 'pencil-outline', hue: 'slate' },
+  WRITE_OFF: { title: 'Written off', noun: 'write-off', icon: 'delete-outline', hue: 'violet' },
+  CORRECT: { title: 'Lot corrected', noun: 'correction', icon: 'pencil-outline', hue: 'sky' },
+  MERGE: { title: 'Lots merged', noun: 'merge', icon: 'call-merge', hue: 'sky' },
+  COUNT: { title: 'Counted', noun: 'count', icon: 'clipboard-check-outline', hue: 'sky' },
+  IMPORT: { title: 'Imported', noun: 'import', icon: 'file-import-outline', hue: 'blue' },
+  UNDO: { title: 'Undo', noun: 'undo', icon: 'undo', hue: 'slate' },
 };
+
+/** "Delivery", "Order". */
+export const kindName = (kind: OperationKind): string => OPERATION_LOOKS[kind].noun.replace(/./, (first) => first.toUpperCase());
+
+/** "Shipped", "Order amended", "Undo of order". */
+export function operationTitle({ kind, recordKind }: { kind: OperationKind; recordKind: OperationKind }): string {
+  if (kind === 'AMEND') return `${kindName(recordKind)} amended`;
+  return kind === 'UNDO' ? `Undo of ${OPERATION_LOOKS[recordKind].noun}` : OPERATION_LOOKS[kind].title;
+}
+
+/** Where a record is read in full. */
+export const recordPath = (id: number, kind: OperationKind) =>
+  kind === 'COUNT' ? (`/count/${id}` as const) : (`/record/${id}` as const);
 
 export const REASON_WORDS: Record<WriteOffReason, string> = {
   EXPIRED: 'Expired',

@@ -47,6 +47,14 @@ function Overview({ counts }: { counts: HomeCounts }) {
       {counts.hasSamples === 1 && <SampleBanner />}
       <BackupReminder />
       <OpenCountCard />
+      <Card flush>
+        <Row
+          icon="history"
+          title="Activity"
+          meta="Deliveries, orders and all else, by day"
+          onPress={() => router.push('/activity')}
+        />
+      </Card>
       <SellFirst />
       <SectionTitle>Check</SectionTitle>
       <Card flush>
@@ -56,7 +64,7 @@ function Overview({ counts }: { counts: HomeCounts }) {
           meta="Bring the book in line with the shelves"
           onPress={() => router.push('/count')}
         />
-        <Row icon="history" title="Past counts" onPress={() => router.push('/count/past')} />
+        <Row icon="clipboard-text-clock-outline" title="Past counts" onPress={() => router.push('/count/past')} />
         <Row icon="chart-bar" title="Reports" meta="In, out, waste and turnover" onPress={() => router.push('/reports')} />
       </Card>
     </>

@@ -3,28 +3,24 @@ import { useState } from 'react';
 
 import { CountButton } from '@/features/count/components/CountButton';
 import { HistoryList } from '@/features/history/components/HistoryList';
+import { MoveButtons } from '@/features/items/components/MoveButtons';
 import { LotRow } from '@/features/lots/components/LotRow';
-import { readLot, readSuccessor } from '@/features/lots/data/lots.repository';
-import { Pending, type ScreenLook } from '@/shared/components/Pending';
+import { receivedWords } from '@/features/lots/receivedWords';
 import { useToday } from '@/providers/CalendarProvider';
 import { useLedger } from '@/providers/LedgerProvider';
 import { useRead } from '@/providers/reads';
 import { Button, IconButton } from '@/shared/components/Button';
-import { attempt } from '@/shared/components/dialog';
 import { Card, Cluster, SectionTitle } from '@/shared/components/layout';
-import { Row } from '@/shared/components/Row';
+import { Pending, type ScreenLook } from '@/shared/components/Pending';
 import { Screen } from '@/shared/components/Screen';
 import { Txt } from '@/shared/components/Txt';
 import { useAction } from '@/shared/hooks/useAction';
 import { useParams } from '@/shared/hooks/useParams';
-import { formatDay, localDay } from '@/shared/utils/day';
 import { idParam } from '@/shared/utils/navigation';
 import { bringBackItem } from '@/stock/commands/items';
-import { found } from '@/stock/refusal';
 
 import { ItemSummary } from './components/ItemSummary';
-import { MoveButtons } from '@/features/items/components/MoveButtons';
-import { readItemStock } from '@/features/items/data/items.repository';
+import { readItemOverview } from './data/itemPage.repository';
 
 const LOOK: ScreenLook = { hue: 'sky', icon: 'package-variant-closed', title: 'Item' };
 const LOTS_AT_FIRST = 6;
@@ -39,19 +35,12 @@ function ItemPage({ itemId }: { itemId: number }) {
   const ledger = useLedger();
   const today = useToday();
   const [lotLimit, setLotLimit] = useState(LOTS_AT_FIRST);
-  const stock = useRead(['itemStock', itemId, today, lotLimit], (sql) => readItemStock(sql, itemId, today, lotLimit), {
+  const stock = useRead(['itemOverview', itemId, today, lotLimit], (sql) => readItemOverview(sql, itemId, today, lotLimit), {
     keepPrevious: true,
   });
   const bringBack = useAction(() => bringBackItem(ledger, itemId));
   if (!stock) return <Pending record={stock} what="item" look={LOOK} />;
-  const { item, lots, hasMoreLots } = stock;
-
-  // The history of a lot that was merged away leads to the lot that took it over.
-  const openLot = (lotId: number) =>
-    attempt('The lot could not be opened', async () => {
-      const lot = await ledger.database.read(async (sql) => readSuccessor(sql, found(await readLot(sql, lotId), 'lot').lot));
-      router.push(`/lot/${lot.id}`);
-    });
+  const { item, lots, hasMoreLots, heldQty } = stock;
 
   return (
     <Screen
@@ -75,22 +64,8 @@ function ItemPage({ itemId }: { itemId: number }) {
           <MoveButtons itemId={itemId} canShip={item.onHand > 0} />
         )
       }>
-      <HistoryList scope={{ of: 'item', id: itemId }} title="History" onOpenLot={openLot}>
-        <ItemSummary item={item} />
-        {!item.archived && (
-          <Cluster>
-            <CountButton itemId={itemId} />
-            <Button
-              compact
-              grow
-              variant="secondary"
-              icon="qrcode"
-              label="Print labels"
-              disabled={lots.length === 0}
-              onPress={() => router.push({ pathname: '/labels', params: { itemId } })}
-            />
-          </Cluster>
-        )}
+      <HistoryList scope={{ of: 'item', id: itemId }} scale={item}>
+        <ItemSummary item={item} heldQty={heldQty} />
         <SectionTitle>Lots</SectionTitle>
         {lots.length === 0 ? (
           <Txt variant="meta">{item.archived ? 'No stock.' : 'No stock. Tap Receive to book a delivery.'}</Txt>
@@ -101,7 +76,7 @@ function ItemPage({ itemId }: { itemId: number }) {
                 key={lot.id}
                 lot={lot}
                 measure={item}
-                note={`Received ${formatDay(localDay(lot.receivedAt))}`}
+                note={receivedWords(lot)}
                 onPress={() => router.push(`/lot/${lot.id}`)}
               />
             ))}
@@ -110,13 +85,28 @@ function ItemPage({ itemId }: { itemId: number }) {
         {hasMoreLots && (
           <Button compact variant="quiet" label="Show more lots" onPress={() => setLotLimit(lotLimit + LOTS_PER_TAP)} />
         )}
-        <Card flush>
-          <Row
+        <Cluster>
+          {!item.archived && <CountButton itemId={itemId} />}
+          {!item.archived && (
+            <Button
+              compact
+              grow
+              variant="secondary"
+              icon="qrcode"
+              label="Print labels"
+              disabled={lots.length === 0}
+              onPress={() => router.push({ pathname: '/labels', params: { itemId } })}
+            />
+          )}
+          <Button
+            compact
+            grow
+            variant="quiet"
             icon="chart-bar"
-            title="Report for this item"
+            label="Report for this item"
             onPress={() => router.push({ pathname: '/reports', params: { itemId } })}
           />
-        </Card>
+        </Cluster>
       </HistoryList>
     </Screen>
   );

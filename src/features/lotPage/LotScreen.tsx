@@ -1,36 +1,48 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
 import { CountButton } from '@/features/count/components/CountButton';
 import { LastCountedRow } from '@/features/count/components/LastCountedRow';
 import { HistoryList } from '@/features/history/components/HistoryList';
 import { MoveButtons } from '@/features/items/components/MoveButtons';
-import { Pending } from '@/shared/components/Pending';
+import { LotRow } from '@/features/lots/components/LotRow';
+import { receivedWords } from '@/features/lots/receivedWords';
+import { HoldCallout } from '@/features/trace/components/HoldCallout';
 import { useRead } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';
-import { Card, Cluster } from '@/shared/components/layout';
 import { Callout } from '@/shared/components/Callout';
+import type { IconName } from '@/shared/components/Icon';
+import { Card, Cluster } from '@/shared/components/layout';
+import { Pending } from '@/shared/components/Pending';
 import { Row } from '@/shared/components/Row';
 import { Screen } from '@/shared/components/Screen';
-import { formatDay, localDay } from '@/shared/utils/day';
+import { useParams } from '@/shared/hooks/useParams';
+import { idParam } from '@/shared/utils/navigation';
 import { isBlankLot, lotCaption, lotName } from '@/stock/rules/lotIdentity';
-import type { Item, Lot } from '@/stock/types';
+import type { Lot } from '@/stock/types';
 
-import { LotRow } from '@/features/lots/components/LotRow';
-import { readPredecessors, readSuccessor } from '@/features/lots/data/lots.repository';
-import { useLotParam } from '@/features/lots/hooks/useLotParam';
+import { readLotOverview, type LotOverview } from './data/lotPage.repository';
 
 const LOOK = { hue: 'sky', icon: 'tag-outline', title: 'Lot' } as const;
 
 export function LotScreen() {
-  const record = useLotParam();
-  return record ? <LotPage {...record} /> : <Pending record={record} what="lot" look={LOOK} />;
+  const lotId = idParam(useParams<'id'>().id) ?? 0;
+  const overview = useRead(['lotOverview', lotId], (sql) => readLotOverview(sql, lotId));
+  return overview ? <LotPage {...overview} /> : <Pending record={overview} what="lot" look={LOOK} />;
 }
 
-function LotPage({ lot, item }: { lot: Lot; item: Item }) {
-  const related = useRead(['relatedLots', lot.id, lot.mergedInto], async (sql) => ({
-    successor: await readSuccessor(sql, lot),
-    predecessors: await readPredecessors(sql, lot),
-  }));
+function MergeCallout({ words, other }: { words: string; other: Lot }) {
+  return (
+    <Callout icon="call-merge" message={`${words} ${lotCaption(other)}.`}>
+      <Button compact variant="secondary" label={`Open ${lotName(other)}`} onPress={() => router.push(`/lot/${other.id}`)} />
+    </Callout>
+  );
+}
+
+function Action({ href, ...look }: { icon: IconName; label: string; href: Href }) {
+  return <Button compact grow variant="secondary" {...look} onPress={() => router.push(href)} />;
+}
+
+function LotPage({ lot, item, successor, predecessors }: LotOverview) {
   const inUse = lot.mergedInto === null && !item.archived;
   const takesStock = inUse && (item.lotTracking || isBlankLot(lot));
   const params = { id: lot.id };
@@ -38,68 +50,30 @@ function LotPage({ lot, item }: { lot: Lot; item: Item }) {
     <Screen
       list
       {...LOOK}
-      subtitle={item.name}
-      footer={takesStock && <MoveButtons itemId={item.id} lotId={lot.id} canShip={lot.qty > 0} />}>
-      <HistoryList scope={{ of: 'lot', id: lot.id }} title="Trace">
+      title={item.name}
+      subtitle={lotCaption(lot)}
+      footer={takesStock && <MoveButtons itemId={item.id} lotId={lot.id} canShip={lot.qty > 0 && !lot.held} />}>
+      <HistoryList scope={{ of: 'lot', id: lot.id }} scale={item}>
         <Card flush>
-          <LotRow lot={lot} measure={item} note={`Received ${formatDay(localDay(lot.receivedAt))}`} />
+          <LotRow lot={lot} measure={item} note={receivedWords(lot)} />
           <LastCountedRow lotId={lot.id} />
-          <Row
-            icon="package-variant-closed"
-            title={item.name}
-            meta="All lots of this item"
-            onPress={() => router.dismissTo(`/item/${item.id}`)}
-          />
+          <Row icon="package-variant-closed" title="All lots of this item" onPress={() => router.dismissTo(`/item/${item.id}`)} />
         </Card>
-        {related && lot.mergedInto !== null && (
-          <Callout icon="call-merge" message={`Merged into ${lotCaption(related.successor)}.`}>
-            <Button
-              compact
-              variant="secondary"
-              label={`Open ${lotName(related.successor)}`}
-              onPress={() => router.push(`/lot/${related.successor.id}`)}
-            />
-          </Callout>
-        )}
-        {related?.predecessors.map((earlier) => (
-          <Callout
-            key={earlier.id}
-            icon="call-merge"
-            message={`Took over ${lotCaption(earlier)}.`}
-            detail="What went out before the merge is in that lot's trace.">
-            <Button
-              compact
-              variant="secondary"
-              label={`Trace ${lotName(earlier)}`}
-              onPress={() => router.push(`/lot/${earlier.id}`)}
-            />
-          </Callout>
+        <HoldCallout lot={lot} withRelease />
+        {lot.mergedInto !== null && <MergeCallout words="Merged into" other={successor} />}
+        {predecessors.map((earlier) => (
+          <MergeCallout key={earlier.id} words="Took over" other={earlier} />
         ))}
-        {inUse && (
-          <Cluster>
-            <CountButton itemId={item.id} lotId={lot.id} />
-            {item.lotTracking && (
-              <Button
-                compact
-                grow
-                variant="secondary"
-                icon="pencil-outline"
-                label="Correct"
-                onPress={() => router.push({ pathname: '/lot/correct', params })}
-              />
-            )}
-            {lot.qty > 0 && (
-              <Button
-                compact
-                grow
-                variant="danger"
-                icon="delete-outline"
-                label="Write off"
-                onPress={() => router.push({ pathname: '/lot/write-off', params })}
-              />
-            )}
-          </Cluster>
-        )}
+        <Cluster>
+          <Action icon="source-branch" label="Trace or hold" href={{ pathname: '/lot/trace', params }} />
+          {inUse && <CountButton itemId={item.id} lotId={lot.id} />}
+          {inUse && item.lotTracking && (
+            <Action icon="pencil-outline" label="Correct" href={{ pathname: '/lot/correct', params }} />
+          )}
+          {inUse && lot.qty > 0 && (
+            <Action icon="delete-outline" label="Write off" href={{ pathname: '/lot/write-off', params }} />
+          )}
+        </Cluster>
       </HistoryList>
     </Screen>
   );

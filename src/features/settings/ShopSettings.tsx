@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { MAX_NAME_LENGTH } from '@/config/limits';
@@ -38,6 +39,12 @@ export function ShopSettings() {
   return (
     <Card flush>
       <Row icon="storefront-outline" title="Shop name" meta={shopName ?? 'For delivery notes'} onPress={() => setOpen(true)} />
+      <Row
+        icon="account-multiple-outline"
+        title="Customers and suppliers"
+        meta="Rename, merge, or set a least shelf life"
+        onPress={() => router.push('/parties')}
+      />
       {open && <ShopNameSheet current={shopName ?? ''} onClose={() => setOpen(false)} />}
     </Card>
   );

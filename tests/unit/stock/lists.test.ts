@@ -56,16 +56,14 @@ test('history shows every movement and correction once, with the balance that a 
     [simulated, 2],
     [simulated, 3],
   ]) {
-    const lines = (await ledger.allPages((sql, after) => readHistoryPage(sql, { of: 'item', id }, after))).reverse();
+    const entries = (await ledger.allPages((sql, after) => readHistoryPage(sql, { of: 'item', id }, after))).reverse();
     const summed = await ledger.rows(
-      'SELECT id, sum(qty) OVER (ORDER BY id) AS balance FROM movements WHERE item_id = ? ORDER BY id',
-      id,
+      `SELECT operation_id AS id, sum(sum(qty)) OVER (ORDER BY operation_id) AS balance, count(nullif(qty, 0)) AS moves FROM (
+         SELECT operation_id, qty FROM movements WHERE item_id = :id UNION ALL SELECT operation_id, 0 FROM lot_corrections WHERE item_id = :id)
+       GROUP BY operation_id ORDER BY operation_id`,
+      { id },
     );
-    const corrections = await ledger.rows('SELECT operation_id FROM lot_corrections WHERE item_id = ?', id);
-    expect(lines.filter((line) => line.movementId > 0).map((line) => ({ id: line.movementId, balance: line.balance }))).toEqual(
-      summed,
-    );
-    expect(lines).toHaveLength(summed.length + corrections.length);
+    expect(entries.map((entry) => ({ id: entry.id, balance: entry.balance, moves: entry.moves.length }))).toEqual(summed);
   }
 });
 

@@ -2,77 +2,61 @@ import { PAGE_SIZE } from '@/config/limits';
 import type { Sql } from '@/database/connection';
 import { journalStore } from '@/database/stores/journal';
 import { lotStore } from '@/database/stores/lots';
-import type { Day } from '@/shared/utils/day';
 import { required } from '@/shared/utils/errors';
-import type { Lot, Movement, OperationKind, Source, WriteOffReason } from '@/stock/types';
+import { groupedBy } from '@/shared/utils/groups';
+import { sumOf } from '@/shared/utils/numbers';
+import type { Lot, Movement, Quantity } from '@/stock/types';
 
-/** One movement, or one change of a lot's number or expiry. */
-export interface HistoryLine {
-  operationId: number;
-  kind: OperationKind;
-  at: string;
-  undoneBy: number | null;
-  /** On an undo: what it took back. */
-  undoneKind: OperationKind | null;
-  /** 0 on the line of a correction. */
-  movementId: number;
-  itemId: number;
-  lotId: number;
-  lotNo: string;
-  expiry: Day | null;
-  qty: number;
-  /** What the item, or the lot, held after this line. */
-  balance: number;
-  memo: string | null;
-  unitCost: number | null;
-  source: Source | null;
-  reason: WriteOffReason | null;
-  /** The lot that FEFO proposed, or the lot's identity before a correction. */
-  otherLotNo: string | null;
-  otherExpiry: Day | null;
+import { CORRECTED_COLUMNS, type Corrected } from './corrections.repository';
+import { HEAD_COLUMNS, HEADS, type Head } from './heads.repository';
+import { movesFrom, type Move } from './moves.repository';
+
+/** What one operation did to an item, or to a lot. */
+export interface HistoryEntry extends Head, Corrected {
+  moves: Move[];
+  change: Quantity;
+  /** What the item or the lot held once it was entered. */
+  balance: Quantity;
 }
 
 export type HistoryScope = { of: 'item' | 'lot'; id: number };
 
 const SCOPES = {
-  item: { column: 'item_id', holding: 'SELECT on_hand AS qty FROM items WHERE id = ?' },
-  lot: { column: 'lot_id', holding: 'SELECT qty FROM lots WHERE id = ?' },
+  item: { column: 'item_id', holding: 'SELECT on_hand FROM items WHERE id = :id' },
+  lot: { column: 'lot_id', holding: 'SELECT qty FROM lots WHERE id = :id' },
 };
 
-const pageOf = (column: string) => `
-  WITH page (operation_id, movement_id, lot_id) AS (
-    SELECT * FROM (SELECT operation_id, id, lot_id FROM movements
-      WHERE ${column} = ?1 AND operation_id <= ?2 AND (operation_id < ?2 OR id < ?3) ORDER BY operation_id DESC, id DESC LIMIT ${PAGE_SIZE})
-    UNION ALL
-    SELECT * FROM (SELECT operation_id, 0, lot_id FROM lot_corrections
-      WHERE ${column} = ?1 AND operation_id <= ?2 AND (operation_id < ?2 OR 0 < ?3) ORDER BY operation_id DESC LIMIT ${PAGE_SIZE})
-    ORDER BY 1 DESC, 2 DESC LIMIT ${PAGE_SIZE})
-  SELECT o.id AS operationId, o.kind, o.at, o.undone_by AS undoneBy, (SELECT kind FROM operations WHERE undone_by = o.id) AS undoneKind,
-    page.movement_id AS movementId, l.item_id AS itemId, l.id AS lotId,
-    iif(c.lot_id IS NULL, l.lot_no, c.new_lot_no) AS lotNo, iif(c.lot_id IS NULL, l.expiry, c.new_expiry) AS expiry,
-    ifnull(m.qty, 0) AS qty, m.memo, m.unit_cost AS unitCost, m.source, m.reason,
-    ifnull(c.old_lot_no, proposed.lot_no) AS otherLotNo, ifnull(c.old_expiry, proposed.expiry) AS otherExpiry
-  FROM page CROSS JOIN operations o ON o.id = page.operation_id CROSS JOIN lots l ON l.id = page.lot_id
-    LEFT JOIN movements m ON m.id = page.movement_id
-    LEFT JOIN lots proposed ON proposed.id = m.proposed_lot_id
-    LEFT JOIN lot_corrections c ON page.movement_id = 0 AND c.operation_id = o.id
-  ORDER BY page.operation_id DESC, page.movement_id DESC`;
+const newestOf = (table: string, column: string) => `SELECT * FROM (
+  SELECT DISTINCT operation_id FROM ${table} WHERE ${column} = :id AND operation_id < :before ORDER BY 1 DESC LIMIT ${PAGE_SIZE})`;
 
-/** Newest first. Balances run back from today's stock, so the last page costs what the first does. */
-export async function readHistoryPage(sql: Sql, scope: HistoryScope, after: HistoryLine | null): Promise<HistoryLine[]> {
-  const { column, holding } = SCOPES[scope.of];
-  let balance = after ? after.balance - after.qty : ((await sql.first<{ qty: number }>(holding, scope.id))?.qty ?? 0);
-  const lines = await sql.all<HistoryLine>(
-    pageOf(column),
-    scope.id,
-    after?.operationId ?? Number.MAX_SAFE_INTEGER,
-    after?.movementId ?? 0,
+/**
+ * In the order of entry, newest first, so that each balance is one that the book really showed. Balances run back from
+ * today's stock, which makes the last page cost what the first does.
+ */
+export async function readHistoryPage(
+  sql: Sql,
+  { of, id }: HistoryScope,
+  after: Pick<HistoryEntry, 'id' | 'change' | 'balance'> | null,
+): Promise<HistoryEntry[]> {
+  const { column, holding } = SCOPES[of];
+  const before = after?.id ?? Number.MAX_SAFE_INTEGER;
+  const heads = await sql.all<Head & Corrected & { holding: Quantity }>(
+    `SELECT ${HEAD_COLUMNS}, ${CORRECTED_COLUMNS}, (${holding}) AS holding FROM ${HEADS} LEFT JOIN lot_corrections c ON c.operation_id = o.id
+     WHERE o.id IN (${newestOf('movements', column)} UNION ${newestOf('lot_corrections', column)}) ORDER BY o.id DESC LIMIT ${PAGE_SIZE}`,
+    { id, before },
   );
-  for (const line of lines) {
-    line.balance = balance;
-    balance -= line.qty;
-  }
-  return lines;
+  const moves = await sql.all<Move>(
+    `${movesFrom()} WHERE m.${column} = :id AND m.operation_id >= :oldest AND m.operation_id < :before ORDER BY m.operation_id, m.id`,
+    { id, before, oldest: heads.at(-1)?.id ?? before },
+  );
+  const byOperation = groupedBy(moves, (move) => move.operationId);
+  let next = after ? after.balance - after.change : (heads[0]?.holding ?? 0);
+  return heads.map((head) => {
+    const own = byOperation.get(head.id) ?? [];
+    const [balance, change] = [next, sumOf(own, (move) => move.qty)];
+    next -= change;
+    return { ...head, moves: own, change, balance };
+  });
 }
 
 export type BookedLine = Movement & { lot: Lot };

@@ -9,7 +9,7 @@ import { formatAmount, formatQuantity } from '@/stock/rules/quantity';
 import { isLow } from '@/stock/rules/safetyStock';
 
 /** What an item is and how much there is of it. A figure that is 0 and says nothing is left out. */
-export function ItemSummary({ item }: { item: ListedItem }) {
+export function ItemSummary({ item, heldQty }: { item: ListedItem; heldQty: number }) {
   const facts = [
     item.sku && `SKU ${item.sku}`,
     item.ean13 && `Barcode ${item.ean13}`,
@@ -20,6 +20,7 @@ export function ItemSummary({ item }: { item: ListedItem }) {
   ].filter(Boolean);
   const others = [
     { label: 'Expired', qty: item.expiredQty, tone: 'danger' as const },
+    { label: 'On hold', qty: heldQty, tone: 'warning' as const },
     { label: 'Safety stock', qty: item.safetyStock },
   ].filter(({ qty }) => qty > 0);
   return (

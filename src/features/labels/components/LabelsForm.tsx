@@ -1,21 +1,18 @@
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useSettings, useToday } from '@/providers/CalendarProvider';
-import { usePages } from '@/providers/reads';
+import type { Pages } from '@/providers/reads';
 import { printer } from '@/services/print/printer';
 import { Button } from '@/shared/components/Button';
 import { Cluster, SectionTitle } from '@/shared/components/layout';
 import { PagedList } from '@/shared/components/PagedList';
 import { Screen } from '@/shared/components/Screen';
-import { Blank } from '@/shared/components/states';
 import { useAction } from '@/shared/hooks/useAction';
 import { useLeaveGuard } from '@/shared/hooks/useLeaveGuard';
 import { countOf } from '@/shared/utils/numbers';
 import { accepted, Refusal } from '@/stock/refusal';
-import type { Item } from '@/stock/types';
 
-import { readLabelLots, type LabelLot } from '../data/labels.repository';
+import type { LabelLot } from '../data/labels.repository';
 import { labelPages } from '../labelPages';
 import { readLabelRun } from '../labelRun';
 import { LABELS_LOOK } from '../look';
@@ -24,10 +21,17 @@ import { CopiesRow } from './CopiesRow';
 import { LabelPreview } from './LabelPreview';
 import { PaperCard } from './PaperCard';
 
-export function LabelsForm({ item }: { item: Item }) {
+interface Props {
+  title: string;
+  pages: Pages<LabelLot>;
+  /** The lots are of several items. */
+  mixed?: boolean;
+  empty: ReactElement;
+}
+
+export function LabelsForm({ title, pages, mixed = false, empty }: Props) {
   const today = useToday();
   const paper = paperNamed(useSettings().labelPaper);
-  const pages = usePages<LabelLot>(['labelLots', item.id], (sql, after) => readLabelLots(sql, item.id, after));
   const lots = pages.rows ?? [];
   const [copies, setCopies] = useState<{ typed: Record<number, string>; cleared?: true }>({ typed: {} });
   const [used, setUsed] = useState('');
@@ -53,7 +57,7 @@ export function LabelsForm({ item }: { item: Item }) {
     <Screen
       {...LABELS_LOOK}
       list
-      title={item.name}
+      title={title}
       subtitle={LABELS_LOOK.title}
       error={run instanceof Refusal ? run.message : print.error}
       footer={
@@ -77,22 +81,12 @@ export function LabelsForm({ item }: { item: Item }) {
         renderRow={(lot) => (
           <CopiesRow
             lot={lot}
-            named={false}
+            named={mixed}
             typed={copiesOf(lot)}
             onChange={(text) => setCopies((last) => ({ ...last, typed: { ...last.typed, [lot.id]: text } }))}
           />
         )}
-        empty={
-          <Blank icon="tag-off-outline" title="No lots in stock" message="A label belongs to a lot, so receive some stock first.">
-            {!item.archived && (
-              <Button
-                hue="orange"
-                label="Receive"
-                onPress={() => router.replace({ pathname: '/receive', params: { itemId: item.id } })}
-              />
-            )}
-          </Blank>
-        }
+        empty={empty}
       />
     </Screen>
   );

@@ -18,3 +18,12 @@ export function readLabelLots(sql: Sql, itemId: number, after: LabelLot | null):
     afterId: after?.id ?? 0,
   });
 }
+
+/** The lots of a delivery that still hold stock. */
+export function readDeliveredLots(sql: Sql, recordId: number, after: LabelLot | null): Promise<LabelLot[]> {
+  return sql.all(
+    `${LABEL_LOTS} WHERE l.id IN (SELECT lot_id FROM standing_movements WHERE record_id = :recordId AND type = 'RECEIVE')
+       AND l.id > :afterId AND l.qty > 0 ORDER BY l.id LIMIT ${PAGE_SIZE}`,
+    { recordId, afterId: after?.id ?? 0 },
+  );
+}
