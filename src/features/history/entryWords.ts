@@ -21,11 +21,11 @@ interface Context {
 /** The words of one row of history. */
 export function entryWords(entry: HistoryEntry, { of, scale, today, money }: Context) {
   const changes = lotChanges(entry, entry.moves, money);
-  const lines = changes
-    .slice(0, MOST_LINES)
-    .map(({ sample, qty, facts }) =>
-      listed(changes.length > 1 && qty !== 0 && formatChange(qty, scale), of === 'item' && lotWords(sample), facts),
-    );
+  const lines = changes.slice(0, MOST_LINES).flatMap(({ sample, qty, facts }) => {
+    const change = changes.length > 1 && qty !== 0 && formatChange(qty, scale);
+    const lot = of === 'item' && lotWords(sample);
+    return lot ? [listed(change, lot), facts] : [listed(change, facts)];
+  });
   const more = changes.length > MOST_LINES && `and ${countOf(changes.length - MOST_LINES, 'more line')}`;
   const entered = localDay(entry.at);
   const moved = entry.moves.length > 0;
@@ -35,6 +35,7 @@ export function entryWords(entry: HistoryEntry, { of, scale, today, money }: Con
       dayHeading(entry.day, today),
       entered !== entry.day && `entered ${formatDay(entered, 'D MMM')}`,
       entry.reference,
+      entry.kind !== 'UNDO' && entry.moves.some((move) => move.source === 'SCAN') && 'scanned',
     ),
     details: [...correctionWords(entry), ...lines, more].filter(Boolean).join('\n'),
     amount: moved ? formatChange(entry.change, scale) : undefined,

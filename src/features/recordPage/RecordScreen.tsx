@@ -38,7 +38,8 @@ function RecordPage({ record }: { record: BookedRecord }) {
   const { kind, party, lines } = record;
   const { hue, icon } = OPERATION_LOOKS[kind];
   const subject = party ?? (lines.every((line) => line.itemId === lines[0]?.itemId) ? lines[0]?.itemName : undefined);
-  const amend = amendOpener(record);
+  // An import of an older release holds its receipts itself, and is amended as a delivery.
+  const amend = amendOpener(kind === 'IMPORT' && lines.length > 0 ? { id: record.id, kind: 'RECEIVE' } : record);
   const footer = record.undoneBy === null && (
     <Cluster>
       <Button grow variant="secondary" icon="undo" label="Undo" onPress={() => askToUndo(record)} />

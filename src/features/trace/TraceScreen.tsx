@@ -105,7 +105,7 @@ function TracePage({ lot, trace }: { lot: Lot; trace: Trace }) {
           <>
             <Card>
               <Txt variant="figure">{traceAnswer(trace)}</Txt>
-              <Txt variant="meta">{`In ${item.unit}, after returns, and without what was undone.`}</Txt>
+              <Txt variant="meta">{`Unit: ${item.unit}. Returns are taken off, and undone entries are left out.`}</Txt>
             </Card>
             <HoldCallout lot={lot} />
           </>

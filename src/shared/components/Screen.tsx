@@ -10,6 +10,7 @@ import { goBack } from '../utils/navigation';
 import { Banner, type BannerProps } from './Banner';
 import { Callout } from './Callout';
 import { DoubleTapCover } from './DoubleTapCover';
+import { useDialogHue } from './dialog';
 import { Footer } from './Footer';
 import { KeyboardRoom } from './KeyboardRoom';
 import { ToastSlot } from './toast';
@@ -33,6 +34,7 @@ export function Screen({ hue, tab, list, toolbar, footer, error, children, onBac
   const insets = useSafeAreaInsets();
   const { page } = useHue(hue);
   const focused = useIsFocused();
+  useDialogHue(hue, focused);
   return (
     <HueContext value={hue}>
       <View style={[styles.fill, { backgroundColor: page, paddingBottom: tab ? 0 : insets.bottom }, !focused && styles.inert]}>

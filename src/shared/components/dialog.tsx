@@ -2,6 +2,8 @@ import { useEffect, useId, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
+import type { HueName } from '../constants/theme';
+import { HueContext } from '../hooks/useHue';
 import { messageOf } from '../utils/errors';
 import { Button } from './Button';
 import { SheetFrame, SheetWindow } from './SheetFrame';
@@ -21,7 +23,18 @@ interface Pending extends Question<unknown> {
   settle(choice: number): void;
 }
 
-const useDialogs = create<{ pending: Pending[]; hosts: string[] }>(() => ({ pending: [], hosts: [] }));
+const useDialogs = create<{ pending: Pending[]; hosts: string[]; hue: HueName }>(() => ({
+  pending: [],
+  hosts: [],
+  hue: 'indigo',
+}));
+
+/** Dialogs are drawn outside every screen, so the one in view lends them its hue. */
+export function useDialogHue(hue: HueName, inView: boolean): void {
+  useEffect(() => {
+    if (inView) useDialogs.setState({ hue });
+  }, [hue, inView]);
+}
 
 /** Gives the chosen value, or null where the user backs out. */
 export function ask<const Value>(question: Question<Value>): Promise<Value | null> {
@@ -67,6 +80,7 @@ export function DialogHost() {
     return () => useDialogs.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
   }, [id]);
   const dialog = useDialogs(({ pending, hosts }) => (hosts.at(-1) === id ? pending[0] : undefined));
+  const hue = useDialogs((state) => state.hue);
   if (!dialog) return null;
   const cancel = () => dialog.settle(-1);
   const buttons = (
@@ -83,10 +97,12 @@ export function DialogHost() {
     </>
   );
   const panel = (
-    <SheetFrame key={dialog.title} title={dialog.title} onClose={cancel} footer={buttons}>
-      <Txt>{dialog.message}</Txt>
-      {dialog.details}
-    </SheetFrame>
+    <HueContext value={hue}>
+      <SheetFrame key={dialog.title} title={dialog.title} onClose={cancel} footer={buttons}>
+        <Txt>{dialog.message}</Txt>
+        {dialog.details}
+      </SheetFrame>
+    </HueContext>
   );
   // iOS can lose a modal that is presented or dismissed right after another, and dialogs often follow each other.
   return Platform.OS === 'ios' ? (

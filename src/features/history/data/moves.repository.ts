@@ -1,5 +1,5 @@
 import type { Day } from '@/shared/utils/day';
-import type { Flow, LotIdentity, Quantity, WriteOffReason } from '@/stock/types';
+import type { Flow, LotIdentity, Quantity, Source, WriteOffReason } from '@/stock/types';
 
 /** A movement with all that a screen says about it. */
 export interface Move extends LotIdentity {
@@ -15,6 +15,7 @@ export interface Move extends LotIdentity {
   qty: Quantity;
   day: Day;
   flow: Flow;
+  source: Source;
   unitCost: number | null;
   memo: string | null;
   reason: WriteOffReason | null;
@@ -29,7 +30,7 @@ export interface Move extends LotIdentity {
 /** Selects a `Move`, where `from` ends in `movements m`. It goes on with a WHERE. */
 export const movesFrom = (from = 'movements m') => `
   SELECT m.id, m.operation_id AS operationId, m.record_id AS recordId, m.item_id AS itemId, i.name AS itemName, i.unit, i.fractional,
-    m.lot_id AS lotId, l.lot_no AS lotNo, l.expiry, l.id IN held_lots AS held, m.qty, m.day, m.flow, m.unit_cost AS unitCost, m.memo,
+    m.lot_id AS lotId, l.lot_no AS lotNo, l.expiry, l.id IN held_lots AS held, m.qty, m.day, m.flow, m.source, m.unit_cost AS unitCost, m.memo,
     m.reason, m.reverses_id IS NOT NULL AS isReversal, m.offsets_id IS NOT NULL AS isLate,
     proposed.lot_no AS proposedLotNo, proposed.expiry AS proposedExpiry
   FROM ${from} CROSS JOIN lots l ON l.id = m.lot_id CROSS JOIN items i ON i.id = m.item_id

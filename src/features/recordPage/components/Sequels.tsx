@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { listed, lotChanges, lotWords } from '@/features/history/moveWords';
 import { OPERATION_LOOKS } from '@/features/history/operationLooks';
 import { useMoney } from '@/providers/settings';
-import { Card, SectionTitle } from '@/shared/components/layout';
+import { Card, Column, SectionTitle } from '@/shared/components/layout';
 import { Pill } from '@/shared/components/Pill';
 import { Row } from '@/shared/components/Row';
 import { Txt } from '@/shared/components/Txt';
@@ -15,19 +15,18 @@ import type { BookedRecord, Sequel } from '../data/record.repository';
 function SequelRow({ sequel }: { sequel: Sequel }) {
   const { title, icon } = OPERATION_LOOKS[sequel.kind];
   const isReturn = sequel.kind === 'RETURN';
-  const changes = lotChanges(sequel, sequel.moves, useMoney()).map(({ sample, qty, facts }) =>
-    listed(sample.itemName, lotWords(sample), isReturn && formatAmount(Math.abs(qty), sample), facts),
-  );
+  const changes = lotChanges(sequel, sequel.moves, useMoney());
   return (
     <Row
       icon={icon}
       title={title}
       meta={formatInstant(sequel.at)}
       onPress={isReturn ? () => router.push(`/record/${sequel.id}`) : undefined}>
-      {changes.map((change, index) => (
-        <Txt key={index} variant="label">
-          {change}
-        </Txt>
+      {changes.map(({ sample, qty, facts }) => (
+        <Column key={sample.id} gap="xxs">
+          <Txt variant="meta">{listed(sample.itemName, lotWords(sample))}</Txt>
+          <Txt variant="label">{listed(isReturn && formatAmount(Math.abs(qty), sample), facts)}</Txt>
+        </Column>
       ))}
       {isReturn && sequel.undoneBy !== null && <Pill tone="neutral" label="Undone" />}
     </Row>
