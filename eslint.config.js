@@ -12,6 +12,8 @@ const FEATURES = [
   'paperwork',
   'parties',
   'lots',
+  'value',
+  'outlook',
   'items',
   'labels',
   'backup',

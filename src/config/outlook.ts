@@ -6,3 +6,5 @@ export const MIN_RATE_DAYS = 7;
 export const FORECAST_DAYS = 90;
 /** The days of trade that an order may be set to cover. */
 export const MAX_COVER_DAYS = 90;
+/** A quantity that the owner set on To order is forgotten after this many days without a delivery. */
+export const ORDER_KEPT_DAYS = 28;

@@ -7,8 +7,6 @@ const SUM_MOVEMENTS = `
   ON CONFLICT DO UPDATE SET
     item_id = CASE WHEN item_id = excluded.item_id THEN item_id END, qty = qty + excluded.qty, last_id = excluded.last_id;`;
 
-const totalsOf = (table: string) => `(SELECT total(inbound), total(outbound), total(waste) FROM ${table})`;
-
 /** What triggers and foreign keys keep true in a live ledger. Each query finds a row that breaks its rule. */
 const FAULTS: Record<string, string> = {
   'a record refers to another that is missing': 'SELECT 1 FROM pragma_foreign_key_check',
@@ -20,8 +18,16 @@ const FAULTS: Record<string, string> = {
   'an item’s total is not the sum of its lots': `
     SELECT 1 FROM items i WHERE on_hand <> (SELECT ifnull(sum(qty), 0) FROM lots WHERE item_id = i.id AND qty > 0)`,
   'its sums for reports are not those of its movements': `
-    SELECT 1 FROM items i WHERE on_hand <> (SELECT ifnull(sum(net), 0) FROM item_months WHERE item_id = i.id)
-    UNION ALL SELECT 1 WHERE ${totalsOf('item_months')} <> ${totalsOf('unit_hours')}`,
+    SELECT 1 FROM items i WHERE on_hand <> (SELECT ifnull(sum(net), 0) FROM item_days WHERE item_id = i.id)
+    UNION ALL SELECT 1 WHERE (SELECT total(inbound), total(outbound), total(waste) FROM unit_days) <> (
+      SELECT total(inbound * factor), total(outbound * factor), total(waste * factor)
+      FROM (SELECT id, iif(fractional, 1, 1000) AS factor FROM items) CROSS JOIN item_days ON item_id = id)
+    UNION ALL SELECT 1 FROM items i
+    WHERE (SELECT day FROM item_starts WHERE item_id = i.id) IS NOT (SELECT min(day) FROM item_days WHERE item_id = i.id AND moves > 0)`,
+  'its sums of value do not cover its movements': `
+    SELECT 1 WHERE (SELECT movement_id FROM valuation) < (SELECT max(id) FROM movements) OR NOT EXISTS (SELECT 1 FROM valuation)
+      OR (SELECT total(costed + uncosted) FROM value_days WHERE kind = 'STOCK') <> (SELECT count(*) FROM lots WHERE qty > 0)
+      OR (SELECT total(qty) FROM value_days) <> (SELECT total(waste) FROM item_days)`,
   'a reversal does not mirror the movement that it takes back': `
     SELECT 1 FROM movements r LEFT JOIN movements m ON m.id = r.reverses_id
     WHERE (r.reverses_id IS NOT NULL AND (m.reversed_by, m.lot_id, m.qty, m.day) IS NOT (r.id, r.lot_id, -r.qty, r.day))

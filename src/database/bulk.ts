@@ -1,6 +1,6 @@
 import { BULK_ROWS } from '@/config/limits';
 
-import { isNamed, type Params, type Sql, type SqlValue } from './connection';
+import { isNamed, type Params, type Sql, type SqlParams, type SqlValue } from './connection';
 
 export type BulkRow = readonly (SqlValue | boolean | undefined)[];
 
@@ -37,4 +37,12 @@ export function jsonRows(columns: string): string {
 /** The keys from `INSERT … RETURNING id`, in the order of the inserted rows. SQLite hands keys out in that order, but may return them in any. */
 export function insertedIds(rows: readonly { id: number }[]): number[] {
   return rows.map((row) => row.id).sort((a, b) => a - b);
+}
+
+/**
+ * The rows of a query that gives them as one JSON value named `json`. For thousands of rows that crosses from SQLite many times
+ * faster than the rows themselves.
+ */
+export async function jsonResult<Row>(sql: Sql, statement: string, params: SqlParams): Promise<Row[]> {
+  return JSON.parse((await sql.first<{ json: string }>(statement, params))?.json ?? '[]') as Row[];
 }

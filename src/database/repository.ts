@@ -8,9 +8,12 @@ import { importStore } from './stores/imports';
 import { itemStore } from './stores/items';
 import { journalStore } from './stores/journal';
 import { lotStore } from './stores/lots';
+import { markStore } from './stores/marks';
 import { noticeStore } from './stores/notices';
 import { partyStore } from './stores/parties';
 import { recordStore } from './stores/records';
+import { sampleStore } from './stores/samples';
+import { valueNewMovements } from './sums/values';
 
 export function repositoryOn(sql: Sql): StockRepository {
   return {
@@ -22,6 +25,8 @@ export function repositoryOn(sql: Sql): StockRepository {
     counts: countStore(sql),
     imports: importStore(sql),
     notices: noticeStore(sql),
+    marks: markStore(sql),
+    samples: sampleStore(sql),
     drafts: draftStore(sql),
   };
 }
@@ -39,9 +44,11 @@ export function ledgerOn(database: Database, clock: Clock, newId: NewId): SqlLed
     clock,
     newId,
     transact: (work, options) =>
-      database.write((sql) => {
+      database.write(async (sql) => {
         const now = clock.now();
-        return work({ ...repositoryOn(sql), now: now.toISOString(), today: localDay(now), newId });
+        const result = await work({ ...repositoryOn(sql), now: now.toISOString(), today: localDay(now), newId });
+        await valueNewMovements(sql);
+        return result;
       }, options),
   };
 }

@@ -18,10 +18,15 @@ function unlessDropped<T>(signal: AbortSignal, read: (sql: Sql) => Promise<T>) {
 /**
  * The result of a read, kept current; undefined until it first arrives. A screen that is out of view reads nothing,
  * and catches up when it comes back. With `keepPrevious`, the last key's result stays while a new key is read.
+ * Nothing is read for as long as `wanted` is false.
  */
-export function useRead<T>(key: ReadKey, read: (sql: Sql) => Promise<T>, { keepPrevious = false } = {}): T | undefined {
+export function useRead<T>(
+  key: ReadKey,
+  read: (sql: Sql) => Promise<T>,
+  { keepPrevious = false, wanted = true } = {},
+): T | undefined {
   const { database } = useLedger();
-  const enabled = useIsFocused();
+  const enabled = useIsFocused() && wanted;
   return useQuery({
     queryKey: key,
     queryFn: ({ signal }) => database.read(unlessDropped(signal, read)),

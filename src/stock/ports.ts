@@ -6,6 +6,8 @@ import type { ImportStore } from './ports/imports';
 import type { ItemStore } from './ports/items';
 import type { JournalStore } from './ports/journal';
 import type { LotStore } from './ports/lots';
+import type { MarkStore } from './ports/marks';
+import type { SampleStore } from './ports/samples';
 import type { NoticeStore } from './ports/notices';
 import type { PartyStore, RecordStore } from './ports/records';
 
@@ -25,6 +27,8 @@ export interface StockRepository {
   counts: CountStore;
   imports: ImportStore;
   notices: NoticeStore;
+  marks: MarkStore;
+  samples: SampleStore;
   drafts: DraftStore;
 }
 

@@ -8,7 +8,8 @@ test('one lot, or all expired lots, are written off in three taps or fewer', asy
     await shop.stock('Feta', ['F1', '2027-03-09', 2], ['F2', '2027-03-10', 3]);
   });
   await app.open('/expiring');
-  await app.tap('Write off lot K2 of Kimchi');
+  await app.tap('More for lot K2 of Kimchi');
+  await app.tap('Write off');
   await app.choose('Damaged');
   await app.field('Quantity').fill('10');
   await expect(app.text('Only 9 available in lot K2')).toBeVisible();

@@ -4,7 +4,6 @@ import type { Item, ItemDetails, Pack } from '@/stock/types';
 
 import { inBulk, insertedIds, jsonRows, type BulkRow } from '../bulk';
 import type { Sql } from '../connection';
-import { addToHours } from '../schema/v2/sums';
 
 /** The packs of `items i`, as JSON for `packsIn`. */
 export const PACKS = `(SELECT json_group_array(json_object('name', name, 'size', size, 'gtin', gtin))
@@ -55,30 +54,6 @@ function detailValues(item: ItemDetails): BulkRow {
     searchKey,
   ];
 }
-
-const SAMPLE_ITEMS = '(SELECT id FROM items WHERE is_sample = 1)';
-
-// An operation goes with the sample stock only if nothing real is left in it, and no count or import stands on it.
-// A count of a sample item goes too, unless it has lines for real lots: then it becomes a count of all items.
-const DELETE_SAMPLES = `
-  PRAGMA defer_foreign_keys = ON;
-  UPDATE count_sessions SET scope_item_id = NULL WHERE scope_item_id IN ${SAMPLE_ITEMS} AND EXISTS (
-    SELECT 1 FROM count_lines WHERE session_id = count_sessions.id AND item_id NOT IN ${SAMPLE_ITEMS});
-  CREATE TEMP TABLE touched AS
-    SELECT operation_id AS id FROM movements WHERE item_id IN ${SAMPLE_ITEMS}
-    UNION SELECT operation_id FROM lot_corrections WHERE item_id IN ${SAMPLE_ITEMS}
-    UNION SELECT operation_id FROM count_sessions WHERE scope_item_id IN ${SAMPLE_ITEMS} AND operation_id IS NOT NULL;
-  INSERT INTO touched SELECT undone_by FROM operations WHERE id IN touched AND undone_by IS NOT NULL;
-  ${addToHours(`m.item_id IN ${SAMPLE_ITEMS}`, -1)}
-  DELETE FROM movements WHERE item_id IN ${SAMPLE_ITEMS};
-  DELETE FROM lot_corrections WHERE item_id IN ${SAMPLE_ITEMS};
-  DELETE FROM lots WHERE item_id IN ${SAMPLE_ITEMS};
-  DELETE FROM items WHERE is_sample = 1;
-  DELETE FROM touched WHERE EXISTS (SELECT 1 FROM movements WHERE operation_id = touched.id)
-    OR id IN (SELECT operation_id FROM count_sessions) OR id IN (SELECT operation_id FROM import_batches);
-  DELETE FROM touched WHERE EXISTS (SELECT 1 FROM operations o WHERE o.undone_by = touched.id AND o.id NOT IN touched);
-  DELETE FROM operations WHERE id IN touched;
-  DROP TABLE touched;`;
 
 export function itemStore(sql: Sql): ItemStore {
   const where = async (condition: string, values: readonly (string | number)[]) =>
@@ -139,27 +114,5 @@ export function itemStore(sql: Sql): ItemStore {
     },
     setArchived: (id, archived, at) =>
       sql.run('UPDATE items SET archived = :archived, updated_at = :at WHERE id = :id', { archived, at, id }),
-    async samples() {
-      const rows = await sql.all<ItemRow & { used: number }>(`
-        SELECT ${ITEM_COLUMNS}, i.updated_at <> i.created_at
-          OR EXISTS (SELECT 1 FROM movements WHERE item_id = i.id AND is_sample = 0)
-          OR EXISTS (SELECT 1 FROM lot_corrections WHERE item_id = i.id)
-          OR EXISTS (SELECT 1 FROM count_sessions s CROSS JOIN count_lines c ON c.session_id = s.id
-                     WHERE s.state = 'OPEN' AND c.item_id = i.id) AS used
-        FROM items i WHERE i.is_sample = 1 ORDER BY i.id`);
-      return rows.map((row) => ({ ...toItem(row), used: row.used === 1 }));
-    },
-    async adoptSamples(ids) {
-      const given = '(SELECT value FROM json_each(:rows))';
-      for (const rows of [
-        `operations SET is_sample = 0 WHERE id IN (SELECT operation_id FROM movements WHERE item_id IN ${given})`,
-        `movements SET is_sample = 0 WHERE item_id IN ${given}`,
-        `lots SET is_sample = 0 WHERE item_id IN ${given}`,
-        `items SET is_sample = 0 WHERE id IN ${given}`,
-      ]) {
-        await inBulk(sql, `UPDATE ${rows}`, ids);
-      }
-    },
-    deleteSamples: () => sql.script(DELETE_SAMPLES),
   };
 }

@@ -1,62 +1,53 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 
-import { LotRow } from '@/features/lots/components/LotRow';
-import type { NamedLot } from '@/features/lots/data/lots.repository';
-import { useSettings, useToday } from '@/providers/CalendarProvider';
-import { usePages } from '@/providers/reads';
-import { Button, IconButton } from '@/shared/components/Button';
+import { searchWords } from '@/features/items/data/items.repository';
+import { useRead } from '@/providers/reads';
 import { ChipChoice } from '@/shared/components/Chip';
-import { Cluster, SectionTitle } from '@/shared/components/layout';
-import { PagedList } from '@/shared/components/PagedList';
+import { SearchField } from '@/shared/components/Field';
 import { Screen } from '@/shared/components/Screen';
-import { Blank } from '@/shared/components/states';
 import { useParams } from '@/shared/hooks/useParams';
-import { expiryStatus } from '@/stock/rules/expiry';
-import { lotName } from '@/stock/rules/lotIdentity';
 
-import { readExpiringPage, type ExpiringGroup } from './data/expiring.repository';
+import { AtRiskList } from './components/AtRiskList';
+import { DatedList } from './components/DatedList';
+import { readHasReduced, type ExpiringGroup } from './data/expiring.repository';
 
-const GROUPS: { value: ExpiringGroup; label: string }[] = [
+const GROUPS: { value: ExpiringGroup | 'risk'; label: string }[] = [
   { value: 'all', label: 'All' },
   { value: 'expired', label: 'Expired' },
   { value: 'due', label: 'Due' },
   { value: 'later', label: 'Later' },
+  { value: 'risk', label: 'At risk' },
 ];
 
-const BLANKS: Record<ExpiringGroup, { title: string; message: string }> = {
-  all: { title: 'No stock yet', message: 'Lots show here as you receive them, the earliest expiry first.' },
-  expired: {
-    title: 'Nothing has expired',
-    message: 'A lot shows here from the day after its expiry. Due has what to sell first.',
-  },
-  due: { title: 'Nothing is due', message: 'A lot shows here once it enters the warning window, which is in Settings.' },
-  later: { title: 'Nothing expires later', message: 'Lots beyond the warning window, or with no expiry, show here.' },
-};
+const MARKS = [
+  { value: 'any', label: 'Any mark', reduced: undefined },
+  { value: 'reduced', label: 'Reduced', reduced: true },
+  { value: 'plain', label: 'Not reduced', reduced: false },
+];
 
-function ExpiringRow({ lot }: { lot: NamedLot }) {
-  const writeOff = () => router.push({ pathname: '/lot/write-off', params: { id: lot.id } });
-  return (
-    <LotRow
-      lot={lot}
-      itemName={lot.itemName}
-      measure={lot}
-      withDValue
-      onPress={() => router.push({ pathname: '/ship', params: { itemId: lot.itemId, firstLotId: lot.id } })}
-      aside={<IconButton icon="delete-outline" label={`Write off ${lotName(lot)} of ${lot.itemName}`} onPress={writeOff} />}
-    />
-  );
-}
+const UNNARROWED = { search: '', mark: 'any' };
 
 export function ExpiringScreen() {
-  const params = useParams<'group'>();
+  const params = useParams<'group' | 'visit'>();
   const group = GROUPS.find(({ value }) => value === params.group)?.value ?? 'all';
-  const today = useToday();
-  const { warnDays } = useSettings();
-  const query = { group, today, warnDays };
-  const lots = usePages<NamedLot>(['expiring', query], (sql, after) => readExpiringPage(sql, query, after));
-  const statusOf = (lot: NamedLot) => expiryStatus(lot.expiry, today, warnDays);
-  const titles = { expired: 'Expired', due: `Due within ${warnDays} days`, later: 'Later' };
-
+  // Each link to this tab brings a new `visit`, so that a count on Home opens all of what it counted.
+  const [narrowing, setNarrowing] = useState({ visit: params.visit, ...UNNARROWED });
+  const { search, mark } = narrowing.visit === params.visit ? narrowing : UNNARROWED;
+  const narrow = (changes: Partial<typeof UNNARROWED>) => setNarrowing({ visit: params.visit, search, mark, ...changes });
+  const hasReduced = useRead(['has reduced lots'], readHasReduced);
+  const list = {
+    words: searchWords(search),
+    reduced: MARKS.find(({ value }) => value === mark)?.reduced,
+    header: (
+      <>
+        <ChipChoice label="Show" options={GROUPS} value={group} onChange={(next) => router.setParams({ group: next })} />
+        {(hasReduced || mark !== 'any') && (
+          <ChipChoice label="Mark" options={MARKS} value={mark} onChange={(next) => narrow({ mark: next })} />
+        )}
+      </>
+    ),
+  };
   return (
     <Screen
       tab
@@ -65,23 +56,15 @@ export function ExpiringScreen() {
       icon="clock-alert-outline"
       title="Expiring"
       subtitle="What to sell first"
-      toolbar={<ChipChoice label="Show" options={GROUPS} value={group} onChange={(next) => router.setParams({ group: next })} />}>
-      <PagedList
-        {...lots}
-        startOver={group}
-        keyOf={(lot) => lot.id}
-        groupOf={statusOf}
-        renderGroupTitle={(lot) => (
-          <Cluster spread>
-            <SectionTitle>{titles[statusOf(lot)]}</SectionTitle>
-            {statusOf(lot) === 'expired' && (
-              <Button compact variant="danger" label="Write off all" onPress={() => router.push('/write-off-expired')} />
-            )}
-          </Cluster>
-        )}
-        renderRow={(lot) => <ExpiringRow lot={lot} />}
-        empty={<Blank icon="check" {...BLANKS[group]} />}
-      />
+      toolbar={
+        <SearchField
+          label="Search lots"
+          placeholder="Item or lot"
+          value={search}
+          onChangeText={(text) => narrow({ search: text })}
+        />
+      }>
+      {group === 'risk' ? <AtRiskList {...list} /> : <DatedList group={group} {...list} />}
     </Screen>
   );
 }

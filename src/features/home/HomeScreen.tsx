@@ -2,8 +2,10 @@ import { router } from 'expo-router';
 
 import { BackupReminder } from '@/features/backup/components/BackupReminder';
 import { OpenCountCard } from '@/features/count/components/OpenCountCard';
+import { openExpiring } from '@/features/expiring/openExpiring';
 import { MoveButtons } from '@/features/items/components/MoveButtons';
 import { SampleBanner } from '@/features/sample/SampleBanner';
+import { StockValueRow } from '@/features/value/components/StockValueRow';
 import { useSettings, useToday } from '@/providers/CalendarProvider';
 import { Card, Cluster, SectionTitle } from '@/shared/components/layout';
 import { Row } from '@/shared/components/Row';
@@ -11,8 +13,11 @@ import { Screen } from '@/shared/components/Screen';
 import { Busy } from '@/shared/components/states';
 import { formatDay } from '@/shared/utils/day';
 
+import { BookedToday } from './components/BookedToday';
 import { CountTile } from './components/CountTile';
+import { LookingAhead } from './components/LookingAhead';
 import { SellFirst } from './components/SellFirst';
+import { Shortcuts } from './components/Shortcuts';
 import { Welcome } from './components/Welcome';
 import type { HomeCounts } from './data/home.repository';
 import { useHomeCounts } from './hooks/useHomeCounts';
@@ -27,14 +32,14 @@ function Overview({ counts }: { counts: HomeCounts }) {
           count={counts.expiredLots}
           icon="alert-octagon-outline"
           alarm="danger"
-          onPress={() => router.navigate('/expiring?group=expired')}
+          onPress={() => openExpiring('expired')}
         />
         <CountTile
           label={`Due in ${warnDays} days`}
           count={counts.dueLots}
           icon="clock-alert-outline"
           alarm="warning"
-          onPress={() => router.navigate('/expiring?group=due')}
+          onPress={() => openExpiring('due')}
         />
         <CountTile
           label="Low stock"
@@ -47,15 +52,13 @@ function Overview({ counts }: { counts: HomeCounts }) {
       {counts.hasSamples === 1 && <SampleBanner />}
       <BackupReminder />
       <OpenCountCard />
+      <Shortcuts />
       <Card flush>
-        <Row
-          icon="history"
-          title="Activity"
-          meta="Deliveries, orders and all else, by day"
-          onPress={() => router.push('/activity')}
-        />
+        <BookedToday />
+        <StockValueRow />
       </Card>
       <SellFirst />
+      <LookingAhead />
       <SectionTitle>Check</SectionTitle>
       <Card flush>
         <Row
@@ -65,7 +68,6 @@ function Overview({ counts }: { counts: HomeCounts }) {
           onPress={() => router.push('/count')}
         />
         <Row icon="clipboard-text-clock-outline" title="Past counts" onPress={() => router.push('/count/past')} />
-        <Row icon="chart-bar" title="Reports" meta="In, out, waste and turnover" onPress={() => router.push('/reports')} />
       </Card>
     </>
   );

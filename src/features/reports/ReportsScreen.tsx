@@ -1,12 +1,15 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { itemStore } from '@/database/stores/items';
-import { MissingScreen } from '@/shared/components/MissingScreen';
+import { readItem } from '@/features/items/data/items.repository';
+import { WorkbookSheet } from '@/features/spreadsheet/components/WorkbookSheet';
 import { useToday } from '@/providers/CalendarProvider';
+import { useLedger } from '@/providers/LedgerProvider';
 import { usePages, useRead } from '@/providers/reads';
+import { Callout } from '@/shared/components/Callout';
 import { ChipChoice } from '@/shared/components/Chip';
 import { Card, SectionTitle } from '@/shared/components/layout';
+import { MissingScreen } from '@/shared/components/MissingScreen';
 import { PagedList } from '@/shared/components/PagedList';
 import { Row } from '@/shared/components/Row';
 import { Screen } from '@/shared/components/Screen';
@@ -19,14 +22,12 @@ import { idParam } from '@/shared/utils/navigation';
 import { ItemFilterSheet } from './components/ItemFilterSheet';
 import { PeriodPicker, type PeriodChoice } from './components/PeriodPicker';
 import { TurnoverRow } from './components/TurnoverRow';
-import { readFlows } from './data/flows.repository';
+import { readReport } from './data/report.repository';
 import { readTurnoverPage, type ItemFigures, type TurnoverOrder } from './data/turnover.repository';
+import { movementsWorkbook } from './movementsWorkbook';
 import { periodAround } from './periods';
 
 const loadSummary = () => import('./components/FlowSummary');
-
-/** No unit is empty. */
-const ALL_UNITS = '';
 
 const ORDERS = [
   { value: 'fastest', label: 'Fastest first' },
@@ -34,45 +35,42 @@ const ORDERS = [
 ] as const;
 
 export function ReportsScreen() {
+  const { database } = useLedger();
   const today = useToday();
   const itemId = idParam(useParams<'itemId'>().itemId);
   const [choice, setChoice] = useState<PeriodChoice>(() => ({ kind: 'month', period: periodAround(today, 'month') }));
-  const [chosenUnit, setUnit] = useState(ALL_UNITS);
+  const [measure, setMeasure] = useState<string>();
   const [order, setOrder] = useState<TurnoverOrder>('fastest');
   const [choosing, setChoosing] = useState(false);
-  const item = useRead(['report item', itemId], async (sql) => (itemId === undefined ? 'all' : itemStore(sql).byId(itemId)));
+  const [exporting, setExporting] = useState(false);
+  const item = useRead(['report item', itemId], async (sql) => (itemId === undefined ? 'all' : readItem(sql, itemId)));
   const { period } = choice;
-  const unit = chosenUnit === ALL_UNITS || itemId !== undefined ? undefined : chosenUnit;
-  const allFlows = useRead(['flows', period, itemId], (sql) => readFlows(sql, period, itemId));
-  const query = { period, order, itemId, unit };
+  const report = useRead(['report', period, itemId], (sql) => readReport(sql, period, itemId));
+  const query = { period, order, itemId };
   const turnover = usePages<ItemFigures>(['turnover', query], (sql, after) => readTurnoverPage(sql, query, after), {
-    subject: JSON.stringify([period, itemId, unit]),
+    subject: JSON.stringify([period, itemId]),
   });
   const summary = useLoaded('report summary', loadSummary);
   if (item === null) return <MissingScreen what="item" />;
 
-  const units = [...new Set([...(allFlows ?? []).map((flow) => flow.unit), ...(unit ? [unit] : [])])].sort();
-  const flows = allFlows?.filter((flow) => flow.unit === (unit ?? flow.unit));
   const header = (
     <>
       <PeriodPicker choice={choice} onChange={setChoice} />
       <Card flush>
         <Row icon="filter-variant" title={item === 'all' ? 'All items' : (item?.name ?? '')} onPress={() => setChoosing(true)} />
       </Card>
-      {(units.length > 1 || unit) && (
+      {summary && report && Boolean(report.units.length || turnover.rows?.length) && (
         <>
-          <ChipChoice
-            label="Unit"
-            options={[{ value: ALL_UNITS, label: 'All units' }, ...units.map((value) => ({ value, label: value }))]}
-            value={chosenUnit}
-            onChange={(next) => setUnit(next)}
-          />
-          {!unit && <Txt variant="meta">These totals add different units. Choose one to compare like with like.</Txt>}
-        </>
-      )}
-      {summary && flows && Boolean(flows.length || turnover.rows?.length) && (
-        <>
-          <summary.FlowSummary period={period} flows={flows} />
+          {report.hasSamples && <Callout icon="flask-outline" message="These figures include sample stock." />}
+          <summary.FlowSummary period={period} report={report} chosen={measure} onChoose={setMeasure} />
+          <Card flush>
+            <Row
+              icon="file-export-outline"
+              title="Export movements"
+              meta="This period’s, with party and lot, as xlsx"
+              onPress={() => setExporting(true)}
+            />
+          </Card>
           <SectionTitle>Turnover</SectionTitle>
           <Txt variant="meta">Quantity out ÷ the average of opening and closing stock.</Txt>
           {itemId === undefined && (
@@ -101,6 +99,13 @@ export function ReportsScreen() {
       {/* Inside the list, the sheet's own list would count as nested, and would not scroll. */}
       {choosing && (
         <ItemFilterSheet onChoose={(id) => router.setParams({ itemId: id?.toString() })} onClose={() => setChoosing(false)} />
+      )}
+      {exporting && (
+        <WorkbookSheet
+          {...movementsWorkbook(database, { period, itemId })}
+          title="Export movements"
+          onClose={() => setExporting(false)}
+        />
       )}
     </Screen>
   );

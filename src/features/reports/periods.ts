@@ -55,3 +55,15 @@ export function formatPeriod({ from, to }: Period): string {
   if (to <= month.to) return `${formatDay(from, 'D')}–${formatDay(to)}`;
   return `${formatDay(from, from.slice(0, 4) === to.slice(0, 4) ? 'D MMM' : undefined)} – ${formatDay(to)}`;
 }
+
+const isMonth = ({ from, to }: Period) => from.endsWith('-01') && to === periodAround(from, 'month').to;
+
+/** `count` periods like this one, each straight after the last, that end with it. */
+export function periodsUpTo(period: Period, count: number): Period[] {
+  const days = daysBetween(period.from, period.to) + 1;
+  return Array.from({ length: count }, (_, index) => {
+    const shift = index + 1 - count;
+    if (isMonth(period)) return periodAround(addToDay(period.from, shift, 'month'), 'month');
+    return { from: addToDay(period.from, shift * days), to: addToDay(period.to, shift * days) };
+  });
+}

@@ -15,10 +15,4 @@ export interface ItemStore {
   add(items: readonly NewItem[], at: string): Promise<number[]>;
   update(items: readonly (ItemDetails & { id: number })[], at: string): Promise<void>;
   setArchived(id: number, archived: boolean, at: string): Promise<void>;
-  /** Sample items, each with whether the user has edited it or booked on it. */
-  samples(): Promise<(Item & { used: boolean })[]>;
-  /** Makes sample items the user's own, with their lots and movements. */
-  adoptSamples(ids: readonly number[]): Promise<void>;
-  /** Deletes every sample item, with all that refers to it. */
-  deleteSamples(): Promise<void>;
 }

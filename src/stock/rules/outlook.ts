@@ -1,4 +1,5 @@
 import { FORECAST_DAYS, MIN_RATE_DAYS, RATE_DAYS } from '@/config/outlook';
+import { sumOf } from '@/shared/utils/numbers';
 
 import type { Quantity } from '../types';
 import { stepsPerUnit, type Scale } from './quantity';
@@ -48,6 +49,13 @@ export function forecast<Lot extends SellableLot>(lots: readonly Lot[], rate: Ra
   return forecasts;
 }
 
+/** How much more of an item is at risk, in whichever lots, once `delivery` joins those that it has. */
+export function addedRisk(lots: readonly SellableLot[], delivery: SellableLot, rate: Rate | null): Quantity {
+  const atRisk = (shelf: readonly SellableLot[]) => sumOf(forecast(shelf, rate), (result) => result.atRisk);
+  const goesFirst = (lot: SellableLot) => (lot.daysLeft ?? Infinity) <= (delivery.daysLeft ?? Infinity);
+  return atRisk([...lots.filter(goesFirst), delivery, ...lots.filter((lot) => !goesFirst(lot))]) - atRisk(lots);
+}
+
 export interface OrderBasis {
   safetyStock: Quantity;
   unitsPerBox: Quantity | null;
@@ -58,15 +66,20 @@ export interface OrderBasis {
   lots: readonly SellableLot[];
 }
 
+export interface Suggestion {
+  /** What will sell in the days to be covered. */
+  demand: Quantity;
+  /** What is at risk in lots that expire within them. */
+  spoiling: Quantity;
+  suggested: Quantity;
+}
+
 /** What to order so that the item keeps its safety stock through `coverDays` of trade, in whole boxes. */
-export function toOrder({ safetyStock, unitsPerBox, rate, available, lots }: OrderBasis, coverDays: number): Quantity {
+export function toOrder({ safetyStock, unitsPerBox, rate, available, lots }: OrderBasis, coverDays: number): Suggestion {
   const demand = rate ? Math.ceil((rate.out * coverDays) / rate.days) : 0;
-  const spoiling = forecast(lots, rate).reduce(
-    (total, { lot, atRisk }) => total + (lot.daysLeft !== null && lot.daysLeft < coverDays ? atRisk : 0),
-    0,
-  );
+  const spoiling = sumOf(forecast(lots, rate), ({ lot, atRisk }) => ((lot.daysLeft ?? Infinity) < coverDays ? atRisk : 0));
   const short = Math.max(0, safetyStock + demand - (available - spoiling));
-  return unitsPerBox ? Math.ceil(short / unitsPerBox) * unitsPerBox : short;
+  return { demand, spoiling, suggested: unitsPerBox ? Math.ceil(short / unitsPerBox) * unitsPerBox : short };
 }
 
 /** The rate in the item's unit, to a precision that an estimate can bear: "3.5" for a week. */

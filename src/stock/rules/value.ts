@@ -9,9 +9,7 @@ import { stepsPerUnit, type Scale } from './quantity';
  */
 export type Money = number;
 
-const COST_STEPS = 10 ** MAX_COST_DECIMALS;
-const FINEST_STEPS = stepsPerUnit({ fractional: true });
-const MONEY_STEPS = COST_STEPS * FINEST_STEPS;
+const MONEY_STEPS = 10 ** MAX_COST_DECIMALS * stepsPerUnit({ fractional: true });
 
 /** A receipt that stands and has a cost. A cost of 0 is a cost. */
 export interface CostedReceipt {
@@ -21,7 +19,7 @@ export interface CostedReceipt {
 
 /** What `qty` comes to at a cost per unit. */
 export function costOf(qty: Quantity, unitCost: number, scale: Scale): Money {
-  return qty * Math.round(unitCost * COST_STEPS) * (FINEST_STEPS / stepsPerUnit(scale));
+  return qty * Math.round(unitCost * (MONEY_STEPS / stepsPerUnit(scale)));
 }
 
 /**

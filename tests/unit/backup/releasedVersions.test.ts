@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { SCHEMA_VERSION } from '@/database/migrations';
 import { openDatabase } from '@/database/open';
 import { readSettings } from '@/database/stores/settings';
-import { amountsOf } from '@/features/reports/figures';
+import { sumOf } from '@/shared/utils/numbers';
 import { fakePhotoFolder } from '@/services/photos/fake';
 import { applyCount } from '@/stock/commands/applyCount';
 import { undo } from '@/stock/commands/undo';
@@ -58,8 +58,8 @@ test.each(
   expect(await values('SELECT state FROM count_sessions ORDER BY id')).toEqual([['APPLIED'], ['OPEN']]);
   expect((await shop.read(readSettings)).warnDays).toBe(30);
 
-  const { flows, items } = await readReport(shop, { period: { from: '2027-01-01', to: '2027-12-31' } });
-  expect(amountsOf(flows)).toEqual({ inbound: 76, outbound: 5, waste: 1 });
+  const { items } = await readReport(shop, { period: { from: '2027-01-01', to: '2027-12-31' } });
+  expect(['inbound', 'outbound', 'waste'].map((flow) => sumOf(items, (item) => item[flow]))).toEqual([76, 5, 1]);
   expect(items.map(({ name, closing }) => [name, closing])).toEqual([
     ['Olive oil', 33],
     ['Tahini', 24],

@@ -257,7 +257,7 @@ describe('low stock', () => {
     await phone.sync();
     expect(phone.scheduler.shown).toHaveLength(1);
     await phone.rows('UPDATE items SET is_sample = 1');
-    await phone.ledger.transact((tx) => tx.items.deleteSamples());
+    await phone.ledger.transact((tx) => tx.samples.remove());
     expect(await phone.rows('SELECT * FROM low_stock_notices')).toEqual([]);
   });
 });

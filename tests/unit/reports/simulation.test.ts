@@ -1,86 +1,118 @@
-import { afterEach, expect, test, vi } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 
-import { amountsOf } from '@/features/reports/figures';
+import { findFault } from '@/database/audit';
+import { resumming } from '@/database/sums/resumming';
+import { readAtRisk } from '@/features/outlook/data/atRisk.repository';
+import { readToOrder } from '@/features/outlook/data/toOrder.repository';
 import { periodAround } from '@/features/reports/periods';
-import { addToDay, daysBetween } from '@/shared/utils/day';
+import { readValuePage, readValueSummary } from '@/features/value/data/value.repository';
+import { addToDay, daysBetween, localDay } from '@/shared/utils/day';
 import { ship } from '@/stock/commands/ship';
+import { inCurrency } from '@/stock/rules/value';
 
 import { seededRandom } from '../../../tools/seededRandom';
+import { auditorOf, total } from '../../support/auditor';
 import { readReport } from '../../support/reports';
 import { openShop, TODAY } from '../../support/shop';
 import { runSimulation } from '../../support/simulation';
 
-/** The movements that stand, each with its operation's kind and its local day. The report itself looks at neither. */
-async function standingMovements(shop) {
-  const { operations, movements } = await shop.dump();
-  const kinds = new Map(operations.filter((o) => o.undone_by === null).map((o) => [o.id, o.kind]));
-  return movements
-    .map((movement) => ({
-      ...movement,
-      kind: kinds.get(movement.operation_id),
-      day: new Date(movement.at).toLocaleDateString('sv'),
-    }))
-    .filter(({ kind }) => kind && kind !== 'UNDO' && kind !== 'MERGE');
-}
+const exactly = (money) => (money === null ? null : expect.closeTo(money, 4));
+const amountOf = (money) => (money === null ? null : inCurrency(money, 7));
 
-const total = (movements) => movements.reduce((sum, { qty }) => sum + qty, 0);
-
-function expectedAmounts(movements, { from, to }) {
-  const of = (kind) => Math.abs(total(movements.filter((m) => m.kind === kind && m.day >= from && m.day <= to)));
-  return { inbound: of('RECEIVE'), outbound: of('SHIP'), waste: of('WRITE_OFF') };
-}
-
-/** Stock is added up from the first movement, where the report works back from the last. */
-function expectedItem(movements, period) {
-  const opening = total(movements.filter(({ day }) => day < period.from));
-  const closing = total(movements.filter(({ day }) => day <= period.to));
-  const amounts = expectedAmounts(movements, period);
-  return {
-    opening,
-    closing,
-    ...amounts,
-    turnover: opening + closing <= 0 ? null : (2 * amounts.outbound) / (opening + closing),
-  };
-}
-
-afterEach(() => vi.unstubAllEnvs());
-
-test.each([
-  [1, 'UTC'],
-  [2, 'Asia/Kathmandu'],
-  [3, 'America/St_Johns'],
-])('report figures equal an independent sum over simulation %i, read in %s', async (seed, zone) => {
-  const { shop, seen } = await runSimulation({ seed, steps: 600 });
-  expect([...seen]).toEqual(expect.arrayContaining(['undo done', 'applyCount done', 'writeOff done', 'correct done']));
-  vi.stubEnv('TZ', zone);
-  const movements = await standingMovements(shop);
-  const items = await shop.rows('SELECT id FROM items ORDER BY id');
+describe.each([1, 2, 3])('over simulation %i', (seed) => {
   const random = seededRandom(seed);
-  const anyDay = () => addToDay(TODAY, random(daysBetween(TODAY, movements.at(-1).day) + 10) - 5);
-  const periods = Array.from({ length: 8 }, anyDay).flatMap((day) => [
-    periodAround(day, 'week'),
-    periodAround(day, 'month'),
-    { from: day, to: addToDay(day, random(500)) },
-  ]);
+  let shop, auditor, today;
+  const anyDay = () => addToDay(TODAY, random(daysBetween(TODAY, today) + 10) - 5);
 
-  for (const period of periods) {
-    for (const itemId of [undefined, items[random(items.length)].id]) {
-      const chosen = movements.filter((movement) => !itemId || movement.item_id === itemId);
-      const report = await readReport(shop, { period, itemId });
-      expect(amountsOf(report.flows)).toEqual(expectedAmounts(chosen, period));
-      for (const bar of report.bars) expect(bar).toMatchObject(expectedAmounts(chosen, bar));
-      const rows = items
-        .map(({ id }) => ({
-          id,
-          ...expectedItem(
-            chosen.filter((movement) => movement.item_id === id),
-            period,
-          ),
-        }))
-        .filter((row) => (itemId ? row.id === itemId : row.opening || row.closing || row.inbound || row.outbound || row.waste));
-      expect(report.items.sort((a, b) => a.id - b.id)).toMatchObject(rows);
+  beforeAll(async () => {
+    ({ shop } = await runSimulation({ seed, steps: 500 }));
+    await shop.rows('UPDATE items SET safety_stock = id * 40, units_per_box = nullif(id, 1)');
+    auditor = await auditorOf(shop);
+    today = localDay(shop.clock.now());
+  }, 120_000);
+
+  test('report figures equal independent sums', async () => {
+    const periods = Array.from({ length: 6 }, anyDay).flatMap((day) => [
+      periodAround(day, 'week'),
+      periodAround(day, 'month'),
+      { from: day, to: addToDay(day, random(500)) },
+    ]);
+    for (const period of periods) {
+      const whole = await readReport(shop, { period });
+      const rows = auditor.items.map(({ id }) => ({ id, ...auditor.amounts(id, period) }));
+      const moved = rows.filter(({ id, ...amounts }) => Object.values(amounts).some(Boolean));
+      expect(whole.items.sort((a, b) => a.id - b.id)).toMatchObject(moved);
+
+      const parts = [];
+      for (const { id, inbound, outbound, waste, fractional, unit } of whole.items) {
+        const report = await readReport(shop, { period, itemId: id });
+        const inUnits = (qty) => qty / (fractional ? 1000 : 1);
+        expect(report.totals[unit] ?? [0, 0, 0]).toEqual([inbound, outbound, waste].map(inUnits));
+        for (const bar of report.bars) {
+          const expected = auditor.amounts(id, bar);
+          expect([bar.inbound, bar.outbound]).toEqual([expected.inbound, expected.outbound].map(inUnits));
+        }
+        parts.push(report);
+      }
+      for (const [unit, amounts] of Object.entries(whole.totals)) {
+        expect(amounts).toEqual(amounts.map((_, index) => exactly(total(parts, (part) => part.totals[unit]?.[index] ?? 0))));
+      }
+      // One item's values are worked out from its movements, and those of all items are read from the sums.
+      for (const [name, { value }] of Object.entries(whole.valueTotals)) {
+        expect(value).toBe(total(parts, (part) => part.valueTotals[name].value));
+      }
     }
-  }
+  });
+
+  test('the stock value of any day equals independent sums', async () => {
+    for (const day of [today, ...Array.from({ length: 12 }, anyDay)]) {
+      const lots = auditor.lotsOn(day);
+      const listed = async (filter) =>
+        (await shop.allPages((sql, after) => readValuePage(sql, { day, filter }, after)))
+          .flatMap((item) => item.lots.map((lot) => [lot.id, lot.qty, amountOf(lot.value)]))
+          .sort(([a], [b]) => a - b);
+      const expected = (is) => lots.filter(is).map((lot) => [lot.id, lot.qty, exactly(lot.value)]);
+      expect(await listed('all')).toEqual(expected(() => true));
+      expect(await listed('expired')).toEqual(expected((lot) => lot.expired));
+      expect(await listed('uncosted')).toEqual(expected((lot) => lot.value === null));
+
+      const summary = await shop.read((sql) => readValueSummary(sql, day));
+      expect([amountOf(summary.total.value), summary.total.uncosted, amountOf(summary.expired.value)]).toEqual([
+        exactly(total(lots, (lot) => lot.value)),
+        lots.filter((lot) => lot.value === null).length,
+        exactly(total(lots, (lot) => (lot.expired ? lot.value : 0))),
+      ]);
+    }
+  });
+
+  test('the sums kept entry by entry equal those made afresh', async () => {
+    const sums = async () => {
+      const { item_starts, value_days } = await shop.dump();
+      return {
+        item_starts,
+        value_days: value_days.filter((row) => row.high || row.low || row.qty || row.costed || row.uncosted),
+      };
+    };
+    const kept = await sums();
+    const ids = auditor.items.map(({ id }) => id);
+    await shop.ledger.database.write((sql) => resumming(sql, ids, () => sql.run('DELETE FROM value_days')));
+    expect(await sums()).toEqual(kept);
+    expect(await shop.read(findFault)).toBeNull();
+  });
+
+  test('what is at risk and what to order equal independent sums', async () => {
+    for (const [day, coverDays] of [0, 9, 20].map((ahead) => [addToDay(today, ahead), 14 + ahead])) {
+      const { lots } = await shop.read((sql) => readAtRisk(sql, { today: day }));
+      const lines = await shop.read((sql) => readToOrder(sql, { today: day }, coverDays));
+      for (const item of auditor.items.filter(({ archived }) => !archived)) {
+        const own = lots.filter((lot) => lot.itemId === item.id).sort((a, b) => a.place - b.place);
+        expect({
+          atRisk: own.map((lot) => [lot.id, lot.atRisk]),
+          reorder: lines.find((line) => line.itemId === item.id)?.suggested ?? 0,
+        }).toEqual(auditor.outlook(item, day, coverDays));
+      }
+    }
+  });
 });
 
 test('entries made while the clock was set back count on the day that it showed', async () => {

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { itemStore } from '@/database/stores/items';
+import { sampleStore } from '@/database/stores/samples';
 import { readHomeCounts } from '@/features/home/data/home.repository';
 import { SAMPLE_STOCK } from '@/features/sample/sampleStock';
 import { applyCount } from '@/stock/commands/applyCount';
@@ -96,7 +96,7 @@ describe('sample stock', () => {
     const own = await shop.rows('SELECT * FROM movements WHERE item_id = ?', itemId);
 
     await expect(removeSamples(shop.ledger, NO_FATES)).rejects.toMatchObject({ code: 'unconfirmed' });
-    const used = (await shop.read((sql) => itemStore(sql).samples())).filter((item) => item.used);
+    const used = (await shop.read((sql) => sampleStore(sql).items())).filter((item) => item.use !== 'none');
     expect(used.map((item) => item.name)).toEqual(['Extra virgin olive oil, 500 ml', 'Kimchi, 400 g']);
     await removeSamples(shop.ledger, { keep: [], discard: used.map((item) => item.id) });
 

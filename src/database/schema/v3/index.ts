@@ -10,6 +10,8 @@ import { RECORD_STEPS } from './records';
 import { cleanStoredText } from './storedText';
 import { NOTICE_TABLES } from './notices';
 import { BACKUP_MARKS } from './backups';
+import { MARK_TABLES } from './marks';
+import { SUM_STEPS } from './sums';
 
 export const VERSION_3: readonly MigrationStep[] = [
   // The order matters: a step may use what an earlier one made.
@@ -23,4 +25,6 @@ export const VERSION_3: readonly MigrationStep[] = [
   NOTICE_TABLES,
   BACKUP_MARKS,
   LIST_LAYOUTS,
+  MARK_TABLES,
+  ...SUM_STEPS,
 ];

@@ -23,6 +23,7 @@ export function SellFirst() {
             lot={lot}
             itemName={lot.itemName}
             measure={lot}
+            note={lot.reduced ? 'Reduced' : undefined}
             onPress={() => router.push({ pathname: '/ship', params: { itemId: lot.itemId, firstLotId: lot.id } })}
           />
         ))}

@@ -3,6 +3,7 @@ import { dueOn, expiredOn } from '@/database/stockRules';
 import type { Day } from '@/shared/utils/day';
 import { required } from '@/shared/utils/errors';
 import { lastDueDay } from '@/stock/rules/expiry';
+import type { OperationKind } from '@/stock/types';
 
 export interface HomeCounts {
   expiredLots: number;
@@ -22,4 +23,12 @@ export async function readHomeCounts(sql: Sql, today: Day, warnDays: number): Pr
     { today, lastDue: lastDueDay(today, warnDays) },
   );
   return required(counts, 'counts');
+}
+
+/** How many records of each kind were entered since the instant `since`, and stand. An import counts by its records. */
+export function readBooked(sql: Sql, since: Date): Promise<{ kind: OperationKind; count: number }[]> {
+  return sql.all(
+    'SELECT kind, count(*) AS count FROM operations WHERE at >= :since AND undone_by IS NULL AND is_sample = 0 GROUP BY kind',
+    { since: since.toISOString() },
+  );
 }

@@ -97,7 +97,7 @@ export function FlowChart({ bars, step }: { bars: readonly Bar[]; step: Step }) 
       <View
         accessible
         role="img"
-        aria-label={`Bar chart of quantities in and out per ${step}. Show figures lists them.`}
+        aria-label={`Bar chart of in and out per ${step}. Show figures lists them.`}
         style={styles.plot}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         {width > 0 && <Plot bars={bars} step={step} width={width} />}

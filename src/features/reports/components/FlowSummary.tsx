@@ -1,57 +1,66 @@
 import { useState } from 'react';
 
-import { REASON_WORDS } from '@/features/history/operationLooks';
+import { useMoney } from '@/providers/settings';
 import { Button } from '@/shared/components/Button';
+import { ChipChoice } from '@/shared/components/Chip';
 import { FigureTable } from '@/shared/components/FigureTable';
 import { Card } from '@/shared/components/layout';
-import { SummaryStrip } from '@/shared/components/SummaryStrip';
 import { formatNumber } from '@/shared/utils/numbers';
+import { sumValued } from '@/stock/rules/valueHistory';
 
-import type { Flow } from '../data/flows.repository';
-import { amountsOf, barsOf } from '../figures';
+import type { Report } from '../data/report.repository';
+import { barsOf, unitTotalsOf, valueTotalsOf } from '../figures';
 import { formatPeriod, stepOf, type Period } from '../periods';
 import { FlowChart } from './FlowChart';
+import { ReportTotals } from './ReportTotals';
+import { WasteFigures } from './WasteFigures';
 
-/** The period's totals, its chart, and its waste by reason. */
-export function FlowSummary({ period, flows }: { period: Period; flows: readonly Flow[] }) {
+/** No unit is empty. */
+const AT_COST = '';
+
+interface Props {
+  period: Period;
+  report: Report;
+  /** What the owner last chose to chart, if anything. */
+  chosen: string | undefined;
+  onChoose(measure: string): void;
+}
+
+/** The period's totals, its chart and its waste. The chart is of one unit, or of value where that leaves nothing out. */
+export function FlowSummary({ period, report, chosen, onChoose }: Props) {
+  const money = useMoney();
   const [showFigures, setShowFigures] = useState(false);
-  const { inbound, outbound, waste } = amountsOf(flows);
-  const bars = barsOf(period, flows);
-  const reasons = Object.entries(REASON_WORDS)
-    .map(([reason, words]) => ({ words, ...amountsOf(flows.filter((flow) => flow.reason === reason)) }))
-    .filter((reason) => reason.waste > 0);
+  const { costed, uncosted } = sumValued(Object.values(valueTotalsOf(report)));
+  const units = unitTotalsOf(report).map(({ unit }) => ({ value: unit, label: unit }));
+  const value = costed > 0 ? [{ value: AT_COST, label: 'At cost' }] : [];
+  const measures = units.length > 1 && uncosted === 0 ? [...value, ...units] : [...units, ...value];
+  const measure = measures.find((option) => option.value === chosen)?.value ?? measures[0]?.value;
+  const unit = measure || null;
+  const bars = barsOf(report, unit);
+  const words = (amount: number) => (unit === null ? money.cost(amount) : formatNumber(amount));
   return (
     <>
-      <SummaryStrip
-        figures={[
-          { label: 'In', value: formatNumber(inbound) },
-          { label: 'Out', value: formatNumber(outbound) },
-          { label: 'Waste', value: formatNumber(waste), tone: waste > 0 ? 'danger' : undefined },
-        ]}
-      />
-      <Card>
-        <FlowChart bars={bars} step={stepOf(period)} />
-        <Button
-          label={showFigures ? 'Hide figures' : 'Show figures'}
-          variant="quiet"
-          compact
-          onPress={() => setShowFigures(!showFigures)}
-        />
-      </Card>
-      {showFigures && (
+      <ReportTotals report={report} />
+      {measure !== undefined && (
+        <Card>
+          <FlowChart bars={bars} step={stepOf(period)} />
+          <ChipChoice label="Chart" options={measures} value={measure} onChange={onChoose} />
+          <Button
+            label={showFigures ? 'Hide figures' : 'Show figures'}
+            variant="quiet"
+            compact
+            onPress={() => setShowFigures(!showFigures)}
+          />
+        </Card>
+      )}
+      {measure !== undefined && showFigures && (
         <FigureTable
           label="In and out"
           columns={['When', 'In', 'Out']}
-          rows={bars.map((bar) => [formatPeriod(bar), formatNumber(bar.inbound), formatNumber(bar.outbound)])}
+          rows={bars.map((bar) => [formatPeriod(bar), words(bar.inbound), words(bar.outbound)])}
         />
       )}
-      {reasons.length > 0 && (
-        <FigureTable
-          label="Waste"
-          columns={['Waste by reason', 'Written off']}
-          rows={reasons.map((reason) => [reason.words, formatNumber(reason.waste)])}
-        />
-      )}
+      <WasteFigures report={report} unit={unit} />
     </>
   );
 }

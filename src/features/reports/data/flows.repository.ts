@@ -1,46 +1,59 @@
-import { jsonRows } from '@/database/bulk';
 import type { Sql } from '@/database/connection';
-import type { WriteOffReason } from '@/stock/types';
+import { readHistories } from '@/database/sums/histories';
+import { amountOf, sumValues, VALUED_COLUMNS } from '@/database/sums/values';
+import type { Valued } from '@/stock/rules/valueHistory';
 
-import { partsOf, type Period } from '../periods';
-import { bookedInSpan, boundsOf, cutsOf } from './cuts';
+import type { Period } from '../periods';
 
-/** What moved in one part of the period, in one unit. Write-offs have a row for each reason. */
-export interface Flow {
-  /** An index into `partsOf(period)`. */
+/** What moved in one unit, in thousandths of it. `part` is an index into the periods that were asked for. */
+export interface UnitFlow {
   part: number;
   unit: string;
-  reason: WriteOffReason | null;
   inbound: number;
   outbound: number;
   waste: number;
 }
 
-const SPANS = `WITH spans AS MATERIALIZED ${jsonRows('part, start, stop, sign')}`;
+/** What came in or went out, at cost. */
+export interface ValueFlow extends Valued {
+  part: number;
+  kind: 'IN' | 'OUT';
+}
 
-const movements = (itemParam: string | null) => `
-  SELECT s.part, i.unit, m.reason, s.sign * m.inbound AS inbound, s.sign * m.outbound AS outbound, s.sign * m.waste AS waste
-  FROM spans s CROSS JOIN movement_amounts m ON ${bookedInSpan(itemParam)} CROSS JOIN items i ON i.id = m.item_id`;
+/** Joins the periods in `:parts`, as `p`, to the rows `d` of a table of sums by day. */
+export const inParts = (table: string) =>
+  `json_each(:parts) p CROSS JOIN ${table} d ON d.day BETWEEN p.value ->> 0 AND p.value ->> 1`;
 
-const HOURS = `
-  SELECT p.key, h.unit, nullif(h.reason, ''), h.inbound, h.outbound, h.waste
-  FROM json_each(?2) p CROSS JOIN unit_hours h ON h.hour >= p.value ->> 0 AND h.hour < p.value ->> 1`;
+export const partsParam = (parts: readonly Period[]) => JSON.stringify(parts.map(({ from, to }) => [from, to]));
 
-const flowsOf = (rows: string) => `${SPANS}
-  SELECT part, unit, reason, sum(inbound) AS inbound, sum(outbound) AS outbound, sum(waste) AS waste FROM (${rows})
-  GROUP BY part, unit, reason HAVING sum(inbound) OR sum(outbound) OR sum(waste)`;
+/** Over `items i`: turns its steps into thousandths of its unit. */
+export const TO_THOUSANDTHS = 'iif(i.fractional, 1, 1000)';
 
-export function readFlows(sql: Sql, period: Period, itemId?: number): Promise<Flow[]> {
-  const parts = partsOf(period);
-  if (itemId !== undefined) {
-    const spans = parts.map((part, index) => [index, ...boundsOf(part), 1]);
-    return sql.all(flowsOf(movements('?2')), JSON.stringify(spans), itemId);
+const sums = (factor: string) => ['inbound', 'outbound', 'waste'].map((sum) => `sum(d.${sum} * ${factor}) AS ${sum}`).join(', ');
+const MOVED = 'HAVING sum(d.inbound) OR sum(d.outbound) OR sum(d.waste)';
+
+export function readUnitFlows(sql: Sql, parts: readonly Period[], itemId?: number): Promise<UnitFlow[]> {
+  return sql.all(
+    itemId === undefined
+      ? `SELECT p.key AS part, d.unit, ${sums('1')} FROM ${inParts('unit_days')} GROUP BY p.key, d.unit ${MOVED}`
+      : `SELECT p.key AS part, i.unit, ${sums(TO_THOUSANDTHS)} FROM items i CROSS JOIN ${inParts('item_days')}
+         WHERE i.id = :itemId AND d.item_id = i.id GROUP BY p.key ${MOVED}`,
+    { parts: partsParam(parts), itemId: itemId ?? null },
+  );
+}
+
+export async function readValueFlows(sql: Sql, parts: readonly Period[], itemId?: number): Promise<ValueFlow[]> {
+  if (itemId === undefined) {
+    return sql.all(
+      `SELECT p.key AS part, d.kind, ${VALUED_COLUMNS} FROM ${inParts('value_days')} WHERE d.kind IN ('IN', 'OUT') GROUP BY p.key, d.kind`,
+      { parts: partsParam(parts) },
+    );
   }
-  const cuts = parts.map((part) => cutsOf(part, 'hour'));
-  const spans = cuts.flatMap(([from, to], index) => [
-    [index, from.start, from.stop, from.sign],
-    [index, to.start, to.stop, -to.sign],
-  ]);
-  const hours = cuts.map(([from, to]) => [from.bucket, to.bucket]);
-  return sql.all(flowsOf(`${movements(null)} UNION ALL ${HOURS}`), JSON.stringify(spans), JSON.stringify(hours));
+  // These sums are not kept for each item, so its movements are valued here, by the same rule.
+  const moved = 'SELECT item_id, lot_id, day FROM movements WHERE item_id = :itemId AND day BETWEEN :from AND :to';
+  const histories = await readHistories(sql, moved, { itemId, from: parts[0]?.from ?? '', to: parts.at(-1)?.to ?? '' });
+  return sumValues(histories, 'stands').flatMap(({ kind, day, costed, uncosted, ...row }) => {
+    const part = parts.findIndex(({ from, to }) => day >= from && day <= to);
+    return part >= 0 && (kind === 'IN' || kind === 'OUT') ? { part, kind, costed, uncosted, value: amountOf(row) } : [];
+  });
 }

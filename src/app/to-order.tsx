@@ -1,0 +1,1 @@
+export { ToOrderScreen as default } from '@/features/outlook/ToOrderScreen';

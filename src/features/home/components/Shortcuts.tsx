@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { useImportFile } from '@/features/import/hooks/useImportFile';
+import { Icon, type IconName } from '@/shared/components/Icon';
+import { Cluster, useSurface } from '@/shared/components/layout';
+import { Tap } from '@/shared/components/Tap';
+import { Txt } from '@/shared/components/Txt';
+import { ROUND, SPACE } from '@/shared/constants/theme';
+import { useHue } from '@/shared/hooks/useHue';
+
+function Shortcut({ icon, label, onPress }: { icon: IconName; label: string; onPress(): void }) {
+  const { ink } = useHue();
+  return (
+    <Tap onPress={onPress} style={[styles.tile, useSurface()]}>
+      <Icon name={icon} color={ink} size={22} />
+      <Txt variant="small" color={ink} centered maxFontSizeMultiplier={1.5}>
+        {label}
+      </Txt>
+    </Tap>
+  );
+}
+
+export function Shortcuts() {
+  const importFile = useImportFile();
+  return (
+    <Cluster>
+      <Shortcut icon="history" label="Activity" onPress={() => router.push('/activity')} />
+      <Shortcut icon="chart-bar" label="Reports" onPress={() => router.push('/reports')} />
+      <Shortcut icon="cart-outline" label="To order" onPress={() => router.push('/to-order')} />
+      <Shortcut icon="file-import-outline" label="Import" onPress={importFile} />
+    </Cluster>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    flexBasis: 64,
+    minWidth: 'auto',
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    gap: SPACE.xxs,
+    paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: ROUND.card,
+    borderWidth: 1,
+  },
+});

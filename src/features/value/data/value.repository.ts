@@ -1,0 +1,137 @@
+import { PAGE_SIZE } from '@/config/limits';
+import { jsonResult } from '@/database/bulk';
+import type { Sql, SqlParams } from '@/database/connection';
+import { expiredOn } from '@/database/stockRules';
+import { readReceiptsOn } from '@/database/stores/costs';
+import { FEFO_ORDER } from '@/database/stores/lots';
+import { VALUED_COLUMNS } from '@/database/sums/values';
+import type { Day } from '@/shared/utils/day';
+import { required } from '@/shared/utils/errors';
+import { sumOf } from '@/shared/utils/numbers';
+import { isExpired } from '@/stock/rules/expiry';
+import type { Scale } from '@/stock/rules/quantity';
+import { lotValue, type Money } from '@/stock/rules/value';
+import { sumValued, valued, type Valued } from '@/stock/rules/valueHistory';
+import type { LotIdentity, Quantity } from '@/stock/types';
+
+/** What all stock was worth at the end of a day. `costed` and `uncosted` count lots. */
+export async function readStockValue(sql: Sql, day: Day): Promise<Valued> {
+  const statement = `SELECT ${VALUED_COLUMNS} FROM value_days WHERE kind = 'STOCK' AND day <= :day`;
+  return required(await sql.first<Valued>(statement, { day }), 'stock value');
+}
+
+/** Holds keep no history, so a lot counts as held on any day if it is held now. */
+export type LotStanding = 'sellable' | 'expired' | 'held';
+
+/** A lot as it was at the end of a day. */
+export interface ValuedLot extends LotIdentity {
+  id: number;
+  itemId: number;
+  qty: Quantity;
+  standing: LotStanding;
+  value: Money | null;
+}
+
+type LotRow = [id: number, itemId: number, lotNo: string, expiry: Day | null, qty: Quantity, fractional: number, held: number];
+
+/** Those of the lots with the ids that `chosen` gives which held stock on `:day`. Stock is worked back from what they hold now. */
+async function readLots(sql: Sql, chosen: string, params: SqlParams & { day: Day }): Promise<ValuedLot[]> {
+  const rows = await jsonResult<LotRow>(
+    sql,
+    `WITH chosen AS MATERIALIZED (SELECT id, item_id FROM lots WHERE id IN (${chosen})),
+     later AS MATERIALIZED (
+       SELECT lot_id, sum(qty) AS qty FROM movements WHERE item_id IN (SELECT item_id FROM chosen) AND day > :day GROUP BY +lot_id)
+     SELECT json_group_array(json_array(l.id, l.item_id, l.lot_no, l.expiry, l.qty - ifnull(later.qty, 0), i.fractional, l.id IN held_lots)
+       ORDER BY ${FEFO_ORDER}) AS json
+     FROM chosen CROSS JOIN lots l ON l.id = chosen.id CROSS JOIN items i ON i.id = l.item_id LEFT JOIN later ON later.lot_id = l.id
+     WHERE l.qty > ifnull(later.qty, 0)`,
+    params,
+  );
+  const receipts = await readReceiptsOn(
+    sql,
+    rows.map(([id, , , , qty]) => ({ id, qty })),
+    params.day,
+  );
+  return rows.map(([id, itemId, lotNo, expiry, qty, fractional, held]) => ({
+    ...{ id, itemId, lotNo, expiry, qty },
+    standing: isExpired(expiry, params.day) ? 'expired' : held ? 'held' : 'sellable',
+    value: lotValue(qty, receipts.get(id) ?? [], { fractional }),
+  }));
+}
+
+const totalOf = (lots: readonly ValuedLot[]) => sumValued(lots.map((lot) => valued(lot.value)));
+
+const MAY_BE_EXPIRED = `
+  SELECT l.id FROM lots l WHERE ${expiredOn(':day')}
+  UNION ALL SELECT l.id FROM lots_moved_expired e CROSS JOIN lots l ON l.id = e.lot_id WHERE e.day > :day AND l.due < :day`;
+
+export type ValueSummary = Record<'total' | 'expired' | 'held', Valued>;
+
+export async function readValueSummary(sql: Sql, day: Day): Promise<ValueSummary> {
+  const apart = await readLots(sql, `${MAY_BE_EXPIRED} UNION ALL SELECT id FROM held_lots`, { day });
+  return {
+    total: await readStockValue(sql, day),
+    expired: totalOf(apart.filter((lot) => lot.standing === 'expired')),
+    held: totalOf(apart.filter((lot) => lot.standing === 'held')),
+  };
+}
+
+export type ValueFilter = 'all' | 'expired' | 'held' | 'uncosted';
+
+/** `may` narrows the search over `lots l`, and `is` decides. */
+const FILTERS: Record<ValueFilter, { may: string; is(lot: ValuedLot): boolean }> = {
+  all: { may: 'true', is: () => true },
+  expired: { may: `+l.id IN (${MAY_BE_EXPIRED})`, is: (lot) => lot.standing === 'expired' },
+  held: { may: '+l.id IN held_lots', is: (lot) => lot.standing === 'held' },
+  uncosted: {
+    may: `NOT EXISTS (SELECT 1 FROM standing_movements WHERE lot_id = l.id AND day <= :day AND type = 'RECEIVE' AND unit_cost IS NOT NULL)`,
+    is: (lot) => lot.value === null,
+  },
+};
+
+interface NamedItem extends Scale {
+  id: number;
+  name: string;
+  nameKey: string;
+  sku: string | null;
+  unit: string;
+  isSample: number;
+}
+
+export interface ValuedItem extends NamedItem, Valued {
+  qty: Quantity;
+  lots: ValuedLot[];
+}
+
+/** At least `size` of the items that held such stock on the day, by name, unless there are no more. */
+export async function readValuePage(
+  sql: Sql,
+  { day, filter }: { day: Day; filter: ValueFilter },
+  after: ValuedItem | null,
+  size = PAGE_SIZE,
+): Promise<ValuedItem[]> {
+  const { may, is } = FILTERS[filter];
+  const page: ValuedItem[] = [];
+  for (let last: NamedItem | null = after; page.length < size;) {
+    const items: NamedItem[] = await sql.all(
+      `SELECT id, name, name_key AS nameKey, sku, unit, fractional, is_sample AS isSample
+       FROM (SELECT * FROM items WHERE (name_key, id) > (:nameKey, :id) ORDER BY name_key, id LIMIT -1) i
+       WHERE EXISTS (SELECT 1 FROM item_starts WHERE item_id = i.id AND day <= :day)
+         AND EXISTS (SELECT 1 FROM lots l WHERE l.item_id = i.id AND ${may})
+       ORDER BY name_key, id LIMIT :size`,
+      { nameKey: last?.nameKey ?? '', id: last?.id ?? 0, day, size },
+    );
+    const lotsOf = new Map(items.map(({ id }) => [id, [] as ValuedLot[]]));
+    const chosen = `SELECT l.id FROM json_each(:itemIds) j CROSS JOIN lots l ON l.item_id = j.value WHERE ${may}`;
+    for (const lot of await readLots(sql, chosen, { itemIds: JSON.stringify([...lotsOf.keys()]), day })) {
+      if (is(lot)) lotsOf.get(lot.itemId)?.push(lot);
+    }
+    for (const item of items) {
+      const lots = lotsOf.get(item.id) ?? [];
+      if (lots.length > 0) page.push({ ...item, ...totalOf(lots), qty: sumOf(lots, (lot) => lot.qty), lots });
+    }
+    if (items.length < size) break;
+    last = items.at(-1) ?? null;
+  }
+  return page;
+}
