@@ -10,12 +10,15 @@ export const MAX_PLACE_NAME_LENGTH = 30;
 /** The count list shows a chip for each. */
 export const MAX_PLACES = 8;
 export const MAX_LOT_NO_LENGTH = 64;
+export const MAX_REFERENCE_LENGTH = 100;
 export const MAX_NOTE_LENGTH = 1000;
 
 export const FIRST_EXPIRY_YEAR = 2000;
 export const LAST_EXPIRY_YEAR = 2099;
 /** An expiry further off than this is more often a slip of the thumb than a real date. */
 export const DISTANT_EXPIRY_YEARS = 5;
+/** The most days left that a customer can ask of goods. */
+export const MAX_SHELF_LIFE_DAYS = 3650;
 export const RECENT_EXPIRIES = 5;
 export const WARNING_WINDOWS = [7, 14, 30] as const;
 

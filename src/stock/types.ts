@@ -59,7 +59,6 @@ export interface ItemLotIdentity extends LotIdentity {
 export interface Lot extends ItemLotIdentity {
   id: number;
   qty: number;
-  receivedAt: string;
   /** The day of its first receipt. */
   receivedOn: Day;
   /** 1 while a hold covers it. */

@@ -6,7 +6,7 @@ import { inBulk, insertedIds, jsonRows, type BulkRow } from '../bulk';
 import type { Sql } from '../connection';
 
 /** Selects a `Lot` from `lots l`. */
-export const LOT_COLUMNS = `l.id, l.item_id AS itemId, l.lot_no AS lotNo, l.expiry, l.qty, l.received_at AS receivedAt, l.received_on AS receivedOn,
+export const LOT_COLUMNS = `l.id, l.item_id AS itemId, l.lot_no AS lotNo, l.expiry, l.qty, l.received_on AS receivedOn,
   l.merged_into AS mergedInto, l.id IN held_lots AS held`;
 
 /** `compareFefo` in SQL, over `lots l`. The index lots_fefo holds it. */
@@ -39,7 +39,8 @@ const netOf = (record: string, lot: string) =>
 
 const COUNTS_SINCE = `
   SELECT l.item_id AS itemId, l.id AS lotId, c.operation_id AS operationId, c.day, c.after_operation_id AS afterOperationId,
-    c.qty - ${netOf('c.operation_id', 'l.id')} AS bookQty
+    c.qty - ${netOf('c.operation_id', 'l.id')} AS bookQty,
+    (SELECT included FROM count_answers WHERE line_id = c.line_id AND record_id = :operationId) AS included
   FROM json_each(:itemIds) j CROSS JOIN lots l ON l.item_id = j.value CROSS JOIN lot_counts c ON c.lot_id = l.id
   WHERE c.day >= :day OR c.operation_id > :operationId ORDER BY c.operation_id`;
 

@@ -5,6 +5,7 @@ import { inBulk, jsonRows } from '../bulk';
 import type { Sql } from '../connection';
 import { ITEM_COLUMNS, toItem, type ItemRow } from './items';
 import { journalStore, WITH_IMPORTED } from './journal';
+import { FEFO_ORDER } from './lots';
 import { addParties, keyOf } from './parties';
 
 const RETURNED = '(SELECT ifnull(sum(qty), 0) FROM standing_movements WHERE order_id = m.record_id AND +lot_id = m.lot_id)';
@@ -24,7 +25,8 @@ const LAST_SHIPPED = `
           SELECT id FROM movements WHERE item_id = wanted.item_id AND day < back.day ORDER BY day DESC LIMIT 1)
         WHERE missing > 0)
       SELECT min(day) FROM back)
-  WHERE ${IS_SHIPMENT} GROUP BY m.record_id, m.lot_id HAVING taken > returned ORDER BY m.day, m.record_id, min(m.id)`;
+    CROSS JOIN lots l ON l.id = m.lot_id
+  WHERE ${IS_SHIPMENT} GROUP BY m.record_id, m.lot_id HAVING taken > returned ORDER BY m.day, m.record_id, ${FEFO_ORDER}`;
 
 const BOOKED_REFERENCES = `
   SELECT reference FROM ${jsonRows('reference, key')} given WHERE EXISTS (

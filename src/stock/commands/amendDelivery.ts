@@ -36,7 +36,7 @@ function match({ standing, redated }: Amendment, checked: readonly (CheckedRecei
   return { unchanged, replaced: [...waiting.values()].flat().sort((a, b) => a.line - b.line) };
 }
 
-/** The refusal for each item of which more has gone than the amended delivery brought. */
+/** By lot id: the refusal for each lot of which more has gone than the amended delivery brought. */
 function goneOf(projection: Projection): Map<number, Refusal> {
   const gone = new Map<number, Refusal>();
   for (const position of projection.positions()) {
@@ -46,7 +46,7 @@ function goneOf(projection: Projection): Map<number, Refusal> {
     const message =
       `That would leave ${lotName(position.lot)} of ${item.name} ${formatAmount(short, item)} short of what has already gone from it. ` +
       'First amend or undo what took it. If only the number or date is wrong, correct the lot.';
-    gone.set(item.id, new Refusal('already-used', message));
+    gone.set(position.lot.id, new Refusal('already-used', message));
   }
   return gone;
 }
@@ -78,8 +78,9 @@ async function draftAmendment(repository: StockRepository, request: DeliveryRequ
 
   const gone = goneOf(projection);
   const lines = given.map((line, index) => {
-    const refusal = refusals[index] ?? (unchanged[index] ? null : gone.get(line.itemId)) ?? null;
-    return plannedReceipt(projection, line, required(checked[index], 'line'), onLine(index, refusal));
+    const own = required(checked[index], 'line');
+    const short = own instanceof Refusal || unchanged[index] ? null : gone.get(own.position.lot.id);
+    return plannedReceipt(projection, line, own, onLine(index, refusals[index] ?? short ?? null));
   });
   const question = questionOf(draft, amendment, [...new Set(draft.own().map((entry) => entry.lot.itemId))]);
   const refusal = firstRefusal(amendment.refusal, question.refusal, ...lines.map((line) => line.refusal), ...gone.values());

@@ -73,6 +73,7 @@ async function readLedger(repository: StockRepository, steps: readonly Step[], t
       today,
     ),
     late: steps.some(({ heading }) => heading.timing.late),
+    today,
     withHolds: sales.length > 0,
   });
   const customers = steps.flatMap(({ record, heading }) => (record.kind === 'SHIP' && heading.details.party) || []);

@@ -19,7 +19,7 @@ export async function draftDelivery(repository: StockRepository, request: Delive
     since: timing.day,
     late: timing.late,
   };
-  const draft = new Draft(await Projection.read(repository, { ...scope, withHolds }));
+  const draft = new Draft(await Projection.read(repository, { ...scope, today, withHolds }));
   const lines = draftReceipts(draft, given, timing);
   const countedOn = draft.projection.doubtfulCount(scope.named, timing);
   const refusal = firstRefusal(

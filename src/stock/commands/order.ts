@@ -14,7 +14,7 @@ async function draftOrder(repository: StockRepository, request: OrderRequest, to
   const heading = headingOf(request, today);
   const { timing } = heading;
   const scope = scopeOfOrder(request.lines);
-  const draft = new Draft(await Projection.read(repository, { ...scope, since: timing.day, late: timing.late }));
+  const draft = new Draft(await Projection.read(repository, { ...scope, since: timing.day, late: timing.late, today }));
   const { lines, found } = draftOrderLines(draft, request.lines, await termsOf(repository, request, heading));
   const countedOn = draft.projection.doubtfulCount(scope.takenFrom, timing);
   // The answer decides what the lots can give, so it comes before any shortage.

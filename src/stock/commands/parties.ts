@@ -1,3 +1,4 @@
+import { MAX_SHELF_LIFE_DAYS } from '@/config/limits';
 import { formatNumber } from '@/shared/utils/numbers';
 
 import type { Ledger } from '../ports';
@@ -5,8 +6,6 @@ import { detailsWith, storeDetails } from '../records/amendment';
 import { checkDetail, checkDetails } from '../records/heading';
 import { accepted, found, Refusal } from '../refusal';
 import type { Party, RecordDetails } from '../types';
-
-const MAX_SHELF_LIFE_DAYS = 3650;
 
 export function checkMinDays(days: number | null): number | null | Refusal {
   if (days === null || (Number.isInteger(days) && days >= 0 && days <= MAX_SHELF_LIFE_DAYS)) return days || null;

@@ -3,7 +3,7 @@ import { required } from '@/shared/utils/errors';
 import type { Ledger, StockRepository, Transaction } from '../ports';
 import { post, reversalOf, stockInRefusal, type Entry } from '../posting';
 import { earliest } from '../records/draft';
-import { shift, shortfallOf } from '../records/position';
+import { shift, shiftCheckpoint, shortfallOf } from '../records/position';
 import { Projection } from '../records/projection';
 import { firstRefusal, found, Refusal } from '../refusal';
 import { lotName, sameIdentity } from '../rules/lotIdentity';
@@ -93,13 +93,15 @@ async function draftUndo(repository: StockRepository, operationId: number) {
       movements.map(({ day }) => day),
       operation.day,
     ),
-    late: false,
+    late: movements.some(({ offsetsId }) => offsetsId !== null),
   });
   // Stock comes back before any goes, so that no lot is below zero on the way.
   const entries = [...movements.filter(({ qty }) => qty < 0), ...movements.filter(({ qty }) => qty > 0)].map(
     (movement): Entry => {
       const position = projection.position(movement.lotId);
       shift(position, movement.day, -movement.qty);
+      const count = position.counts.find((each) => each.operationId === movement.recordId && each.operationId !== operationId);
+      if (count) shiftCheckpoint(position, count, movement.qty);
       return { ...reversalOf(movement), lot: position.lot };
     },
   );

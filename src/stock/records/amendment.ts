@@ -52,7 +52,14 @@ export async function readAmendment(
   const was = { day: record.day, late: record.isLate === 1, enteredBy, counted: record.counted ?? request.counted };
   const timing = redated ? { ...heading.timing, late: true } : was;
   const since = earliest([timing.day], was.day);
-  const scope = { lowered: standing.map((movement) => movement.itemId), lots: standing, since, late: true, recordId: record.id };
+  const scope = {
+    lowered: standing.map((movement) => movement.itemId),
+    lots: standing,
+    since,
+    late: true,
+    today,
+    recordId: record.id,
+  };
   return { ...heading, record, standing, was, timing, redated, scope };
 }
 
@@ -63,9 +70,10 @@ export function reverse(draft: Draft, { was }: Amendment, movement: Movement): v
 
 /** Whether the change to these items needs the owner's word about a count, and whether that is still missing. */
 export function questionOf(draft: Draft, amendment: Amendment, itemIds: readonly number[]) {
-  const { was, timing, record } = amendment;
-  const before = record.counted ? null : draft.projection.doubtfulCount(itemIds, was);
-  const after = amendment.redated ? draft.projection.doubtfulCount(itemIds, timing) : null;
+  const { was, timing, record, redated, standing } = amendment;
+  const onOldDay = redated ? standing.map((movement) => movement.itemId) : itemIds;
+  const before = record.counted ? null : draft.projection.doubtfulCount(onOldDay, was);
+  const after = redated ? draft.projection.doubtfulCount(itemIds, timing) : null;
   return { countedOn: after ?? before, refusal: firstRefusal(unanswered(after, timing), unanswered(before, was)) };
 }
 

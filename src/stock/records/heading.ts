@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/config/limits';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_REFERENCE_LENGTH } from '@/config/limits';
 import { formatDay, type Day } from '@/shared/utils/day';
 import { cleanLine, cleanText } from '@/shared/utils/text';
 
@@ -12,7 +12,7 @@ import type { RecordPlan, RecordRequest } from './types';
 
 const LIMITS: Record<keyof RecordDetails, [most: number, what: string, clean: (text: string) => string]> = {
   party: [MAX_NAME_LENGTH, 'name', cleanLine],
-  reference: [MAX_NAME_LENGTH, 'reference', cleanLine],
+  reference: [MAX_REFERENCE_LENGTH, 'reference', cleanLine],
   note: [MAX_NOTE_LENGTH, 'note', cleanText],
 };
 

@@ -1,10 +1,10 @@
-import type { Day } from '@/shared/utils/day';
+import { addToDay, type Day } from '@/shared/utils/day';
 import { required } from '@/shared/utils/errors';
 
 import type { StockRepository } from '../ports';
 import { FIRST_PROVISIONAL_ID } from '../posting';
 import { compareFefo } from '../rules/fefo';
-import { countSaw, firstCountAfter, mergeSaw, type Timing } from '../rules/lateEntry';
+import { countSaw, firstCountAfter, mergeSaw, type LotCount, type Timing } from '../rules/lateEntry';
 import { identityKey } from '../rules/lotIdentity';
 import type { Item, ItemLotIdentity, Lot, Quantity } from '../types';
 import { positionOf, shift, shiftCheckpoint, type Position } from './position';
@@ -34,6 +34,8 @@ export interface Scope {
   since: Day;
   /** Whether a count may have seen any of it. */
   late: boolean;
+  /** Counts that only a wrong clock can have dated after this day are left out. */
+  today?: Day;
   /** The record that is being amended. */
   recordId?: number;
   /** Also finds out which of the `identities` that no lot has yet are on hold. */
@@ -41,6 +43,13 @@ export interface Scope {
 }
 
 const unique = <T>(values: readonly T[]): T[] => [...new Set(values)];
+
+/** A count that is dated in the future would swallow every late record until then. A change of time zone can explain one day. */
+function believable(counts: readonly LotCount[], { today, recordId = Infinity }: Scope): readonly LotCount[] {
+  if (today === undefined || counts.length === 0) return counts;
+  const tomorrow = addToDay(today, 1);
+  return counts.filter((count) => count.day <= tomorrow || count.operationId > recordId);
+}
 
 /** The part of the ledger that a plan works on, in memory. Each line of a plan sees what the earlier ones left. */
 export class Projection {
@@ -73,7 +82,7 @@ export class Projection {
     for (const lot of [...lots, ...more]) if (!projection.byId.has(lot.id)) projection.add(lot);
 
     for (const { lotId, day, qty } of changes) projection.position(lotId).changes.unshift({ day, qty, planned: 0 });
-    for (const count of counts) projection.position(count.lotId).counts.push(count);
+    for (const count of believable(counts, scope)) projection.position(count.lotId).counts.push(count);
     const merged = [...projection.byId.values()].filter(({ lot }) => lot.mergedInto !== null);
     for (const { lotId, ...merge } of await store.mergesOf(merged.map(({ lot }) => lot.id))) {
       const position = projection.position(lotId);
@@ -117,7 +126,6 @@ export class Projection {
         ...identity,
         id: FIRST_PROVISIONAL_ID + this.byId.size,
         qty: 0,
-        receivedAt: day,
         receivedOn: day,
         mergedInto: null,
         held,

@@ -25,6 +25,8 @@ export interface LotCount extends Checkpoint {
   lotId: number;
   /** The newest operation when the figure was entered. */
   afterOperationId: number;
+  /** 1 or 0 where the count's review asked whether the figure includes the record that is being amended. */
+  included: number | null;
 }
 
 /** Whether the goods had moved when the lot was counted. Null where only the owner can say. */
@@ -32,7 +34,9 @@ export function countSaw(count: LotCount, { day, late, enteredBy }: Timing): boo
   // The order of entry settles this, so that a count made under a wrong clock cannot swallow later sales.
   if (!late && enteredBy > count.operationId) return false;
   if (day < count.day) return true;
-  if (enteredBy > count.afterOperationId && enteredBy < count.operationId) return null;
+  if (enteredBy > count.afterOperationId && enteredBy < count.operationId) {
+    return count.included === null ? null : count.included === 1;
+  }
   if (day > count.day) return false;
   return enteredBy <= count.afterOperationId ? true : null;
 }

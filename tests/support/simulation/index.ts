@@ -54,25 +54,27 @@ const outcomeOf = (running) =>
 
 /** Fails the command at its first statement, then its second and so on, until it gets through. Each failure must change nothing. */
 async function runThroughFaults(shop, faults, run, seen) {
-  const before = await shop.dump();
+  const before = JSON.stringify(await shop.dump());
   for (let statement = 0; ; statement++) {
     faults.failAfter(statement);
     const outcome = await outcomeOf(run()).catch((error) => error);
     faults.heal();
     if (!(outcome instanceof Error)) return outcome;
     assert.ok(outcome instanceof StorageError && /storage is full/.test(outcome.message), outcome);
-    assert.deepEqual(await shop.dump(), before);
+    assert.equal(JSON.stringify(await shop.dump()), before);
     seen.add('failed write');
   }
 }
 
+/** One line at a time and all today, with counts that stay open while stock moves, and items that change. */
+const LOTS = { createModel, drawCommand, RUN, compare, overlaps: true, faultEvery: 20 };
+
 /** Runs random commands through the app and the model, and throws where they disagree. `seen` names each outcome that came up. */
-export async function runSimulation({ seed, steps }) {
+export async function runSimulation({ seed, steps, world = LOTS, seen = new Set() }) {
   const random = seededRandom(seed);
   const faults = faultInjector();
   const shop = await openShop({ wrapDriver: faults.wrap });
-  const model = createModel();
-  const seen = new Set();
+  const model = world.createModel();
   for (const name of ['Olive oil', 'Tahini', 'Kimchi', 'Miso', 'Feta'])
     model.items.push({ id: await shop.stock(name), tracked: true, archived: false });
 
@@ -80,13 +82,14 @@ export async function runSimulation({ seed, steps }) {
     shop.clock.set(new Date(shop.clock.now().getTime() + 1000 + random(12 * 3_600_000)));
     model.today = localDay(shop.clock.now());
     // The model runs ahead, so several commands can be sent at once without waiting for each other.
-    const batch = Array.from({ length: random(4) === 0 ? 2 + random(3) : 1 }, () => {
-      const [name, request] = drawCommand(model, random);
-      return { name, request, refusal: model.rules[name](request), run: () => RUN[name](shop.ledger, request) };
+    const batch = Array.from({ length: world.overlaps && random(4) === 0 ? 2 + random(3) : 1 }, () => {
+      const [name, request] = world.drawCommand(model, random);
+      return { name, request, refusal: model.rules[name](request), run: () => world.RUN[name](shop.ledger, request) };
     });
     step += batch.length;
     try {
-      const faulty = batch.length === 1 && random(20) === 0;
+      const untried = !batch[0].refusal && !seen.has(`${batch[0].name} after failures`);
+      const faulty = batch.length === 1 && (random(world.faultEvery) === 0 || untried);
       const outcomes = faulty
         ? [await runThroughFaults(shop, faults, batch[0].run, seen)]
         : await Promise.all(batch.map(({ run }) => outcomeOf(run())));
@@ -94,7 +97,8 @@ export async function runSimulation({ seed, steps }) {
         outcomes,
         batch.map(({ refusal }) => refusal),
       );
-      await compare(shop, model);
+      await world.compare(shop, model);
+      if (faulty && !batch[0].refusal) seen.add(`${batch[0].name} after failures`);
     } catch (error) {
       error.message = `Seed ${seed}, step ${step}: ${JSON.stringify(batch)}\n${error.message}`;
       throw error;

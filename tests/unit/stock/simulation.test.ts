@@ -22,8 +22,8 @@ test(
   'thousands of random commands, some overlapping and some failing, keep the ledger equal to its model',
   { timeout: SEEDS * 10_000 },
   async () => {
-    const seen = [];
-    for (let seed = 1; seed <= SEEDS; seed++) seen.push(...(await runSimulation({ seed, steps: 300 })).seen);
-    expect(seen).toEqual(expect.arrayContaining(OUTCOMES));
+    const seen = new Set();
+    for (let seed = 1; seed <= SEEDS; seed++) await runSimulation({ seed, steps: 300, seen });
+    expect([...seen]).toEqual(expect.arrayContaining(OUTCOMES));
   },
 );

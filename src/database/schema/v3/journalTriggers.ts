@@ -28,7 +28,9 @@ CREATE TRIGGER movement_is_reversed AFTER INSERT ON movements WHEN NEW.reverses_
   UPDATE movements SET reversed_by = NEW.id WHERE id = NEW.reverses_id AND reversed_by IS NULL
     AND (lot_id, qty, day, record_id, flow) = (NEW.lot_id, -NEW.qty, NEW.day, NEW.record_id, NEW.flow);
   SELECT RAISE(ABORT, 'a reversal must mirror a movement that stands') WHERE changes() = 0;
-  UPDATE lots SET received_on = ifnull((SELECT min(day) FROM standing_movements WHERE lot_id = NEW.lot_id AND type = 'RECEIVE'), received_on)
+  UPDATE lots SET received_on = (
+    SELECT ifnull(min(day) FILTER (WHERE reverses_id IS NULL AND reversed_by IS NULL), min(day))
+    FROM movements WHERE lot_id = NEW.lot_id AND type = 'RECEIVE')
   WHERE NEW.type = 'RECEIVE' AND id = NEW.lot_id;
 END;
 
