@@ -63,7 +63,7 @@ test('book 20, count 18, ship 5: an answer survives a reload, and 13 counted aga
   await expect(app.text('Counted 18, then 5 ea went out. Book 15 → 13')).toBeVisible();
 
   await app.open('/count?resume=1');
-  await expect(app.button(/^Matches the book: .*A1/)).toHaveCount(0);
+  await expect(app.button(/^Match the book: .*A1/)).toHaveCount(0);
   await counted(app, 'A1').fill('13');
   await app.choose('Counted again just now');
   await expect(rowOf(page, 'A1')).toContainText('−2 short');
@@ -88,7 +88,7 @@ test('a whole list: Next, matches, boxes, a found lot, totals, a mix-up, past co
   await app.check('count-add');
   await app.tap('Count 31 jar');
   await expect(counted(app, 'P1')).toHaveValue('31');
-  await app.tap(/^Matches the book: .*P2/);
+  await app.tap(/^Match the book: .*P2/);
   await expect(counted(app, 'P2')).toHaveValue('4');
 
   await app.tap('Found lot');
@@ -135,7 +135,7 @@ test('a whole list: Next, matches, boxes, a found lot, totals, a mix-up, past co
   expect((await (await app.stored()).lots()).map((lot) => lot[2])).toEqual([20, 10, 30, 4, 0]);
 
   await app.tap('Reopen with these figures');
-  await expect(app.button(/^Matches the book: .*A1/)).toHaveCount(0);
+  await expect(app.button(/^Match the book: .*A1/)).toHaveCount(0);
   await counted(app, 'A1').fill('19');
   await app.tap('Review');
   expect((await (await apply(app)).lots()).map((lot) => lot[2])).toEqual([19, 13, 31, 4, 6]);

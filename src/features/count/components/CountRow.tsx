@@ -90,7 +90,7 @@ export const CountRow = memo(function CountRow({ listed, index, shows, queue, ac
         <Line gap="xs" style={styles.controls}>
           {/* Only on a blank row, so that it never replaces a figure. */}
           {shows === 'difference' && text === '' && lotId !== null && (
-            <RowButton icon="check" label="Match" spoken={`Matches the book: ${name}`} onPress={match} />
+            <RowButton icon="check" label="Match" spoken={`Match the book: ${name}`} onPress={match} />
           )}
           <RowButton
             icon="package-variant"
@@ -133,7 +133,7 @@ export const CountRow = memo(function CountRow({ listed, index, shows, queue, ac
           <Button
             compact
             variant="quiet"
-            label="Remove this found lot"
+            label="Remove"
             spoken={`Remove: ${name}`}
             onPress={() => actions.remove(line)}
           />
