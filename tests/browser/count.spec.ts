@@ -121,6 +121,7 @@ test('a whole list: Next, matches, boxes, a found lot, totals, a mix-up, past co
   await app.choose('All counted lots');
   await expect(app.text('Book 4 → counted 4')).toBeVisible();
   await app.tap('Undo this count');
+  await expect(app.text(/can then be reopened with its figures/)).toBeVisible();
   const [sqlite] = page.workers();
   await sqlite.evaluate(() => {
     const { onmessage } = self;

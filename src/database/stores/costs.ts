@@ -36,12 +36,3 @@ export async function readReceiptsOn(
   for (const [lotId, state] of states) receipts.set(lotId, state.receipts);
   return receipts;
 }
-
-/** As `readReceiptsOn`, with every receipt so far. */
-export function readCostedReceipts(sql: Sql, lotIds: readonly number[]): Promise<Map<number, CostedReceipt[]>> {
-  return readReceiptsOn(
-    sql,
-    lotIds.map((id) => ({ id, qty: Infinity })),
-    null,
-  );
-}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { readWhyNotReopened } from '@/features/history/data/undo.repository';
 import { useUndo } from '@/features/history/hooks/useUndo';
 import { WorkbookSheet } from '@/features/spreadsheet/components/WorkbookSheet';
 import { useLedger } from '@/providers/LedgerProvider';
@@ -27,7 +28,6 @@ import {
   readCountRecord,
   readRecordedLinePage,
   readRecordedLines,
-  readWhyNotReopened,
   type CountRecord,
   type RecordedLine,
 } from './data/pastCounts.repository';
@@ -57,25 +57,17 @@ function RecordPage({ record }: { record: CountRecord }) {
   const { sessionId, operationId } = record;
   const lines = usePages<RecordedLine>(['countLines', sessionId], (sql, after) => readRecordedLinePage(sql, record, after));
   const differences = useRead(['countDifferences', sessionId], (sql) => readRecordedLines(sql, record, 'differences'));
-  const whyNotReopened = useRead(['countReopening', sessionId], (sql) => readWhyNotReopened(sql, record));
+  const whyNotReopened = useRead(['countReopening', sessionId], (sql) => readWhyNotReopened(sql, operationId));
   const reopen = useAction(async () => {
     await reopenCount(ledger, operationId);
     router.replace(OPEN_COUNT_ROUTE);
   });
   const undone = record.undoneBy !== null;
-  const reopening = whyNotReopened
-    ? `It cannot be reopened with its figures. ${whyNotReopened}`
-    : 'You can then reopen it with its figures.';
 
   const footer = (
     <Cluster>
       {!undone && (
-        <Button
-          grow
-          variant="secondary"
-          label="Undo this count"
-          onPress={() => askToUndo({ id: operationId, kind: 'COUNT' }, reopening)}
-        />
+        <Button grow variant="secondary" label="Undo this count" onPress={() => askToUndo({ id: operationId, kind: 'COUNT' })} />
       )}
       {undone && whyNotReopened === null && (
         <Button grow variant="secondary" label="Reopen with these figures" busy={reopen.busy} onPress={reopen.run} />
@@ -99,7 +91,7 @@ function RecordPage({ record }: { record: CountRecord }) {
                 tone="neutral"
                 icon="undo"
                 message="This count was undone. Its differences no longer apply."
-                detail={whyNotReopened ? reopening : undefined}
+                detail={whyNotReopened ?? undefined}
               />
             )}
             <SummaryStrip

@@ -22,7 +22,6 @@ export function PastCountsScreen() {
         keyOf={(record) => record.sessionId}
         renderRow={(record) => (
           <Row
-            icon={COUNT_LOOK.icon}
             title={record.scopeName ?? 'All items'}
             meta={formatInstant(record.appliedAt)}
             onPress={() => router.push(`/count/${record.operationId}`)}>

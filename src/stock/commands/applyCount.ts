@@ -50,7 +50,7 @@ export async function planCount({ counts }: Pick<StockRepository, 'counts'>, cho
   const lines = (await counts.linesToSettle()).map((line) => answered(line, choices));
   const reconciliation = reconcile(lines, choices.zeroUncounted ? await counts.uncountedLots() : []);
   const outcomes = differencesOf(reconciliation);
-  const receipts = await counts.costedReceipts(outcomes.flatMap(({ line }) => line.lotId ?? []));
+  const receipts = await counts.costedReceipts(outcomes.map(({ line }) => line));
   const differences = outcomes.map(({ line, result, difference }) => ({
     line,
     result,

@@ -86,7 +86,8 @@ export interface CountResults {
   linesToSettle(): Promise<LineToSettle[]>;
   /** Lots in scope that hold stock and have nothing entered in any place. */
   uncountedLots(): Promise<UncountedLot[]>;
-  costedReceipts(lotIds: readonly number[]): Promise<Map<number, CostedReceipt[]>>;
+  /** For each lot, enough of its newest receipts with a cost to value a change to it. */
+  costedReceipts(lots: readonly { lotId: number | null; bookQty: Quantity }[]): Promise<Map<number, CostedReceipt[]>>;
   /** Puts lots on record as set to zero without a figure. Gives their lines' ids. */
   addZeroLines(lots: readonly UncountedLot[], today: Day): Promise<number[]>;
   /** Closes the open count as applied by an operation that has been posted, with these as its only answers. */

@@ -4,17 +4,13 @@ import { describe, expect, test } from 'vitest';
 
 import { openDatabase } from '@/database/open';
 import { readListPage } from '@/features/count/data/countList.repository';
-import {
-  readCountRecord,
-  readLastCounted,
-  readRecordedLines,
-  readWhyNotReopened,
-} from '@/features/count/data/pastCounts.repository';
+import { readCountRecord, readLastCounted, readRecordedLines } from '@/features/count/data/pastCounts.repository';
 import { readProgress } from '@/features/count/data/progress.repository';
 import { readReviewFacts } from '@/features/count/data/review.repository';
 import { resultWorkbook } from '@/features/count/resultWorkbook';
 import { viewReview } from '@/features/count/reviewView';
 import { totalOf } from '@/features/count/totals';
+import { readWhyNotReopened } from '@/features/history/data/undo.repository';
 import { applyCount } from '@/stock/commands/applyCount';
 import { correctLot } from '@/stock/commands/correctLot';
 import { addToCount, answerMovements, answerRetyped, clearFigures, enterCount, typeFigures } from '@/stock/commands/countEntry';
@@ -263,14 +259,13 @@ describe('reopening', () => {
     [/already open/, (ledger) => startCount(ledger, null)],
     [/counted again/, (ledger) => startCount(ledger, 1).then(() => enterCount(ledger, A1, 3).then(() => applyCount(ledger)))],
   ])('is neither offered nor done where it cannot work: %s', async (cause, meanwhile) => {
-    const { ledger, type, read, record } = await counting();
+    const { ledger, type, read } = await counting();
     await type(A1, '18');
     const count = await applyCount(ledger);
     await undo(ledger, count);
-    const undone = await record(count);
-    expect(await read((sql) => readWhyNotReopened(sql, undone))).toBeNull();
+    expect(await read((sql) => readWhyNotReopened(sql, count))).toBeNull();
     await meanwhile(ledger);
-    expect(await read((sql) => readWhyNotReopened(sql, undone))).toMatch(cause);
+    expect(await read((sql) => readWhyNotReopened(sql, count))).toMatch(cause);
     await expect(reopenCount(ledger, count)).rejects.toThrow(cause);
   });
 });

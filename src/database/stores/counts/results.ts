@@ -6,7 +6,7 @@ import { changeValue } from '@/stock/rules/value';
 
 import { inBulk, jsonRows } from '@/database/bulk';
 import type { Sql } from '@/database/connection';
-import { readCostedReceipts } from '../costs';
+import { readReceiptsOn } from '../costs';
 import { FEFO_ORDER } from '../lots';
 import {
   COUNT_LINES,
@@ -35,10 +35,11 @@ const LINES_TO_SETTLE = `${COUNT_LINES} WHERE c.session_id = ${OPEN_SESSION}
   ORDER BY iif(l.id IS NULL, c.id, 0), i.name_key, i.id, ${FEFO_ORDER}`;
 
 // Stock that a merge or a return brought in is as new to the lot as a receipt; stock that an undo put back is not.
+// The hint keeps SQLite from reading every emptied lot as well.
 const UNCOUNTED_LOTS = `
   SELECT ${countLotColumns()}, l.last_movement_id > s.after_movement_id AND EXISTS (
       SELECT 1 FROM standing_movements m WHERE m.lot_id = l.id AND +m.id > s.after_movement_id AND m.qty > 0) AS receivedSince
-  FROM count_sessions s CROSS JOIN items i ON ${IN_SCOPE} CROSS JOIN lots l ON l.item_id = i.id AND l.qty > 0
+  FROM count_sessions s CROSS JOIN items i ON ${IN_SCOPE} CROSS JOIN lots l INDEXED BY lots_fefo ON l.item_id = i.id AND l.qty > 0
     LEFT JOIN count_lines c ON c.lot_id = l.id AND c.session_id = s.id
   WHERE s.state = 'OPEN' AND c.counted_qty IS NULL AND ifnull(c.id, 0) NOT IN ${UNREADABLE_LINES}
   ORDER BY i.name_key, i.id, ${FEFO_ORDER}`;
@@ -82,6 +83,14 @@ const SPOT_FIGURES = `
 const NO_MOVEMENTS: readonly LaterMovement[] = [];
 
 export function countResults(sql: Sql): CountResults {
+  // An empty lot is valued by its newest receipt, so at least one is read.
+  const costedReceipts: CountResults['costedReceipts'] = (lots) =>
+    readReceiptsOn(
+      sql,
+      lots.flatMap(({ lotId, bookQty }) => (lotId === null ? [] : { id: lotId, qty: Math.max(bookQty, 1) })),
+      null,
+    );
+
   return {
     async linesToSettle() {
       const later = groupedBy(await sql.all<LaterMovement>(LATER_MOVEMENTS), ({ lineId }) => lineId);
@@ -89,7 +98,7 @@ export function countResults(sql: Sql): CountResults {
       return lines.map((line) => Object.assign(line, { later: later.get(line.id) ?? NO_MOVEMENTS }));
     },
     uncountedLots: () => sql.all(UNCOUNTED_LOTS),
-    costedReceipts: (lotIds) => readCostedReceipts(sql, lotIds),
+    costedReceipts,
     async addZeroLines(lots, today) {
       const rows = lots.map(({ itemId, lotId }) => [itemId, lotId]);
       const lines = await inBulk<{ id: number; lotId: number }>(sql, ADD_ZERO_LINES, rows, { today });
@@ -122,10 +131,7 @@ export function countResults(sql: Sql): CountResults {
         'SELECT i.id FROM json_each(:rows) j CROSS JOIN items i ON i.id = j.value WHERE i.fractional',
         itemIds,
       );
-      const receipts = await readCostedReceipts(
-        sql,
-        lots.map(({ lotId }) => lotId),
-      );
+      const receipts = await costedReceipts(lots);
       const rows = lots.map(({ itemId, lotId, bookQty, counted }) => {
         const scale = { fractional: weighed.some(({ id }) => id === itemId) };
         return [itemId, lotId, bookQty, counted, changeValue(counted - bookQty, bookQty, receipts.get(lotId) ?? [], scale)];

@@ -130,13 +130,7 @@ export const CountRow = memo(function CountRow({ listed, index, shows, queue, ac
       )}
       {lotId === null && (
         <Cluster>
-          <Button
-            compact
-            variant="quiet"
-            label="Remove"
-            spoken={`Remove: ${name}`}
-            onPress={() => actions.remove(line)}
-          />
+          <Button compact variant="quiet" label="Remove" spoken={`Remove: ${name}`} onPress={() => actions.remove(line)} />
         </Cluster>
       )}
     </Panel>
@@ -144,9 +138,10 @@ export const CountRow = memo(function CountRow({ listed, index, shows, queue, ac
 });
 
 function bookWords(line: PlacedLine, shows: BookShown, changed: boolean): string {
-  const book = shows === 'nothing' ? `In ${line.unit}` : `Book ${formatAmount(line.bookQty, line)}${changed ? ', changed' : ''}`;
+  const book =
+    shows === 'nothing' ? `Unit: ${line.unit}` : `Book ${formatAmount(line.bookQty, line)}${changed ? ', changed' : ''}`;
   const elsewhere = line.elsewhere === null ? '' : ` · ${formatQuantity(line.elsewhere, line)} elsewhere`;
-  return (line.lotId === null ? `Found lot, in ${line.unit}` : book) + elsewhere;
+  return (line.lotId === null ? `Found lot · unit: ${line.unit}` : book) + elsewhere;
 }
 
 function Standing({
@@ -170,7 +165,7 @@ function Standing({
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACE.xxs, paddingHorizontal: SPACE.md, paddingTop: SPACE.xxs, paddingBottom: SPACE.xs },
+  row: { gap: SPACE.xxs, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
   facts: { gap: 0, flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   controls: { marginLeft: 'auto' },
 });

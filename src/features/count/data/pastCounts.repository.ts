@@ -1,8 +1,6 @@
 import { PAGE_SIZE } from '@/config/limits';
 import type { Sql } from '@/database/connection';
-import { repositoryOn } from '@/database/repository';
 import { FEFO_ORDER } from '@/database/stores/lots';
-import { reopenRefusal } from '@/stock/commands/countSession';
 import type { Quantity } from '@/stock/types';
 
 import type { CountResult, PlaceFigure } from '../types';
@@ -36,11 +34,6 @@ export function readCountRecordPage(sql: Sql, after: CountRecord | null): Promis
   return sql.all(`${RECORDS} WHERE s.operation_id < :before ORDER BY s.operation_id DESC LIMIT ${PAGE_SIZE}`, {
     before: after?.operationId ?? Number.MAX_SAFE_INTEGER,
   });
-}
-
-/** Why the count cannot be reopened once it is undone, or null where it can. */
-export async function readWhyNotReopened(sql: Sql, { operationId }: CountRecord): Promise<string | null> {
-  return (await reopenRefusal(repositoryOn(sql), operationId))?.message ?? null;
 }
 
 export type RecordedLine = CountResult & { lineId: number; sku: string | null };

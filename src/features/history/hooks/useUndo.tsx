@@ -8,7 +8,7 @@ import type { OperationKind } from '@/stock/types';
 
 import { amendOpener } from '../amend';
 import { UndoMoves } from '../components/UndoMoves';
-import { readUndoPlan } from '../data/undo.repository';
+import { readUndoPlan, readWhyNotReopened } from '../data/undo.repository';
 import { OPERATION_LOOKS } from '../operationLooks';
 
 export interface Undoable {
@@ -22,6 +22,8 @@ const ALSO: Partial<Record<OperationKind, string>> = {
   CORRECT: 'The lot gets its earlier number and expiry back.',
   MERGE: 'An open count forgets both lots.',
 };
+
+const REOPENS = 'The count can then be reopened with its figures, from Past counts.';
 
 function reachWords({ moves }: UndoPlan): string {
   if (moves.length === 0) return 'No stock moves.';
@@ -44,9 +46,10 @@ export function useUndo() {
     const { noun } = OPERATION_LOOKS[kind];
     const plan = await ledger.database.read((sql) => readUndoPlan(sql, id));
     if (plan.refusal) return explain(plan.refusal, { id, kind });
+    const also = kind === 'COUNT' ? ((await ledger.database.read((sql) => readWhyNotReopened(sql, id))) ?? REOPENS) : ALSO[kind];
     const agreed = await confirm({
       title: `Undo this ${noun}?`,
-      message: [reachWords(plan), ALSO[kind], 'History keeps both entries.'].filter(Boolean).join(' '),
+      message: [reachWords(plan), also, 'History keeps both entries.'].filter(Boolean).join(' '),
       details: plan.moves.length > 0 && <UndoMoves moves={plan.moves} />,
       action: `Undo ${noun}`,
     });
