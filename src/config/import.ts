@@ -10,6 +10,9 @@ export const QUICK_LOOK_MB = 10;
 /** Items that an export reads from the database at a time, with their lots. */
 export const EXPORT_PAGE_ITEMS = 250;
 
+/** Goods out without days or numbers are compared with the imports of this many calendar months. */
+export const UNDATED_REPEAT_MONTHS = 3;
+
 export const MAX_PART_BYTES = 1500;
 /** Parts are filled only this far, since a smaller QR code scans more easily. A single long row may go beyond it. */
 export const USUAL_PART_BYTES = 700;

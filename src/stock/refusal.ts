@@ -20,6 +20,7 @@ export type RefusalCode =
   | 'too-many'
   | 'returned'
   | 'unconfirmed'
+  | 'question'
   | 'stale'
   | 'already-undone'
   | 'settled'

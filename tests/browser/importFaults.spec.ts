@@ -8,9 +8,9 @@ import { test } from './onDisk';
 
 const ROWS = 3000;
 
-/** Opens the preview of a list that renames an item, adds to its lot, and makes new items and lots. Gives all that is stored. */
+/** Opens the preview of a list that gives an item its SKU, adds to its lot, and makes new items and lots. Gives all that is stored. */
 async function openPreview(app, page, rows) {
-  await app.seed((shop) => shop.stock({ name: 'Old name', sku: 'S1' }, ['L1', '2027-05-31', 5]));
+  await app.seed((shop) => shop.stock('Item 1', ['L1', '2027-05-31', 5]));
   await app.open('/import');
   await chooseList(page, longList(rows));
   await expect(app.button(/^Apply/)).toBeVisible();

@@ -1,71 +1,96 @@
 import { required } from '@/shared/utils/errors';
-
-import type { DraftItem } from '../import/catalogue';
-import { isGood, planImport, receiptsOf, type GoodRow, type PlannedRow } from '../import/plan';
+import { groupedBy } from '@/shared/utils/groups';
 import type { OnProgress } from '@/shared/utils/progress';
-import { tallyOf } from '../import/tally';
+
+import { recordsOf } from '../import/batch';
+import { namingKey, type ImportChoices } from '../import/choices';
+import { saleMarker } from '../import/goodsOut';
+import { openQuestion, planImport } from '../import/plan';
+import { isGood, type GoodRow, type ImportPlan, type PlannedRow } from '../import/planned';
+import { listedDetailsOf } from '../import/takeBack';
+import { changesItem, tallyOf } from '../import/tally';
 import type { ImportList, ImportSource } from '../import/types';
 import type { Ledger, Transaction } from '../ports';
 import { Refusal } from '../refusal';
 import type { Booking } from '../types';
-import { postReceipts } from './receive';
+import { postBatch } from './batch';
 
 interface ImportRequest extends Booking {
   list: ImportList;
   source: ImportSource;
-  keepDetails?: boolean;
-  /** What to do with rows that repeat an earlier import. Without an answer, a list that has some is refused. */
-  repeats?: 'leaveOut' | 'book';
+  choices?: ImportChoices;
   onProgress?: OnProgress;
 }
 
-export interface ImportOutcome {
-  rows: PlannedRow[];
-  /** Null where no stock was booked. */
-  operationId: number | null;
+export interface ImportOutcome extends ImportPlan {
+  /** The operation that undoes it all. Null where there was nothing to do. */
+  importId: number | null;
 }
 
 /** The parts of the work, as a progress bar shows them. */
-const PLANNED = 0.3;
+const PLANNED = 0.4;
 const ITEMS_STORED = 0.5;
 
-/** Gives the stored id of each new item, by its id in the plan. */
-async function storeItems(tx: Transaction, rows: readonly GoodRow[]): Promise<Map<number, number | undefined>> {
-  const changed = new Set<DraftItem>(
-    rows.filter(({ item, changes }) => item.id > 0 && changes.length > 0).map((row) => row.item),
-  );
-  await tx.items.update([...changed], tx.now);
+/** Gives the stored id of each item by its id in the plan, and what an undo needs to know. */
+async function storeItems(tx: Transaction, rows: readonly GoodRow[]) {
+  const changes = groupedBy(rows.filter(changesItem), (row) => row.item);
+  await tx.items.update([...changes.keys()], tx.now);
   const created = rows.filter((row) => row.creates).map((row) => row.item);
   const ids = await tx.items.add(
     created.map((item) => ({ ...item, uuid: tx.newId() })),
     tx.now,
   );
-  return new Map(created.map((item, index) => [item.id, ids[index]]));
+  const newIds = new Map(created.map((item, index) => [item.id, ids[index]]));
+  return {
+    storedId: (id: number) => (id > 0 ? id : required(newIds.get(id), 'new item')),
+    items: [
+      ...ids.map((id) => ({ id, before: null, after: null })),
+      ...[...changes].map(([item, own]) => ({
+        id: item.id,
+        before: own.reduceRight((details, row) => ({ ...details, ...row.from }), listedDetailsOf(item)),
+        after: listedDetailsOf(item),
+      })),
+    ],
+  };
+}
+
+/** A choice for rows that were matched some other way in the end is not worth remembering. */
+function choicesUsed(rows: readonly PlannedRow[], { items = {} }: ImportChoices) {
+  const used = new Set(rows.filter((row) => row.chosen).map((row) => namingKey(row.values)));
+  return Object.entries(items).filter(([key]) => used.has(key));
 }
 
 /** Stores a list's valid rows in one transaction. It plans them afresh, since the preview may be out of date. */
 export function importList(ledger: Ledger, request: ImportRequest): Promise<ImportOutcome> {
-  const { list, source, keepDetails, repeats, onProgress } = request;
+  const { list, source, choices = {}, onProgress } = request;
   return ledger.transact(async (tx) => {
     const uuid = request.key ?? tx.newId();
     if (await tx.imports.hasBatch(uuid)) throw new Refusal('duplicate', 'This import has already been applied.');
-    const rows = await planImport(tx, list, {
-      keepDetails,
-      leaveOutRepeats: repeats === 'leaveOut',
-      onProgress: onProgress && ((share) => onProgress(share * PLANNED)),
-    });
-    const tally = tallyOf(rows);
-    if (tally.repeats > 0 && !repeats)
-      throw new Refusal('unconfirmed', 'Some of these rows were imported before. Look at the list again.');
-    if (tally.good === 0) throw new Refusal('invalid-input', 'No row is left to import. Nothing was changed.');
+    const plan = await planImport(tx, list, choices, tx.today);
+    const question = openQuestion(plan, choices);
+    if (question) throw question;
+    const tally = tallyOf(plan.rows);
+    if (tally.good === 0) return { ...plan, importId: null };
 
     await onProgress?.(PLANNED);
-    const newIds = await storeItems(tx, rows.filter(isGood));
+    const good = plan.rows.filter(isGood);
+    const { storedId, items } = await storeItems(tx, good);
     await onProgress?.(ITEMS_STORED);
-    const receipts = receiptsOf(rows).map((receipt) =>
-      receipt.itemId > 0 ? receipt : { ...receipt, itemId: required(newIds.get(receipt.itemId), 'new item') },
-    );
-    const operationId = receipts.length > 0 ? await postReceipts(tx, { kind: 'IMPORT' }, 'IMPORT', receipts) : null;
+    const records = recordsOf(list.kind, good, storedId);
+    const posted = await postBatch(tx, {
+      records: records.map(({ record }) => record),
+      counted: choices.counted,
+      source: 'IMPORT',
+    });
+    const refusal = posted.records.flatMap((record) => [record.refusal, ...record.lineRefusals]).find(Boolean);
+    if (refusal) throw refusal;
+
+    const markOf = saleMarker(list, tx.today);
+    const sales = (list.kind === 'out' ? records : []).flatMap(({ rows, record }, index) => {
+      const operationId = required(posted.operationIds[index], 'imported order');
+      return (record.reference ? rows.slice(0, 1) : rows).map((row) => ({ ...markOf(row), operationId }));
+    });
+    const importId = required(posted.importId, 'import');
     await tx.imports.addBatch({
       uuid,
       kind: list.kind,
@@ -73,8 +98,11 @@ export function importList(ledger: Ledger, request: ImportRequest): Promise<Impo
       rowsOk: tally.good,
       rowsError: tally.error,
       at: tx.now,
-      operationId,
+      importId,
+      sales,
+      items,
+      chosenItems: choicesUsed(plan.rows, choices),
     });
-    return { rows, operationId };
+    return { ...plan, importId };
   });
 }

@@ -1,5 +1,6 @@
 import { required } from '@/shared/utils/errors';
 
+import { takeBackItems } from '../import/takeBack';
 import type { Ledger, StockRepository, Transaction } from '../ports';
 import { post, reversalOf, stockInRefusal, type Entry } from '../posting';
 import { earliest } from '../records/draft';
@@ -132,6 +133,7 @@ export async function undoIn(tx: Transaction, operationId: number): Promise<numb
   if (plan.refusal) throw plan.refusal;
   const undoId = await post(tx, { kind: 'UNDO', parentId: operationId }, entries);
   await tx.journal.markUndone(operationId, undoId);
+  if (plan.operation.kind === 'IMPORT') await takeBackItems(tx, operationId);
   if (!correction) return undoId;
 
   const { itemId, lotId, from, to, mergedInto } = correction;

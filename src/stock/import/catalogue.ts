@@ -1,139 +1,105 @@
 import { foldText } from '@/shared/utils/text';
 
-import type { StockRepository } from '../ports';
 import { Refusal } from '../refusal';
-import { gtinsOf } from '../rules/gtin';
-import { ITEM_DEFAULTS } from '../rules/itemDetails';
-import type { Item, ItemDetails } from '../types';
-import { FIELD_NAMES, ITEM_FIELDS, type ItemValues } from './types';
+import { gtinsOf, printedBarcode } from '../rules/gtin';
+import type { Item } from '../types';
+import type { DraftItem, ItemStep } from './planned';
+import type { RowValues } from './types';
 
-type ItemField = keyof ItemValues;
-
-/** An item as the rows so far have left it. One that the import creates has a negative id. */
-export interface DraftItem extends ItemDetails {
-  id: number;
-  isSample: boolean;
-  /** The row that first gave each field. */
-  givenBy: Partial<Record<ItemField, number>>;
-}
-
-interface ItemChange {
-  field: ItemField;
-  from: string | number | null;
-  to: string | number;
-}
-
-/** What a row would do to its item. */
-export interface ItemStep {
-  item: DraftItem;
-  creates: boolean;
-  changes: ItemChange[];
-  /** It creates an item with a name that another one has. */
-  namesake: boolean;
-}
-
+/** Matches rows to items, and lets later rows see what earlier ones did to them. */
 export interface Catalogue {
-  stepFor(values: ItemValues): ItemStep | Refusal;
-  /** Lets later rows see the step. */
-  take(step: ItemStep, values: ItemValues, line: number): void;
+  byId(id: number): DraftItem | undefined;
+  /** Undefined where the row names no item yet. */
+  match(values: RowValues): DraftItem | undefined | Refusal;
+  hasName(name: string): boolean;
+  take(step: ItemStep): void;
 }
 
-const codesOf = (item: Pick<Partial<ItemDetails>, 'sku' | 'ean13' | 'gtin14'>) => [
-  ...(item.sku ? [`sku ${item.sku}`] : []),
-  ...gtinsOf(item),
-];
+type Coded = Pick<Partial<DraftItem>, 'sku' | 'ean13' | 'gtin14' | 'packs'>;
 
-const codeName = (code: string) => (code.startsWith('sku ') ? `SKU ${code.slice(4)}` : `barcode ${code.replace(/^0/, '')}`);
+export const sameSku = (one: string, other: string): boolean => one.toUpperCase() === other.toUpperCase();
 
-/** The stored items that these rows could mean or clash with. */
-export async function itemsMeantBy(repository: StockRepository, rows: readonly ItemValues[]): Promise<Item[]> {
-  const distinct = (pick: (row: ItemValues) => string | string[]) => [...new Set(rows.flatMap(pick))];
-  const coded = await repository.items.activeByCodes(
-    distinct((row) => row.sku ?? []),
-    distinct(gtinsOf),
-  );
-  const named = await repository.imports.activeByNames(distinct((row) => row.name ?? []));
-  return [...new Map([...coded, ...named].map((item) => [item.id, item])).values()];
+const codesOf = (item: Coded) => [...(item.sku ? [`sku ${item.sku.toUpperCase()}`] : []), ...gtinsOf(item)];
+
+const codeName = (code: string, { sku }: RowValues) =>
+  code.startsWith('sku ') ? `SKU ${sku}` : `barcode ${printedBarcode(code)}`;
+
+const unclear = (message: string) => new Refusal('duplicate', message, { field: 'item' });
+
+/** A row that matched none of an item's codes can still mean it, unless both have a code of the same kind. */
+const mayMean = (values: RowValues, item: DraftItem) =>
+  !(['sku', 'ean13', 'gtin14'] as const).some((code) => values[code] && item[code]);
+
+/** Those that pass `test`, unless none does. */
+function preferring(items: DraftItem[], test: (item: DraftItem) => boolean): DraftItem[] {
+  const passing = items.length > 1 ? items.filter(test) : items;
+  return passing.length > 0 ? passing : items;
 }
 
-function changesTo(item: DraftItem, values: ItemValues): ItemChange[] | Refusal {
-  const changes: ItemChange[] = [];
-  for (const field of ITEM_FIELDS) {
-    const [from, to] = [item[field], values[field]];
-    if (to === undefined || to === from) continue;
-    const earlier = item.givenBy[field];
-    if (earlier === undefined) changes.push({ field, from, to });
-    else if (field === 'sku' || foldText(String(from)) !== foldText(String(to))) {
-      return new Refusal(
-        'duplicate',
-        `${FIELD_NAMES[field]}: Row ${earlier} is the same item, and says “${from}” in place of “${to}”.`,
-      );
-    }
-  }
-  return changes;
+function addTo(index: Map<string, Set<DraftItem>>, key: string, item: DraftItem): void {
+  index.set(key, (index.get(key) ?? new Set()).add(item));
 }
 
 /**
- * Matches rows to items: by SKU, then by barcode, and a row with neither by its exact name. A code that a row replaces
- * stays with its item until the import ends, so the outcome never depends on the order in which items are stored.
- * With `keepDetails`, stored items are matched and left as they are.
+ * Matches by SKU in any letter case, then by any barcode, then by name. A code that a row replaces stays with its item until
+ * the import ends, so the outcome never depends on the order in which items are stored. `wholeItems` is for a list that
+ * describes each item in full, as an export does: there, two items of one name are told apart by one having no code.
  */
-export function catalogueOf(stored: readonly Item[], keepDetails: boolean): Catalogue {
-  const byCode = new Map<string, DraftItem>();
+export function catalogueOf(stored: readonly Item[], wholeItems: boolean): Catalogue {
+  const byId = new Map<number, DraftItem>(stored.map((item) => [item.id, { ...item }]));
+  const byCode = new Map<string, Set<DraftItem>>();
   const byName = new Map<string, Set<DraftItem>>();
-  let lastNewId = 0;
+  /** Codes that no stored item had. */
+  const listedCodes = new Set<string>();
 
   function index(item: DraftItem): void {
-    for (const code of codesOf(item)) byCode.set(code, item);
-    if (!item.isSample) byName.set(item.name, (byName.get(item.name) ?? new Set()).add(item));
+    for (const code of codesOf(item)) addTo(byCode, code, item);
+    if (!item.isSample) addTo(byName, foldText(item.name), item);
   }
-  for (const item of stored) index({ ...item, givenBy: {} });
+  byId.forEach(index);
 
-  function match(values: ItemValues): DraftItem | undefined | Refusal {
-    const codes = codesOf(values);
-    if (codes.length === 0) {
-      const named = [...(byName.get(values.name ?? '') ?? [])];
-      return named.length > 1
-        ? new Refusal('duplicate', `${named.length} items have this name. Add a SKU or a barcode.`)
-        : named[0];
-    }
+  function matchCodes(values: RowValues, archived: boolean): DraftItem | undefined | Refusal {
     let item: DraftItem | undefined;
-    for (const code of codes) {
-      const holder = byCode.get(code);
-      if (holder?.isSample) {
-        return new Refusal(
-          'duplicate',
-          `The sample item ${holder.name} has the ${codeName(code)}. Remove the sample data first.`,
-        );
+    for (const code of codesOf(values)) {
+      const holders = [...(byCode.get(code) ?? [])].filter((holder) => holder.archived === archived);
+      const [holder, another] = preferring(holders, ({ sku }) => sku === values.sku);
+      if (!holder) continue;
+      if (archived) return holder;
+      const named = codeName(code, values);
+      if (another) return unclear(`${holder.name} and ${another.name} both have the ${named}, in different letter case.`);
+      if (holder.isSample) return unclear(`The sample item ${holder.name} has the ${named}. Remove the sample data first.`);
+      if (item && holder !== item) return unclear(`This row is ${item.name}, but the ${named} belongs to ${holder.name}.`);
+      if (!item && listedCodes.has(code) && values.name && foldText(values.name) !== foldText(holder.name)) {
+        return unclear(`An earlier row gives the ${named} to ${holder.name}.`);
       }
-      if (item && holder && holder !== item) {
-        return new Refusal('duplicate', `This row is ${item.name}, but the ${codeName(code)} belongs to ${holder.name}.`);
-      }
-      item ??= holder;
+      item = holder;
     }
     return item;
   }
 
+  function matchName(values: RowValues, archived: boolean): DraftItem | undefined | Refusal {
+    const hasCode = codesOf(values).length > 0;
+    const isBare = (item: DraftItem) => codesOf(item).length === 0;
+    const named = [...(byName.get(foldText(values.name ?? '')) ?? [])].filter(
+      (item) => item.archived === archived && mayMean(values, item) && !(wholeItems && hasCode && item.id < 0 && isBare(item)),
+    );
+    const spelt = preferring(named, (item) => item.name === values.name);
+    const meant = wholeItems ? preferring(spelt, isBare) : spelt;
+    return meant.length > 1 && !archived
+      ? unclear(`${meant.length} items have this name. Choose the one that is meant.`)
+      : meant[0];
+  }
+
   return {
-    stepFor(values) {
-      const item = match(values);
-      if (item instanceof Refusal) return item;
-      if (item) {
-        const changes = keepDetails && item.id > 0 ? [] : changesTo(item, values);
-        return changes instanceof Refusal ? changes : { item, creates: false, changes, namesake: false };
-      }
-      const { name } = values;
-      if (name === undefined) return new Refusal('not-found', 'No item has this SKU or barcode, and a new item needs a name.');
-      const draft = { ...ITEM_DEFAULTS, name, id: --lastNewId, isSample: false, givenBy: {} };
-      return { item: draft, creates: true, changes: [], namesake: byName.has(name) };
-    },
-    take({ item, creates, changes }, values, line) {
-      for (const field of ITEM_FIELDS) {
-        if (values[field] === undefined) continue;
-        if (creates || changes.some((change) => change.field === field)) Object.assign(item, { [field]: values[field] });
-        item.givenBy[field] ??= line;
-      }
-      if (creates || changes.length > 0) index(item);
+    byId: (id) => byId.get(id),
+    match: (values) =>
+      matchCodes(values, false) ?? matchName(values, false) ?? matchCodes(values, true) ?? matchName(values, true),
+    hasName: (name) => [...(byName.get(foldText(name)) ?? [])].some((item) => !item.archived),
+    take({ item, creates, to }) {
+      if (!creates && Object.keys(to).length === 0) return;
+      Object.assign(item, to);
+      for (const code of codesOf(item)) if (!byCode.get(code)?.has(item)) listedCodes.add(code);
+      index(item);
     },
   };
 }

@@ -1,120 +1,117 @@
-import type { Receipt } from '../commands/receive';
+import type { Day } from '@/shared/utils/day';
+import { required } from '@/shared/utils/errors';
+
+import { planBatch } from '../commands/batch';
 import type { StockRepository } from '../ports';
-import { stockInRefusal } from '../posting';
 import { Refusal } from '../refusal';
-import { identityKey, lotName } from '../rules/lotIdentity';
-import { checkQuantity } from '../rules/quantity';
-import { catalogueOf, itemsMeantBy, type Catalogue, type DraftItem, type ItemStep } from './catalogue';
-import { findRepeats } from './repeats';
-import { mapInSteps, type OnProgress } from '@/shared/utils/progress';
-import type { ImportList, ImportRow, RowPlace, RowValues } from './types';
+import { recordsOf } from './batch';
+import { mendedRow, type ImportChoices } from './choices';
+import { placeReceipts, repeatedReceipts, type ReceiptRow } from './goodsIn';
+import { bookedOrders, heldBack, repeatedSales } from './goodsOut';
+import { withRecords } from './listedRecords';
+import { isGood, refused, unused, type ImportPlan, type Mend, type PlannedRow, type UnusedRow } from './planned';
+import { isUndated, knownItems, planRows } from './planRows';
+import type { ImportList } from './types';
 
-export interface PlannedReceipt extends Receipt {
-  /** What the lot holds before this row; null where the row starts it. */
-  before: number | null;
-  /** When an earlier import booked the same. */
-  repeatOf?: string;
-}
+const hasReceipt = (row: PlannedRow): row is ReceiptRow => isGood(row) && row.receipt !== undefined;
 
-export interface GoodRow extends RowPlace, ItemStep {
-  /** `new` creates an item or a lot. */
-  status: 'new' | 'update';
-  values: RowValues;
-  receipt?: PlannedReceipt;
-}
+const mendFor = ({ code }: Refusal): Mend | undefined => (code === 'insufficient' || code === 'too-many' ? 'qty' : undefined);
 
-interface UnusedRow extends RowPlace {
-  status: 'error' | 'leftOut';
-  reason: string;
-}
-
-export type PlannedRow = GoodRow | UnusedRow;
-
-interface PlanOptions {
-  /** Leaves the details of stored items as they are, whatever the rows say. */
-  keepDetails?: boolean;
-  leaveOutRepeats?: boolean;
-  onProgress?: OnProgress;
-}
-
-export const isGood = (row: PlannedRow): row is GoodRow => 'item' in row;
-
-export const receiptsOf = (rows: readonly PlannedRow[]): PlannedReceipt[] =>
-  rows.flatMap((row) => (isGood(row) && row.receipt) || []);
-
-const unused = ({ line, label }: RowPlace, status: UnusedRow['status'], reason: string): UnusedRow => ({
-  line,
-  label,
-  status,
-  reason,
-});
-
-function receiptFor(
-  item: DraftItem,
-  { lotNo = '', expiry, qty, unitCost, memo }: RowValues,
-): PlannedReceipt | undefined | Refusal {
-  if (!qty) return undefined;
-  if (expiry === undefined && item.lotTracking)
-    return new Refusal('invalid-date', 'The expiry is missing. Give a date, or write “none”.');
-  const receipt = { itemId: item.id, lotNo, expiry: expiry ?? null, qty, unitCost, memo, before: null };
-  return stockInRefusal({ name: item.name, lotTracking: item.lotTracking, archived: false }, receipt) ?? receipt;
-}
-
-function planRow(row: ImportRow, catalogue: Catalogue, closedItems: ReadonlySet<number>): PlannedRow {
-  if (row.faults) return unused(row, 'error', row.faults.map((fault) => fault.message).join(' '));
-  const step = catalogue.stepFor(row.values);
-  if (step instanceof Refusal) return unused(row, 'error', step.message);
-  if (closedItems.has(step.item.id)) return unused(row, 'leftOut', 'This item has history, so opening stock is not added to it.');
-  const receipt = receiptFor(step.item, row.values);
-  if (receipt instanceof Refusal) return unused(row, 'error', receipt.message);
-  catalogue.take(step, row.values, row.line);
-  return { status: step.creates ? 'new' : 'update', receipt, ...row, ...step };
-}
-
-/** Notes what each receipt merges into and what it repeats. Gives the rows that turn out not to be booked. */
-async function placeReceipts(
+/** Runs the ledger's own rule over the rows' records. An item that the list creates has no past that could refuse a line. */
+async function tryRecords(
   repository: StockRepository,
-  rows: readonly GoodRow[],
-  leaveOutRepeats?: boolean,
-): Promise<UnusedRow[]> {
-  const receipts = receiptsOf(rows);
-  const ofStoredItems = [...new Map(receipts.filter(({ itemId }) => itemId > 0).map((lot) => [identityKey(lot), lot])).values()];
-  const balances = new Map((await repository.lots.byIdentities(ofStoredItems)).map((lot) => [identityKey(lot), lot.qty]));
-  const repeats = findRepeats(receipts, await repository.imports.receiptsInto(ofStoredItems));
-  return rows.flatMap((row) => {
-    const { receipt } = row;
-    if (!receipt) return [];
-    receipt.repeatOf = repeats.get(receipt);
-    if (receipt.repeatOf && leaveOutRepeats) return [unused(row, 'leftOut', 'An earlier import booked this row.')];
-    const key = identityKey(receipt);
-    receipt.before = balances.get(key) ?? null;
-    const after = checkQuantity((receipt.before ?? 0) + receipt.qty);
-    if (after instanceof Refusal) return [unused(row, 'error', `Too much for ${lotName(receipt)}. ${after.message}`)];
-    balances.set(key, after);
-    if (receipt.before === null) row.status = 'new';
-    return [];
+  list: ImportList,
+  rows: readonly PlannedRow[],
+  choices: ImportChoices,
+  today: Day,
+) {
+  const records = recordsOf(
+    list.kind,
+    rows.filter(isGood).filter(({ item }) => item.id > 0),
+  );
+  // While the question is open, the preview shows what either answer has in common.
+  const request = {
+    records: records.map(({ record }) => record),
+    counted: choices.counted ?? 'before',
+    source: 'IMPORT',
+  } as const;
+  const { records: planned, countedOn, absorbed } = await planBatch(repository, request, today);
+  const drops = records.flatMap(({ rows: own }, index) => {
+    const { refusal: whole, lineRefusals } = required(planned[index], 'planned record');
+    return own.flatMap((row, line) => {
+      const refusal = lineRefusals[line] ?? (whole?.details.line === undefined && whole);
+      return refusal ? refused(row, refusal, mendFor(refusal)) : [];
+    });
   });
+  return { drops, countedOn, absorbed };
 }
 
 /** What importing a list would do now, row by row. The preview shows this, and Apply works it out again and stores it. */
 export async function planImport(
   repository: StockRepository,
   list: ImportList,
-  options: PlanOptions = {},
-): Promise<PlannedRow[]> {
-  const stored = await itemsMeantBy(
-    repository,
-    list.rows.map((row) => row.values),
-  );
-  const closedItems = new Set(list.kind === 'opening' ? await repository.imports.withHistory(stored.map((item) => item.id)) : []);
+  choices: ImportChoices,
+  today: Day,
+): Promise<ImportPlan> {
+  const { kind } = list;
+  const mended = list.rows.map((row) => mendedRow(row, choices.mends?.[row.line]));
+  const listed = withRecords(kind, mended, choices, today);
+  const known = await knownItems(repository, kind, mended, choices);
   const dropped = new Map<number, UnusedRow>();
-  // A dropped row must not change its item either, so the rest are planned again without it.
-  for (;;) {
-    const catalogue = catalogueOf(stored, options.keepDetails ?? false);
-    const plan = (row: ImportRow) => dropped.get(row.line) ?? planRow(row, catalogue, closedItems);
-    const rows = await mapInSteps(list.rows, plan, options.onProgress);
-    const drops = await placeReceipts(repository, rows.filter(isGood), options.leaveOutRepeats && dropped.size === 0);
-    if (drops.length === 0) return rows;
+  const planAll = (given = choices) => planRows(kind, listed, known, given, dropped, today);
+  let rows = planAll();
+
+  /** A dropped row must not create or change its item, so where one did, the rest are planned again without it. */
+  function drop(drops: readonly UnusedRow[]): boolean {
     for (const row of drops) dropped.set(row.line, row);
+    const touchedItem = rows.some(
+      (row) => dropped.has(row.line) && isGood(row) && (row.creates || Object.keys(row.to).length > 0),
+    );
+    rows = touchedItem ? planAll() : rows.map((row) => dropped.get(row.line) ?? row);
+    return drops.length > 0;
   }
+
+  const undated =
+    kind === 'opening' ? (choices.undated ? planAll({ ...choices, undated: undefined }) : rows).filter(isUndated) : [];
+  if (kind === 'out') drop(await bookedOrders(repository, rows));
+  const repeats =
+    kind === 'in'
+      ? await repeatedReceipts(repository, rows.filter(hasReceipt))
+      : await repeatedSales(repository, list, kind === 'out' ? rows.filter(isGood) : [], today);
+  if (choices.repeats !== 'book') {
+    drop(rows.filter(({ line }) => repeats.has(line)).map((row) => unused(row, 'leftOut', 'An earlier import booked this row.')));
+  }
+
+  const holdOrdersBack = () => kind === 'out' && drop(heldBack(rows));
+  holdOrdersBack();
+  while (drop(await placeReceipts(repository, rows.filter(hasReceipt), kind === 'opening')));
+  const { drops, countedOn, absorbed } = await tryRecords(repository, list, rows, choices, today);
+  if (drop(drops)) await placeReceipts(repository, rows.filter(hasReceipt), kind === 'opening');
+  holdOrdersBack();
+
+  return {
+    rows: repeats.size > 0 ? rows.map((row) => ({ ...row, repeatOf: repeats.get(row.line) })) : rows,
+    questions: {
+      undated:
+        undated.length > 0 ? { rows: undated.length, all: mended.every(({ values }) => values.expiry === undefined) } : undefined,
+      repeats: repeats.size > 0 ? [...repeats.values()] : undefined,
+      counted: countedOn ?? undefined,
+    },
+    absorbed,
+  };
+}
+
+const question = (message: string) => new Refusal('question', message);
+
+/** The first question that Apply cannot do without. Where some lots have dates, a row without one is simply an error. */
+export function openQuestion({ questions, rows }: ImportPlan, choices: ImportChoices): Refusal | null {
+  if (questions.undated?.all && !choices.undated) {
+    return question('This opening stock has no expiry dates. Choose between “No expiry” and items only.');
+  }
+  if (questions.repeats && !choices.repeats && rows.some((row) => row.status === 'new' || row.status === 'update')) {
+    return question('Some of these rows were imported before. Say whether to leave them out.');
+  }
+  return questions.counted && !choices.counted
+    ? question('Some of these items were counted on the same day. Say whether the count includes these goods.')
+    : null;
 }

@@ -1,16 +1,11 @@
-import type { ImportedReceipt } from '../ports/imports';
-import { identityKey } from '../rules/lotIdentity';
-import type { ItemLotIdentity } from '../types';
+import { groupedBy } from '@/shared/utils/groups';
 
-type Booked = ItemLotIdentity & { qty: number };
+import type { EarlierRow } from '../ports/imports';
 
-const keyOf = (receipt: Booked) => `${receipt.qty} ${identityKey(receipt)}`;
-
-/** Pairs each of an import's receipts with at most one of the rows in `open`, which holds rows by their key. */
-function pairs<Row>(batch: readonly ImportedReceipt[], open: ReadonlyMap<string, readonly Row[]>): [key: string, row: Row][] {
+/** Pairs each of an import's rows with at most one of the rows in `open`, which holds rows by their key. */
+function pairs<Row>(batch: readonly EarlierRow[], open: ReadonlyMap<string, readonly Row[]>): [key: string, row: Row][] {
   const used = new Map<string, number>();
-  return batch.flatMap((receipt) => {
-    const key = keyOf(receipt);
+  return batch.flatMap(({ key }) => {
     const place = used.get(key) ?? 0;
     used.set(key, place + 1);
     const row = open.get(key)?.[place];
@@ -18,29 +13,27 @@ function pairs<Row>(batch: readonly ImportedReceipt[], open: ReadonlyMap<string,
   });
 }
 
-function grouped<Value, Key>(values: readonly Value[], keyFor: (value: Value) => Key): Map<Key, Value[]> {
-  const groups = new Map<Key, Value[]>();
-  for (const value of values) groups.get(keyFor(value))?.push(value) ?? groups.set(keyFor(value), [value]);
-  return groups;
-}
-
 /**
- * The receipts that repeat an earlier import, each with that import's time. An import counts where it holds half or more
- * of the list. So does one that the list holds in full, if it had error rows or another import already counts: that is
- * a file that was mended, and came in a piece at a time.
+ * The rows that repeat an earlier import, each with that import's time. An import counts where it holds half or more of
+ * `rows`. So does one that they hold in full, if it was partial or another import already counts: that is a list that came in
+ * a piece at a time.
  */
-export function findRepeats<Row extends Booked>(receipts: readonly Row[], earlier: readonly ImportedReceipt[]): Map<Row, string> {
+export function findRepeats<Row>(
+  rows: readonly Row[],
+  keyOf: (row: Row) => string,
+  earlier: readonly EarlierRow[],
+): Map<Row, string> {
   const repeats = new Map<Row, string>();
   if (earlier.length === 0) return repeats;
-  const open = grouped(receipts, keyOf);
-  const batches = [...grouped(earlier, (receipt) => receipt.batchId).values()]
-    .map((batch) => ({ batch, size: pairs(batch, open).length, id: batch[0]?.batchId ?? 0 }))
+  const open = groupedBy(rows, keyOf);
+  const batches = [...groupedBy(earlier, (row) => row.importId)]
+    .map(([id, batch]) => ({ id, batch, size: pairs(batch, open).length }))
     .sort((a, b) => b.size - a.size || b.id - a.id);
   for (const { batch } of batches) {
     const [first] = batch;
     const found = pairs(batch, open);
-    const isPiece = found.length === first?.batchReceipts && (first.batchErrors > 0 || repeats.size > 0);
-    if (!first || (found.length * 2 < receipts.length && !isPiece)) continue;
+    const isPiece = found.length === first?.importRows && (first.partial || repeats.size > 0);
+    if (!first || (found.length * 2 < rows.length && !isPiece)) continue;
     for (const [key, row] of found) {
       repeats.set(row, first.at);
       open.get(key)?.shift();

@@ -89,7 +89,3 @@ export interface ImportList {
   kind: ImportKind;
   rows: readonly ImportRow[];
 }
-
-export type ItemValues = Pick<RowValues, (typeof ITEM_FIELDS)[number]>;
-
-export const ITEM_FIELDS = ['name', 'sku', 'ean13', 'gtin14', 'unit', 'unitsPerBox', 'safetyStock'] as const;

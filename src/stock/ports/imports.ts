@@ -1,5 +1,12 @@
+import type { ListedDetails } from '../import/planned';
 import type { ImportKind, ImportSource } from '../import/types';
-import type { Item, ItemLotIdentity } from '../types';
+import type { Item, ItemLotIdentity, Quantity } from '../types';
+
+/** What is kept of a booked row of goods out. The scope is its order's number, or else its day. */
+export interface SaleMark {
+  scope: string;
+  key: string;
+}
 
 interface ImportBatch {
   uuid: string;
@@ -8,26 +15,45 @@ interface ImportBatch {
   rowsOk: number;
   rowsError: number;
   at: string;
-  operationId: number | null;
+  /** The operation that holds the import's records. */
+  importId: number;
+  sales: readonly (SaleMark & { operationId: number })[];
+  /** Null details are those of an item that the import made. */
+  items: readonly { id: number; before: ListedDetails | null; after: ListedDetails | null }[];
+  chosenItems: readonly [namingKey: string, itemId: number | null][];
 }
 
-/** A receipt of an import that was not undone. */
-export interface ImportedReceipt extends ItemLotIdentity {
-  qty: number;
+/** A row of an import that was not undone. Two rows are the same where their keys are. */
+export interface EarlierRow {
+  key: string;
+  importId: number;
   at: string;
-  batchId: number;
-  /** How many rows that import booked, and how many were errors. */
-  batchReceipts: number;
-  batchErrors: number;
+  /** How many rows that import booked. */
+  importRows: number;
+  /** The list had more rows than were booked. */
+  partial: boolean | number;
 }
 
 export interface ImportStore {
-  /** Active items with one of these names, in any case. */
-  activeByNames(names: readonly string[]): Promise<Item[]>;
-  /** Those of `itemIds` with a movement that was not undone. */
-  withHistory(itemIds: readonly number[]): Promise<number[]>;
-  /** What imports booked into lots that have these identities, or had them before a correction. */
-  receiptsInto(identities: readonly ItemLotIdentity[]): Promise<ImportedReceipt[]>;
+  /** Items with one of these ids, or names or SKUs in any case, and archived ones with one of these GTINs. */
+  itemsNamed(given: Record<'names' | 'skus' | 'gtins', readonly string[]> & { ids: readonly number[] }): Promise<Item[]>;
+  /** The remembered item for each of these naming keys that has one; null for what is not stock. */
+  chosenItems(namingKeys: readonly string[]): Promise<[namingKey: string, itemId: number | null][]>;
+  /** Those of `itemIds` for which a quantity has ever been stored. */
+  everUsed(itemIds: readonly number[]): Promise<number[]>;
+  /** Those of `itemIds` with history that is not opening stock, and was not undone. */
+  pastOpening(itemIds: readonly number[]): Promise<number[]>;
+  /** What imported deliveries first booked into lots that have these identities, or had them before a correction. */
+  receiptsInto(
+    identities: readonly ItemLotIdentity[],
+  ): Promise<(Omit<EarlierRow, 'key'> & ItemLotIdentity & { qty: Quantity; reference: string | null })[]>;
+  /** The marks in these scopes whose order was not undone. */
+  salesIn(scopes: readonly string[]): Promise<(Omit<EarlierRow, 'importRows'> & SaleMark)[]>;
   hasBatch(uuid: string): Promise<boolean>;
   addBatch(batch: ImportBatch): Promise<void>;
+
+  changedItems(importId: number): Promise<{ item: Item; before: ListedDetails; after: ListedDetails }[]>;
+  /** Archives the items that the import made, unless they have been edited or have history. Later lists do not match those. */
+  archiveUnused(importId: number, at: string): Promise<void>;
+  forgetChoices(importId: number): Promise<void>;
 }

@@ -19,7 +19,8 @@ async function exported(shop, what) {
   return files.shared[0].bytes();
 }
 
-const ITEMS = 'SELECT name, sku, ean13, gtin14, unit, units_per_box, safety_stock, on_hand FROM items ORDER BY name, sku';
+const ITEMS =
+  'SELECT name, sku, ean13, gtin14, unit, fractional, category, units_per_box, safety_stock, on_hand FROM items ORDER BY name, sku';
 
 async function stockedShop() {
   const shop = await openShop();
@@ -31,6 +32,12 @@ async function stockedShop() {
   );
   await shop.stock({ name: '김치', sku: '+1' }, ['', '2027-01-02', 5]);
   await shop.stock('김치', ['K', '2027-01-02', 6]);
+  await shop.stock({ name: 'Comté\u00A0AOP', unit: 'kg', fractional: true, category: 'Cheese', safetyStock: 500 }, [
+    'C',
+    null,
+    4350,
+  ]);
+  await shop.stock({ name: 'Milk', unit: 'carton', unitsPerBox: 12 }, ['M', null, 5]);
   await shop.stock('Total', ['T', null, 1]);
   return shop;
 }
@@ -48,16 +55,27 @@ test('exported items read back unchanged, with no stock', async () => {
   expect(await empty.rows(ITEMS)).toEqual((await shop.rows(ITEMS)).map((item) => ({ ...item, on_hand: 0 })));
 });
 
+test.each(['items', 'stock'])(
+  'the %s export holds no sample, and changes nothing in the ledger that it came from',
+  async (what) => {
+    const shop = await stockedShop();
+    await shop.stock('Sample pesto', ['P', null, 3]);
+    await shop.rows("UPDATE items SET is_sample = 1 WHERE name = 'Sample pesto'");
+    const { rows, importId } = await importInto(shop, await exported(shop, what));
+    expect([importId, ...new Set(rows.map((row) => row.status))]).toEqual([null, what === 'items' ? 'unchanged' : 'leftOut']);
+  },
+);
+
 test('opening stock goes only to items without history, and can come again after an undo', async () => {
   const shop = await openShop();
   await shop.stock('Oil', ['A', null, 5]);
   await shop.stock('Miso');
-  await expect(importInto(shop, await exported(shop, 'stock'))).rejects.toThrow('No row is left');
+  expect(await importInto(shop, await exported(shop, 'stock'))).toMatchObject({ importId: null });
 
   const opening = 'name,lotNo,expiry,onHand\nOil,B,none,9\nMiso,M1,none,2\nMiso,M2,none,3\nHalva,,,0';
-  const { rows, operationId } = await importInto(shop, opening);
+  const { rows, importId } = await importInto(shop, opening);
   expect(rows.map((row) => row.status)).toEqual(['leftOut', 'new', 'new', 'new']);
-  await undo(shop.ledger, operationId);
+  await undo(shop.ledger, importId);
   await importInto(shop, opening);
   expect(await shop.lots()).toEqual([
     ['A', null, 5],
@@ -104,6 +122,7 @@ async function longShop() {
       name,
       sku: `S${item}`,
       unit: 'ea',
+      fractional: false,
       safetyStock: 0,
       lotNo: `L${row}`,
       expiry: item < 300 ? null : '2027-05-31',
@@ -130,7 +149,7 @@ test('a long export has every lot once and in order, as of its start, and report
   const bytes = await files.shared[0].bytes();
   expect(await rowsOf(bytes)).toEqual(lots);
   const sheet = read(bytes).Sheets.Stock;
-  expect([sheet['!ref'], sheet.I901.w, sheet.J901.v]).toEqual(['A1:J901', '2027-05-31', lots.at(-1).qty]);
+  expect([sheet['!ref'], sheet.K901.w, sheet.L901.v]).toEqual(['A1:L901', '2027-05-31', lots.at(-1).qty]);
   expect(shares.length).toBeGreaterThan(3);
   expect(shares).toEqual([...shares].sort((a, b) => a - b));
 });

@@ -2,6 +2,7 @@ import type { MigrationStep } from '@/database/migrations';
 
 import { COUNT_STEPS } from './counts';
 import { DRAFTS } from './drafts';
+import { IMPORT_STEPS } from './imports';
 import { ITEM_MEASURES } from './items';
 import { LOT_COUNTS } from './lotCounts';
 import { LIST_LAYOUTS } from './listLayouts';
@@ -25,6 +26,7 @@ export const VERSION_3: readonly MigrationStep[] = [
   NOTICE_TABLES,
   BACKUP_MARKS,
   LIST_LAYOUTS,
+  ...IMPORT_STEPS,
   MARK_TABLES,
   ...SUM_STEPS,
 ];

@@ -1,0 +1,55 @@
+import { CountQuestion } from '@/features/lots/components/CountQuestion';
+import { absorbedWords } from '@/features/lots/lateEntry';
+import { Callout } from '@/shared/components/Callout';
+import { ChipChoice } from '@/shared/components/Chip';
+import { countOf } from '@/shared/utils/numbers';
+import type { ImportChoices } from '@/stock/import/choices';
+import type { ImportPlan } from '@/stock/import/planned';
+
+import type { Choose } from '../hooks/useReview';
+import { repeatWords } from './words';
+
+const UNDATED = [
+  { value: 'noExpiry', label: 'No expiry' },
+  { value: 'itemsOnly', label: 'Items only' },
+] as const;
+
+const REPEATS = [
+  { value: 'leaveOut', label: 'Leave them out' },
+  { value: 'book', label: 'Book them again' },
+] as const;
+
+/** What the list leaves to the owner. Each answer stays in view, and can be changed until Apply. */
+export function Questions({ plan, choices, choose }: { plan: ImportPlan; choices: ImportChoices; choose: Choose }) {
+  const { undated, repeats, counted } = plan.questions;
+  const absorbed = (!counted || choices.counted) && absorbedWords({ absorbed: plan.absorbed, countedOn: null });
+  return (
+    <>
+      {undated && (
+        <Callout
+          tone="warning"
+          message={`${countOf(undated.rows, 'row')} without a date`}
+          detail="Book that stock as having no expiry, or add only the items and enter their dates when you count.">
+          <ChipChoice
+            label="Stock without a date"
+            options={UNDATED}
+            value={choices.undated ?? null}
+            onChange={(undated) => choose({ undated })}
+          />
+        </Callout>
+      )}
+      {repeats && (
+        <Callout tone="warning" message={repeatWords(repeats)} detail="Book them again only if the goods really moved again.">
+          <ChipChoice
+            label="Rows imported before"
+            options={REPEATS}
+            value={choices.repeats ?? null}
+            onChange={(repeats) => choose({ repeats })}
+          />
+        </Callout>
+      )}
+      {counted && <CountQuestion day={counted} value={choices.counted ?? null} onChange={(counted) => choose({ counted })} />}
+      {absorbed ? <Callout tone="neutral" message={absorbed} /> : null}
+    </>
+  );
+}

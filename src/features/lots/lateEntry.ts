@@ -1,0 +1,14 @@
+import { formatDay } from '@/shared/utils/day';
+import { countOf } from '@/shared/utils/numbers';
+import type { CountEffects } from '@/stock/records/types';
+import { lotName } from '@/stock/rules/lotIdentity';
+
+/** Says that a count has already seen what a late record moves. */
+export function absorbedWords({ absorbed }: CountEffects): string | null {
+  const [first] = absorbed;
+  if (!first) return null;
+  const lots = new Set(absorbed.map(({ lot }) => lot.id)).size;
+  return lots === 1
+    ? `The count of ${formatDay(first.day)} already saw this, so today’s stock of ${lotName(first.lot)} stays as it is.`
+    : `A later count already saw this, so today’s stock of ${countOf(lots, 'lot')} stays as it is.`;
+}

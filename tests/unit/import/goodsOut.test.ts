@@ -1,0 +1,202 @@
+import { describe, expect, test } from 'vitest';
+
+import { findFault } from '@/database/audit';
+import { deliver } from '@/stock/commands/deliver';
+import { order } from '@/stock/commands/order';
+import { editRecord } from '@/stock/commands/parties';
+import { undo } from '@/stock/commands/undo';
+import { namingKey } from '@/stock/import/choices';
+
+import { runScenario } from '../../../tools/replay/runScenario';
+import { apply, listed, planOf, previewOf, totals } from '../../support/importing';
+import { faultInjector, openShop, TODAY } from '../../support/shop';
+
+async function stockedShop(options = {}, salt = 30) {
+  const shop = await openShop(options);
+  const [oil, itemId] = [await shop.stock('Oil'), await shop.stock('Salt')];
+  const lines = [
+    { itemId: oil, lotNo: 'A', expiry: '2027-03-08', qty: 2 },
+    { itemId: oil, lotNo: 'B', expiry: '2027-08-31', qty: 10 },
+    { itemId, lotNo: '', expiry: null, qty: salt },
+  ];
+  await deliver(shop.ledger, { day: '2027-03-01', lines });
+  return shop;
+}
+
+const sales = (...rows) =>
+  listed('out', ...rows.map(([name, qty, day, reference, party]) => ({ name, qty, day, reference, party })));
+const statuses = ({ rows }) => rows.map((row) => row.status);
+const orders = async (shop) =>
+  (
+    await shop.rows(
+      `SELECT o.kind, o.day, o.reference, p.name FROM operations o LEFT JOIN parties p ON p.id = o.party_id
+       WHERE o.import_id IS NOT NULL ORDER BY o.id`,
+    )
+  ).map(Object.values);
+
+test('rows become an order for each number, else for each day, booked by FEFO as of their days', async () => {
+  const shop = await stockedShop();
+  const list = sales(
+    ['Oil', 1, '2027-03-09', '8'],
+    ['Oil', 1, '2027-03-07', '7'],
+    ['Salt', 2, undefined, '7', 'Café'],
+    ['Salt', 1, '2027-03-08'],
+    ['Salt', 1, '2027-03-08'],
+  );
+  await apply(shop, list);
+  expect(await orders(shop)).toEqual([
+    ['SHIP', '2027-03-07', '7', 'Café'],
+    ['SHIP', '2027-03-08', null, null],
+    ['SHIP', '2027-03-09', '8', null],
+  ]);
+  expect((await shop.lots()).map(([, , qty]) => qty)).toEqual([1, 9, 26]);
+});
+
+test('an order with a bad, unknown or short line waits whole, and without a number only that row does', async () => {
+  const shop = await stockedShop();
+  const list = listed(
+    'out',
+    { name: 'Salt', qty: 1, reference: '1' },
+    { name: 'Oil', reference: '1', faults: [{ field: 'qty', message: 'Unreadable.' }] },
+    { name: 'Salt', qty: 1, reference: '2' },
+    { name: 'Gift wrap', qty: 1, reference: '2' },
+    { name: 'Salt', qty: 30, reference: '3' },
+    { name: 'Oil', qty: 11, reference: '3' },
+    { name: 'Oil', qty: 11 },
+    { name: 'Salt', qty: 30 },
+    { name: 'Salt', qty: 1, day: '2027-03-11' },
+  );
+  expect(await previewOf(shop, list)).toEqual([
+    'error: Waits for row 3 of this order.',
+    'error: Unreadable.',
+    'error: Waits for row 5 of this order.',
+    'error: No item has this name or code.',
+    'error: Waits for row 7 of this order.',
+    expect.stringContaining('error: Only 10 available'),
+    expect.stringContaining('error: Only 10 available'),
+    'update: ',
+    expect.stringContaining('is still to come'),
+  ]);
+  await apply(shop, list);
+  expect(await totals(shop)).toEqual({ Oil: 12, Salt: 0 });
+});
+
+test('each error is mended in place, and what is not stock is remembered until an item has its name', async () => {
+  const shop = await stockedShop();
+  const list = sales(
+    ['OLIO', 1, TODAY, '1'],
+    ['Gift wrap', 1, TODAY, '1'],
+    ['Salt', 99, TODAY, '2'],
+    ['Salt', 1, '2027-04-01', '3'],
+  );
+  expect((await planOf(shop, list)).rows.map((row) => row.mend)).toEqual(['item', 'item', 'qty', 'day']);
+  const items = { [namingKey({ name: 'OLIO' })]: 1, [namingKey({ name: 'Gift wrap' })]: null };
+  await apply(shop, list, { items, mends: { 4: { qty: 9 }, 5: { day: TODAY } } });
+  expect(await totals(shop)).toEqual({ Oil: 11, Salt: 20 });
+
+  const next = sales(['olio', 1, TODAY, '4'], ['Gift wrap', 1, TODAY, '4']);
+  expect(statuses(await planOf(shop, next))).toEqual(['update', 'leftOut']);
+  await shop.stock('Gift wrap', ['', null, 5]);
+  expect(statuses(await planOf(shop, next))).toEqual(['update', 'update']);
+});
+
+test('a refund goes back to the lots last shipped, once, even above its sale and under its number', async () => {
+  const shop = await stockedShop();
+  await apply(shop, sales(['Oil', -1, '2027-03-07', '7'], ['Oil', 3, '2027-03-07', '7']));
+  const longer = sales(
+    ['Oil', -1, '2027-03-09', '7'],
+    ['Oil', -1, '2027-03-07', '7'],
+    ['Oil', 3, '2027-03-07', '7'],
+    ['Salt', -1, TODAY, '9'],
+  );
+  expect(statuses(await apply(shop, longer))).toEqual(['update', 'leftOut', 'leftOut', 'error']);
+  expect((await shop.lots()).map(([, , qty]) => qty)).toEqual([1, 10, 30]);
+});
+
+describe('exports that overlap', () => {
+  test('a number is booked once: by hand, by an import, and after its reference was edited; not after an undo', async () => {
+    const shop = await stockedShop();
+    await order(shop.ledger, { reference: 'a-1', lines: [{ itemId: 2, qty: 1 }] });
+    const list = sales(['Salt', 1, TODAY, 'A-1'], ['Salt', 2, TODAY, 'A-2']);
+    const { importId } = await apply(shop, list);
+    const [{ id }] = await shop.rows('SELECT id FROM operations WHERE import_id IS NOT NULL');
+    await editRecord(shop.ledger, id, { party: null, reference: 'Mine', note: null });
+    const before = await shop.dump();
+    expect(await apply(shop, list, { repeats: 'book' })).toMatchObject({ importId: null });
+    expect(await shop.dump()).toEqual(before);
+    await undo(shop.ledger, importId);
+    expect(statuses(await planOf(shop, list))).toEqual(['leftOut', 'update']);
+  });
+
+  test('without numbers, each day is compared by itself, however little of it the earlier export had', async () => {
+    const shop = await stockedShop();
+    await apply(shop, sales(['Salt', 1, '2027-03-08'], ['Salt', 1, '2027-03-09']));
+    const later = sales(['Salt', 1, '2027-03-09'], ['Salt', 1, '2027-03-09'], ['Oil', 1, '2027-03-09'], ['Salt', 1, TODAY]);
+    await expect(apply(shop, later)).rejects.toMatchObject({ code: 'question' });
+    expect(statuses(await apply(shop, later, { repeats: 'leaveOut' }))).toEqual(['leftOut', 'update', 'update', 'update']);
+    expect(await apply(shop, later)).toMatchObject({ importId: null });
+    expect(await totals(shop)).toEqual({ Oil: 11, Salt: 26 });
+  });
+
+  test('a list without days is known again next month, whatever was mended in its preview', async () => {
+    const shop = await stockedShop();
+    const list = sales(['Salt', 1], ['Oil', 11]);
+    await apply(shop, list, { mends: { 3: { qty: 1 } }, record: { day: '2027-03-09' } });
+    shop.setDay('2027-04-02');
+    expect(statuses(await planOf(shop, list))).toEqual(['leftOut', 'leftOut']);
+  });
+});
+
+test.each([
+  ['before', 6],
+  ['after', 8],
+])('sales on the day of a count need an answer, and “%s” leaves %i', async (counted, left) => {
+  const sold = { do: 'import', kind: 'out', csv: 'Item,Qty\nOil,2' };
+  const steps = [
+    { do: 'receive', item: 'Oil', lot: ['A', null], qty: 10 },
+    { do: 'startCount' },
+    { do: 'count', item: 'Oil', lot: ['A', null], qty: 8 },
+    { do: 'applyCount' },
+    sold,
+    { ...sold, counted },
+    { do: 'items' },
+  ];
+  expect((await runScenario({ name: 'counted', today: TODAY, steps })).slice(4)).toEqual([
+    { refused: 'question' },
+    { booked: 1, errors: 0 },
+    { items: [['Oil', 'ea', left]] },
+  ]);
+});
+
+const manySales = (count, prefix) =>
+  sales(
+    ...Array.from({ length: count }, (_, row) => [
+      'Salt',
+      row % 10 === 3 ? -1 : 2,
+      `2027-03-0${2 + (row % 7)}`,
+      `${prefix}${row}`,
+      `Customer ${row}`,
+    ]),
+  );
+
+test('a failure at any statement leaves nothing, and the statements do not grow with the orders', async () => {
+  const faults = faultInjector();
+  const shop = await stockedShop({ wrapDriver: faults.wrap }, 100_000);
+  await apply(shop, sales(['Salt', 9, '2027-03-01']));
+  const before = await shop.dump();
+  let statements = 0;
+  for (; ; statements++) {
+    faults.failAfter(statements);
+    const failure = await apply(shop, manySales(10, 'A')).then(() => null, String);
+    faults.heal();
+    if (!failure) break;
+    expect([failure, await shop.dump()]).toEqual([expect.stringContaining('storage is full'), before]);
+  }
+  const start = faults.statements();
+  const { rows, importId } = await apply(shop, manySales(3000, 'B'));
+  expect(faults.statements() - start).toBeLessThanOrEqual(statements);
+  expect(rows.filter((row) => row.status !== 'update')).toEqual([]);
+  await undo(shop.ledger, importId);
+  expect(await totals(shop)).toEqual({ Oil: 12, Salt: 100_000 - 9 - 17 });
+  expect(await shop.read(findFault)).toBeNull();
+});

@@ -1,0 +1,4 @@
+import { testScenarios } from '../../support/scenarios';
+
+testScenarios('import-safety.json');
+testScenarios('import-lists.json');
