@@ -50,7 +50,7 @@ export function columnsView(source: Source, layout: Layout, open: boolean, onCha
       'div',
       { className: 'choices' },
       choice('kind', 'What is this list?', kinds, layout.kind, (kind) => onChange({ ...layout, kind })),
-      choice('header', 'Which row has the headings?', headers, layout.headerAt, (at) => onChange(layoutUnder(source, at))),
+      choice('header', 'Headings are in', headers, layout.headerAt, (at) => onChange(layoutUnder(source, at))),
     ),
     element('div', { className: 'choices' }, ...columns),
   );

@@ -49,6 +49,11 @@ test.each([
   expect(await rowsOf(`name,lot,unit,${heading}\nMiso,,${unit},3`)).toEqual([{ name: 'Miso', ...values }]);
 });
 
+test('“Units” is the quantity or the unit, as its values show', async () => {
+  expect(await rowsOf('Item,Lot,Units\nMiso,,3')).toEqual([{ name: 'Miso', qty: 3 }]);
+  expect(await rowsOf('Item,Lot,Qty,Units\nMiso,,3,kg')).toEqual([{ name: 'Miso', qty: 3, unit: 'kg' }]);
+});
+
 test('a bad row keeps its other cells, and has a fault for each bad one', async () => {
   expect((await listOf('Supplier,Ref,Date,name,expiry,qty\nMill,D7,2027-03-09,Miso,soon,')).rows).toMatchObject([
     {

@@ -86,6 +86,7 @@ describe('limits', () => {
 
   test.each([
     ['text', wide(201)],
+    ['text with an endless row far down', `${longList(300)}\n${'a,'.repeat(9_000_000)}`],
     ['a workbook', workbook({ A: [wide(201).split(',')] })],
     ['a workbook with a value in its last column', withSheetXml(workbook({ A: [['name'], ['Miso', 1]] }), farCell)],
     ['a PC-tool file with a new key in each row', JSON.stringify({ v: 1, kind: 'items', part: 1, parts: 1, rows: newKeys })],

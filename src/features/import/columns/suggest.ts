@@ -14,18 +14,20 @@ const SAMPLE_ROWS = 20;
 
 type Claims = (role: Role) => number[];
 
+/** Two headings mean different things on different lists, and only their values tell which. */
+function meaningWith(heading: string, values: readonly string[]): ReturnType<typeof meaningOf> {
+  const key = keyOf(heading);
+  if (key === 'units' && values.some((value) => /^\p{L}/u.test(value))) return { role: 'unit', rank: 1 };
+  const areLineNumbers = values.length > 0 && values.slice(0, 2).every((value, index) => Number(value) === index + 1);
+  return key === 'item' && areLineNumbers ? undefined : meaningOf(heading);
+}
+
 function usualClaims({ rows }: Source, headerAt: number, headings: readonly string[]): Claims {
   const sample = rows.slice(headerAt + 1, headerAt + 1 + SAMPLE_ROWS);
-  const holdsLineNumbers = (column: number) =>
-    /^1\.?( 2\.?( .*)?)?$/.test(
-      sample
-        .map(({ cells }) => shownText(cells[column]))
-        .join(' ')
-        .trim(),
-    );
   const meanings = headings.flatMap((heading, column) => {
-    const meaning = meaningOf(heading);
-    return !meaning || (meaning.role === 'name' && meaning.rank > 0 && holdsLineNumbers(column)) ? [] : { ...meaning, column };
+    const values = sample.map(({ cells }) => shownText(cells[column])).filter(Boolean);
+    const meaning = meaningWith(heading, values);
+    return meaning ? { ...meaning, column } : [];
   });
   const has = (...roles: Role[]) => meanings.some(({ role }) => roles.includes(role));
   return (role) => {

@@ -44,6 +44,7 @@ export function ColumnsForm({ title, found, layout: suggested, refusal, layoutUn
         onChange={(kind) => setLayout({ ...layout, kind })}
       />
       {layout.kind && <Txt variant="meta">{KIND_WORDS[layout.kind].detail}</Txt>}
+      {found.notes?.length ? <Txt variant="meta">{found.notes.join(' ')}</Txt> : null}
       {!found.kind && (
         <Card flush>
           <Row title={headerLine ? `Headings in row ${headerLine}` : 'No headings'} onPress={() => setChoosing('header')} />
@@ -69,7 +70,11 @@ export function ColumnsForm({ title, found, layout: suggested, refusal, layoutUn
           <SectionTitle>{role ? 'Columns that are read' : 'Not read, and not stored'}</SectionTitle>
         )}
         renderRow={({ column, name, role, samples }) => (
-          <Row title={role ? `${name} → ${ROLE_NAMES[role]}` : name} meta={samples} onPress={() => setChoosing(column)} />
+          <Row
+            title={role && ROLE_NAMES[role] !== name ? `${name} → ${ROLE_NAMES[role]}` : name}
+            meta={samples}
+            onPress={() => setChoosing(column)}
+          />
         )}
       />
       {chosen && (

@@ -37,11 +37,19 @@ export function readCode(cell: Cell, delimited: boolean): string | Refusal {
   return Number.isInteger(value) && /[.,]/.test(shown) ? String(value) : shown;
 }
 
+const digitsOf = (code: string) => WHOLE_NUMBER.exec(code.normalize('NFKC'))?.[1]?.replace(/\D/g, '');
+
+/** An order number must read the same in every export, so the grouping and decimals that a spreadsheet adds are dropped. */
+export function readReference(cell: Cell, delimited: boolean): string | Refusal {
+  const code = readCode(cell, delimited);
+  return code instanceof Refusal ? code : (digitsOf(code) ?? code);
+}
+
 /** A barcode with the leading zeros that it lost as a number. Its check digit is tested afterwards. */
 export function readBarcode(cell: Cell): string | Refusal {
   const code = readCode(cell, true);
   if (code instanceof Refusal) return code;
-  const digits = WHOLE_NUMBER.exec(code.normalize('NFKC'))?.[1]?.replace(/\D/g, '');
+  const digits = digitsOf(code);
   // Eight digits that are no EAN-8 may be a UPC-E, which padding would spoil.
   if (digits?.length === 8 && !asEan8(digits)) return digits;
   return digits && digits.length >= SHORTEST_BARCODE ? digits.padStart(13, '0') : code;

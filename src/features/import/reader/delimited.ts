@@ -1,4 +1,5 @@
 import { HEADER_SEARCH_ROWS } from '@/config/import';
+import { tooManyColumns } from '@/features/spreadsheet/limits';
 import { loadSheetJs } from '@/features/spreadsheet/loadSheetJs';
 import type { GridRow } from '@/features/spreadsheet/types';
 import { Refusal } from '@/stock/refusal';
@@ -10,6 +11,8 @@ import type { Source } from './types';
 const SEPARATORS = ['\t', ';', ','];
 const SEPARATOR_LINE = /^"?sep=(.)"?[\t;, ]*(?:\r*\n|\r)/i;
 const LINE_END = /\r{1,2}\n|\r/g;
+/** Far more than the quoted text of any real row adds. A line with these is refused before its cells fill the memory. */
+const MOST_SEPARATORS = 5000;
 const TOP = { length: 100_000, lines: 2 * HEADER_SEARCH_ROWS };
 
 /** The right separator shows the most headings, and the widest header. With none recognised, it parts the most rows. */
@@ -36,8 +39,11 @@ export async function readDelimited(given: string): Promise<Source> {
   const { separator, emptyEnds } = (stated?.[1] ? [stated[1]] : SEPARATORS)
     .map((candidate) => fitOf(candidate, top, separatedRows(top, candidate, TOP.lines)))
     .reduce((best, other) => ((other.score - best.score || other.spread - best.spread) > 0 ? other : best));
+  const lines = text.split('\n', 2 * MOST_ROWS);
+  if (lines.some((line) => line.length > MOST_SEPARATORS && line.split(separator, MOST_SEPARATORS).length === MOST_SEPARATORS))
+    throw tooManyColumns();
   // The top of a very long text is read first, so that one far past the row limit is refused quickly.
-  const isLong = text.split('\n', 2 * MOST_ROWS).length === 2 * MOST_ROWS;
+  const isLong = lines.length === 2 * MOST_ROWS;
   if (isLong && separatedRows(text, separator, 2 * MOST_ROWS).length > MOST_ROWS) throw tooManyRows();
   const rows = separatedRows(text, separator);
   if (rows.length === 0) throw emptyList();

@@ -12,6 +12,8 @@ const NUMBER_ROLES: readonly Role[] = ['unitsPerBox', 'safetyStock', 'qty', 'cas
 
 const CURRENCY = /^(?:[A-Z]{0,2}[$€£¥₩₹₺₽]|[A-Z]{3} )\s*|\s*(?:[$€£¥₩₹₺₽]| [A-Z]{3})$/g;
 const LONGEST_NUMBER = 40;
+/** (12) and 12-. */
+const BOOKKEEPERS_MINUS = /^(?:\(([\d.,' ]+)\)|([\d.,' ]+)-)$/;
 const TWO_WAYS = /^[-+]?[1-9]\d{0,2}[.,]\d{3}$/;
 // Groups of two are India's: 1,20,000.
 const SHAPES: Record<DecimalMark, RegExp> = {
@@ -19,7 +21,13 @@ const SHAPES: Record<DecimalMark, RegExp> = {
   ',': /^[-+]?(?:(?:\d+|[1-9]\d{0,2}(?:[ ']\d{3})+|[1-9]\d{0,2}(?:\.\d{3})+)(?:,\d*)?|,\d+)$/,
 };
 
-const plain = (text: string) => shownText(text).slice(0, LONGEST_NUMBER).normalize('NFKC').replace('−', '-').replaceAll('’', "'");
+const plain = (text: string) =>
+  shownText(text)
+    .slice(0, LONGEST_NUMBER)
+    .normalize('NFKC')
+    .replace('−', '-')
+    .replace(BOOKKEEPERS_MINUS, '-$1$2')
+    .replaceAll('’', "'");
 const amountIn = (text: string) => plain(text).replace(CURRENCY, '');
 
 /** The decimal mark that this text can only be read with, if any. 05.2027 could be a date, so it shows nothing. */

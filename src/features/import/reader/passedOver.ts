@@ -8,7 +8,7 @@ const TOTALS_LABEL =
   /^((grand |sub[- ]?)?totals?|sum)[\s:(]{0,9}((\d+ )?(items?|units?|lines?|rows?)|qty|quantity|stock)?[\s:)]{0,9}$/i;
 /** Blank, or a line ruled with dashes and the like. */
 const FILLER = /^[\s\-–—_=*.`~]*$/;
-const CANCELLED_STATUS = /^(cancell?ed|void(ed)?)$/i;
+const CANCELLED_STATUS = /^(wc-)?(cancell?ed|void(ed)?|failed)$/i;
 const NOT_CANCELLED = /^([-–—]?|0|no?|false|n\/a|none|null)$/i;
 
 /** A row with none of these, such as one that only adds a picture or a remark, is about no goods. */

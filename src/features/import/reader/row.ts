@@ -8,7 +8,7 @@ import { checkIdentity } from '@/stock/rules/lotIdentity';
 
 import { isMeasure, unitIn } from '../columns/headings';
 import { NAMING_ROLES, partyRole, QUANTITY_ROLES, type Role } from '../columns/roles';
-import { readBarcode, readCode } from './codes';
+import { readBarcode, readCode, readReference } from './codes';
 import { dayReader, expiryReader, type DateStyle } from './dates';
 import { readAmount, readNumber, type DecimalMark } from './numbers';
 import type { Table } from './table';
@@ -63,7 +63,7 @@ function cellReaders({ mark, expiry, day }: CellStyle, delimited: boolean): Cell
     unitCost: (cell) => readAmount(cell, mark),
     memo: (cell) => checkMemo(shownText(cell)),
     party: (cell) => checkDetail('party', shownText(cell)),
-    reference: (cell) => checked(code(cell), (text) => checkDetail('reference', text)),
+    reference: (cell) => checked(readReference(cell, delimited), (text) => checkDetail('reference', text)),
     day: dayReader(day),
   };
 }
@@ -110,6 +110,8 @@ export function rowReader(table: Table, style: CellStyle): (row: SourceRow) => I
       !wanted.some((field) => field in values || faults.some((fault) => fault.field === field));
     // "Quantity (kg)" says what the figure counts, whatever unit the item is sold in. A looser remark gives way to the row's own.
     if (headingUnit && (isMeasure(headingUnit) || !values.unit)) values.unit = headingUnit;
+    // A till writes 0.00 where no cost was entered.
+    if (known && values.unitCost === 0) delete values.unitCost;
     if (lacks(NAMING_ROLES)) faults.push({ field: 'name', message: 'The row needs a name, a SKU or a barcode.' });
     if (kind !== 'items' && lacks(QUANTITY_ROLES)) {
       // Tills and web shops leave the stock blank for what they do not count.

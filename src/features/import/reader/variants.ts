@@ -1,5 +1,6 @@
 import type { Cell } from '@/features/spreadsheet/types';
 
+import { spelling } from '../columns/headings';
 import { VARIANT_ROLES, type Role } from '../columns/roles';
 import type { Table } from './table';
 import type { SourceRow } from './types';
@@ -19,17 +20,18 @@ function splitName(name: string): string[] {
 /** Gives the way to a row's cells by role, in which a variant is an item of its own: "Olive oil, 500 ml". */
 export function itemCells(table: Table): (row: SourceRow) => Partial<Record<Role, Cell>> {
   const { rows, columns, known, text } = table;
+  const handleOf = (row: SourceRow) => spelling(text(row, 'handle'));
   const products = new Map(
     rows
-      .filter((row) => text(row, 'handle') && text(row, 'name'))
+      .filter((row) => handleOf(row) && text(row, 'name'))
       .reverse()
-      .map((row) => [text(row, 'handle'), row]),
+      .map((row) => [handleOf(row), row]),
   );
   const hasVariantInName = known?.variantInName && table.tester(known.variantInName);
   const places = Object.entries(columns) as [Role, number][];
 
   return (row) => {
-    const product = products.get(text(row, 'handle')) ?? row;
+    const product = products.get(handleOf(row)) ?? row;
     const rowWith = (role: Role) => (SHARED_ROLES.includes(role) && !text(row, role) ? product : row);
     const cells: Partial<Record<Role, Cell>> = Object.fromEntries(
       places.map(([role, column]) => [role, rowWith(role).cells[column]]),
