@@ -6,7 +6,7 @@ import { test as base, expect } from '@playwright/test';
 import { DOUBLE_TAP_MS } from '@/shared/hooks/useArrived';
 
 import { readStoredDatabase, replaceStoredDatabase } from '../../tools/browser/storedDatabase';
-import { serve } from '../../tools/serve/server.mjs';
+import { serve } from '../../server/server.mjs';
 import { openShop, TODAY } from '../support/shop';
 import { expectSoundScreen } from './soundScreen';
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { expect, onTestFinished, test } from 'vitest';
 
-import { serve } from '../../tools/serve/server.mjs';
+import { serve } from '../../server/server.mjs';
 
 test('the server gives its files, the app for a route, and nothing from outside its folder', async () => {
   const folder = mkdtempSync(path.join(tmpdir(), 'lot-tracker-serve-'));

@@ -19,7 +19,7 @@ async function main() {
   if (!Number.isInteger(port) || port < 1 || port > 65535)
     throw new Error(`"${values.port}" is no port: give a number from 1 to 65535.`);
 
-  const { url } = await serve(fileURLToPath(new URL('../../dist', import.meta.url)), port).catch((error) => {
+  const { url } = await serve(fileURLToPath(new URL('../dist', import.meta.url)), port).catch((error) => {
     if (error.code !== 'EADDRINUSE') throw error;
     throw new Error(
       `Port ${port} is in use. If Lot Tracker is already running, open http://127.0.0.1:${port}; otherwise stop what holds the port.`,
