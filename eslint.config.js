@@ -21,6 +21,7 @@ const FEATURES = [
   'export',
   'scan',
   'count',
+  'recordForm',
   'receive',
   'ship',
   'notifications',

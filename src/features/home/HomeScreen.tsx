@@ -4,6 +4,7 @@ import { BackupReminder } from '@/features/backup/components/BackupReminder';
 import { OpenCountCard } from '@/features/count/components/OpenCountCard';
 import { openExpiring } from '@/features/expiring/openExpiring';
 import { MoveButtons } from '@/features/items/components/MoveButtons';
+import { UnfinishedRecords } from '@/features/recordForm/components/UnfinishedRecords';
 import { SampleBanner } from '@/features/sample/SampleBanner';
 import { StockValueRow } from '@/features/value/components/StockValueRow';
 import { useSettings, useToday } from '@/providers/CalendarProvider';
@@ -51,6 +52,7 @@ function Overview({ counts }: { counts: HomeCounts }) {
       </Cluster>
       {counts.hasSamples === 1 && <SampleBanner />}
       <BackupReminder />
+      <UnfinishedRecords />
       <OpenCountCard />
       <Shortcuts />
       <Card flush>

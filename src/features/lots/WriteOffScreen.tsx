@@ -11,19 +11,21 @@ import { Field } from '@/shared/components/Field';
 import { Card } from '@/shared/components/layout';
 import { Screen } from '@/shared/components/Screen';
 import { Txt } from '@/shared/components/Txt';
-import { useAction } from '@/shared/hooks/useAction';
 import { useLeaveGuard } from '@/shared/hooks/useLeaveGuard';
+import { useAsBeforeSaving, useSaving } from '@/shared/hooks/useSaving';
+import { required } from '@/shared/utils/errors';
 import { goBack } from '@/shared/utils/navigation';
-import { formatNumber } from '@/shared/utils/numbers';
 import { writeOff } from '@/stock/commands/writeOff';
-import { valueOrFault } from '@/stock/refusal';
+import { accepted, valueOrFault } from '@/stock/refusal';
 import { isExpired } from '@/stock/rules/expiry';
 import { onlyAvailable } from '@/stock/rules/fefo';
-import { readQuantity, WHOLE } from '@/stock/rules/quantity';
+import { formatAmount, quantityText } from '@/stock/rules/quantity';
 import type { Item, Lot, WriteOffReason } from '@/stock/types';
 
 import { LotRow } from './components/LotRow';
+import { QuantityField } from './components/QuantityField';
 import { useLotParam } from './hooks/useLotParam';
+import { readQuantityDraft, type QuantityDraft } from './quantityDraft';
 
 export const WRITE_OFF_LOOK = { hue: 'violet', icon: 'delete-outline', title: 'Write off' } as const;
 
@@ -34,58 +36,59 @@ export function WriteOffScreen() {
   return record ? <WriteOffForm {...record} /> : <Pending record={record} what="lot" look={WRITE_OFF_LOOK} />;
 }
 
-function readAmount(text: string, lot: Lot) {
-  const reading = readQuantity(text, WHOLE);
-  return typeof reading === 'number' && reading > lot.qty ? onlyAvailable(lot.qty, lot) : reading;
+/** What a reason does beside taking the stock out. */
+const REASON_HINTS: Partial<Record<WriteOffReason, string>> = {
+  RETURNED: 'It lowers what was received, and is not counted as waste.',
+  RECALL: 'The lot is also put on hold, so that none of it is shipped.',
+};
+
+function readAmount(typed: QuantityDraft, lot: Lot, item: Item) {
+  const reading = readQuantityDraft(typed, item);
+  return typeof reading === 'number' && reading > lot.qty ? onlyAvailable(lot.qty, lot, item) : reading;
 }
 
 function WriteOffForm({ lot: current, item }: { lot: Lot; item: Item }) {
-  // Once saved, the form keeps the lot as it was, so that it does not refuse its own write-off on the way out.
-  const [savedFrom, setSavedFrom] = useState<Lot>();
-  const lot = savedFrom ?? current;
   const ledger = useLedger();
   const today = useToday();
   const { announce } = useUndo();
-  const [typed, setTyped] = useState(String(lot.qty));
-  const [reason, setReason] = useState<WriteOffReason | null>(isExpired(lot.expiry, today) ? 'EXPIRED' : null);
+  const [whole] = useState<QuantityDraft>({ qty: quantityText(current.qty, item), boxes: null });
+  const [typed, setTyped] = useState(whole);
+  const [reason, setReason] = useState<WriteOffReason | null>(isExpired(current.expiry, today) ? 'EXPIRED' : null);
   const [memo, setMemo] = useState('');
-  const [qty, qtyError] = valueOrFault(readAmount(typed, lot));
-  const key = useBookingKey([qty, reason, memo]);
-  const release = useLeaveGuard(memo !== '' || typed !== String(lot.qty));
+  const key = useBookingKey([typed, reason, memo]);
+  const release = useLeaveGuard(memo !== '' || typed !== whole);
 
-  const save = useAction(async () => {
-    if (qty === null || reason === null) return;
-    const id = await writeOff(ledger, { key, lotId: lot.id, qty, reason, memo });
-    setSavedFrom(lot);
-    announce(`Wrote off ${formatNumber(qty)} ${item.unit} of ${item.name}.`, { id, kind: 'WRITE_OFF' });
+  const save = useSaving(async () => {
+    const amount = required(accepted(readAmount(typed, current, item)), 'quantity');
+    const id = await writeOff(ledger, { key, lotId: current.id, qty: amount, reason: required(reason, 'reason'), memo });
+    announce(`Wrote off ${formatAmount(amount, item)} of ${item.name}.`, { id, kind: 'WRITE_OFF' });
     release();
-    goBack();
+    return goBack;
   });
+  const lot = useAsBeforeSaving(current, save.busy);
+  const [qty, qtyError] = valueOrFault(readAmount(typed, lot, item));
 
-  const label = reason === null ? 'Choose a reason' : qty === null ? 'Write off' : `Write off ${formatNumber(qty)} ${item.unit}`;
+  const label = reason === null ? 'Choose a reason' : qty === null ? 'Write off' : `Write off ${formatAmount(qty, item)}`;
   return (
     <Screen
       {...WRITE_OFF_LOOK}
-      subtitle={item.name}
+      title={item.name}
+      subtitle={WRITE_OFF_LOOK.title}
       error={save.error}
       footer={<Button label={label} disabled={qty === null || reason === null} busy={save.busy} onPress={save.run} />}>
       <Card flush>
         <LotRow lot={lot} measure={item} />
       </Card>
       <Card>
-        <Field
-          large
-          selectTextOnFocus
-          label="Quantity"
-          inputMode="numeric"
-          enterKeyHint="done"
-          suffix={item.unit}
+        <QuantityField
+          item={item}
           value={typed}
           error={qtyError}
-          onChangeText={setTyped}
+          onChange={(changes) => setTyped((last) => ({ ...last, ...changes }))}
         />
         <Txt variant="label">Reason</Txt>
         <ChipChoice label="Reason" options={REASONS} value={reason} onChange={setReason} />
+        {reason && REASON_HINTS[reason] && <Txt variant="meta">{REASON_HINTS[reason]}</Txt>}
         <Field label="Memo" placeholder="Optional" value={memo} onChangeText={setMemo} />
       </Card>
     </Screen>

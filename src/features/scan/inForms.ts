@@ -72,7 +72,9 @@ function noStock(match: Match, item: Item | null): Refusal {
   const { lotNo, expiry } = match.kind === 'label' ? match.lot : partsOf(match, item);
   const wanted = [lotNo && ` of ${lotName({ lotNo })}`, expiry && ` dated ${formatExpiry(expiry)}`].join('');
   return unusable(
-    item ? `${item.name} has no stock${wanted}. If it is on the shelf, count it first.` : `There is no stock${wanted}.`,
+    item
+      ? `${item.name} has no stock${wanted}. If it is on the shelf, count it first, or add it to the line as found.`
+      : `There is no stock${wanted}.`,
   );
 }
 
@@ -82,17 +84,16 @@ async function lotInStock(sql: Sql, match: Match, item: Item | null): Promise<Lo
   return lot;
 }
 
-/** For Ship: the lot in stock that a code means. With `itemId`, another item's code is refused. */
-export async function lotFrom(sql: Sql, match: Match, itemId?: number): Promise<Lot> {
-  return lotInStock(sql, match, await itemMeant(sql, match, itemId));
-}
-
-/** For a Ship that has no item yet: the item, and the lot to take first where the code names one. */
-export async function shipmentFrom(sql: Sql, match: Match): Promise<{ itemId: number; firstLotId?: number }> {
-  const item = await itemMeant(sql, match);
-  if (item && !namesLot(match)) return { itemId: item.id };
-  const lot = await lotInStock(sql, match, item);
-  return { itemId: lot.itemId, firstLotId: lot.id };
+/** For Ship: the item, how much of it, and the lot in stock where the code names one. With `itemId`, another item's code is refused. */
+export async function shipmentFrom(
+  sql: Sql,
+  match: Match,
+  itemId?: number,
+): Promise<{ item: Item; lotId?: number; qty?: Quantity }> {
+  const named = await itemMeant(sql, match, itemId);
+  const lot = named && !(named.lotTracking && namesLot(match)) ? null : await lotInStock(sql, match, named);
+  const item = named ?? found(lot && (await readItem(sql, lot.itemId)), 'item');
+  return { item, lotId: lot?.id, qty: scanLine(match, item).qty ?? undefined };
 }
 
 /**

@@ -1,75 +1,154 @@
-import type { Day } from '@/shared/utils/day';
+import { readQuantityDraft } from '@/features/lots/quantityDraft';
+import type { LineView } from '@/features/recordForm/types';
+import { addToDay, daysBetween } from '@/shared/utils/day';
 import { required } from '@/shared/utils/errors';
-import { sumOf } from '@/shared/utils/numbers';
-import { Refusal, valueOrFault } from '@/stock/refusal';
-import { isExpired } from '@/stock/rules/expiry';
-import { availableOn, checkShipment, mayShip, onlyAvailable, splitShipment, type Take } from '@/stock/rules/fefo';
-import { readQuantity, WHOLE } from '@/stock/rules/quantity';
-import type { Lot } from '@/stock/types';
-import type { SplitDraft } from '@/store/shipSplit';
+import { countOf, sumOf } from '@/shared/utils/numbers';
+import { foundLotId } from '@/stock/records/foundStock';
+import type { OrderLine } from '@/stock/records/types';
+import { firstRefusal, Refusal, valueOrFault } from '@/stock/refusal';
+import { formatExpiry, isExpired } from '@/stock/rules/expiry';
+import {
+  availableOn,
+  checkShipment,
+  compareFefo,
+  leftOutOf,
+  mayShip,
+  onlyAvailable,
+  splitShipment,
+  withinLock,
+  type Shelf,
+} from '@/stock/rules/fefo';
+import { lotName, lotTitle, sameIdentity } from '@/stock/rules/lotIdentity';
+import { formatAmount, formatQuantity, quantityText, readQuantity } from '@/stock/rules/quantity';
+import type { Item } from '@/stock/types';
 
-export interface SplitRow {
-  lot: Lot;
-  qty: number;
+import type { ShipFacts } from './data/ship.repository';
+import type { RowTake, ShipLine } from './shipLine';
+
+export interface SplitRow extends RowTake {
   /** What the row's input shows. */
   text: string;
   setByUser: boolean;
   error: string | null;
 }
 
-export interface SplitView {
-  qty: number | null;
-  qtyError: string | null;
-  rows: SplitRow[];
-  available: number;
-  expiredQty: number;
-  /** Why Confirm is blocked, once there is a quantity. */
-  refusal: Refusal | null;
-  /** What Confirm ships; null while it is blocked. */
-  takes: Take[] | null;
+/** The shelf with what was found. A lot that it lacks goes by the id that the command knows it by. */
+function withFound(shelf: Shelf, { found, itemId }: ShipLine): Shelf {
+  if (found.length === 0) return shelf;
+  const lots = [...shelf.lots];
+  found.forEach(({ qty, ...identity }, index) => {
+    const place = lots.findIndex((lot) => sameIdentity(lot, identity));
+    const lot = lots[place] ?? {
+      ...identity,
+      itemId,
+      id: foundLotId(index),
+      qty: 0,
+      receivedOn: shelf.today,
+      receivedAt: shelf.today,
+      held: 0,
+      mergedInto: null,
+    };
+    lots.splice(place < 0 ? lots.length : place, 1, { ...lot, qty: lot.qty + qty });
+  });
+  return { ...shelf, lots: lots.sort(compareFefo) };
 }
 
-/** Everything that the Ship screen shows of a draft, worked out by the rules that the command runs. */
-export function viewSplit(lots: readonly Lot[], today: Day, draft: SplitDraft): SplitView {
-  const shelf = { lots, today, includeExpired: draft.includeExpired };
-  const lotsById = new Map(lots.map((lot) => [lot.id, lot]));
-  const [qty, qtyError] = valueOrFault(readQuantity(draft.qty, WHOLE));
-  const typed = new Map(Object.entries(draft.setRows).map(([lotId, text]) => [Number(lotId), readQuantity(text, WHOLE, 0) ?? 0]));
-  const fixed = [...typed].map(([lotId, reading]) => ({ lotId, qty: reading instanceof Refusal ? 0 : reading }));
+/** The shelf as it was when the line's lots were proposed. */
+function asProposed(shelf: Shelf, { proposedOn }: ShipLine): Shelf {
+  const since = daysBetween(proposedOn, shelf.today);
+  return since <= 0 ? shelf : { ...shelf, today: proposedOn, goodUntil: shelf.goodUntil && addToDay(shelf.goodUntil, -since) };
+}
 
-  const takes = splitShipment(shelf, qty ?? 0, { fixed, firstLotId: draft.firstLotId, locked: draft.locked });
+/** Everything that Ship shows of a line, worked out by the rules that the command runs. */
+export function viewSplit(line: ShipLine, { item, shelf: stocked }: ShipFacts) {
+  const { includeExpired, includeShort, picks, unpicked, locked } = line;
+  const shelf: Shelf = { ...withFound(stocked, line), includeExpired, includeShort };
+  const proposing = asProposed(shelf, line);
+  const lotsById = new Map(shelf.lots.map((lot) => [lot.id, lot]));
+  const [qty, qtyError] = valueOrFault(readQuantityDraft(line, item));
+  const typed = new Map(Object.entries(line.setRows).map(([lotId, text]) => [Number(lotId), readQuantity(text, item, 0) ?? 0]));
+  const fixed = [...typed].map(([lotId, reading]) => ({ lotId, qty: reading instanceof Refusal ? 0 : reading }));
+  const steering = { fixed, picks, unpicked, locked };
+
+  const takes = splitShipment(proposing, qty ?? 0, steering);
   // Before there is a quantity, the lot that would go first is still worth showing: it is the one to fetch.
-  const next = lotsById.get(draft.firstLotId ?? 0) ?? (draft.locked ? undefined : lots.find((lot) => mayShip(shelf, lot)));
+  const next = picks.length > 0 || locked ? undefined : shelf.lots.find((lot) => mayShip(proposing, lot));
   const shown = takes.length === 0 && next ? [{ lotId: next.id, qty: 0 }] : takes;
   const rows = shown.map(({ lotId, qty: taken }): SplitRow => {
     const lot = required(lotsById.get(lotId), 'lot');
     const reading = typed.get(lotId);
-    const fault = reading instanceof Refusal ? reading : taken > lot.qty ? onlyAvailable(lot.qty, lot) : null;
-    return {
-      lot,
-      qty: taken,
-      text: draft.setRows[lotId] ?? String(taken || ''),
-      setByUser: reading !== undefined,
-      error: fault?.message ?? null,
-    };
+    const fault = reading instanceof Refusal ? reading : taken > lot.qty ? onlyAvailable(lot.qty, lot, item) : null;
+    const text = line.setRows[lotId] ?? (taken === 0 ? '' : quantityText(taken, item));
+    return { lot, qty: taken, text, setByUser: reading !== undefined, error: fault?.message ?? null };
   });
 
-  function verdict(total: number): Refusal | null {
-    const unreadable = rows.map((row) => typed.get(row.lot.id)).find((reading) => reading instanceof Refusal);
-    const result = unreadable ?? checkShipment(shelf, total, takes);
-    if (!(result instanceof Refusal)) return null;
-    const lockedOut = draft.locked && result.code !== 'expired' && total > (next?.qty ?? 0);
-    return lockedOut ? onlyAvailable(next?.qty ?? 0, next) : result;
-  }
-
-  const refusal = qty === null ? null : verdict(qty);
+  const chosenIds = [...picks.map((pick) => pick.lotId), ...fixed.flatMap((take) => (take.qty > 0 ? take.lotId : []))];
+  const gone = chosenIds.some((lotId) => !lotsById.has(lotId)) ? new Refusal('stale', 'A chosen lot has no stock left.') : null;
+  const unreadable = rows.map((row) => typed.get(row.lot.id));
+  const refusal = qty === null ? null : firstRefusal(...unreadable, gone, checkShipment(shelf, qty, takes, steering));
+  const taken = rows.filter((row) => row.qty > 0);
   return {
+    shelf,
     qty,
     qtyError,
     rows,
-    available: availableOn(draft.locked ? { ...shelf, lots: next ? [next] : [] } : shelf),
-    expiredQty: sumOf(lots, (lot) => (isExpired(lot.expiry, today) ? lot.qty : 0)),
+    taken,
+    available: availableOn(withinLock(shelf, steering)),
+    /** What FEFO passes over now. */
+    leftOut: leftOutOf(shelf),
+    /** What each of the two switches decides on. */
+    barred: leftOutOf({ ...shelf, includeExpired: false, includeShort: false }),
+    expiredTaken: sumOf(taken, (row) => (isExpired(row.lot.expiry, shelf.today) ? row.qty : 0)),
+    /** A lot of the proposal that could be shipped when it was proposed, and can no longer. */
+    lapsed: rows.find(({ lot }) => mayShip(proposing, lot) && !mayShip(shelf, lot))?.lot ?? null,
     refusal,
-    takes: qty === null || refusal ? null : takes,
+    /** What Confirm ships; null while it is blocked. */
+    takes: qty === null || refusal ? null : takes.filter((take) => take.qty > 0),
+  };
+}
+
+export type SplitView = ReturnType<typeof viewSplit>;
+
+const LOTS_NAMED = 3;
+
+/** "5 from lot P", "3 from lot Q". */
+export function splitParts(taken: readonly RowTake[], item: Item): string[] {
+  const nameOf = ({ lot }: RowTake) => (lot.lotNo === '' && lot.expiry ? formatExpiry(lot.expiry) : lotName(lot));
+  const named = taken.slice(0, LOTS_NAMED).map((row) => `${formatQuantity(row.qty, item)} from ${nameOf(row)}`);
+  return [...named, ...(taken.length > LOTS_NAMED ? [countOf(taken.length - LOTS_NAMED, 'more lot')] : [])];
+}
+
+/** "6 expired and 2 on hold are left out." */
+export function leftOutWords({ leftOut }: SplitView, item: Item): string | null {
+  const causes = [
+    [leftOut.expired, 'expired'],
+    [leftOut.shortDated, 'short-dated'],
+    [leftOut.held, 'on hold'],
+  ] as const;
+  const parts = causes.filter(([qty]) => qty > 0).map(([qty, cause]) => `${formatAmount(qty, item)} ${cause}`);
+  return parts.length > 0 ? `Left out: ${parts.join(', ')}.` : null;
+}
+
+export function viewShipLine(line: ShipLine, facts: ShipFacts): LineView<OrderLine> {
+  const { item } = facts;
+  const split = viewSplit(line, facts);
+  const { qty, qtyError, taken, takes, refusal } = split;
+  const { includeExpired, includeShort, found, memo, picks, locked } = line;
+  const [only, another] = taken;
+  return {
+    qty,
+    summary:
+      !item.lotTracking || !only ? [] : another ? splitParts(taken, item) : [lotTitle(only.lot), formatExpiry(only.lot.expiry)],
+    missing: qty === null && !qtyError ? 'Type the quantity.' : null,
+    fault: qtyError ?? refusal?.message ?? null,
+    warning:
+      includeExpired && split.expiredTaken > 0
+        ? `Takes ${formatAmount(split.expiredTaken, item)} of expired stock.`
+        : split.leftOut.shortDated > 0
+          ? leftOutWords(split, item)
+          : null,
+    cost: null,
+    request:
+      takes && qty !== null ? { itemId: item.id, qty, takes, picks, locked, includeExpired, includeShort, found, memo } : null,
   };
 }

@@ -3,13 +3,14 @@ import { required } from '@/shared/utils/errors';
 import type { Transaction } from '../ports';
 import { postAll, postingAt, type Posting } from '../posting';
 import { onLine, type Refusal } from '../refusal';
+import type { Take } from '../rules/fefo';
 import type { Timing } from '../rules/lateEntry';
 import { identityKey } from '../rules/lotIdentity';
 import type { Lot, Quantity } from '../types';
 import { Draft } from './draft';
 import { canGive } from './position';
 import type { Projection } from './projection';
-import { draftReceipts } from './receipts';
+import { draftReceipts, identitiesOf } from './receipts';
 import type { DeliveryLine, OrderLine } from './types';
 
 /** Stock that the owner found while making up an order. */
@@ -22,6 +23,18 @@ export interface FoundStock {
 }
 
 export const foundOn = ({ itemId, found = [] }: OrderLine): DeliveryLine[] => found.map((lot) => ({ ...lot, itemId }));
+
+/** How a line's `takes` name one of its `found` lots, by its place in that list, where the form knows of no id for it. */
+export const foundLotId = (index: number): number => -1 - index;
+
+/** A line's takes, with the ids that its found lots have in the projection. */
+export function takesOf(projection: Projection, line: OrderLine, { day }: Timing): Take[] | undefined {
+  const identities = identitiesOf(foundOn(line));
+  return line.takes?.map((take) => {
+    const found = identities.find((_, index) => foundLotId(index) === take.lotId);
+    return found ? { ...take, lotId: projection.positionFor(found, day).lot.id } : take;
+  });
+}
 
 export function draftFound(projection: Projection, lines: readonly OrderLine[], timing: Timing): FoundStock {
   const draft = new Draft(projection);

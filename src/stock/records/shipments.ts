@@ -4,9 +4,10 @@ import { firstRefusal, notFound, onLine, Refusal } from '../refusal';
 import { availableOn, checkShipment, leftOutOf, splitShipment, withinLock, type Kept, type Shelf } from '../rules/fefo';
 import { checkMemo } from '../rules/itemDetails';
 import type { Timing } from '../rules/lateEntry';
-import type { Lot, Source } from '../types';
+import type { Lot, Quantity, Source } from '../types';
 import type { Draft } from './draft';
-import { canGive } from './position';
+import { takesOf } from './foundStock';
+import { canGive, type Position } from './position';
 import type { Projection } from './projection';
 import type { Leeway, OrderLine, PlannedShipment } from './types';
 
@@ -24,14 +25,23 @@ export interface Terms extends Leeway {
 
 /** An item's lots as an order on these terms may take them. */
 export function shelfFor(projection: Projection, itemId: number, terms: Terms, line: Leeway = {}): Shelf {
-  const lots: Lot[] = [];
-  for (const position of projection.lotsOf(itemId)) {
-    const kept = terms.kept?.get(position.lot.id)?.qty ?? 0;
-    const least = Math.max(canGive(position, terms.timing), terms.sameDay ? kept : 0);
-    // The stock of a merged lot is offered under the lot that took it over.
-    const qty = position.merge ? Math.min(least, kept) : least;
-    if (qty > 0 || kept > 0) lots.push(qty === position.lot.qty ? position.lot : { ...position.lot, qty });
+  const { timing } = terms;
+  const positions = projection.lotsOf(itemId);
+  const keptFrom = ({ lot }: Position) => terms.kept?.get(lot.id)?.qty ?? 0;
+  const leastOf = (position: Position) => Math.max(canGive(position, timing), terms.sameDay ? keptFrom(position) : 0);
+  // A merged lot gives only what an amended order keeps from it, and that much is set aside in the lot that took it over.
+  const setAside = new Map<Position, Quantity>();
+  for (const position of positions.filter((each) => each.merge)) {
+    const qty = Math.min(leastOf(position), keptFrom(position));
+    setAside.set(position, qty);
+    projection.move(position, -qty, timing);
   }
+  const lots: Lot[] = [];
+  for (const position of positions) {
+    const qty = setAside.get(position) ?? leastOf(position);
+    if (qty > 0 || keptFrom(position) > 0) lots.push(qty === position.lot.qty ? position.lot : { ...position.lot, qty });
+  }
+  for (const [position, qty] of setAside) projection.move(position, qty, timing);
   return {
     lots,
     today: terms.timing.day,
@@ -48,7 +58,7 @@ export function draftShipment(draft: Draft, line: OrderLine, place: number, term
   const { projection } = draft;
   const item = projection.item(line.itemId);
   const shelf = shelfFor(projection, line.itemId, terms, line);
-  const takes = line.takes ?? splitShipment(shelf, line.qty, line);
+  const takes = takesOf(projection, line, terms.timing) ?? splitShipment(shelf, line.qty, line);
   const removed = terms.kept !== undefined && line.qty === 0;
   const checked = removed ? [] : checkShipment(shelf, line.qty, takes, line);
   const memo = checkMemo(line.memo);

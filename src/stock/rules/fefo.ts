@@ -42,9 +42,14 @@ export interface ShippedRow {
 export interface Steering {
   /** Rows that the user set. They stay as set. */
   fixed?: readonly Take[];
-  /** Filled before any other lot, even when it may not be shipped: the check then says why. */
-  firstLotId?: number;
-  /** No lot but the first may be used. */
+  /**
+   * Filled before any other lot, in this order, and each with at least its `qty`. That holds even for a lot that may not be
+   * shipped, or has too little: the check then says why.
+   */
+  picks?: readonly Take[];
+  /** So much goes by FEFO, whatever the picks could still give. */
+  unpicked?: Quantity;
+  /** No lot but the picks may be used. */
   locked?: boolean;
 }
 
@@ -90,29 +95,34 @@ export function leftOutOf(shelf: Shelf): LeftOut {
 }
 
 /** The rows that the user set, with the rest of `qty` filled greedily. It comes up short where the shelf does. */
-export function splitShipment(shelf: Shelf, qty: Quantity, { fixed = [], firstLotId, locked }: Steering = {}): Take[] {
+export function splitShipment(shelf: Shelf, qty: Quantity, steering: Steering = {}): Take[] {
+  const { fixed = [], picks = [], unpicked = 0 } = steering;
   const fixedQty = new Map(fixed.map((take) => [take.lotId, take.qty]));
-  const first = shelf.lots.filter((lot) => lot.id === firstLotId);
-  const order = [...first, ...(locked ? [] : shelf.lots.filter((lot) => lot.id !== firstLotId))];
-  const taken = new Map(fixedQty);
-  let rest = qty - sumOf(order, (lot) => fixedQty.get(lot.id) ?? 0);
-  // An amended order keeps first what has been returned against it, then what it had, so the latest-expiring lot gets goods back first.
-  const limits = [
-    (lot: Lot) => shelf.kept?.get(lot.id)?.returned ?? 0,
-    (lot: Lot) => keptFrom(shelf, lot),
-    (lot: Lot) => (lot.id === firstLotId ? lot.qty : usableIn(shelf, lot)),
-  ];
-  for (const limitOf of limits) {
+  const pickedQty = new Map(picks.map((take) => [take.lotId, take.qty]));
+  const { lots } = withinLock(shelf, steering);
+  const picked = picks.flatMap(({ lotId }) => lots.filter((lot) => lot.id === lotId));
+  const taken = new Map([...picks.map(({ lotId }) => [lotId, 0] as const), ...fixedQty]);
+  let rest = qty - sumOf(lots, (lot) => fixedQty.get(lot.id) ?? 0);
+
+  function fill(order: readonly Lot[], limitOf: (lot: Lot) => Quantity, leaving = 0) {
     for (const lot of order) {
-      if (rest <= 0) break;
+      if (rest <= leaving) break;
       const had = taken.get(lot.id) ?? 0;
-      const more = fixedQty.has(lot.id) ? 0 : Math.min(rest, limitOf(lot) - had);
+      const more = fixedQty.has(lot.id) ? 0 : Math.min(rest - leaving, limitOf(lot) - had);
       if (more <= 0) continue;
       taken.set(lot.id, had + more);
       rest -= more;
     }
   }
-  return order.filter((lot) => taken.has(lot.id)).map((lot) => ({ lotId: lot.id, qty: taken.get(lot.id) ?? 0 }));
+
+  // An amended order keeps what has been returned against it, and then what it had, so the latest-expiring lot gets goods back first.
+  fill(lots, (lot) => shelf.kept?.get(lot.id)?.returned ?? 0);
+  fill(picked, (lot) => pickedQty.get(lot.id) ?? 0);
+  fill(lots, (lot) => keptFrom(shelf, lot));
+  fill(picked, (lot) => lot.qty, unpicked);
+  fill(lots, (lot) => usableIn(shelf, lot));
+  const rows = [...picked, ...lots.filter((lot) => taken.has(lot.id) && !pickedQty.has(lot.id))];
+  return rows.map((lot) => ({ lotId: lot.id, qty: taken.get(lot.id) ?? 0 }));
 }
 
 export function onlyAvailable(available: Quantity, inLot?: LotIdentity, scale: Scale = WHOLE): Refusal {
@@ -126,9 +136,11 @@ const BAR_ADVICE: Record<Bar, (lot: string) => string> = {
   'short-dated': (lot) => `Turn on "Include short-dated" to ship ${lot}: it has fewer days left than this customer takes.`,
 };
 
+const isLockedOut = ({ locked, picks = [] }: Steering, lotId: number) => locked && !picks.some((pick) => pick.lotId === lotId);
+
 /** The shelf as far as a lock leaves it open. */
-export function withinLock(shelf: Shelf, { locked, firstLotId }: Steering): Shelf {
-  return locked ? { ...shelf, lots: shelf.lots.filter((lot) => lot.id === firstLotId) } : shelf;
+export function withinLock(shelf: Shelf, steering: Steering): Shelf {
+  return steering.locked ? { ...shelf, lots: shelf.lots.filter((lot) => !isLockedOut(steering, lot.id)) } : shelf;
 }
 
 /** The movements that shipping `takes` would write, or why it cannot be done. */
@@ -144,7 +156,7 @@ export function checkShipment(
 
   const taken = new Map<Lot, Quantity>();
   for (const take of takes.filter((row) => row.qty > 0)) {
-    if (steering.locked && take.lotId !== steering.firstLotId) return new Refusal('locked', 'Only the scanned lot may be used.');
+    if (isLockedOut(steering, take.lotId)) return new Refusal('locked', 'Only the scanned lot may be used.');
     const lot = shelf.lots.find(({ id }) => id === take.lotId);
     if (!lot) return new Refusal('insufficient', 'A chosen lot has no stock left.', { available: 0 });
     const amount = (taken.get(lot) ?? 0) + take.qty;

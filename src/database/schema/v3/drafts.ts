@@ -19,4 +19,7 @@ CREATE TABLE draft_lines (
 CREATE TRIGGER booking_ends_draft AFTER INSERT ON operations BEGIN
   DELETE FROM drafts WHERE uuid = NEW.uuid;
 END;
+
+-- Finds the last cost that a new line is offered.
+CREATE INDEX movements_costed ON movements (item_id, day) WHERE unit_cost IS NOT NULL;
 `;

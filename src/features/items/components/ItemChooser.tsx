@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { PAGE_SIZE } from '@/config/limits';
@@ -19,19 +19,25 @@ interface Props {
   accessory?: ReactNode;
   /** Above the items. */
   header?: ReactNode;
+  /** Is offered the text at Enter, and tells whether it took it as a code. The keys stay in the field for the next one. */
+  onEnter?(text: string): Promise<boolean>;
+  /** Shown in place of the items until something is typed. */
+  children?: ReactNode;
 }
 
 /** Search and choose an active item. It fills a `Screen` or a `Sheet` that has `list` set. */
-export function ItemChooser({ onChoose, accessory, header }: Props) {
-  const today = useToday();
+export function ItemChooser({ onChoose, accessory, header, onEnter, children }: Props) {
   const [search, setSearch] = useState('');
-  const items = usePages<ListedItem>(['items', 'active', search, today], (sql, after) =>
-    readItemPage(sql, { filter: 'active', search, today }, after),
-  );
-  // Where there are too many items to look through, the keyboard comes up by itself.
   const field = useRef<TextInput>(null);
-  const many = (items.rows?.length ?? 0) >= PAGE_SIZE;
-  useEffect(() => void (many && field.current?.focus()), [many]);
+
+  // The field is cleared at once, since a hand scanner may already be typing the next code.
+  async function enter(text: string) {
+    setSearch('');
+    if (text.trim() !== '' && (await onEnter?.(text))) return;
+    setSearch((typed) => typed || text);
+    field.current?.blur();
+  }
+
   return (
     <>
       <View style={[pageStyles.content, styles.search]}>
@@ -42,23 +48,42 @@ export function ItemChooser({ onChoose, accessory, header }: Props) {
           value={search}
           onChangeText={setSearch}
           accessory={accessory}
+          {...(onEnter && { submitBehavior: 'submit', onSubmitEditing: ({ nativeEvent }) => enter(nativeEvent.text) })}
         />
       </View>
-      <PagedList
-        {...items}
-        startOver={search}
-        header={header}
-        keyOf={(item) => item.id}
-        renderRow={(item) => <ItemRow item={item} onPress={() => onChoose(item)} />}
-        empty={
-          <Blank
-            icon="magnify"
-            title="No items found"
-            message={search ? 'Try another name, SKU or barcode.' : 'Add an item first.'}
-          />
-        }
-      />
+      {children && search === '' ? (
+        children
+      ) : (
+        <Matches search={search} header={header} onChoose={onChoose} onMany={() => field.current?.focus()} />
+      )}
     </>
+  );
+}
+
+function Matches({ search, header, onChoose, onMany }: Pick<Props, 'header' | 'onChoose'> & { search: string; onMany(): void }) {
+  const today = useToday();
+  const items = usePages<ListedItem>(['items', 'active', search, today], (sql, after) =>
+    readItemPage(sql, { filter: 'active', search, today }, after),
+  );
+  // Where there are too many items to look through, the keyboard comes up by itself.
+  const many = (items.rows?.length ?? 0) >= PAGE_SIZE;
+  const focusSearch = useEffectEvent(onMany);
+  useEffect(() => void (many && focusSearch()), [many]);
+  return (
+    <PagedList
+      {...items}
+      startOver={search}
+      header={header}
+      keyOf={(item) => item.id}
+      renderRow={(item) => <ItemRow item={item} onPress={() => onChoose(item)} />}
+      empty={
+        <Blank
+          icon="magnify"
+          title="No items found"
+          message={search ? 'Try another name, SKU or barcode.' : 'Add an item first.'}
+        />
+      }
+    />
   );
 }
 

@@ -24,7 +24,7 @@ import { formOfItem, readItemForm, type ItemErrors, type TypedField } from '../v
 export function useItemEditor(item: Item | null) {
   const ledger = useLedger();
   // A scanned code brings its barcode for this form, and its lot and date for the receipt that follows.
-  const { gtin, lotNo, expiry, source, memo } = useParams<'gtin' | 'lotNo' | 'expiry' | 'source' | 'memo'>();
+  const { gtin, lotNo, expiry, source } = useParams<'gtin' | 'lotNo' | 'expiry' | 'source'>();
   const [initial] = useState(() => ({
     typed: formOfItem(item ?? (gtin && isRetail(gtin) ? { ean13: gtin.slice(1) } : { gtin14: gtin })),
     lotTracking: item?.lotTracking ?? true,
@@ -77,7 +77,7 @@ export function useItemEditor(item: Item | null) {
       draft.photo,
     ).catch(markField);
     release();
-    if (!item) return router.replace({ pathname: '/receive', params: { itemId, lotNo, expiry, source, memo } });
+    if (!item) return router.dismissTo({ pathname: '/receive', params: { itemId, lotNo, expiry, source } });
     const lot = await blankLotToName(item);
     if (lot) router.replace({ pathname: '/lot/correct', params: { id: lot.id } });
     else goBack();

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, type Ref } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { Chip } from '@/shared/components/Chip';
@@ -8,18 +8,9 @@ import { useStacked } from '@/shared/hooks/useTextSize';
 import { sizedPacks, type PackSizes } from '@/stock/rules/packs';
 import { formatQuantity, quantityText, WHOLE, type Scale } from '@/stock/rules/quantity';
 
-/** What `readBoxes` turns into a quantity. */
-export interface BoxDraft {
-  boxes: string;
-  perBox: string;
-  loose: string;
-}
+import type { BoxDraft } from '../quantityDraft';
 
-/** No boxes yet, of the item's first pack. */
-export function emptyBoxes(item: PackSizes): BoxDraft {
-  const [pack] = sizedPacks(item);
-  return { boxes: '', perBox: pack ? quantityText(pack.size, item) : '', loose: '' };
-}
+export { emptyBoxes, type BoxDraft } from '../quantityDraft';
 
 /** The `inputMode` of a field that takes a quantity. */
 export const keypadFor = (scale: Scale): 'decimal' | 'numeric' => (scale.fractional ? 'decimal' : 'numeric');
@@ -30,10 +21,13 @@ interface Props {
   item: PackSizes;
   value: BoxDraft;
   onChange(value: BoxDraft): void;
+  autoFocus?: boolean;
+  /** The field for the number of boxes. */
+  ref?: Ref<TextInput>;
 }
 
-/** Boxes × units per box, plus loose units. It takes the focus when it appears. */
-export function BoxFields({ item, value, onChange }: Props) {
+/** Boxes × units per box, plus loose units. It takes the focus when it appears, unless told otherwise. */
+export function BoxFields({ item, value, onChange, autoFocus = true, ref }: Props) {
   const packs = sizedPacks(item);
   const perBox = useRef<TextInput>(null);
   const loose = useRef<TextInput>(null);
@@ -51,7 +45,8 @@ export function BoxFields({ item, value, onChange }: Props) {
           <Field
             label="Boxes"
             {...bound('boxes')}
-            autoFocus
+            ref={ref}
+            autoFocus={autoFocus}
             onSubmitEditing={() => (value.perBox ? loose : perBox).current?.focus()}
           />
         </View>

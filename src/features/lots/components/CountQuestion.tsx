@@ -1,5 +1,6 @@
 import { Callout } from '@/shared/components/Callout';
 import { ChipChoice } from '@/shared/components/Chip';
+import { Column } from '@/shared/components/layout';
 import { formatDay, type Day } from '@/shared/utils/day';
 import type { CountAnswer } from '@/stock/types';
 
@@ -20,7 +21,9 @@ export function CountQuestion({
 }) {
   return (
     <Callout tone={value ? undefined : 'warning'} message={`You counted this stock on ${formatDay(day)}. Which came first?`}>
-      <ChipChoice label="Which came first" options={ANSWERS} value={value} onChange={onChange} />
+      <Column grow>
+        <ChipChoice label="Which came first" options={ANSWERS} value={value} onChange={onChange} />
+      </Column>
     </Callout>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import type { TextInput } from 'react-native';
 
 import { Chip } from '@/shared/components/Chip';
@@ -6,21 +6,13 @@ import { Field, FieldError } from '@/shared/components/Field';
 import { Cluster, Column } from '@/shared/components/layout';
 import { Txt } from '@/shared/components/Txt';
 import { valueOrFault } from '@/stock/refusal';
-import { readPackSum, type PackSizes } from '@/stock/rules/packs';
-import { formatAmount, formatQuantity, quantityText, readBoxes } from '@/stock/rules/quantity';
+import type { PackSizes } from '@/stock/rules/packs';
+import { formatAmount, formatQuantity, quantityText } from '@/stock/rules/quantity';
 
-import { BoxFields, emptyBoxes, keypadFor, type BoxDraft } from './BoxFields';
+import { emptyBoxes, readQuantityDraft, type QuantityDraft } from '../quantityDraft';
+import { BoxFields, keypadFor } from './BoxFields';
 
-export interface QuantityDraft {
-  /** A number, or a sum such as "2 cases + 3". */
-  qty: string;
-  /** Set while the quantity is worked out from boxes. */
-  boxes: BoxDraft | null;
-}
-
-export function readQuantityDraft({ qty, boxes }: QuantityDraft, item: PackSizes, least: 0 | 1 = 1) {
-  return boxes ? readBoxes(boxes, item, least) : readPackSum(qty, item, least);
-}
+export { readQuantityDraft, type QuantityDraft };
 
 interface Props {
   item: PackSizes;
@@ -39,14 +31,32 @@ interface Props {
 }
 
 /** A quantity in the item's measure: typed, or worked out from its packs. Changing between the two keeps the figure. */
-export function QuantityField({ item, value, onChange, error, label = 'Quantity', hint, suffix, accessory, ...input }: Props) {
+export function QuantityField({
+  item,
+  value,
+  onChange,
+  error,
+  label = 'Quantity',
+  hint,
+  suffix,
+  accessory,
+  ref,
+  ...input
+}: Props) {
   const [total] = valueOrFault(readQuantityDraft(value, item, 0));
   const totalText = total === null ? null : quantityText(total, item);
+  const [startsInBoxes] = useState(value.boxes !== null);
   if (value.boxes) {
     const { loose } = value.boxes;
     return (
       <Column gap="sm">
-        <BoxFields item={item} value={value.boxes} onChange={(boxes) => onChange({ boxes })} />
+        <BoxFields
+          ref={ref}
+          autoFocus={!startsInBoxes || input.autoFocus === true}
+          item={item}
+          value={value.boxes}
+          onChange={(boxes) => onChange({ boxes })}
+        />
         {error ? <FieldError>{error}</FieldError> : hint ? <Txt variant="meta">{hint}</Txt> : null}
         <Cluster spread>
           <Txt variant="figure">{`= ${formatAmount(total ?? 0, item)}`}</Txt>
@@ -61,6 +71,7 @@ export function QuantityField({ item, value, onChange, error, label = 'Quantity'
   return (
     <Field
       large
+      ref={ref}
       {...input}
       label={label}
       inputMode={keypadFor(item)}
@@ -73,7 +84,6 @@ export function QuantityField({ item, value, onChange, error, label = 'Quantity'
       onChangeText={(qty) => onChange({ qty })}
       accessory={
         <>
-          {' '}
           <Chip
             icon="package-variant"
             label="Boxes"

@@ -1,24 +1,45 @@
+import { inBulk } from '@/database/bulk';
 import type { Sql } from '@/database/connection';
-import { lotStore } from '@/database/stores/lots';
-import { readBookedLines, type BookedLine } from '@/features/history/data/history.repository';
-import { readItem } from '@/features/items/data/items.repository';
-import type { Item, Lot } from '@/stock/types';
+import { repositoryOn } from '@/database/repository';
+import { readRates } from '@/features/outlook/data/basis.repository';
+import type { Day } from '@/shared/utils/day';
+import { groupedBy } from '@/shared/utils/groups';
+import type { Rate } from '@/stock/rules/outlook';
+import type { ItemLotIdentity, Lot } from '@/stock/types';
+import type { ItemFacts } from '@/store/recordDraft';
 
-export interface ReceiveStart {
-  item: Item;
-  lockedLot: Lot | null;
-  /** The undone receipt that is being booked again. */
-  redone: BookedLine | null;
+export interface ReceiptFacts extends ItemFacts {
+  /** Of its newest receipt that has one. */
+  lastCost: number | null;
+  /** The lots that hold stock. */
+  lots: readonly Lot[];
+  /** The lots on hold, emptied ones too. */
+  held: readonly ItemLotIdentity[];
+  rate: Rate | null;
 }
 
-export async function readReceiveStart(
-  sql: Sql,
-  itemId: number,
-  lockedLotId?: number,
-  redoId?: number,
-): Promise<ReceiveStart | null> {
-  const item = await readItem(sql, itemId);
-  const [lockedLot = null] = await lotStore(sql).byIds(lockedLotId === undefined ? [] : [lockedLotId]);
-  if (!item || (lockedLotId !== undefined && lockedLot?.itemId !== itemId)) return null;
-  return { item, lockedLot, redone: (await readBookedLines(sql, redoId, itemId))[0] ?? null };
+const LAST_COSTS = `
+  SELECT j.value AS itemId,
+    (SELECT unit_cost FROM standing_movements WHERE item_id = j.value AND unit_cost IS NOT NULL ORDER BY day DESC, id DESC LIMIT 1) AS cost
+  FROM json_each(:rows) j`;
+
+const HELD_LOTS = `
+  SELECT l.item_id AS itemId, l.lot_no AS lotNo, l.expiry FROM held_lots h CROSS JOIN lots l ON l.id = h.id
+  WHERE l.item_id IN (SELECT value FROM json_each(:rows))`;
+
+export async function readReceiptFacts(sql: Sql, itemIds: readonly number[], today: Day): Promise<ReceiptFacts[]> {
+  if (itemIds.length === 0) return [];
+  const { records, lots } = repositoryOn(sql);
+  const itemOf = (row: { itemId: number }) => row.itemId;
+  const costs = groupedBy(await inBulk<{ itemId: number; cost: number | null }>(sql, LAST_COSTS, itemIds), itemOf);
+  const inStock = groupedBy(await lots.around(itemIds, []), itemOf);
+  const held = groupedBy(await inBulk<ItemLotIdentity>(sql, HELD_LOTS, itemIds), itemOf);
+  const rates = await readRates(sql, { today, itemId: itemIds.length === 1 ? itemIds[0] : undefined });
+  return (await records.items(itemIds)).map((item) => ({
+    item,
+    lastCost: costs.get(item.id)?.[0]?.cost ?? null,
+    lots: inStock.get(item.id) ?? [],
+    held: held.get(item.id) ?? [],
+    rate: rates.get(item.id) ?? null,
+  }));
 }

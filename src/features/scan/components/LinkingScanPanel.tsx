@@ -23,6 +23,8 @@ interface Props {
   paused?: boolean;
   /** The item that the form is open on. An unknown barcode is offered to it first. */
   itemId?: number;
+  /** A code has been scanned that a symbol with only a lot number may belong to. */
+  afterCode?: boolean;
   /** Gets only codes whose barcode, if they have one, is an active item's. What it throws is shown, and scanning goes on. */
   onMatch(match: Match): Promise<ScanReply | void>;
   /** Offers "New item" for an unknown barcode, and is to open the form at this address. */
@@ -32,8 +34,8 @@ interface Props {
 }
 
 /** A `ScanPanel` that looks codes up. For a barcode that no item has, it lets the owner link it, and then goes on with it. */
-export function LinkingScanPanel({ active = true, paused = false, itemId, onMatch, onNewItem, intercept }: Props) {
-  const { find } = useLookUp(itemId !== undefined);
+export function LinkingScanPanel({ active = true, paused = false, itemId, afterCode, onMatch, onNewItem, intercept }: Props) {
+  const { find } = useLookUp(itemId !== undefined || afterCode);
   const [unknown, setUnknown] = useState<{ match: UnclaimedMatch; settle(linked: boolean): void } | null>(null);
 
   async function act(code: ScannedCode): Promise<ScanReply | void> {

@@ -8,8 +8,7 @@ import { Sheet } from '@/shared/components/Sheet';
 import { Txt } from '@/shared/components/Txt';
 import { foldText } from '@/shared/utils/text';
 import { lotCaption } from '@/stock/rules/lotIdentity';
-import type { Lot } from '@/stock/types';
-import { WHOLE } from '@/stock/rules/quantity';
+import type { Lot, Measure } from '@/stock/types';
 
 /** More lots than fit on a screen. */
 const WORTH_SEARCHING = 7;
@@ -17,15 +16,15 @@ const WORTH_SEARCHING = 7;
 interface Props {
   title: string;
   lots: readonly Lot[];
-  unit: string;
+  measure: Measure;
   onChoose(lot: Lot): void;
   onClose(): void;
 }
 
-export function LotChooser({ title, lots, unit, onChoose, onClose }: Props) {
+export function LotChooser({ title, lots, measure, onChoose, onClose }: Props) {
   const [search, setSearch] = useState('');
   const key = foldText(search);
-  const rowOf = (lot: Lot) => <LotRow key={lot.id} lot={lot} measure={{ ...WHOLE, unit }} onPress={() => onChoose(lot)} />;
+  const rowOf = (lot: Lot) => <LotRow key={lot.id} lot={lot} measure={measure} onPress={() => onChoose(lot)} />;
   // A few lots sit at the bottom of the screen, in reach of the thumb.
   if (lots.length <= WORTH_SEARCHING)
     return (

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
+import { keypadFor } from '@/features/lots/components/BoxFields';
 import { ExpiryPill } from '@/features/lots/components/ExpiryPill';
 import { Chip } from '@/shared/components/Chip';
 import { FieldError } from '@/shared/components/Field';
@@ -9,15 +10,16 @@ import { Cluster, Column } from '@/shared/components/layout';
 import { Panel } from '@/shared/components/Panel';
 import { Pill } from '@/shared/components/Pill';
 import { Txt } from '@/shared/components/Txt';
-import { formatNumber } from '@/shared/utils/numbers';
 import { formatExpiry } from '@/stock/rules/expiry';
 import { lotName, lotTitle } from '@/stock/rules/lotIdentity';
+import { formatAmount } from '@/stock/rules/quantity';
+import type { Item } from '@/stock/types';
 
 import type { SplitRow } from '../splitView';
 
 interface Props {
   row: SplitRow;
-  unit: string;
+  item: Item;
   /** The user has just added this lot, so the keys go to it. */
   added: boolean;
   onType(text: string): void;
@@ -26,7 +28,7 @@ interface Props {
 }
 
 /** One lot of the split. Its date is the largest thing on it, since that is what the owner looks for on the shelf. */
-export function SplitRowPanel({ row, unit, added, onType, onTakeAll, onSwap }: Props) {
+export function SplitRowPanel({ row, item, added, onType, onTakeAll, onSwap }: Props) {
   const { lot } = row;
   const input = useRef<TextInput>(null);
   useEffect(() => void (added && input.current?.focus()), [added]);
@@ -37,16 +39,18 @@ export function SplitRowPanel({ row, unit, added, onType, onTakeAll, onSwap }: P
           <Txt variant="title" maxFontSizeMultiplier={1.5}>
             {formatExpiry(lot.expiry)}
           </Txt>
-          <Txt variant="meta">{`${lotTitle(lot)} · ${formatNumber(lot.qty)} ${unit}`}</Txt>
+          <Txt variant="meta">{`${lotTitle(lot)} · ${formatAmount(lot.qty, item)}`}</Txt>
           <Cluster gap="xs">
             <ExpiryPill expiry={lot.expiry} />
-            {row.setByUser && <Pill label="Set by you" />}
+            {lot.held ? <Pill tone="warning" label="On hold" /> : null}
+            {row.setByUser && <Txt variant="small">Set by you</Txt>}
           </Cluster>
         </Column>
         <FigureField
           ref={input}
           label={`Take from ${lotName(lot)}, ${formatExpiry(lot.expiry)}`}
           placeholder="0"
+          inputMode={keypadFor(item)}
           enterKeyHint="done"
           value={row.text}
           onChangeText={onType}

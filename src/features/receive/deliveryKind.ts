@@ -1,0 +1,94 @@
+import { repositoryOn } from '@/database/repository';
+import { emptyBoxes } from '@/features/lots/quantityDraft';
+import { draftOfExpiry, UNSET_EXPIRY } from '@/features/lots/expiryDraft';
+import { typedQuantity } from '@/features/recordForm/lines';
+import type { FormKind } from '@/features/recordForm/types';
+import { fillFrom } from '@/features/scan/inForms';
+import { required } from '@/shared/utils/errors';
+import { idParam } from '@/shared/utils/navigation';
+import { amendDelivery, planDeliveryAmendment } from '@/stock/commands/amend';
+import { deliver, planDelivery } from '@/stock/commands/deliver';
+import type { DeliveryLine } from '@/stock/records/types';
+import { Refusal } from '@/stock/refusal';
+import { sizedPacks } from '@/stock/rules/packs';
+import { readUnitCost } from '@/stock/rules/quantity';
+import { convertCost } from '@/stock/rules/units';
+
+import { readReceiptFacts, type ReceiptFacts } from './data/receive.repository';
+import { addReceiptScan, withParts, type ReceiptLine } from './receiptLine';
+import { viewReceipt } from './receiptView';
+
+export const DELIVERY: FormKind<ReceiptLine, ReceiptFacts, DeliveryLine> = {
+  kind: 'RECEIVE',
+  amends: ['RECEIVE', 'OPENING', 'IMPORT'],
+  readFacts: (sql, itemIds, { today }) => readReceiptFacts(sql, itemIds, today),
+  view: viewReceipt,
+  addScan: addReceiptScan,
+  // Each lot of an item is a line of its own.
+  lineFor: () => undefined,
+
+  blankLine: (base, item, lines) => ({
+    ...base,
+    // A delivery that is being counted in boxes goes on in boxes.
+    boxes: lines.at(-1)?.boxes && sizedPacks(item).length > 0 ? emptyBoxes(item) : null,
+    lotNo: '',
+    expiry: UNSET_EXPIRY,
+    unitCost: '',
+    locked: false,
+    printedExpiry: null,
+    memo: null,
+  }),
+
+  async linkedLine(sql, blank, item, params) {
+    const lockedLotId = idParam(params.lockedLotId);
+    const [lot] = await repositoryOn(sql).lots.byIds(lockedLotId === undefined ? [] : [lockedLotId]);
+    if (lockedLotId !== undefined && lot?.itemId !== item.id) return null;
+    const qty = idParam(params.qty);
+    const line = {
+      ...withParts(blank, item, lot ?? params),
+      ...(qty ? typedQuantity(qty, item) : null),
+      locked: lot !== undefined,
+    };
+    return params.source === 'SCAN' ? { ...line, scanned: line.qty } : line;
+  },
+
+  async bookedLines(sql, recordId, blankFor) {
+    const { journal, lots } = repositoryOn(sql);
+    const movements = await journal.standing(recordId);
+    const lotsById = new Map((await lots.byIds(movements.map((movement) => movement.lotId))).map((lot) => [lot.id, lot]));
+    const lines: ReceiptLine[] = [];
+    for (const { itemId, lotId, qty, unitCost, memo = null } of movements) {
+      const [blank, item] = await blankFor(itemId);
+      const { lotNo, expiry } = required(lotsById.get(lotId), 'lot of the line');
+      lines.push({
+        ...blank,
+        ...typedQuantity(qty, item),
+        lotNo,
+        expiry: draftOfExpiry(expiry),
+        unitCost: String(unitCost ?? ''),
+        memo,
+      });
+    }
+    return lines;
+  },
+
+  restated(line, item) {
+    const typed = readUnitCost(line.unitCost, line.measure.unit);
+    const cost = typeof typed === 'number' ? convertCost(typed, line.measure.unit, item.unit) : null;
+    return { unitCost: typeof cost === 'number' ? String(cost) : '' };
+  },
+
+  async readScan(sql, match, lastItem) {
+    const continues = match.kind !== 'label' && match.gtin === null;
+    const item = continues ? lastItem : match.item;
+    if (!item) throw new Refusal('invalid-input', 'This code does not say which item it is. Scan the barcode on the case first.');
+    return { ...(await fillFrom(sql, match, continues ? item.id : undefined)), item, continues };
+  },
+
+  plan: (repository, request, { amending, today }) =>
+    amending === null
+      ? planDelivery(repository, request, today)
+      : planDeliveryAmendment(repository, { ...request, recordId: amending }, today),
+  book: (ledger, request, { amending }) =>
+    amending === null ? deliver(ledger, request) : amendDelivery(ledger, { ...request, recordId: amending }).then(() => amending),
+};

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+
+import type { Sql } from '@/database/connection';
+import { repositoryOn } from '@/database/repository';
+import { readCode } from '@/features/scan/codes/readCode';
+import { isUnclaimed, lookUp, type Match, type UnclaimedMatch } from '@/features/scan/lookUp';
+import { useLedger } from '@/providers/LedgerProvider';
+import type { ScannedCode } from '@/services/scanner/types';
+import { messageOf } from '@/shared/utils/errors';
+import { cleanLine } from '@/shared/utils/text';
+import { Refusal } from '@/stock/refusal';
+
+import type { AnyForm } from './useRecordForm';
+
+/** Takes codes into a list, from the camera or from the search field, which is where a hand scanner types. */
+export function useCodeEntry({ terms: { today }, scan, addOne }: AnyForm) {
+  const { database } = useLedger();
+  const [unknown, setUnknown] = useState<{ text: string; match: UnclaimedMatch } | null>(null);
+  // They pile up, since a hand scanner goes on to the next code without a look at the screen.
+  const [faults, setFaults] = useState<string[]>([]);
+  const report = (text: string) => (error: unknown) => setFaults((last) => [...last, `${text}: ${messageOf(error)}`]);
+
+  /** Tells whether the text was a SKU or a code. Any other text stays a search. */
+  const enter = (text: string) =>
+    database.read(async (sql) => {
+      const code = { type: 'typed', text } as const;
+      const [item] = await repositoryOn(sql).items.activeByCodes([cleanLine(text)], []);
+      const reading = readCode(code, today);
+      if (!item && reading instanceof Refusal && reading.code === 'malformed') return false;
+      await (item ? addOne(sql, item) : takeTyped(sql, code)).catch(report(text));
+      return true;
+    });
+
+  async function takeTyped(sql: Sql, code: ScannedCode) {
+    const match = await lookUp(sql, code, today);
+    if (isUnclaimed(match)) setUnknown({ text: code.text, match });
+    else await scan(sql, match);
+  }
+
+  return {
+    take: (match: Match) => database.read((sql) => scan(sql, match)),
+    enter,
+    faults,
+    clearFaults: () => setFaults([]),
+    /** A typed barcode that no item has. */
+    unknown: unknown?.match,
+    dropUnknown: () => setUnknown(null),
+    /** It has been given to an item, so the code can be taken after all. */
+    retryUnknown() {
+      setUnknown(null);
+      if (unknown) enter(unknown.text).catch(report(unknown.text));
+    },
+  };
+}

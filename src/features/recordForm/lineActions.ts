@@ -1,0 +1,79 @@
+import type { Database, Sql } from '@/database/connection';
+import type { Match } from '@/features/scan/lookUp';
+import { required } from '@/shared/utils/errors';
+import { found } from '@/stock/refusal';
+import type { Item } from '@/stock/types';
+import type { ItemFacts, RecordStore } from '@/store/recordDraft';
+
+import { baseLine, onePiece } from './lines';
+import type { FormKind, FormLine, LineParams, Scan, Terms } from './types';
+
+/** The ways in which a line comes into a record, and goes out of it. */
+export function lineActions<Line extends FormLine, Facts extends ItemFacts>(
+  database: Database,
+  kind: FormKind<Line, Facts, unknown>,
+  store: RecordStore<Line, Facts>,
+  terms: Terms,
+) {
+  const now = store.getState;
+  const blankLine = (item: Item) => kind.blankLine(baseLine(now().nextNumber, item), item, now().lines, terms);
+  const open = (number: number) => now().change({ step: 'line', current: number, scannedQty: null });
+
+  async function learnItem(sql: Sql, itemId: number): Promise<Item> {
+    const [facts] = await kind.readFacts(sql, [itemId], terms);
+    now().learn([found(facts, 'item')]);
+    return found(facts, 'item').item;
+  }
+
+  function openNew(line: Line) {
+    now().put(line);
+    now().change({ untouched: line });
+    open(line.number);
+  }
+
+  async function add(sql: Sql, scan: Scan) {
+    await learnItem(sql, scan.item.id);
+    const { line, merged, qty } = kind.addScan(now(), scan, blankLine(scan.item));
+    if (merged !== undefined) now().remove(merged);
+    now().put(line);
+    now().change({ many: true, current: line.number, scannedQty: qty, step: now().step === 'scan' ? 'scan' : 'list' });
+  }
+
+  return {
+    open,
+    /** Changes a line as it stands now, which may be newer than the last render. */
+    changeLine(number: number, change: (line: Line) => Line) {
+      const line = now().lines.find((other) => other.number === number);
+      if (line) now().put(change(line));
+    },
+    /** Opens a line for an item, with what a link gives of it. */
+    choose: (itemId: number, params: LineParams = {}) =>
+      database.read(async (sql) => {
+        const item = await learnItem(sql, itemId);
+        // The second touch of a double tap finds the line open.
+        if (now().step === 'line') return;
+        const earlier = kind.lineFor(now().lines, item);
+        if (earlier) open(earlier.number);
+        else openNew(found(await kind.linkedLine(sql, blankLine(item), item, params), 'lot'));
+      }),
+    /** Scans take their turns on the database's queue, so a quick hand scanner loses none. */
+    async scan(sql: Sql, match: Match): Promise<void> {
+      const { lines, current, facts } = now();
+      const last = facts.get(lines.find((line) => line.number === current)?.itemId ?? 0);
+      const scan = await kind.readScan(sql, match, last?.item ?? null);
+      await add(sql, match.kind === 'label' ? { ...scan, qty: onePiece(scan.item) ?? undefined } : scan);
+    },
+    addOne: (sql: Sql, item: Item) => add(sql, { item, qty: onePiece(item) ?? undefined, continues: false }),
+    /** Gives the line's item, and the way to put it back. */
+    remove(number: number) {
+      const line = required(
+        now().lines.find((other) => other.number === number),
+        'line',
+      );
+      const { item } = found(now().facts.get(line.itemId), 'item');
+      now().remove(line.number);
+      if (now().step === 'line') now().change({ step: 'list' });
+      return { item, putBack: () => void (kind.lineFor(now().lines, item) ?? now().put(line)) };
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { Button } from '@/shared/components/Button';
+import { Callout } from '@/shared/components/Callout';
+import { useCramped } from '@/shared/components/KeyboardRoom';
+import { Txt } from '@/shared/components/Txt';
+import { sumOf } from '@/shared/utils/numbers';
+import { formatQuantity } from '@/stock/rules/quantity';
+import type { Item } from '@/stock/types';
+
+import type { ShipLine } from '../shipLine';
+import { leftOutWords, splitParts, type SplitView } from '../splitView';
+
+export interface SplitProps {
+  line: ShipLine;
+  item: Item;
+  split: SplitView;
+}
+
+/** Why Confirm is blocked or, since later rows may be out of view, what it will take. */
+export function SplitOutcome({ item, split, onFound }: SplitProps & { onFound(): void }) {
+  const cramped = useCramped();
+  const { refusal, taken, qty, qtyError } = split;
+  if (refusal) {
+    const short = refusal.code === 'insufficient';
+    return (
+      <Callout tone="danger" message={refusal.message} detail={(short && leftOutWords(split, item)) || undefined}>
+        {short && <Button compact variant="secondary" label="I found more on the shelf" onPress={onFound} />}
+      </Callout>
+    );
+  }
+  if (qty === null && !qtyError && taken.length > 0) {
+    const total = sumOf(taken, (row) => row.qty);
+    return (
+      <Txt variant="meta" centered>
+        {`Type the total in Quantity. The lots add up to ${formatQuantity(total, item)}.`}
+      </Txt>
+    );
+  }
+  if (qty === null || taken.length < 2) return null;
+  return (
+    <Txt variant="label" centered numberOfLines={cramped ? 2 : undefined} aria-live="polite">
+      {splitParts(taken, item).join(' + ')}
+    </Txt>
+  );
+}
