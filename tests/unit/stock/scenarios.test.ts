@@ -2,3 +2,4 @@ import { testScenarios } from '../../support/scenarios';
 
 testScenarios('lots.json');
 testScenarios('counts.json');
+testScenarios('records.json');
