@@ -35,6 +35,8 @@ function driverOf(page, appUrl, today, testInfo) {
     },
     /** A copy of what the app has stored, as `openShop` gives it. */
     stored: async () => openShop({ today, bytes: await readStoredDatabase(page) }),
+    /** The same driver for a new page on the same storage, as after a kill. */
+    inNewPage: async () => driverOf(await page.context().newPage(), appUrl, today, testInfo),
     button: (name) => page.getByRole('button', exactly(name)),
     field: (name) => page.getByRole('textbox', exactly(name)),
     heading: (name) => page.getByRole('heading', exactly(name)),
