@@ -1,7 +1,8 @@
 import { enterCount } from '@/stock/commands/countEntry';
 import { startCount } from '@/stock/commands/countSession';
 import { deliver } from '@/stock/commands/deliver';
-import { postReceipts, receive } from '@/stock/commands/receive';
+import { deliver } from '@/stock/commands/deliver';
+import { receive } from '@/stock/commands/receive';
 import { ship } from '@/stock/commands/ship';
 
 import { expect, test } from './app';
@@ -177,7 +178,7 @@ test('in a long list, figures stay with their lots through scrolling, search and
   await app.seed(async (shop) => {
     const itemId = await shop.stock('Olive oil');
     const receipts = Array.from({ length: 120 }, (_, index) => ({ itemId, lotNo: `N${index}`, expiry: null, qty: 200 }));
-    await shop.ledger.transact((tx) => postReceipts(tx, { kind: 'IMPORT' }, 'IMPORT', receipts));
+    await deliver(shop.ledger, { lines: receipts });
   });
   await app.open('/count');
   await counted(app, 'N0').click();

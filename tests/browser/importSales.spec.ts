@@ -6,6 +6,7 @@ import { chooseList, chooseNewList } from './importing';
 import { killAt } from './killing';
 import { test } from './onDisk';
 
+const FROM_HOME = { button: /^Import$/ };
 const HEADINGS =
   'Date,Time,Time Zone,Category,Item,Qty,Price Point Name,SKU,Gross Sales,Net Sales,Transaction ID,Event Type,Card';
 const till = (...rows) =>
@@ -30,7 +31,7 @@ test('the till’s file is mended once, then booked in four taps from Home, and 
     ['2027-03-09', 'Gift wrap', 1, 'T2'],
     ['2027-03-09', 'Sea salt', 99, 'T3'],
   ];
-  await chooseNewList(app, page, till(...first), { button: 'Import' });
+  await chooseNewList(app, page, till(...first), FROM_HOME);
   await expect(app.heading(/^Order/)).toHaveText([/T2/, /T3/, /T1/]);
   await app.check('import-sales-errors');
   await app.tap(/^EVOO/);
@@ -53,7 +54,7 @@ test('the till’s file is mended once, then booked in four taps from Home, and 
     ['2027-03-10', 'Gift wrap', 1, 'T4'],
     ['2027-03-10', 'Sea salt', -1, 'T5'],
   );
-  await chooseList(page, second, { button: 'Import' });
+  await chooseList(page, second, FROM_HOME);
   await expect(app.text('3 orders already booked')).toBeVisible();
   await app.check('import-sales-second-day');
   await app.tap('Apply 2 rows');
@@ -62,7 +63,7 @@ test('the till’s file is mended once, then booked in four taps from Home, and 
   expect(await totals(booked)).toEqual({ 'Olive oil': 6, 'Sea salt': 19 });
   expect(JSON.stringify(await booked.dump())).not.toContain('4242');
 
-  await chooseList(page, second, { button: 'Import' });
+  await chooseList(page, second, FROM_HOME);
   await expect(app.text('Nothing to import')).toBeVisible();
   await app.check('import-sales-again');
   await app.tap('Done');
@@ -74,7 +75,7 @@ test('a page killed while it stores a till’s orders opens without any of them'
   const file = till(...Array.from({ length: ORDERS }, (_, order) => ['2027-03-09', 'Sea salt', 2, `T${order}`]));
   await app.seed((shop) => stockShop(shop, 5000));
   await app.open();
-  await chooseNewList(app, page, file, { button: 'Import' });
+  await chooseNewList(app, page, file, FROM_HOME);
   await expect(app.button(/^Apply/)).toBeEnabled();
   const before = await (await app.stored()).dump();
   const kill = await killAt(app, page, { file: 'ledger.db', count: 40 });
@@ -83,7 +84,7 @@ test('a page killed while it stores a till’s orders opens without any of them'
   const stored = async () => openShop({ bytes: await readStoredDatabase(page) });
   expect(await (await stored()).dump()).toEqual(before);
 
-  await chooseList(page, file, { button: 'Import' });
+  await chooseList(page, file, FROM_HOME);
   await page.getByRole('button', { name: /^Apply/ }).click();
   await expect(page.getByText('1,000 orders')).toBeVisible();
   expect(await totals(await stored())).toMatchObject({ 'Sea salt': 5000 - 2 * ORDERS });

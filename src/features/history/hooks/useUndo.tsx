@@ -20,6 +20,7 @@ export interface Undoable {
 /** What an undo does besides moving stock. */
 const ALSO: Partial<Record<OperationKind, string>> = {
   CORRECT: 'The lot gets its earlier number and expiry back.',
+  IMPORT: 'Item details that it changed go back too, and items that it added are archived unless you have used them.',
   MERGE: 'An open count forgets both lots.',
 };
 
