@@ -67,8 +67,8 @@ function usePageQuery<Row>(
     enabled,
     staleTime,
   });
-  // The wish for another page is kept until it is met. Fetching at once could cancel a refresh and leave old figures,
-  // or be cancelled by one and leave the list cut short.
+  // The next page is fetched only while no refresh is running. Otherwise one would cancel the other, and leave old figures
+  // or a list that is cut short.
   const reached = `${JSON.stringify(key)} ${data?.pages.length}`;
   const [wantedAfter, setWantedAfter] = useState<string>();
   const wanted = wantedAfter === reached || (data?.pages.at(-1)?.length ?? PAGE_SIZE) < PAGE_SIZE;

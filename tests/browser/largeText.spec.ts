@@ -97,6 +97,17 @@ test('with text at 200% on a small phone, no main screen clips, breaks a word or
   await app.tap('Review');
   await expectSound('review', app.button('Apply'));
 
+  await app.open('/activity?search=olive');
+  await app.choose('Orders');
+  await expectSound('activity', app.heading('Activity'));
+  await app.tap(/olive oil.*Order/);
+  await expectSound('record', app.button('Amend'));
+  await app.tap('Return');
+  await app.field(/^Coming back/).waitFor();
+  await expectSound('return', app.button('Take back'));
+  await app.open('/lot/trace?id=2');
+  await expectSound('trace', app.button('Hold'));
+
   await app.open('/expiring');
   await app.text('Lot L24-0712').waitFor();
   await expectSound('expiring', app.button('Write off all'));

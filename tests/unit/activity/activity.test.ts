@@ -57,6 +57,15 @@ describe.each([[[]], [['SHIP']], [['RETURN', 'RECEIVE']], [['COUNT']]])('with th
   });
 });
 
+test('one or two characters find a reference or lot number only where they are the whole of it', async () => {
+  const small = await openShop();
+  const itemId = await small.stock('Jam', ['B7', null, 5], ['B77', null, 5]);
+  for (const reference of ['9', '19']) await order(small.ledger, { reference, lines: [{ itemId, qty: 1, firstLotId: 2 }] });
+  const found = async (search) =>
+    (await small.read((sql) => readActivityPage(sql, { search, kinds: [] }, null))).map(({ id }) => id);
+  expect([await found('b7'), await found('9')]).toEqual([[1], [3]]);
+});
+
 test('a row sums its record: an undone order as it stood, and a return without what it binned', async () => {
   const entries = await listed({ search: '', kinds: [] });
   expect(entries.at(-1)).toMatchObject({ kind: 'RECEIVE', items: ITEMS, itemName: 'Jam 1' });

@@ -104,7 +104,7 @@ const INDEXES = `
 CREATE INDEX lots_fefo ON lots (item_id, due, received_on, id, lot_key) WHERE qty > 0;
 CREATE INDEX operations_by_day ON operations (day);
 CREATE INDEX operations_by_kind ON operations (kind, day);
-CREATE INDEX operations_by_party ON operations (party_id) WHERE party_id IS NOT NULL;
+CREATE INDEX operations_by_party ON operations (party_id, id, kind) WHERE party_id IS NOT NULL;
 CREATE INDEX operations_by_reference ON operations (reference_key) WHERE reference_key IS NOT NULL;
 CREATE INDEX operations_by_parent ON operations (parent_id) WHERE parent_id IS NOT NULL;
 CREATE INDEX operations_by_import ON operations (import_id) WHERE import_id IS NOT NULL;

@@ -74,25 +74,33 @@ const movedBy = (
 ) => `SELECT DISTINCT m.operation_id FROM movements m CROSS JOIN operations o ON o.id = m.operation_id
   WHERE m.${column} = s.id AND m.operation_id < :before AND ${IS_WANTED} ORDER BY 1 DESC`;
 
-const MATCHES = [
-  newestOf(
-    'SELECT id FROM parties WHERE instr(name_key, :text) > 0',
-    `SELECT o.id FROM operations o WHERE o.party_id = s.id AND o.id < :before AND ${IS_WANTED} ORDER BY 1 DESC`,
-  ),
-  newestOf(`SELECT i.id FROM items i WHERE ${matchesSearch(':words')}`, movedBy('item_id')),
-  newestOf('SELECT id FROM lots WHERE instr(lot_key, :lotText) > 0', movedBy('lot_id')),
-  // The hint keeps SQLite to the references, where it would otherwise read every operation by its id.
-  `SELECT * FROM (SELECT o.id FROM operations o INDEXED BY operations_by_reference
-     WHERE o.reference_key IS NOT NULL AND instr(o.reference_key, :text) > 0 AND o.id < :before AND ${IS_WANTED} ORDER BY 1 DESC LIMIT ${PAGE_SIZE})`,
-].join(' UNION ALL ');
+/** One or two characters are in nearly every lot number and reference, so they must be the whole of it. */
+const LEAST_PART = 3;
+
+const matchOf = (column: string, name: string, text: string) =>
+  text.length < LEAST_PART ? `${column} = :${name}` : `instr(${column}, :${name}) > 0`;
+
+const matches = (text: string, lotText: string) =>
+  [
+    newestOf(
+      'SELECT id FROM parties WHERE instr(name_key, :text) > 0',
+      `SELECT o.id FROM operations o WHERE o.party_id = s.id AND o.id < :before AND ${IS_WANTED} ORDER BY 1 DESC`,
+    ),
+    newestOf(`SELECT i.id FROM items i WHERE ${matchesSearch(':words')}`, movedBy('item_id')),
+    newestOf(`SELECT id FROM lots WHERE ${matchOf('lot_key', 'lotText', lotText)}`, movedBy('lot_id')),
+    // The hint keeps SQLite to the references, where it would otherwise read every operation by its id.
+    `SELECT * FROM (SELECT o.id FROM operations o INDEXED BY operations_by_reference
+     WHERE o.reference_key IS NOT NULL AND ${matchOf('o.reference_key', 'text', text)} AND o.id < :before AND ${IS_WANTED} ORDER BY 1 DESC LIMIT ${PAGE_SIZE})`,
+  ].join(' UNION ALL ');
 
 /** Everything booked, newest first: by day, or for a search by the order of entry. */
 export function readActivityPage(sql: Sql, { search, kinds }: ActivityQuery, after: Head | null): Promise<ActivityEntry[]> {
   const text = foldText(search);
   if (text === '') return readByDay(sql, kinds, after);
-  return readEntries(sql, MATCHES, 'id DESC', {
+  const lotText = text.replace(/^lot +/, '');
+  return readEntries(sql, matches(text, lotText), 'id DESC', {
     text,
-    lotText: text.replace(/^lot +/, ''),
+    lotText,
     words: JSON.stringify(searchWords(search)),
     anyKind: kinds.length === 0,
     kinds: JSON.stringify(kinds),
