@@ -12,6 +12,7 @@ import { markStore } from './stores/marks';
 import { noticeStore } from './stores/notices';
 import { partyStore } from './stores/parties';
 import { recordStore } from './stores/records';
+import { rescaleStore } from './stores/rescale';
 import { sampleStore } from './stores/samples';
 import { valueNewMovements } from './sums/values';
 
@@ -28,6 +29,7 @@ export function repositoryOn(sql: Sql): StockRepository {
     marks: markStore(sql),
     samples: sampleStore(sql),
     drafts: draftStore(sql),
+    rescale: rescaleStore(sql),
   };
 }
 

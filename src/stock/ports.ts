@@ -10,6 +10,7 @@ import type { MarkStore } from './ports/marks';
 import type { SampleStore } from './ports/samples';
 import type { NoticeStore } from './ports/notices';
 import type { PartyStore, RecordStore } from './ports/records';
+import type { RescaleStore } from './ports/rescale';
 
 export interface Clock {
   now(): Date;
@@ -30,6 +31,7 @@ export interface StockRepository {
   marks: MarkStore;
   samples: SampleStore;
   drafts: DraftStore;
+  rescale: RescaleStore;
 }
 
 /** What a command works with. The time is read once, after the transaction has begun. */

@@ -1,5 +1,6 @@
 import { PNG } from 'pngjs';
 
+import { archiveItem } from '@/stock/commands/items';
 import { ship } from '@/stock/commands/ship';
 
 import { expect, test } from './app';
@@ -50,7 +51,7 @@ test('Item edit names each fault at its field, and keeps a shrunk photo', async 
   await expect(app.heading('Receive')).toBeVisible();
 
   await app.open('/item/2');
-  await expect(app.text('SKU PB · Barcode 0036000291452')).toBeVisible();
+  await expect(app.text('SKU PB · Barcode 036000291452')).toBeVisible();
   await expect(page.locator('img[src^="blob:"]')).toHaveJSProperty('naturalWidth', 800);
 });
 
@@ -58,6 +59,10 @@ test('an item is archived only without stock, and can be brought back', async ({
   await app.seed((shop) => shop.stock('Tahini', ['T1', '2027-09-01', 5]));
   await app.open('/item/1');
   await app.tap('Edit item');
+  await app.field('Name').fill('');
+  await app.tap('Save');
+  await app.field('Name').fill('Tahini');
+  await expect(app.text('needs a name')).toHaveCount(0);
   await app.tap('Delete item');
   await expect(app.text(/Tahini still has 5 ea in stock/)).toBeVisible();
   await app.check('item-edit');
@@ -86,11 +91,59 @@ test('changing the unit of an item with stock says that nothing is converted', a
   expect(await (await app.stored()).rows('SELECT unit FROM items')).toEqual([{ unit: 'jar' }]);
 });
 
+test('grams convert to kilograms, with the safety stock and a new pack', async ({ app, page }) => {
+  await app.seed(async (shop) => {
+    await shop.stock({ name: 'Flour', unit: 'g', safetyStock: 2500 }, ['F1', null, 50_000]);
+    await shop.stock({ name: 'Sugar', sku: 'S1', category: 'Baking' });
+  });
+  await app.open('/item/1');
+  await app.tap('Edit item');
+  await app.field('Name').fill('sugar');
+  await expect(app.text('Another item is called Sugar (SKU S1).')).toBeVisible();
+  await app.field('Name').fill('Flour');
+  await app.field('Unit').fill('kg');
+  await expect(app.field('Safety stock')).toHaveValue('2.5');
+  await expect(page.getByRole('switch', { name: /Sold by weight/ })).toBeChecked();
+  await app.tap('Add a category');
+  await app.field('Category').fill('baking');
+  await app.tap('Add a pack or barcode');
+  await app.field('Pack 1 name').fill('sack');
+  await app.field('Pack 1 holds').fill('12,5');
+  await app.field('Pack 1 barcode').fill('19521234543210');
+  await app.check('item-packs');
+  await app.tap('Save');
+  await expect(app.text(/50,000 g becomes 50 kg/)).toBeVisible();
+  await app.tap('Convert');
+  await expect(app.text(/^50 kg$/).first()).toBeVisible();
+  const stored = await app.stored();
+  expect(await stored.rows('SELECT safety_stock, category, size FROM items JOIN item_packs ON item_id = id')).toEqual([
+    { safety_stock: 2500, category: 'Baking', size: 12_500 },
+  ]);
+});
+
+test('Low stock on Home opens without an earlier search, and an archived match is pointed to', async ({ app }) => {
+  await app.seed(async (shop) => {
+    await shop.stock({ name: 'Tahini', sku: 'T1', safetyStock: 9 }, ['A', '2027-03-12', 2]);
+    await shop.stock({ name: 'Tahini', sku: 'T2', unit: 'kg', fractional: true }, ['B', '2027-11-12', 4350]);
+    await archiveItem(shop.ledger, await shop.stock('Halva'));
+  });
+  await app.open('/items');
+  await expect(app.text('SKU T2')).toBeVisible();
+  await app.check('items');
+  await app.choose('Low stock');
+  await app.field('Search').fill('halva');
+  await expect(app.button('Show archived')).toBeVisible();
+  await app.tab('Home');
+  await app.tap(/Low stock/);
+  await expect(app.field('Search')).toHaveValue('');
+  await expect(app.text('SKU T1')).toBeVisible();
+});
+
 test('turning lot tracking on offers to name the blank lot', async ({ app, page }) => {
   await app.seed((shop) => shop.stock({ name: 'Sea salt', lotTracking: false }, ['', null, 9]));
   await app.open('/item/1');
   await app.tap('Edit item');
-  await page.getByRole('switch').click();
+  await page.getByRole('switch', { name: /Lot tracking/ }).click();
   await app.tap('Save');
   await app.tap('Give them a number and date');
   await app.field('Lot number').fill('S1');
@@ -99,7 +152,7 @@ test('turning lot tracking on offers to name the blank lot', async ({ app, page 
   await expect(page.getByTestId('lots')).toContainText(/Lot S1.*1 Jan 2029/);
 
   await app.tap('Edit item');
-  await page.getByRole('switch').click();
+  await page.getByRole('switch', { name: /Lot tracking/ }).click();
   await app.tap('Save');
   await expect(app.text('Lot tracking must stay on while lot S1 holds stock.').first()).toBeVisible();
 });

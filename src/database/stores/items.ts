@@ -82,6 +82,10 @@ export function itemStore(sql: Sql): ItemStore {
       ];
       return [...new Map(items.map((item) => [item.id, item])).values()];
     },
+    async categories(exceptId) {
+      const statement = 'SELECT DISTINCT category FROM items WHERE archived = 0 AND category IS NOT NULL AND id IS NOT :exceptId';
+      return (await sql.all<{ category: string }>(statement, { exceptId })).map((row) => row.category);
+    },
     async add(items, at) {
       const columns = `uuid, is_sample, ${DETAIL_COLUMNS}`;
       const statement = `INSERT INTO items (${columns}, created_at, updated_at) SELECT *, :at, :at FROM ${jsonRows(columns)} RETURNING id`;

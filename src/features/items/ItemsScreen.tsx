@@ -1,24 +1,22 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { LotRow } from '@/features/lots/components/LotRow';
-import { useToday } from '@/providers/CalendarProvider';
-import { usePages } from '@/providers/reads';
+import { StockValueCard } from '@/features/value/components/StockValueRow';
 import { Button } from '@/shared/components/Button';
+import { Callout } from '@/shared/components/Callout';
 import { ChipChoice } from '@/shared/components/Chip';
 import { SearchField } from '@/shared/components/Field';
 import type { IconName } from '@/shared/components/Icon';
-import { SectionTitle } from '@/shared/components/layout';
+import { Column, SectionTitle } from '@/shared/components/layout';
 import { PagedList } from '@/shared/components/PagedList';
 import { Screen } from '@/shared/components/Screen';
 import { Blank } from '@/shared/components/states';
-import { ROUND, SHADOW, SPACE } from '@/shared/constants/theme';
-import { useParams } from '@/shared/hooks/useParams';
+import { lotName } from '@/stock/rules/lotIdentity';
 
 import { ItemRow } from './components/ItemRow';
 import type { ItemFilter } from './data/items.repository';
-import { readSearchPage, type SearchHit } from './data/search.repository';
+import type { SearchHit } from './data/search.repository';
+import { useItemSearch } from './hooks/useItemSearch';
 
 const FILTERS: { value: ItemFilter; label: string }[] = [
   { value: 'active', label: 'All' },
@@ -39,25 +37,25 @@ const BLANKS: Record<ItemFilter | 'search', { icon: IconName; title: string; mes
 
 function Hit({ hit }: { hit: SearchHit }) {
   if ('item' in hit) return <ItemRow item={hit.item} onPress={() => router.push(`/item/${hit.item.id}`)} />;
-  return <LotRow lot={hit.lot} itemName={hit.lot.itemName} measure={hit.lot} onPress={() => router.push(`/lot/${hit.lot.id}`)} />;
+  const { lot } = hit;
+  const note = lot.formerNo && `Was ${lotName({ lotNo: lot.formerNo })}`;
+  return <LotRow lot={lot} itemName={lot.itemName} measure={lot} note={note} onPress={() => router.push(`/lot/${lot.id}`)} />;
 }
 
 export function ItemsScreen() {
-  const params = useParams<'filter'>();
-  const filter = FILTERS.find(({ value }) => value === params.filter)?.value ?? 'active';
-  // A search belongs to its filter, so that a count on Home opens all of what it counted.
-  const [typed, setTyped] = useState({ filter, search: '' });
-  const search = typed.filter === filter ? typed.search : '';
-  const query = { filter, search, today: useToday() };
-  const hits = usePages<SearchHit>(['search', query], (sql, after) => readSearchPage(sql, query, after), {
-    shortPages: search !== '',
-  });
-
-  function changeFilter(next: ItemFilter) {
-    setTyped({ filter: next, search });
-    router.setParams({ filter: next });
-  }
-
+  const { filter, search, hits, archivedMatch, changeFilter, changeSearch } = useItemSearch();
+  const header = (
+    <Column>
+      {search === '' && filter === 'active' && <StockValueCard />}
+      <ChipChoice label="Show" options={FILTERS} value={filter} onChange={changeFilter} />
+      {archivedMatch && (
+        <Callout tone="neutral" message="An archived item matches.">
+          <Button compact variant="secondary" label="Show archived" onPress={() => changeFilter('archived')} />
+        </Callout>
+      )}
+    </Column>
+  );
+  const startsWithLots = hits.rows?.[0] !== undefined && 'lot' in hits.rows[0];
   return (
     <Screen
       tab
@@ -66,33 +64,20 @@ export function ItemsScreen() {
       icon="archive-outline"
       title="Items"
       subtitle="Stock levels and nearest expiry"
-      toolbar={
-        <SearchField
-          label="Search"
-          placeholder="Name, SKU, barcode or lot"
-          value={search}
-          onChangeText={(text) => setTyped({ filter, search: text })}
-        />
-      }>
+      toolbar={<SearchField label="Search" placeholder="Name, SKU, barcode or lot" value={search} onChangeText={changeSearch} />}
+      footer={<Button label="Add item" icon="plus" onPress={() => router.push('/item/edit')} />}>
       <PagedList
         {...hits}
         startOver={`${filter} ${search}`}
-        header={<ChipChoice label="Show" options={FILTERS} value={filter} onChange={changeFilter} />}
+        header={header}
         keyOf={(hit) => ('item' in hit ? `item ${hit.item.id}` : `lot ${hit.lot.id}`)}
         groupOf={(hit) => ('item' in hit ? 'items' : 'lots')}
-        renderGroupTitle={(hit) => 'lot' in hit && <SectionTitle>Lots</SectionTitle>}
+        renderGroupTitle={(hit) =>
+          ('lot' in hit || startsWithLots) && <SectionTitle>{'lot' in hit ? 'Lots' : 'Items'}</SectionTitle>
+        }
         renderRow={(hit) => <Hit hit={hit} />}
         empty={<Blank {...BLANKS[search.trim() ? 'search' : filter]} />}
-        footer={<View style={styles.roomForButton} />}
       />
-      <View style={styles.floating}>
-        <Button label="Add item" icon="plus" onPress={() => router.push('/item/edit')} />
-      </View>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  floating: { position: 'absolute', right: SPACE.lg, bottom: SPACE.md, borderRadius: ROUND.card, boxShadow: SHADOW.raised },
-  roomForButton: { height: SPACE.huge },
-});

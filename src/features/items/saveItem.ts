@@ -21,6 +21,7 @@ export async function saveItem(
 ): Promise<number> {
   let photo = draft.stored;
   if (draft.pendingUri) {
+    // The backup format knows one ending. Every reader goes by the bytes, which may be a PNG's.
     photo = `${ledger.newId()}.jpg`;
     await photoFolder.copyIn(photo, draft.pendingUri);
   }

@@ -1,6 +1,7 @@
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 
+import { KeptFormOpener } from '@/features/items/KeptFormOpener';
 import { NoticeKeeper } from '@/features/notifications/NoticeKeeper';
 import { AppProviders } from '@/providers/AppProviders';
 import { FailureScreen } from '@/providers/FailureScreen';
@@ -26,6 +27,7 @@ export function RootLayout() {
         <StatusBar style="light" />
         <Screens />
         <NoticeKeeper />
+        <KeptFormOpener />
         <DialogHost />
       </AppProviders>
     </ThemeProvider>

@@ -38,14 +38,6 @@ export function checkExpiry(expiry: Day): Day | Refusal {
   return calendarDay(year, month, date) ?? new Refusal('invalid-date', `${expiry} is not a real date.`);
 }
 
-/** Reads an expiry typed as 8 digits, YYYYMMDD. A pasted 2027-05-31 is the same digits. */
-export function readExpiryDigits(typed: string): Day | Refusal {
-  const parts = /^(\d{4})[-./ ]?(\d\d)[-./ ]?(\d\d)$/.exec(typed.normalize('NFKC').trim());
-  return parts
-    ? checkExpiry(parts.slice(1).join('-'))
-    : new Refusal('invalid-date', 'Type 8 digits: year, month, day, such as 20270531.');
-}
-
 /** A date that is allowed, but worth a second look. */
 export function expiryWarning(expiry: Day, today: Day): string | null {
   if (isExpired(expiry, today)) return 'This date has already passed.';

@@ -83,3 +83,8 @@ export function checkItemDetails(details: ItemDetails): ItemDetails | Refusal {
   const twice = checked.packs.find(({ gtin }) => gtin && gtins.indexOf(gtin) !== gtins.lastIndexOf(gtin))?.gtin;
   return twice ? new Refusal('duplicate', `The barcode ${printedBarcode(twice)} is listed twice.`, { field: 'packs' }) : checked;
 }
+
+export const sameDetails = (one: ItemDetails, other: ItemDetails): boolean =>
+  (Object.keys(ITEM_RULES) as (keyof ItemDetails)[]).every(
+    (field) => JSON.stringify(one[field]) === JSON.stringify(other[field]),
+  );

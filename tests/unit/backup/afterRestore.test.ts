@@ -36,7 +36,7 @@ test('labels printed before the backup still scan, and those of the replaced dat
   const [kept, mergedAway] = await source.rows('SELECT uuid FROM lots ORDER BY id');
   const [replaced] = await target.rows('SELECT uuid FROM lots');
   await target.restore(await source.backup());
-  const scan = ({ uuid }) => target.read((sql) => readLabelledLot(sql, uuid));
+  const scan = ({ uuid }) => target.read((sql) => readLabelledLot(sql, { uuid }));
   expect([await scan(kept), await scan(mergedAway)]).toMatchObject([{ lot: { lotNo: 'A1', qty: 40 } }, { lot: { lotNo: 'A1' } }]);
   expect(await scan(replaced)).toBeNull();
 });

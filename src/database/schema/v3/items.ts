@@ -14,4 +14,7 @@ CREATE TABLE item_packs (
   CHECK (size IS NOT NULL OR gtin IS NOT NULL)
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX packs_by_gtin ON item_packs (gtin) WHERE gtin IS NOT NULL;
+
+-- Item edit as it stands, as JSON, for as long as the camera is in front of it.
+CREATE TABLE kept_item_form (id INTEGER PRIMARY KEY CHECK (id = 1), typed TEXT NOT NULL) STRICT;
 `;

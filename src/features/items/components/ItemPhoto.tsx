@@ -2,20 +2,23 @@ import { useQuery } from '@tanstack/react-query';
 import { Image } from 'react-native';
 
 import { photoFolder } from '@/services/photos/folder';
-import { IconTile } from '@/shared/components/Icon';
-import { ROUND, SIZE } from '@/shared/constants/theme';
+import { IconTile, InitialTile } from '@/shared/components/Icon';
+import { FIXED, ROUND, SIZE } from '@/shared/constants/theme';
 
 interface Props {
   /** A name in the photo folder. */
   photo: string | null;
   /** A picture that is not stored yet, shown in its place. */
   pendingUri?: string | null;
+  /** The item's, for an initial where there is no photo. */
+  name?: string;
   size?: number;
 }
 
-export function ItemPhoto({ photo, pendingUri, size = SIZE.badge }: Props) {
+export function ItemPhoto({ photo, pendingUri, name, size = SIZE.badge }: Props) {
   if (pendingUri) return <Picture uri={pendingUri} size={size} />;
-  return photo ? <StoredPhoto name={photo} size={size} /> : <IconTile name="package-variant-closed" size={size} />;
+  if (photo) return <StoredPhoto name={photo} size={size} />;
+  return name ? <InitialTile name={name} size={size} /> : <IconTile name="image-outline" size={size} />;
 }
 
 function StoredPhoto({ name, size }: { name: string; size: number }) {
@@ -34,7 +37,7 @@ function Picture({ uri, size }: { uri: string; size: number }) {
       source={{ uri }}
       aria-label="Item photo"
       resizeMethod="resize"
-      style={{ width: size, height: size, borderRadius: ROUND.control }}
+      style={{ width: size, height: size, borderRadius: ROUND.control, backgroundColor: FIXED.white }}
     />
   );
 }

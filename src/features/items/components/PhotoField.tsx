@@ -8,10 +8,17 @@ import { SPACE } from '@/shared/constants/theme';
 import type { PhotoDraft } from '../saveItem';
 import { ItemPhoto } from './ItemPhoto';
 
-export function PhotoField({ value, onChange }: { value: PhotoDraft; onChange(value: PhotoDraft): void }) {
+interface Props {
+  value: PhotoDraft;
+  onChange(value: PhotoDraft): void;
+  /** Runs the picker, during which the app is out of view. */
+  around(pick: () => Promise<string | null>): Promise<string | null>;
+}
+
+export function PhotoField({ value, onChange, around }: Props) {
   const pick = (source: 'camera' | 'library') =>
     attempt('No photo was added', async () => {
-      const pendingUri = await pickPhoto(source);
+      const pendingUri = await around(() => pickPhoto(source));
       if (pendingUri) onChange({ stored: null, pendingUri });
     });
   return (

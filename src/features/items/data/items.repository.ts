@@ -5,14 +5,27 @@ import { ITEM_COLUMNS, itemStore, toItem, type ItemRow } from '@/database/stores
 import { lotStore, NEVER_DUE } from '@/database/stores/lots';
 import type { Day } from '@/shared/utils/day';
 import { foldText } from '@/shared/utils/text';
+import { valueOrFault } from '@/stock/refusal';
+import { readGtin } from '@/stock/rules/gtin';
 import type { Item, Lot } from '@/stock/types';
 
-export type ItemFilter = 'active' | 'low' | 'archived';
+export const ITEM_FILTERS = ['active', 'low', 'archived'] as const;
+export type ItemFilter = (typeof ITEM_FILTERS)[number];
+
+export interface ItemQuery {
+  filter: ItemFilter;
+  search: string;
+  today: Day;
+}
 
 export interface ListedItem extends Item {
   nearestExpiry: Day | null;
   /** The part of `onHand` that has expired. */
   expiredQty: number;
+  /** 1 where another active item has the same name. */
+  hasNamesake: number;
+  /** The search is its whole name, SKU or barcode. */
+  exact?: boolean;
 }
 
 const FILTERS: Record<ItemFilter, string> = {
@@ -21,12 +34,13 @@ const FILTERS: Record<ItemFilter, string> = {
   archived: 'items i WHERE i.archived = 1',
 };
 
-/** `?1` is today. */
+/** The hints keep SQLite off lots_by_identity, which also holds every emptied lot. */
 const LISTED_COLUMNS = `${ITEM_COLUMNS},
   nullif((SELECT min(due) FROM lots INDEXED BY lots_fefo WHERE item_id = i.id AND qty > 0), '${NEVER_DUE}') AS nearestExpiry,
-  (SELECT ifnull(sum(qty), 0) FROM lots l INDEXED BY lots_fefo WHERE item_id = i.id AND ${expiredOn('?1')}) AS expiredQty`;
+  (SELECT ifnull(sum(qty), 0) FROM lots l INDEXED BY lots_fefo WHERE item_id = i.id AND ${expiredOn(':today')}) AS expiredQty,
+  EXISTS (SELECT 1 FROM items WHERE archived = 0 AND name_key = i.name_key AND id <> i.id) AS hasNamesake`;
 
-type ListedRow = ItemRow & Pick<ListedItem, 'nearestExpiry' | 'expiredQty'>;
+type ListedRow = ItemRow & Pick<ListedItem, 'nearestExpiry' | 'expiredQty' | 'hasNamesake'>;
 
 const toListed = (row: ListedRow): ListedItem => ({ ...row, ...toItem(row) });
 
@@ -36,21 +50,45 @@ export const matchesSearch = (words: string) =>
 
 export const searchWords = (search: string): string[] => foldText(search).split(/\s+/).filter(Boolean);
 
-/** Items by name. */
-export async function readItemPage(
-  sql: Sql,
-  query: { filter: ItemFilter; search: string; today: Day },
-  after: Item | null,
-): Promise<ListedItem[]> {
-  const words = searchWords(query.search);
-  // The plain test of the first word spares most items the dearer test of them all.
+// The plain test of the first word spares most items the dearer test of them all.
+const MATCHES = `instr(i.search_key, :firstWord) > 0 AND ${matchesSearch(':words')}`;
+// The search key has a line for each name and code.
+const IS_EXACT = `(instr(i.search_key, :whole) AND instr(char(10) || i.search_key || char(10), char(10) || :whole || char(10))
+  OR instr(i.search_key, :barcode))`;
+
+function searchValues(search: string) {
+  const words = searchWords(search);
+  const [gtin] = valueOrFault(readGtin(search));
+  // No key holds a tab, so other text matches no barcode.
+  const barcode = gtin?.replace(/^0/, '') ?? '\t';
+  return { firstWord: words[0] ?? '', words: JSON.stringify(words), whole: foldText(search), barcode };
+}
+
+/** Items by name: those whose name, SKU or barcode is the search, or the others that match it. */
+export async function readMatchingItems(sql: Sql, query: ItemQuery, exact: boolean, after: Item | null): Promise<ListedItem[]> {
+  const values = searchValues(query.search);
+  const listsAll = values.whole === '';
+  if (exact && listsAll) return [];
+  const match = exact ? IS_EXACT : listsAll ? 'true' : `${MATCHES} AND NOT ${IS_EXACT}`;
   const rows = await sql.all<ListedRow>(
-    `SELECT ${LISTED_COLUMNS} FROM ${FILTERS[query.filter]} AND (i.name_key, i.id) > (?2, ?3)
-       AND instr(i.search_key, ?4) > 0 AND ${matchesSearch('?5')}
+    `SELECT ${LISTED_COLUMNS} FROM ${FILTERS[query.filter]} AND (i.name_key, i.id) > (:afterKey, :afterId) AND ${match}
      ORDER BY i.name_key, i.id LIMIT ${PAGE_SIZE}`,
-    ...[query.today, foldText(after?.name ?? ''), after?.id ?? 0, words[0] ?? '', JSON.stringify(words)],
+    { ...values, today: query.today, afterKey: foldText(after?.name ?? ''), afterId: after?.id ?? 0 },
   );
-  return rows.map(toListed);
+  return rows.map((row) => ({ ...toListed(row), exact }));
+}
+
+/** The items that match, exact matches first. */
+export async function readItemPage(sql: Sql, query: ItemQuery, after: ListedItem | null): Promise<ListedItem[]> {
+  if (after && !after.exact) return readMatchingItems(sql, query, false, after);
+  const exact = await readMatchingItems(sql, query, true, after);
+  return exact.length >= PAGE_SIZE ? exact : [...exact, ...(await readMatchingItems(sql, query, false, null))];
+}
+
+export async function hasItemMatch(sql: Sql, { filter, search }: Omit<ItemQuery, 'today'>): Promise<boolean> {
+  return (
+    (await sql.first(`SELECT 1 FROM ${FILTERS[filter]} AND (${MATCHES} OR ${IS_EXACT}) LIMIT 1`, searchValues(search))) !== null
+  );
 }
 
 export function readItem(sql: Sql, itemId: number): Promise<Item | null> {
@@ -65,7 +103,7 @@ export interface ItemStock {
 }
 
 export async function readItemStock(sql: Sql, itemId: number, today: Day, lotLimit: number): Promise<ItemStock | null> {
-  const row = await sql.first<ListedRow>(`SELECT ${LISTED_COLUMNS} FROM items i WHERE i.id = ?2`, today, itemId);
+  const row = await sql.first<ListedRow>(`SELECT ${LISTED_COLUMNS} FROM items i WHERE i.id = :itemId`, { today, itemId });
   if (!row) return null;
   const lots = await lotStore(sql).inStock(itemId, lotLimit + 1);
   return { item: toListed(row), lots: lots.slice(0, lotLimit), hasMoreLots: lots.length > lotLimit };

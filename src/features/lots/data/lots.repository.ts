@@ -1,4 +1,4 @@
-import { PAGE_SIZE, RECENT_EXPIRIES } from '@/config/limits';
+import { RECENT_EXPIRIES } from '@/config/limits';
 import type { Sql } from '@/database/connection';
 import { itemStore } from '@/database/stores/items';
 import { LOT_COLUMNS, lotStore } from '@/database/stores/lots';
@@ -33,39 +33,19 @@ export function readPredecessors(sql: Sql, lot: Lot): Promise<Lot[]> {
   return sql.all(
     `SELECT ${LOT_COLUMNS} FROM lots l WHERE l.id IN (
        SELECT c.lot_id FROM lot_corrections c JOIN operations o ON o.id = c.operation_id
-       WHERE c.item_id = ? AND c.merged_into = ? AND o.undone_by IS NULL)`,
-    lot.itemId,
-    lot.id,
+       WHERE c.item_id = :itemId AND c.merged_into = :id AND o.undone_by IS NULL)`,
+    { itemId: lot.itemId, id: lot.id },
   );
 }
 
 /** The dates last received for an item, newest first. */
 export async function readRecentExpiries(sql: Sql, itemId: number): Promise<Day[]> {
   const rows = await sql.all<{ expiry: Day }>(
-    `SELECT expiry FROM lots WHERE item_id = ? AND expiry IS NOT NULL AND last_receipt_id > 0
+    `SELECT expiry FROM lots WHERE item_id = :itemId AND expiry IS NOT NULL AND last_receipt_id > 0
      GROUP BY expiry ORDER BY max(last_receipt_id) DESC LIMIT ${RECENT_EXPIRIES}`,
-    itemId,
+    { itemId },
   );
   return rows.map((row) => row.expiry);
-}
-
-/**
- * Lots whose number holds `search`, emptied ones included, in order of number. Those that start with it come first. The others are
- * found only by reading every number, so they start a page of their own.
- */
-export async function searchLots(sql: Sql, search: string, after: NamedLot | null): Promise<NamedLot[]> {
-  const key = foldText(search);
-  if (key === '') return [];
-  const afterKey = foldText(after?.lotNo ?? '');
-  const page = (match: string, from: string, fromId: number) =>
-    sql.all<NamedLot>(
-      `${NAMED_LOTS} WHERE l.id IN (SELECT id FROM lots WHERE ${match} AND (lot_key, id) > (?2, ?3) ORDER BY lot_key, id LIMIT ${PAGE_SIZE})
-       ORDER BY l.lot_key, l.id`,
-      ...[key, from, fromId],
-    );
-  if (after && !afterKey.startsWith(key)) return page('instr(lot_key, ?1) > 1', afterKey, after.id);
-  const starting = await page('lot_key < ?1 || char(1114111)', after ? afterKey : key, after?.id ?? 0);
-  return starting.length > 0 ? starting : page('instr(lot_key, ?1) > 1', '', 0);
 }
 
 const NEAR_MATCHES = 3;
@@ -88,9 +68,8 @@ export async function readLotMatches(
   const [exact = null] = await lotStore(sql).byIdentities(expiry === undefined ? [] : [{ itemId, lotNo, expiry }]);
   if (exact || lotNo === '') return { exact, near: [] };
   const near = await sql.all<Lot>(
-    `SELECT ${LOT_COLUMNS} FROM lots l WHERE l.item_id = ? AND l.qty > 0 AND +l.lot_key = ? ORDER BY l.id DESC LIMIT ${NEAR_MATCHES}`,
-    itemId,
-    foldText(lotNo),
+    `SELECT ${LOT_COLUMNS} FROM lots l WHERE l.item_id = :itemId AND l.qty > 0 AND +l.lot_key = :key ORDER BY l.id DESC LIMIT ${NEAR_MATCHES}`,
+    { itemId, key: foldText(lotNo) },
   );
   return { exact, near };
 }
