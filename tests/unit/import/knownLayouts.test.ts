@@ -46,10 +46,10 @@ salt,Sea salt,,,Title,Default Title,,,,,,`,
   [
     'Square item library',
     'opening',
-    `Token,Item Name,Variation Name,SKU,Description,Archived,Current Quantity High St,New Quantity High St,Stock Alert Count High St
-A,Olive oil,500 ml,007,Green,N,12,,4
+    `Token,Item Name,Variation Name,SKU,Unit and Precision,Archived,Current Quantity High St,New Quantity High St,Stock Alert Count High St
+A,Olive oil,500 ml,007,l (0.000),N,12,,4
 B,Halva,Regular,,,Y,0,,`,
-    [{ ...OIL, qty: 12, safetyStock: 4 }],
+    [{ ...OIL, unit: 'l', qty: 12, safetyStock: 4 }],
   ],
   [
     'Loyverse items',

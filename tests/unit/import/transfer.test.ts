@@ -6,7 +6,8 @@ import { fileText, partTexts, transferOf } from '@/features/import/transfer/payl
 import { Refusal } from '@/stock/refusal';
 import { useTransferStore } from '@/store/transfer.store';
 
-import { listOf, longList, rowsOf } from '../../support/lists';
+import { importInto, listOf, longList, rowsOf } from '../../support/lists';
+import { openShop } from '../../support/shop';
 
 const forget = () => useTransferStore.setState({ collected: [], received: null });
 const received = () => useTransferStore.getState().received;
@@ -127,6 +128,18 @@ test('the two lists of version 1 are still sent as version 1, and sales as versi
   expect(JSON.parse(text)).toMatchObject({ v: 2, kind: 'sales' });
   expect(text).not.toContain('Mill');
   expect(await listOf(text)).toMatchObject({ kind: 'out', rows: sales.rows });
+});
+
+test('a list that is mended on the PC and sent again books only its mended rows', async () => {
+  const shop = await openShop();
+  async function send(expiry, choices = {}) {
+    const pasted = ['name\tlot\texpiry\tqty', 'Oil\tA\tnone\t1', ...['B', 'C', 'D'].map((lot) => `Oil\t${lot}\t${expiry}\t2`)];
+    await importInto(shop, fileText(transferOf(await listOf(pasted.join('\n')))), { choices });
+  }
+  await send('soon');
+  await expect(send('none')).rejects.toMatchObject({ code: 'question' });
+  await send('none', { repeats: 'leaveOut' });
+  expect((await shop.lots()).map(([lotNo, , qty]) => lotNo + qty)).toEqual(['A1', 'B2', 'C2', 'D2']);
 });
 
 test('a row or a list too long for QR codes points to the file', async () => {

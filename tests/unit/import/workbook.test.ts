@@ -124,6 +124,14 @@ test('an empty shared string does not shift those after it', async () => {
   expect(await rowsOf(zipSync(parts))).toEqual([{ name: 'Miso' }, { name: 'Oil', sku: 'O1' }]);
 });
 
+test('a large workbook is read to its last row, or refused from its top alone', async () => {
+  const padded = (rows) => (xml) =>
+    xml.replace(/(r="[A-C]?)3"/g, '$1900000"').replace('</row>', `</row>${rows}${' '.repeat(11 * 2 ** 20)}`);
+  const bytes = workbook({ A: dated('none', 'none') });
+  expect((await listOf(withSheetXml(bytes, padded('')))).rows).toMatchObject([{ line: 2 }, { line: 900_000 }]);
+  await expect(listOf(withSheetXml(bytes, padded('<row><c><v>1</v></c></row>'.repeat(30_000))))).rejects.toThrow('10,000 rows');
+});
+
 test.each(['A1:XFD1048576', 'A1:A1'])('a declared range of %s is not trusted', async (range) => {
   const bytes = withSheetXml(workbook({ A: dated('none', 'none') }), (xml) =>
     xml.replace(/<dimension ref="[^"]*"/, `<dimension ref="${range}"`).replace(/(r="[A-C]?)3"/g, '$1900000"'),

@@ -30,6 +30,8 @@ const YES = /^(y|yes|true|1|x)$/i;
 const NO = /^(n|no|false|0)$/i;
 /** Square writes "kg (0.000)". */
 const PRECISION = / ?\([\d.]+\)$/;
+/** WooCommerce writes "Pantry > Oils". */
+const PARENT_CATEGORIES = /^.* > /;
 const LABEL_LENGTH = 100;
 
 type CellReaders = { [Name in Field]: (cell: Cell) => RowValues[Name] | null | Refusal };
@@ -42,7 +44,9 @@ function readYesOrNo(text: string): boolean | Refusal {
   return YES.test(text) || (NO.test(text) ? false : new Refusal('invalid-input', 'Write “yes” or “no”.'));
 }
 
-function cellReaders({ mark, expiry, day }: CellStyle, delimited: boolean): CellReaders {
+function cellReaders({ mark, expiry, day }: CellStyle, table: Table): CellReaders {
+  const delimited = Boolean(table.delimited);
+  const trimmed = (cell: Cell, extra: RegExp) => (table.known ? shownText(cell).replace(extra, '') : shownText(cell));
   const number = (cell: Cell) => readNumber(cell, mark);
   const code = (cell: Cell) => readCode(cell, delimited);
   return {
@@ -50,10 +54,9 @@ function cellReaders({ mark, expiry, day }: CellStyle, delimited: boolean): Cell
     sku: (cell) => checked(code(cell), ITEM_RULES.sku),
     ean13: (cell) => checked(readBarcode(cell), ITEM_RULES.ean13),
     gtin14: (cell) => checked(readBarcode(cell), ITEM_RULES.gtin14),
-    unit: (cell) => ITEM_RULES.unit(shownText(cell).replace(PRECISION, '')),
+    unit: (cell) => ITEM_RULES.unit(trimmed(cell, PRECISION)),
     fractional: (cell) => readYesOrNo(shownText(cell)),
-    // Of a path such as "Pantry > Oils", the last step.
-    category: (cell) => ITEM_RULES.category(shownText(cell).split(' > ').at(-1) ?? ''),
+    category: (cell) => ITEM_RULES.category(trimmed(cell, PARENT_CATEGORIES)),
     unitsPerBox: number,
     safetyStock: number,
     lotNo: (cell) => checked(code(cell), (lotNo) => checked(checkIdentity({ lotNo, expiry: null }), (lot) => lot.lotNo)),
@@ -71,7 +74,7 @@ function cellReaders({ mark, expiry, day }: CellStyle, delimited: boolean): Cell
 /** Gives the reader of one table's rows. It knows nothing of the ledger, so the PC tool can use it too. */
 export function rowReader(table: Table, style: CellStyle): (row: SourceRow) => ImportRow {
   const { kind, headings, columns, known, delimited } = table;
-  const readers = cellReaders(style, Boolean(delimited));
+  const readers = cellReaders(style, table);
   const cellsOf = itemCells(table);
   const roleOf = (field: Field): Role => (field !== 'party' ? field : partyRole(kind));
   const fields = (Object.keys(readers) as Field[]).filter((field) => field === 'sku' || roleOf(field) in columns);
