@@ -3,7 +3,7 @@ const { readdirSync } = require('node:fs');
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
-const LAYERS = ['app', 'features', 'providers', 'store', 'services', 'database', 'stock', 'config', 'shared'];
+const LAYERS = ['app', 'pcTool', 'features', 'providers', 'store', 'services', 'database', 'stock', 'config', 'shared'];
 
 // A feature imports only those before it. Pages that compose several features come last.
 const FEATURES = [
@@ -128,5 +128,6 @@ module.exports = defineConfig([
   layerRule('providers', ['database', 'services', 'stock', 'config', 'shared']),
   layerRule('features', ['providers', 'store', 'services', 'database', 'stock', 'config', 'shared'], ['^expo-sqlite']),
   featureOrder,
+  layerRule('pcTool', ['features', 'store', 'stock', 'config', 'shared'], [...UI, '^@?expo']),
   layerRule('app', ['features', 'shared']),
 ]);
