@@ -40,6 +40,11 @@ test('the till’s file is mended once, then booked in four taps from Home, and 
   await app.tap(/^Gift wrap/);
   await app.tap('It is not stock');
   await app.tap(/Only 27 available/);
+  await app.field('Quantity, in ea').fill('19');
+  await app.tap('Use this');
+  await app.tap(/Row 6/);
+  await app.tap('Take my change back');
+  await app.tap(/Only 27 available/);
   await app.field('Quantity, in ea').fill('9');
   await app.check('import-mend-quantity');
   await app.tap('Use this');
@@ -68,6 +73,26 @@ test('the till’s file is mended once, then booked in four taps from Home, and 
   await app.check('import-sales-again');
   await app.tap('Done');
   expect(await (await app.stored()).dump()).toEqual(await booked.dump());
+});
+
+test('opening stock without dates waits for a choice, and a sack for its weight', async ({ app, page }) => {
+  await app.seed((shop) => shop.stock({ name: 'Flour', unit: 'kg', fractional: true }));
+  await app.open();
+  await chooseNewList(app, page, 'Item,In stock,Unit\nFlour,2,sack\nComté,3.25,kg', FROM_HOME);
+  await expect(app.button(/^Apply/)).toBeHidden();
+  await app.check('import-opening-undated');
+  await app.choose('No expiry');
+  await app.tap(/^Flour/);
+  await app.field('One sack holds, in kg').fill('12.5');
+  await app.check('import-mend-pack');
+  await app.tap('Use this');
+  await expect(app.text('New pack: one sack holds 12.5 kg')).toBeVisible();
+  await app.check('import-opening-mended');
+  await app.tap('Apply 2 rows');
+  await app.tap('Details');
+  await expect(app.text(/Opening stock/).first()).toBeVisible();
+  await app.check('import-record');
+  expect(await totals(await app.stored())).toEqual({ Flour: 25_000, Comté: 3250 });
 });
 
 test('a page killed while it stores a till’s orders opens without any of them', async ({ app, page }) => {

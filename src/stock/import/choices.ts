@@ -7,11 +7,13 @@ import type { Decimal, ImportRow, RowValues } from './types';
 /** What the owner has settled in the preview. */
 export interface ImportChoices {
   /** Values that replace a row's own, by its line. Undefined leaves that cell unread. */
-  mends?: Readonly<Record<number, RowValues>>;
+  mends?: Readonly<Record<number, RowValues | undefined>>;
+  /** Rows that are not to be imported this time, by their line. */
+  skipped?: Readonly<Record<number, boolean>>;
   /** The item that rows mean, by their `namingKey`; null for what is not stock. Apply remembers these. */
   items?: Readonly<Record<string, number | null>>;
   /** How much one pack holds, in the item's unit, by `packKey`. Apply adds the pack to the item. */
-  packSizes?: Readonly<Record<string, Decimal>>;
+  packSizes?: Readonly<Record<string, Decimal | undefined>>;
   /** For rows that do not give their own. */
   record?: { party?: string; reference?: string; day?: Day };
   /** What becomes of opening stock without a date. */
@@ -26,6 +28,8 @@ export interface ImportChoices {
 export function namingKey({ name, sku, ean13, gtin14 }: RowValues): string {
   return [foldText(name ?? ''), foldText(sku ?? ''), ean13 ?? '', gtin14 ?? ''].join('\n');
 }
+
+export const isNamed = ({ name, sku, ean13, gtin14 }: RowValues): boolean => Boolean(name ?? sku ?? ean13 ?? gtin14);
 
 export const packKey = (values: RowValues, pack: string): string => `${namingKey(values)}\n${foldText(pack)}`;
 

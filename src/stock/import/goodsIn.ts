@@ -29,12 +29,15 @@ export async function placeReceipts(
   rows: readonly ReceiptRow[],
   opening: boolean,
 ): Promise<UnusedRow[]> {
-  const stored = new Map((await lots.byIdentities(storedIdentities(rows))).map((lot) => [identityKey(lot), lot.qty]));
+  const identities = storedIdentities(rows);
+  const stored = new Map((await lots.byIdentities(identities)).map((lot) => [identityKey(lot), lot.qty]));
+  const held = new Set((await lots.heldNumbers(identities)).map(identityKey));
   const balances = new Map(stored);
   return rows.flatMap((row) => {
     const { receipt } = row;
     const key = identityKey(receipt);
     if (opening && stored.get(key)) return unused(row, 'leftOut', 'This lot has its opening stock already.');
+    receipt.held = held.has(key);
     receipt.before = balances.get(key) ?? null;
     const after = checkQuantity((receipt.before ?? 0) + receipt.qty, 1, row.item);
     if (after instanceof Refusal)

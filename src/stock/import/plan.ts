@@ -1,21 +1,28 @@
-import type { Day } from '@/shared/utils/day';
+import { formatDay, type Day } from '@/shared/utils/day';
 import { required } from '@/shared/utils/errors';
 
 import { planBatch } from '../commands/batch';
 import type { StockRepository } from '../ports';
 import { Refusal } from '../refusal';
+import { formatAmount } from '../rules/quantity';
 import { recordsOf } from './batch';
 import { mendedRow, type ImportChoices } from './choices';
 import { placeReceipts, repeatedReceipts, type ReceiptRow } from './goodsIn';
 import { bookedOrders, heldBack, repeatedSales } from './goodsOut';
 import { withRecords } from './listedRecords';
-import { isGood, refused, unused, type ImportPlan, type Mend, type PlannedRow, type UnusedRow } from './planned';
+import { isGood, refused, unused, type GoodRow, type ImportPlan, type PlannedRow, type UnusedRow } from './planned';
 import { isUndated, knownItems, planRows } from './planRows';
 import type { ImportList } from './types';
 
 const hasReceipt = (row: PlannedRow): row is ReceiptRow => isGood(row) && row.receipt !== undefined;
 
-const mendFor = ({ code }: Refusal): Mend | undefined => (code === 'insufficient' || code === 'too-many' ? 'qty' : undefined);
+/** The ledger says how much there is. The row has to say how much is wanted, and on which day. */
+function refusedByLedger(row: GoodRow, refusal: Refusal, today: Day): UnusedRow {
+  if (refusal.code !== 'insufficient' && refusal.code !== 'too-many') return refused(row, refusal);
+  const when = row.record && row.record.day < today ? ` on ${formatDay(row.record.day)}` : '';
+  const wanted = `The list has ${formatAmount(Math.abs(row.shipped ?? 0), row.item)}${when}.`;
+  return refused(row, new Refusal(refusal.code, `${wanted} ${refusal.message.replace(/\.?$/, '.')}`), 'qty');
+}
 
 /** Runs the ledger's own rule over the rows' records. An item that the list creates has no past that could refuse a line. */
 async function tryRecords(
@@ -29,7 +36,7 @@ async function tryRecords(
     list.kind,
     rows.filter(isGood).filter(({ item }) => item.id > 0),
   );
-  // While the question is open, the preview shows what either answer has in common.
+  // Apply waits for the answer about a count, so until then either one serves.
   const request = {
     records: records.map(({ record }) => record),
     counted: choices.counted ?? 'before',
@@ -40,7 +47,7 @@ async function tryRecords(
     const { refusal: whole, lineRefusals } = required(planned[index], 'planned record');
     return own.flatMap((row, line) => {
       const refusal = lineRefusals[line] ?? (whole?.details.line === undefined && whole);
-      return refusal ? refused(row, refusal, mendFor(refusal)) : [];
+      return refusal ? refusedByLedger(row, refusal, today) : [];
     });
   });
   return { drops, countedOn, absorbed };

@@ -9,11 +9,11 @@ import { stepsOf } from '../rules/quantity';
 import type { Item } from '../types';
 import { amountOf, countedIn } from './amounts';
 import { catalogueOf } from './catalogue';
-import { namingKey, packKey, type ImportChoices } from './choices';
+import { isNamed, namingKey, packKey, type ImportChoices } from './choices';
 import { blanksFilled, contradictionCheck, creation, detailsReplaced, packAdded, stepOn } from './itemSteps';
 import type { ListedRow } from './listedRecords';
 import { refused, unused, type DraftItem, type GoodRow, type ItemStep, type PlannedRow, type UnusedRow } from './planned';
-import type { ImportKind, ImportRow, RowValues } from './types';
+import type { Field, ImportKind, ImportRow, RowValues } from './types';
 
 /** What the ledger knows about the items that a list could mean. */
 export interface KnownItems {
@@ -49,10 +49,12 @@ export async function knownItems(
   return { items: stored, chosen, withHistory: new Set(withHistory) };
 }
 
-const NO_EXPIRY = 'The expiry is missing. Give a date, or write “none”.';
+const NO_EXPIRY = 'The expiry is missing. Give a date, or “none”.';
 
 /** Whether a row of opening stock waits for the owner's choice between "No expiry" and items only. */
 export const isUndated = (row: PlannedRow): boolean => row.status === 'error' && row.reason === NO_EXPIRY;
+
+const NAMING_FIELDS: readonly (Field | undefined)[] = ['name', 'sku', 'ean13', 'gtin14'];
 
 const LEAST = { in: 1, opening: 0, out: null } as const;
 
@@ -119,7 +121,8 @@ export function planRows(
   }
 
   function planRow(listed: ListedRow): PlannedRow {
-    const { values, faults } = listed;
+    const { values } = listed;
+    if (choices.skipped?.[listed.line]) return unused(listed, 'leftOut', 'You left this row out.');
     const choice = known.chosen.get(namingKey(values));
     const chosenItem = choice ? catalogue.byId(choice) : undefined;
     const match = chosenItem ?? catalogue.match(values);
@@ -128,7 +131,12 @@ export function planRows(
     if (choice === null && (!item || item.archived))
       return unused({ ...listed, chosen: true }, 'leftOut', 'You marked this as not stock.');
     const row = { ...listed, item, chosen: chosenItem !== undefined };
-    if (faults) return { ...unused(row, 'error', faults.map((fault) => fault.message).join(' ')), mend: faults[0]?.field };
+    // Where nothing is stored from them, a name or code that cannot be read matters only if the row has no other.
+    const onlyNames = isNamed(values) && (kind === 'out' || row.chosen);
+    const faults = listed.faults?.filter(({ field }) => !(onlyNames && NAMING_FIELDS.includes(field))) ?? [];
+    if (faults.length > 0)
+      return { ...unused(row, 'error', faults.map((fault) => fault.message).join(' ')), mend: faults[0]?.field };
+    if (!isNamed(values)) return unused(row, 'error', 'The row needs a name, a SKU or a barcode.');
     if (match instanceof Refusal) return refused(row, match);
 
     const step = itemStep(values, item, row.chosen);

@@ -43,6 +43,8 @@ export interface PlannedReceipt extends ItemLotIdentity {
   memo?: string;
   /** What the lot holds before this row; null where the row starts it. */
   before: Quantity | null;
+  /** A hold covers its lot number. */
+  held?: boolean;
 }
 
 /** A delivery or an order, as the list's rows make it up. */

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { amendDelivery } from '@/stock/commands/amendDelivery';
 import { correctLot } from '@/stock/commands/correctLot';
+import { hold } from '@/stock/commands/holds';
 import { importList } from '@/stock/commands/importList';
 import { ship } from '@/stock/commands/ship';
 import { undo } from '@/stock/commands/undo';
@@ -77,6 +78,17 @@ describe('goods in', () => {
       'update',
     ]);
     expect(await shop.rows('SELECT sku, on_hand FROM items')).toEqual([{ sku: null, on_hand: 999_999_999 }]);
+  });
+
+  test('a lot number that is on hold is marked, whatever its expiry', async () => {
+    const shop = await openShop();
+    await shop.stock('Oil', ['A', null, 1]);
+    await hold(shop.ledger, await shop.lotId('A'));
+    const { rows } = await planOf(
+      shop,
+      listed('in', lot('Oil', 'A', 1), lot('Oil', 'a', 1, { expiry: '2028-01-31' }), lot('Oil', 'B', 1)),
+    );
+    expect(rows.map((row) => row.receipt.held)).toEqual([true, true, false]);
   });
 
   test('the same key is applied once', async () => {

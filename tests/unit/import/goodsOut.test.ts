@@ -72,8 +72,8 @@ test('an order with a bad, unknown or short line waits whole, and without a numb
     'error: Waits for row 5 of this order.',
     'error: No item has this name or code.',
     'error: Waits for row 7 of this order.',
-    expect.stringContaining('error: Only 10 available'),
-    expect.stringContaining('error: Only 10 available'),
+    expect.stringMatching(/^error: The list has 11 ea. Only 10 available/),
+    expect.stringMatching(/^error: The list has 11 ea. Only 10 available/),
     'update: ',
     expect.stringContaining('is still to come'),
   ]);
@@ -98,6 +98,18 @@ test('each error is mended in place, and what is not stock is remembered until a
   expect(statuses(await planOf(shop, next))).toEqual(['update', 'leftOut']);
   await shop.stock('Gift wrap', ['', null, 5]);
   expect(statuses(await planOf(shop, next))).toEqual(['update', 'update']);
+});
+
+test('a till’s own barcode does not stop a sale, and a row without any name is nobody’s choice', async () => {
+  const shop = await stockedShop();
+  const faults = [{ field: 'ean13', message: 'Not a barcode.' }];
+  const list = listed('out', { name: 'Salt', qty: 1, reference: '1', faults }, { qty: 1, reference: '1', faults });
+  expect(await previewOf(shop, list)).toEqual(['error: Waits for row 3 of this order.', 'error: Not a barcode.']);
+  expect((await planOf(shop, list, { mends: { 3: { ean13: undefined } } })).rows[1]).toMatchObject({
+    status: 'error',
+    reason: expect.stringContaining('needs a name'),
+  });
+  expect(statuses(await apply(shop, list, { skipped: { 3: true } }))).toEqual(['update', 'leftOut']);
 });
 
 test('a refund goes back to the lots last shipped, once, even above its sale and under its number', async () => {

@@ -2,10 +2,13 @@ import { Card } from '@/shared/components/layout';
 import { Screen, type ScreenProps } from '@/shared/components/Screen';
 import { Progress } from '@/shared/components/states';
 import { Txt } from '@/shared/components/Txt';
+import type { ImportKind } from '@/stock/import/types';
 
-/** The screen that every step of an import is shown in. */
-export function ImportFrame(props: Omit<ScreenProps, 'hue' | 'icon' | 'title'>) {
-  return <Screen hue="blue" icon="file-import-outline" title="Import" {...props} />;
+const HUES = { items: 'blue', opening: 'blue', in: 'orange', out: 'emerald' } as const;
+
+/** The screen that every step of an import is shown in. Once the kind of list is known, it has the hue of buying or selling. */
+export function ImportFrame({ kind = 'items', ...props }: Omit<ScreenProps, 'hue' | 'icon' | 'title'> & { kind?: ImportKind }) {
+  return <Screen hue={HUES[kind]} icon="file-import-outline" title="Import" {...props} />;
 }
 
 export function ImportProgress({ label, share, note }: { label: string; share: number; note: string }) {

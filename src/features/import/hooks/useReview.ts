@@ -13,15 +13,19 @@ import type { ImportChoices } from '@/stock/import/choices';
 import { readIsUndone, readPlan } from '../data/plan.repository';
 import type { OpenList } from '../importFlow';
 
-/** Adds to what the owner has settled. Within `mends`, `items`, `packSizes` and `record`, earlier entries stay. */
+/** Adds to what the owner has settled. Entries for other rows stay, and an undefined one takes an earlier one back. */
 export type Choose = (more: ImportChoices) => void;
 
 function merged(earlier: ImportChoices, more: ImportChoices): ImportChoices {
-  const mends = Object.entries(more.mends ?? {}).map(([line, values]) => [line, { ...earlier.mends?.[Number(line)], ...values }]);
+  const mends = Object.entries(more.mends ?? {}).map(([line, values]) => [
+    line,
+    values && { ...earlier.mends?.[Number(line)], ...values },
+  ]);
   return {
     ...earlier,
     ...more,
     mends: { ...earlier.mends, ...Object.fromEntries(mends) },
+    skipped: { ...earlier.skipped, ...more.skipped },
     items: { ...earlier.items, ...more.items },
     packSizes: { ...earlier.packSizes, ...more.packSizes },
     record: { ...earlier.record, ...more.record },
@@ -44,7 +48,7 @@ export function useReview(open: OpenList) {
     async (sql) => (previewing ? { revision, plan: await readPlan(sql, list, choices, today) } : null),
     { keepPrevious: true },
   );
-  const hasMends = [choices.mends, choices.items, choices.packSizes, choices.record].some(
+  const hasMends = [choices.mends, choices.skipped, choices.items, choices.packSizes, choices.record].some(
     (given) => Object.keys(given ?? {}).length > 0,
   );
   useLeaveGuard(hasMends && previewing);

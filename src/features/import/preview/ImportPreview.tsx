@@ -74,10 +74,17 @@ export function ImportPreview({ open, plan, review }: { open: OpenList; plan: Im
   const linesWith = ({ line, record }: PlannedRow) =>
     record?.reference ? plan.rows.filter((row) => row.record?.key === record.key).map((row) => row.line) : [line];
   return (
-    <ImportFrame list subtitle={title} footer={footer} error={apply.error && `Nothing was imported. ${apply.error}`}>
+    <ImportFrame
+      list
+      kind={list.kind}
+      subtitle={title}
+      footer={footer}
+      error={apply.error && `Nothing was imported. ${apply.error}`}>
       <PlannedRows kind={list.kind} rows={plan.rows} header={header} onOpen={setSheet} />
       {typeof sheet === 'string' && <RecordSheet field={sheet} list={list} choices={choices} choose={choose} onClose={close} />}
-      {typeof sheet === 'object' && <MendSheet row={sheet} lines={linesWith(sheet)} choose={choose} onClose={close} />}
+      {typeof sheet === 'object' && (
+        <MendSheet row={sheet} lines={linesWith(sheet)} choices={choices} choose={choose} onClose={close} />
+      )}
     </ImportFrame>
   );
 }

@@ -44,7 +44,7 @@ export function ImportSummary({ open: { title, list }, outcome: { rows, importId
             grow
             variant="secondary"
             icon="history"
-            label="See what was booked"
+            label="Details"
             onPress={() => router.push(`/record/${importId}`)}
           />
         </Cluster>
@@ -71,7 +71,7 @@ export function ImportSummary({ open: { title, list }, outcome: { rows, importId
     </>
   );
   return (
-    <ImportFrame list subtitle={title} footer={footer}>
+    <ImportFrame list kind={list.kind} subtitle={title} footer={footer}>
       <PlannedRows kind={list.kind} rows={undone ? [] : rows.filter((row) => row.status === 'error')} header={header} />
     </ImportFrame>
   );

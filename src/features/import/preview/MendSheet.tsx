@@ -1,31 +1,27 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 
-import { ItemChooser } from '@/features/items/components/ItemChooser';
-import { ExpiryField } from '@/features/lots/components/ExpiryField';
-import { expiryOfDraft, UNSET_EXPIRY } from '@/features/lots/expiryDraft';
-import { DayChooser } from '@/shared/components/DayChooser';
 import { useToday } from '@/providers/CalendarProvider';
-import { useLedger } from '@/providers/LedgerProvider';
 import { Button } from '@/shared/components/Button';
 import { Callout } from '@/shared/components/Callout';
-import { attempt } from '@/shared/components/dialog';
+import { DayChooser } from '@/shared/components/DayChooser';
 import { Sheet } from '@/shared/components/Sheet';
-import { useSheetGuard } from '@/shared/hooks/useLeaveGuard';
-import { bringBackItem } from '@/stock/commands/items';
 import { countedIn } from '@/stock/import/amounts';
-import { namingKey, packKey } from '@/stock/import/choices';
-import { isGood, type PlannedRow } from '@/stock/import/planned';
+import { isNamed, packKey, type ImportChoices } from '@/stock/import/choices';
+import type { Mend, PlannedRow } from '@/stock/import/planned';
 import { FIELD_NAMES, type RowValues } from '@/stock/import/types';
 import { Refusal } from '@/stock/refusal';
 import { inUnits, readQuantity, type Scale } from '@/stock/rules/quantity';
 
 import type { Choose } from '../hooks/useReview';
+import { ExpirySheet } from './ExpirySheet';
+import { ItemSheet } from './ItemSheet';
 import { ValueSheet } from './ValueSheet';
 
 interface Props {
   row: PlannedRow;
   /** The lines of its order, or its own line where it has no order number. */
   lines: readonly number[];
+  choices: ImportChoices;
   choose: Choose;
   onClose(): void;
 }
@@ -35,73 +31,39 @@ function readAmount(typed: string, scale: Scale, least: 0 | 1): number | Refusal
   return steps instanceof Refusal ? steps : inUnits(steps, scale);
 }
 
-function ItemSheet({ row, choose, onClose }: Omit<Props, 'lines'>) {
-  const ledger = useLedger();
-  const give = (itemId: number | null) => choose({ items: { [namingKey(row.values)]: itemId } });
-  const archived = row.item?.archived ? row.item : undefined;
-  const bringBack = archived && (() => attempt('Not brought back', () => bringBackItem(ledger, archived.id).then(onClose)));
-  const header = (
-    <Callout
-      tone="neutral"
-      message={!isGood(row) && row.mend === 'item' ? row.reason : `The list calls it “${row.label}”.`}
-      detail="Your choice holds for every row like it, in later lists too.">
-      {bringBack && <Button compact variant="secondary" label="Bring it back" onPress={bringBack} />}
-      <Button compact variant="secondary" label="It is not stock" onPress={() => give(null)} />
+/** The choices that take back what the owner has changed on a row; null where that is nothing. */
+function unmending({ line, values, item }: PlannedRow, { mends, skipped, packSizes }: ImportChoices): ImportChoices | null {
+  const pack = packKey(values, (item && countedIn(values, item)) ?? '');
+  if (!mends?.[line] && !skipped?.[line] && !packSizes?.[pack]) return null;
+  return { mends: { [line]: undefined }, skipped: { [line]: false }, packSizes: { [pack]: undefined } };
+}
+
+/** Asks for whatever would mend a row. A sound row can be given another item, or have its mend taken back. */
+export function MendSheet({ row, lines, choices, choose, onClose }: Props) {
+  const today = useToday();
+  const { line, values, item, record } = row;
+  const fault = row.status === 'error' && !row.heldBack ? row : undefined;
+  const unmend = unmending(row, choices);
+  const [mend, setMend] = useState<Mend | undefined>(fault ? fault.mend : unmend ? undefined : 'item');
+
+  const give = (given: RowValues, to: readonly number[] = [line]) =>
+    choose({ mends: Object.fromEntries(to.map((each) => [each, given])) });
+  if (mend === 'item') return <ItemSheet row={row} choose={choose} onClose={onClose} />;
+  if (mend === 'day')
+    return <DayChooser today={today} value={today} onChoose={(day) => give({ day }, lines)} onClose={onClose} />;
+
+  const isDatedBack = mend === 'qty' && record !== undefined && record.day < today;
+  const reason = (
+    <Callout tone={fault ? 'danger' : 'neutral'} message={fault?.reason ?? `You changed row ${line} in this preview.`}>
+      {isNamed(values) && <Button compact variant="secondary" label="Another item" onPress={() => setMend('item')} />}
+      {isDatedBack && <Button compact variant="secondary" label="Another day" onPress={() => setMend('day')} />}
+      {fault && unmend && <Button compact variant="secondary" label="Take my change back" onPress={() => choose(unmend)} />}
     </Callout>
   );
-  return (
-    <Sheet list title={`Which item is “${row.label}”?`} onClose={onClose}>
-      <ItemChooser header={header} onChoose={(item) => give(item.id)} />
-    </Sheet>
-  );
-}
-
-interface ExpiryProps {
-  title: string;
-  itemId: number;
-  onGive(values: RowValues): void;
-  onClose(): void;
-  children: ReactNode;
-  other: ReactNode;
-}
-
-function ExpirySheet({ title, itemId, onGive, onClose, children, other }: ExpiryProps) {
-  const [draft, setDraft] = useState(UNSET_EXPIRY);
-  const close = useSheetGuard(draft !== UNSET_EXPIRY, onClose);
-  const expiry = expiryOfDraft(draft);
-  const footer = (
-    <>
-      <Button label="Use this" disabled={expiry === undefined} onPress={() => onGive({ expiry })} />
-      {other}
-    </>
-  );
-  return (
-    <Sheet title={title} onClose={close} footer={footer}>
-      {children}
-      <ExpiryField itemId={itemId} value={draft} onChange={setDraft} />
-    </Sheet>
-  );
-}
-
-/** Asks for whatever would mend a row. For a sound row, that can only be another item. */
-export function MendSheet({ row, lines, choose, onClose }: Props) {
-  const today = useToday();
-  const { values, item } = row;
-  const fault = row.status === 'error' && !row.heldBack ? row : undefined;
-  const isNamed = [values.name, values.sku, values.ean13, values.gtin14].some(Boolean);
-  const [choosingItem, setChoosingItem] = useState(!fault || fault.mend === 'item');
-  if (!fault || choosingItem) return <ItemSheet row={row} choose={choose} onClose={onClose} />;
-
-  const { mend } = fault;
-  const give = (given: RowValues, to = [row.line]) => choose({ mends: Object.fromEntries(to.map((line) => [line, given])) });
-  const title = item?.name ?? (row.label || `Row ${row.line}`);
-  const reason = <Callout tone="danger" message={fault.reason} />;
-  const other = isNamed && <Button variant="quiet" label="Choose another item" onPress={() => setChoosingItem(true)} />;
-  const frame = { title, onClose, other, children: reason };
+  const other = <Button variant="quiet" label="Leave this row out" onPress={() => choose({ skipped: { [line]: true } })} />;
+  const frame = { title: item?.name ?? (row.label || `Row ${line}`), onClose, other, children: reason };
   const counted = item && countedIn(values, item);
 
-  if (mend === 'day')
-    return <DayChooser today={today} value={today} onChoose={(day) => give({ day }, [...lines])} onClose={onClose} />;
   if (mend === 'expiry') return <ExpirySheet {...frame} itemId={item?.id ?? 0} onGive={give} />;
   if (mend === 'packSize' && item && counted) {
     return (
@@ -116,7 +78,7 @@ export function MendSheet({ row, lines, choose, onClose }: Props) {
   if (mend === 'qty' || mend === 'cases') {
     const inCases = values.qty === undefined && (mend === 'cases' || values.cases !== undefined);
     const unit = inCases ? 'cases' : (values.unit ?? counted ?? item?.unit);
-    const sign = row.record?.returns ? -1 : 1;
+    const sign = record?.returns ? -1 : 1;
     return (
       <ValueSheet
         {...frame}
@@ -127,20 +89,19 @@ export function MendSheet({ row, lines, choose, onClose }: Props) {
       />
     );
   }
-  const cell = mend === 'item' || mend === 'packSize' ? undefined : mend;
-  const footer = (
+  const footer = fault ? (
     <>
-      {cell && <Button label={`Leave out “${FIELD_NAMES[cell]}”`} onPress={() => give({ [cell]: undefined })} />}
+      {mend && mend !== 'packSize' && (
+        <Button label={`Do not read “${FIELD_NAMES[mend]}”`} onPress={() => give({ [mend]: undefined })} />
+      )}
       {other}
     </>
+  ) : (
+    unmend && <Button label="Take my change back" onPress={() => choose(unmend)} />
   );
   return (
-    <Sheet title={title} onClose={onClose} footer={footer}>
-      <Callout
-        tone="danger"
-        message={fault.reason}
-        detail={`This is row ${row.line} of the list. You can also mend it there, and import the list again.`}
-      />
+    <Sheet title={frame.title} onClose={onClose} footer={footer}>
+      {reason}
     </Sheet>
   );
 }

@@ -17,6 +17,7 @@ function Effects({ row }: { row: GoodRow }) {
   const effects = effectWords(row).join('\n');
   const warnings = [
     row.receipt?.expiry && expiryWarning(row.receipt.expiry, today),
+    row.receipt?.held && 'This lot is on hold.',
     row.namesake && 'Another item has the same name.',
   ]
     .filter(Boolean)
