@@ -1,3 +1,7 @@
+import { SAMPLE_STOCK } from '@/features/sample/sampleStock';
+import { editItem } from '@/stock/commands/items';
+import { loadSamples } from '@/stock/commands/samples';
+
 import { expect, test } from './app';
 
 test('acceptance 1: a fresh install opens on the empty Home, with no sign-in', async ({ app, page }) => {
@@ -72,6 +76,29 @@ test('sample data goes whole, except what the user worked on and keeps', async (
   expect(await (await app.stored()).rows('SELECT name, on_hand, is_sample FROM items')).toEqual([
     { name: 'Tahini, 300 g', on_hand: 17, is_sample: 0 },
   ]);
+});
+
+test('a sample item that was only edited is kept without its made-up stock, and deleting the last item leads back to Add item', async ({
+  app,
+}) => {
+  await app.seed(async (shop) => {
+    await loadSamples(shop.ledger, SAMPLE_STOCK);
+    shop.setDay('2027-03-11');
+    await editItem(shop.ledger, 1, {});
+    await editItem(shop.ledger, 2, { name: 'My pesto' });
+  });
+  await app.open();
+  await app.tap('Remove sample data');
+  await expect(app.text(/with no stock:\s+• My pesto$/)).toBeVisible();
+  await app.tap('Keep these, remove the rest');
+  await expect(app.button('0 Expired lots')).toBeVisible();
+  const left = await (await app.stored()).dump();
+  expect([left.items.map((item) => [item.name, item.on_hand]), left.parties, left.value_days]).toEqual([[['My pesto', 0]], [], []]);
+  await app.open(`/item/edit?id=${left.items[0].id}`);
+  await app.tap(/^Delete/);
+  await app.tap('Delete and archive');
+  await app.open();
+  await expect(app.button('Add item')).toBeVisible();
 });
 
 test('counts and D-values roll over at midnight, and on return to the app', async ({ app, page }) => {

@@ -24,18 +24,19 @@ async function trade(shop) {
   await writeOff(ledger, { lotId: 1, qty: 4, reason: 'DAMAGED' });
 }
 
-const totals = (app) => app.text(/^Waste$/).locator('../..');
+const totals = (app) => app.text(/^Unit$/).locator('../..').getByRole('row').filter({ hasNotText: 'Unit' });
 
 test('a report shows the totals, bars, waste and turnover of its period', async ({ app, page }) => {
   await app.seed(trade);
   await app.open('/reports');
-  await expect(app.text('March 2027')).toBeVisible();
-  await expect(totals(app)).toHaveText('In36Out52Waste4');
-  await expect(page.getByRole('row', { name: /Damaged/ })).toHaveText('Damaged4');
+  await expect(app.text('March 2027').first()).toBeVisible();
+  await expect(totals(app)).toHaveText(['bottle24404', 'jar12120']);
+  await expect(app.text(/Enter unit costs as you receive/)).toBeVisible();
+  await expect(page.getByRole('row', { name: /Damaged/ })).toHaveText('Damaged4 bottle');
   const heights = () => page.locator('svg rect').evaluateAll((bars) => bars.map((bar) => Number(bar.getAttribute('height'))));
   await expect
-    .poll(async () => (await heights()).map((height, _, all) => Math.round((height / all[0]) * 12)))
-    .toEqual([12, 30, 24, 22]);
+    .poll(async () => (await heights()).map((height, _, all) => Math.round((height / all[0]) * 30)))
+    .toEqual([30, 24, 10]);
   await app.check('reports-month');
 
   const rows = app.button(/turnover/);
@@ -52,31 +53,29 @@ test('a report shows the totals, bars, waste and turnover of its period', async 
 
   await app.choose('Week');
   await expect(app.text('8–14 Mar 2027')).toBeVisible();
-  await expect(totals(app)).toHaveText('In24Out22Waste4');
+  await expect(totals(app)).toHaveText(['bottle24104', 'jar0120']);
   await expect(app.button('Next week')).toBeHidden();
   await app.choose('jar');
-  await expect(totals(app)).toHaveText('In0Out12Waste0');
-  await app.choose('All units');
   await app.tap('Previous week');
   await app.tap('Show figures');
-  await expect(page.getByRole('row', { name: /^2 Mar/ })).toHaveText('2 Mar 20271230');
+  await expect(page.getByRole('row', { name: /^2 Mar/ })).toHaveText('2 Mar 2027120');
   await app.check('reports-week');
 });
 
 test('a report narrows to one item and to any days', async ({ app, page }) => {
   await app.seed(trade);
   await app.open('/reports?itemId=1');
-  await expect(totals(app)).toHaveText('In24Out40Waste4');
+  await expect(totals(app)).toHaveText(['bottle24404']);
   await app.choose('Custom');
   await page.locator('input[name="Pick the first day"]').fill('2026-11-01');
   await expect(app.heading('In and out per week')).toBeVisible();
-  await expect(totals(app)).toHaveText('In124Out40Waste4');
+  await expect(totals(app)).toHaveText(['bottle124404']);
   await app.check('reports-custom');
 
   await app.tap('Olive oil');
   await app.check('reports-item-filter');
   await app.tap('All items');
-  await expect(totals(app)).toHaveText('In250,136Out52Waste4');
+  await expect(totals(app)).toHaveText(['bottle124404', 'g250,00000', 'jar12120']);
   await page.locator('input[name="Pick the last day"]').fill('2026-10-05');
   await expect(app.text('From 5 Oct 2026')).toBeVisible();
   await expect(app.heading('No stock in this period')).toBeVisible();
@@ -104,6 +103,6 @@ test('the item filter scrolls through a long list', async ({ app, page }) => {
 test('a version 1 ledger is upgraded as it opens, and its history is in the report', async ({ app, page }) => {
   await replaceStoredDatabase(page, app.url, path.resolve('tests/fixtures/v1/ledger.db'));
   await app.open('/reports');
-  await expect(totals(app)).toHaveText('In76Out5Waste1');
+  await expect(totals(app)).toHaveText(['bottle4050', 'ea2400', 'jar1201']);
   await expect(app.button(/turnover/).first()).toHaveText('Olive oilStock 0 → 33 bottleIn 40 · Out 5 · Counts −20.30turnover');
 });
