@@ -93,7 +93,11 @@ test('a sample item that was only edited is kept without its made-up stock, and 
   await app.tap('Keep these, remove the rest');
   await expect(app.button('0 Expired lots')).toBeVisible();
   const left = await (await app.stored()).dump();
-  expect([left.items.map((item) => [item.name, item.on_hand]), left.parties, left.value_days]).toEqual([[['My pesto', 0]], [], []]);
+  expect([left.items.map((item) => [item.name, item.on_hand]), left.parties, left.value_days]).toEqual([
+    [['My pesto', 0]],
+    [],
+    [],
+  ]);
   await app.open(`/item/edit?id=${left.items[0].id}`);
   await app.tap(/^Delete/);
   await app.tap('Delete and archive');

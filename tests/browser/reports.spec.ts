@@ -24,7 +24,12 @@ async function trade(shop) {
   await writeOff(ledger, { lotId: 1, qty: 4, reason: 'DAMAGED' });
 }
 
-const totals = (app) => app.text(/^Unit$/).locator('../..').getByRole('row').filter({ hasNotText: 'Unit' });
+const totals = (app) =>
+  app
+    .text(/^Unit$/)
+    .locator('../..')
+    .getByRole('row')
+    .filter({ hasNotText: 'Unit' });
 
 test('a report shows the totals, bars, waste and turnover of its period', async ({ app, page }) => {
   await app.seed(trade);

@@ -21,7 +21,7 @@ const RECEIPTS = `
   SELECT json_group_array((SELECT json_group_array(json_array(qty, unit_cost)) FROM (
     SELECT qty, unit_cost FROM standing_movements
     WHERE lot_id = j.value ->> 0 AND day < j.value ->> 1 AND type = 'RECEIVE' AND unit_cost IS NOT NULL
-    ORDER BY day DESC, record_id DESC, line DESC LIMIT :limit)) -> '$') AS json
+    ORDER BY day DESC, record_id DESC, line DESC, id DESC LIMIT :limit)) -> '$') AS json
   FROM json_each(:wanted) j`;
 
 /** Each lot's own receipts with a cost, newest first. Those that it took over in a merge come from `replayValues`. */

@@ -13,19 +13,30 @@ import { inCurrency } from '@/stock/rules/value';
 import { seededRandom } from '../../../tools/seededRandom';
 import { auditorOf, total } from '../../support/auditor';
 import { readReport } from '../../support/reports';
-import { openShop, TODAY } from '../../support/shop';
+import { openShop } from '../../support/shop';
 import { runSimulation } from '../../support/simulation';
+import { RECORDS } from '../../support/simulation/records';
 
 const exactly = (money) => (money === null ? null : expect.closeTo(money, 4));
 const amountOf = (money) => (money === null ? null : inCurrency(money, 7));
 
-describe.each([1, 2, 3])('over simulation %i', (seed) => {
+describe.each([
+  [1, 'one line at a time', { steps: 300 }, ['undo', 'applyCount', 'writeOff', 'correct']],
+  ...[2, 3, 4].map((seed) => [
+    seed,
+    'records, amended and late',
+    { steps: 200, world: RECORDS },
+    ['amendDelivery', 'amendOrder', 'deliver', 'order'],
+  ]),
+])('over simulation %i of %s', (seed, _, options, commands) => {
   const random = seededRandom(seed);
   let shop, auditor, today;
-  const anyDay = () => addToDay(TODAY, random(daysBetween(TODAY, today) + 10) - 5);
+  const anyDay = () => addToDay(auditor.standing[0].day, random(daysBetween(auditor.standing[0].day, today) + 4) - 2);
 
   beforeAll(async () => {
-    ({ shop } = await runSimulation({ seed, steps: 500 }));
+    const seen = new Set();
+    ({ shop } = await runSimulation({ seed, seen, ...options }));
+    expect([...seen]).toEqual(expect.arrayContaining(commands.map((name) => `${name} done`)));
     await shop.rows('UPDATE items SET safety_stock = id * 40, units_per_box = nullif(id, 1)');
     auditor = await auditorOf(shop);
     today = localDay(shop.clock.now());

@@ -92,7 +92,7 @@ CREATE TABLE value_days (
 CREATE TABLE valuation (id INTEGER PRIMARY KEY CHECK (id = 1), movement_id INTEGER NOT NULL) STRICT;
 INSERT INTO valuation VALUES (1, 0);
 
-CREATE INDEX receipts_by_lot ON movements (lot_id, day, record_id, line, qty, unit_cost)
+CREATE INDEX receipts_by_lot ON movements (lot_id, day, record_id, line, id, qty, unit_cost)
 WHERE type = 'RECEIVE' AND unit_cost IS NOT NULL AND reverses_id IS NULL AND reversed_by IS NULL;
 CREATE INDEX corrections_merging ON lot_corrections (merged_into) WHERE merged_into IS NOT NULL;
 CREATE INDEX receipts_by_item ON movements (item_id, day, record_id) WHERE type = 'RECEIVE' AND reverses_id IS NULL AND reversed_by IS NULL;

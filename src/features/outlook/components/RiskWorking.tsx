@@ -13,7 +13,7 @@ export function RiskWorking({ lot }: { lot: AtRiskLot }) {
   const day = formatDay(lot.expiry, 'D MMM');
   const steps: [string, number][] = [
     [`Sold in the last ${countOf(lot.rate.days, 'day')}`, lot.rate.out],
-    [`At that rate, sold in the ${countOf(lot.daysLeft + 1, 'day')} to ${day}`, lot.demand],
+    [`At that rate, in ${countOf(lot.daysLeft + 1, 'day')}`, lot.demand],
     ...(lot.soldEarlier > 0 ? [['Of those, from earlier lots', lot.soldEarlier] as [string, number]] : []),
     ['In this lot now', lot.qty],
     [`Left on ${day}`, lot.atRisk],

@@ -78,7 +78,7 @@ function Plot({ bars, step, width }: { bars: readonly Bar[]; step: Step; width: 
 }
 
 /** Inbound and outbound as a pair of bars for each part of the period. */
-export function FlowChart({ bars, step }: { bars: readonly Bar[]; step: Step }) {
+export function FlowChart({ bars, step, measure }: { bars: readonly Bar[]; step: Step; measure: string }) {
   const { hues } = useTheme();
   const [width, setWidth] = useState(0);
   return (
@@ -86,6 +86,7 @@ export function FlowChart({ bars, step }: { bars: readonly Bar[]; step: Step }) 
       <Cluster spread>
         <Txt variant="heading" role="heading" aria-level={2}>{`In and out per ${step}`}</Txt>
         <Line>
+          <Txt variant="small">{measure}</Txt>
           {SERIES.map(({ key, label, hue }) => (
             <Line key={key} gap="xs">
               <View style={[styles.swatch, { backgroundColor: hues[hue].ink }]} />

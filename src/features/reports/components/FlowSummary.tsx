@@ -43,8 +43,8 @@ export function FlowSummary({ period, report, chosen, onChoose }: Props) {
       <ReportTotals report={report} />
       {measure !== undefined && (
         <Card>
-          <FlowChart bars={bars} step={stepOf(period)} />
-          <ChipChoice label="Chart" options={measures} value={measure} onChange={onChoose} />
+          <FlowChart bars={bars} step={stepOf(period)} measure={unit ? `in ${unit}` : 'at cost'} />
+          {measures.length > 1 && <ChipChoice label="Chart" options={measures} value={measure} onChange={onChoose} />}
           <Button
             label={showFigures ? 'Hide figures' : 'Show figures'}
             variant="quiet"
