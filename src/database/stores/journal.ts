@@ -33,7 +33,7 @@ const TO_UNDO = `
 
 const MARK_UNDONE = `
   UPDATE operations SET undone_by = :undoId
-  WHERE +undone_by IS NULL AND (id IN ${WITH_IMPORTED} OR (kind = 'AMEND' AND parent_id IN ${WITH_IMPORTED}))`;
+  WHERE +undone_by IS NULL AND (id IN ${WITH_IMPORTED} OR (+kind = 'AMEND' AND parent_id IN ${WITH_IMPORTED}))`;
 
 interface CorrectionRow {
   item_id: number;

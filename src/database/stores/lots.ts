@@ -22,11 +22,22 @@ export const HAS_GIVEN_IDENTITY = `l.item_id = given.item_id AND l.lot_no = give
 
 export const identityValues = ({ itemId, lotNo, expiry }: ItemLotIdentity): BulkRow => [itemId, lotNo, expiry];
 
+// Left to itself, SQLite reads an item's emptied lots too, through lots_by_identity.
+const IN_STOCK = 'lots l INDEXED BY lots_fefo';
+
+/** The expiry up to which an item's lots that are good on `:goodOn`, and not held, come to `given.qty`. */
+const LAST_NEEDED = `(
+  SELECT due FROM (
+    SELECT l.due, sum(l.qty) OVER (ORDER BY ${FEFO_ORDER}) AS total FROM ${IN_STOCK}
+    WHERE l.item_id = given.item_id AND l.qty > 0 AND l.due >= :goodOn AND l.id NOT IN held_lots)
+  WHERE total >= given.qty LIMIT 1)`;
+
 const AROUND = `
   WITH RECURSIVE named (id) AS (
     SELECT value FROM json_each(:lotIds) UNION SELECT merged_into FROM named CROSS JOIN lots USING (id) WHERE merged_into IS NOT NULL)
   SELECT ${LOT_COLUMNS} FROM (
-    SELECT id FROM named UNION SELECT l.id FROM json_each(:itemIds) j CROSS JOIN lots l ON l.item_id = j.value AND l.qty > 0
+    SELECT id FROM named UNION SELECT l.id FROM ${jsonRows('item_id, qty')} given CROSS JOIN ${IN_STOCK}
+      ON l.item_id = given.item_id AND l.qty > 0 AND l.due <= ifnull(iif(given.qty IS NULL, NULL, ${LAST_NEEDED}), '${NEVER_DUE}')
   ) wanted CROSS JOIN lots l ON l.id = wanted.id`;
 
 const CHANGES_AFTER = `
@@ -37,12 +48,16 @@ const CHANGES_AFTER = `
 const netOf = (record: string, lot: string) =>
   `(SELECT ifnull(sum(qty), 0) FROM movements WHERE lot_id = ${lot} AND operation_id >= ${record} AND +record_id = ${record})`;
 
+// Spares reading every count that a lot has ever had. The day before allows for the time zone.
+const FIRST_SESSION =
+  "(SELECT min(id) FROM count_sessions WHERE applied_at >= date(:day, '-1 day') OR operation_id > :operationId)";
+
 const COUNTS_SINCE = `
   SELECT l.item_id AS itemId, l.id AS lotId, c.operation_id AS operationId, c.day, c.after_operation_id AS afterOperationId,
     c.qty - ${netOf('c.operation_id', 'l.id')} AS bookQty,
     (SELECT included FROM count_answers WHERE line_id = c.line_id AND record_id = :operationId) AS included
-  FROM json_each(:itemIds) j CROSS JOIN lots l ON l.item_id = j.value CROSS JOIN lot_counts c ON c.lot_id = l.id
-  WHERE c.day >= :day OR c.operation_id > :operationId ORDER BY c.operation_id`;
+  FROM json_each(:itemIds) j CROSS JOIN lots l ON l.item_id = j.value CROSS JOIN lot_counts c ON c.lot_id = l.id AND c.session_id >= ${FIRST_SESSION}
+  WHERE c.day >= :day OR c.operation_id > :operationId ORDER BY c.day, c.operation_id`;
 
 const MERGES_OF = `
   SELECT c.lot_id AS lotId, o.id AS operationId, o.day, -${netOf('o.id', 'c.lot_id')} AS bookQty
@@ -86,7 +101,12 @@ export function lotStore(sql: Sql): LotStore {
         itemId,
         limit,
       }),
-    around: (itemIds, lotIds) => sql.all(AROUND, { itemIds: JSON.stringify(itemIds), lotIds: JSON.stringify(lotIds) }),
+    around: (itemIds, lotIds, enough) =>
+      sql.all(AROUND, {
+        rows: JSON.stringify(itemIds.map((id) => [id, enough?.wanted.get(id)])),
+        lotIds: JSON.stringify(lotIds),
+        goodOn: enough?.goodOn ?? '',
+      }),
     changesAfter: (itemIds, day) => sql.all(CHANGES_AFTER, { itemIds: JSON.stringify(itemIds), day }),
     countsSince: (itemIds, day, operationId) => sql.all(COUNTS_SINCE, { itemIds: JSON.stringify(itemIds), day, operationId }),
     mergesOf: (lotIds) => inBulk(sql, MERGES_OF, lotIds),

@@ -9,7 +9,7 @@ import { draftReceipts, identitiesOf } from '../records/receipts';
 import type { DeliveryRequest, PlannedReceipt, RecordPlan } from '../records/types';
 import { firstRefusal } from '../refusal';
 
-export async function draftDelivery(repository: StockRepository, request: DeliveryRequest, today: Day, withHolds: boolean) {
+async function draftDelivery(repository: StockRepository, request: DeliveryRequest, today: Day, withHolds: boolean) {
   const heading = headingOf(request, today);
   const { timing } = heading;
   const given = request.lines.map((line) => ({ ...line, source: line.source ?? request.source }));

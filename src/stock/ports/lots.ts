@@ -9,6 +9,14 @@ export interface DayChange {
   qty: Quantity;
 }
 
+/** Leaves out an item's lots that expire after those which surely fill an order. */
+export interface Enough {
+  /** By item id. */
+  wanted: ReadonlyMap<number, Quantity>;
+  /** A lot that is good on this day, and not held, may be shipped. */
+  goodOn: Day;
+}
+
 export interface LotStore {
   byIds(ids: readonly number[]): Promise<Lot[]>;
   /** The lots that have these identities, emptied ones included. */
@@ -16,7 +24,7 @@ export interface LotStore {
   /** An item's lots that hold stock, in FEFO order; all of them unless `limit` is given. */
   inStock(itemId: number, limit?: number): Promise<Lot[]>;
   /** The lots of these items that hold stock, the lots with these ids, and the lots that those were merged into. */
-  around(itemIds: readonly number[], lotIds: readonly number[]): Promise<Lot[]>;
+  around(itemIds: readonly number[], lotIds: readonly number[], enough?: Enough): Promise<Lot[]>;
   /** Each lot's net change on each day after `day`, oldest first. */
   changesAfter(itemIds: readonly number[], day: Day): Promise<DayChange[]>;
   /** The items' counts from `day` on, or applied after that operation, oldest first. */

@@ -2,6 +2,7 @@ import { addToDay, type Day } from '@/shared/utils/day';
 import { required } from '@/shared/utils/errors';
 
 import type { StockRepository } from '../ports';
+import type { Enough } from '../ports/lots';
 import { FIRST_PROVISIONAL_ID } from '../posting';
 import { compareFefo } from '../rules/fefo';
 import { countSaw, firstCountAfter, mergeSaw, type LotCount, type Timing } from '../rules/lateEntry';
@@ -23,6 +24,8 @@ export interface Offset {
 export interface Scope {
   /** Items that goods may be taken from. All their lots that have held stock since `since` are read. */
   takenFrom?: readonly number[];
+  /** Spares reading the lots that FEFO will not reach. */
+  enough?: Enough;
   /** Items of which only the given lots may be lowered. */
   lowered?: readonly number[];
   /** Any other items. */
@@ -78,7 +81,9 @@ export class Projection {
       ...[...given, ...changes, ...counts].map((each) => each.lotId),
       ...lots.flatMap((lot) => lot.mergedInto ?? []),
     ]);
-    const more = takenFrom.length + lotIds.length > 0 ? await store.around(takenFrom, lotIds) : [];
+    // After a later movement or a count, a lot may give less than it holds now.
+    const enough = changes.length + counts.length === 0 ? scope.enough : undefined;
+    const more = takenFrom.length + lotIds.length > 0 ? await store.around(takenFrom, lotIds, enough) : [];
     for (const lot of [...lots, ...more]) if (!projection.byId.has(lot.id)) projection.add(lot);
 
     for (const { lotId, day, qty } of changes) projection.position(lotId).changes.unshift({ day, qty, planned: 0 });

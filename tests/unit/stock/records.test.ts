@@ -138,7 +138,7 @@ test('a receipt cannot be undone, or dated later, past the day on which its good
 
 test('a locked line takes from its lot alone', async () => {
   const shop = await stockedShop();
-  const locked = { itemId: 1, firstLotId: 2, locked: true };
+  const locked = { itemId: 1, picks: [{ lotId: 2, qty: 0 }], locked: true };
   await expect(ship(shop.ledger, { ...locked, qty: 11 })).rejects.toThrow('Only 10 available in lot B');
   await expect(ship(shop.ledger, { ...locked, qty: 1, takes: [{ lotId: 1, qty: 1 }] })).rejects.toMatchObject({ code: 'locked' });
   await ship(shop.ledger, { ...locked, qty: 4 });
@@ -252,4 +252,19 @@ test('an edit keeps the earlier details, and one that changes nothing leaves no 
     reference: null,
     note: 'Dented',
   });
+});
+
+test('an order reads only the lots that FEFO may reach, and those that were chosen', async () => {
+  const shop = await openShop();
+  const expiries = { old: day(-1), held: TODAY, A: day(1), B: day(2), C: day(3), D: null };
+  await shop.stock('Tahini', ...Object.entries(expiries).map(([lotNo, expiry]) => [lotNo, expiry, 5]));
+  await hold(shop.ledger, 2);
+  const read = async (qty, goodOn, chosen = []) => {
+    const lots = await shop.ledger.transact((tx) => tx.lots.around([1], chosen, { wanted: new Map([[1, qty]]), goodOn }));
+    return lots.map((lot) => lot.lotNo).join(' ');
+  };
+  expect(await read(5, TODAY)).toBe('old held A');
+  expect(await read(6, TODAY, [6])).toBe('old held A B D');
+  expect(await read(1, day(3))).toBe('old held A B C');
+  expect(await read(21, TODAY)).toBe('old held A B C D');
 });
