@@ -56,7 +56,7 @@ test('acceptance 4: Save waits for an expiry or "No expiry"', async ({ app }) =>
   await expect(app.button('Save')).toBeDisabled();
   await app.choose('No expiry');
   await app.field('Quantity').fill('1.5');
-  await expect(app.text(/Whole numbers only; use a smaller unit such as g/)).toBeVisible();
+  await expect(app.text(/^Whole numbers only/)).toBeVisible();
   await app.field('Quantity').fill('5');
   await app.tap('Save');
   await expect(app.heading('Lots')).toBeVisible();

@@ -131,7 +131,7 @@ test('in a delivery, a new barcode becomes an item, and a second scan does not i
   await expect(app.button('Save')).toBeDisabled();
   await scan(app, 'Scan a code', '(17)271201');
   await expect(app.field('Quantity')).toBeFocused();
-  await expect(app.text('New lot · 1 Dec 2027')).toBeVisible();
+  await expect(app.text('New lot: 1 ea · 1 Dec 2027')).toBeVisible();
 });
 
 test('in a count, a product barcode leads to its lots, and a found lot is checked against the book', async ({ app, page }) => {

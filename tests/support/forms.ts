@@ -20,8 +20,10 @@ export async function openForm(shop, kind, params = {}) {
     factsOf,
     choose: (itemId) => actions().choose(itemId),
     async scan(...codes) {
+      let remark;
       for (const text of codes)
-        await shop.read(async (sql) => actions().scan(sql, await lookUp(sql, { type: 'typed', text }, today())));
+        remark = await shop.read(async (sql) => actions().scan(sql, await lookUp(sql, { type: 'typed', text }, today())));
+      return remark;
     },
     /** Changes the line at `index`, given the changes or a function of the line and its facts. */
     edit(change, index = 0) {

@@ -10,7 +10,7 @@ import { countOf } from '@/shared/utils/numbers';
 import { ReceiptScreen } from './components/ReceiptScreen';
 import type { ReceiptFacts } from './data/receive.repository';
 import { DELIVERY } from './deliveryKind';
-import type { ReceiptLine } from './receiptLine';
+import { costText, type ReceiptLine } from './receiptLine';
 
 export function ReceiveScreen() {
   return <FormLoader kind={DELIVERY}>{(opened) => <Delivery {...opened} />}</FormLoader>;
@@ -42,7 +42,7 @@ function Delivery({ start, params }: FormStart<ReceiptLine, ReceiptFacts>) {
             <Chip
               icon="history"
               label={`Use the last cost for ${countOf(uncosted.length, 'line')}`}
-              onPress={() => uncosted.forEach(({ line, facts }) => draft.put({ ...line, unitCost: String(facts.lastCost) }))}
+              onPress={() => uncosted.forEach(({ line, facts }) => draft.put({ ...line, unitCost: costText(facts.lastCost) }))}
             />
           </Cluster>
         )

@@ -11,11 +11,9 @@ import { deliver, planDelivery } from '@/stock/commands/deliver';
 import type { DeliveryLine } from '@/stock/records/types';
 import { Refusal } from '@/stock/refusal';
 import { sizedPacks } from '@/stock/rules/packs';
-import { readUnitCost } from '@/stock/rules/quantity';
-import { convertCost } from '@/stock/rules/units';
 
 import { readReceiptFacts, type ReceiptFacts } from './data/receive.repository';
-import { addReceiptScan, withParts, type ReceiptLine } from './receiptLine';
+import { addReceiptScan, costText, withParts, type ReceiptLine } from './receiptLine';
 import { viewReceipt } from './receiptView';
 
 export const DELIVERY: FormKind<ReceiptLine, ReceiptFacts, DeliveryLine> = {
@@ -52,30 +50,13 @@ export const DELIVERY: FormKind<ReceiptLine, ReceiptFacts, DeliveryLine> = {
     return params.source === 'SCAN' ? { ...line, scanned: line.qty } : line;
   },
 
-  async bookedLines(sql, recordId, blankFor) {
-    const { journal, lots } = repositoryOn(sql);
-    const movements = await journal.standing(recordId);
-    const lotsById = new Map((await lots.byIds(movements.map((movement) => movement.lotId))).map((lot) => [lot.id, lot]));
-    const lines: ReceiptLine[] = [];
-    for (const { itemId, lotId, qty, unitCost, memo = null } of movements) {
-      const [blank, item] = await blankFor(itemId);
+  async bookedLines(sql, movements, lineOf) {
+    const lots = await repositoryOn(sql).lots.byIds(movements.map((movement) => movement.lotId));
+    const lotsById = new Map(lots.map((lot) => [lot.id, lot]));
+    return movements.map(({ itemId, lotId, qty, unitCost, memo = null }) => {
       const { lotNo, expiry } = required(lotsById.get(lotId), 'lot of the line');
-      lines.push({
-        ...blank,
-        ...typedQuantity(qty, item),
-        lotNo,
-        expiry: draftOfExpiry(expiry),
-        unitCost: String(unitCost ?? ''),
-        memo,
-      });
-    }
-    return lines;
-  },
-
-  restated(line, item) {
-    const typed = readUnitCost(line.unitCost, line.measure.unit);
-    const cost = typeof typed === 'number' ? convertCost(typed, line.measure.unit, item.unit) : null;
-    return { unitCost: typeof cost === 'number' ? String(cost) : '' };
+      return { ...lineOf(itemId, qty), lotNo, expiry: draftOfExpiry(expiry), unitCost: costText(unitCost), memo };
+    });
   },
 
   async readScan(sql, match, lastItem) {

@@ -21,6 +21,9 @@ export interface ReceiptLine extends FormLine, IdentityDraft {
   memo: string | null;
 }
 
+/** A cost as its field holds it. `String` would write the finest ones with an exponent. */
+export const costText = (cost: number | null): string => (cost && cost < 1e-6 ? cost.toFixed(7) : String(cost ?? ''));
+
 type LotParts = Pick<ScannedFill, 'lotNo' | 'expiry'>;
 
 const PARTS = ['lotNo', 'expiry'] as const;

@@ -31,12 +31,14 @@ export function lineActions<Line extends FormLine, Facts extends ItemFacts>(
     open(line.number);
   }
 
-  async function add(sql: Sql, scan: Scan) {
+  /** Gives what the owner must be told, where the scan has added no quantity. */
+  async function add(sql: Sql, scan: Scan): Promise<string | null> {
     await learnItem(sql, scan.item.id);
     const { line, merged, qty } = kind.addScan(now(), scan, blankLine(scan.item));
     if (merged !== undefined) now().remove(merged);
     now().put(line);
     now().change({ many: true, current: line.number, scannedQty: qty, step: now().step === 'scan' ? 'scan' : 'list' });
+    return qty === null ? `No quantity was added to ${scan.item.name}, since the code gives none. Type the line’s total.` : null;
   }
 
   return {
@@ -57,11 +59,11 @@ export function lineActions<Line extends FormLine, Facts extends ItemFacts>(
         else openNew(found(await kind.linkedLine(sql, blankLine(item), item, params), 'lot'));
       }),
     /** Scans take their turns on the database's queue, so a quick hand scanner loses none. */
-    async scan(sql: Sql, match: Match): Promise<void> {
+    async scan(sql: Sql, match: Match): Promise<string | null> {
       const { lines, current, facts } = now();
       const last = facts.get(lines.find((line) => line.number === current)?.itemId ?? 0);
       const scan = await kind.readScan(sql, match, last?.item ?? null);
-      await add(sql, match.kind === 'label' ? { ...scan, qty: onePiece(scan.item) ?? undefined } : scan);
+      return add(sql, match.kind === 'label' ? { ...scan, qty: onePiece(scan.item) ?? undefined } : scan);
     },
     addOne: (sql: Sql, item: Item) => add(sql, { item, qty: onePiece(item) ?? undefined, continues: false }),
     /** Gives the line's item, and the way to put it back. */

@@ -6,8 +6,8 @@ import type { Item, Quantity } from '@/stock/types';
 
 import type { FormLine, LineEntry } from './types';
 
-export function baseLine(number: number, { id, unit, fractional }: Item): FormLine {
-  return { number, itemId: id, measure: { unit, fractional }, qty: '', boxes: null, scanned: null };
+export function baseLine(number: number, item: Item): FormLine {
+  return { number, itemId: item.id, qty: '', boxes: null, scanned: null };
 }
 
 export const typedQuantity = (qty: Quantity, item: Item): QuantityDraft => ({ qty: quantityText(qty, item), boxes: null });

@@ -7,12 +7,10 @@ import type { Ledger, StockRepository } from '@/stock/ports';
 import type { DraftKind, DraftLine } from '@/stock/ports/drafts';
 import type { RecordPlan, RecordRequest } from '@/stock/records/types';
 import type { Money } from '@/stock/rules/value';
-import type { CountAnswer, Item, Measure, OperationKind, Quantity } from '@/stock/types';
+import type { CountAnswer, Item, Movement, OperationKind, Quantity } from '@/stock/types';
 import type { ItemFacts, RecordDraft } from '@/store/recordDraft';
 
 export interface FormLine extends DraftLine, QuantityDraft {
-  /** The item's measure when the line was typed. It may change while the draft lies stored. */
-  measure: Measure;
   /** The quantity's text after the line's last scan. Null where no code was scanned for it. */
   scanned: string | null;
 }
@@ -81,9 +79,7 @@ export interface FormKind<Line extends FormLine, Facts extends ItemFacts, Reques
   /** Fills in what a link gives. Null where its lot does not exist. */
   linkedLine(sql: Sql, blank: Line, item: Item, params: LineParams): Promise<Line | null>;
   /** A stored record's lines, as they stand. */
-  bookedLines(sql: Sql, recordId: number, blankFor: (itemId: number) => Promise<[Line, Item]>): Promise<Line[]>;
-  /** What, beside its quantity, must follow a change of the item's unit. */
-  restated(line: Line, item: Item): Partial<Line>;
+  bookedLines(sql: Sql, movements: readonly Movement[], lineOf: (itemId: number, qty: Quantity) => Line): Promise<Line[]>;
   readScan(sql: Sql, match: Match, lastItem: Item | null): Promise<Scan>;
   addScan(draft: RecordDraft<Line, Facts>, scan: Scan, blank: Line): Scanned<Line>;
   view(line: Line, facts: Facts, terms: Terms): LineView<Request>;

@@ -1,7 +1,8 @@
-import { repositoryOn } from '@/database/repository';
 import { typedQuantity } from '@/features/recordForm/lines';
 import type { FormKind } from '@/features/recordForm/types';
+import { groupedBy } from '@/shared/utils/groups';
 import { idParam } from '@/shared/utils/navigation';
+import { sumOf } from '@/shared/utils/numbers';
 import { amendOrder } from '@/stock/commands/amend';
 import { order } from '@/stock/commands/order';
 import type { OrderLine } from '@/stock/records/types';
@@ -42,20 +43,11 @@ export const ORDER: FormKind<ShipLine, ShipFacts, OrderLine> = {
     };
   },
 
-  async bookedLines(sql, recordId, blankFor) {
-    const totals = new Map<number, { qty: number; memo: string | null }>();
-    for (const { itemId, qty, memo = null } of await repositoryOn(sql).journal.standing(recordId)) {
-      totals.set(itemId, { qty: (totals.get(itemId)?.qty ?? 0) - qty, memo: totals.get(itemId)?.memo ?? memo });
-    }
-    const lines: ShipLine[] = [];
-    for (const [itemId, { qty, memo }] of totals) {
-      const [blank, item] = await blankFor(itemId);
-      lines.push({ ...blank, ...typedQuantity(qty, item), memo });
-    }
-    return lines;
-  },
-
-  restated: ({ picks }) => ({ ...AS_PROPOSED, picks: picks.map(({ lotId }) => ({ lotId, qty: 0 })), found: [] }),
+  bookedLines: async (_sql, movements, lineOf) =>
+    [...groupedBy(movements, (movement) => movement.itemId)].map(([itemId, own]) => ({
+      ...lineOf(itemId, -sumOf(own, (movement) => movement.qty)),
+      memo: own[0]?.memo ?? null,
+    })),
 
   readScan: (sql, match, lastItem) =>
     readShipScan(sql, match, match.kind !== 'label' && match.gtin === null ? (lastItem ?? undefined) : undefined),

@@ -90,6 +90,14 @@ test('on a line’s own screen a new date does not keep the last case’s lot, a
   expect(linesOf(form)).toEqual([['B', '2027-12-01', 27]]);
 });
 
+test('a weighed case whose code has no weight is said to have added none, until its second symbol gives it', async () => {
+  const { form } = await receiving(BRIE);
+  expect(await form.scan(`${CHEESE}(3103)000462(17)270401(10)C`)).toBeNull();
+  expect(await form.scan(`${CHEESE}(17)270401(10)C`)).toContain('No quantity was added to Brie');
+  expect(await form.scan('(3103)000500', '(3103)000500')).toBeNull();
+  expect(linesOf(form)).toEqual([['C', '2027-04-01', 962]]);
+});
+
 test('a scan never replaces a quantity that cannot be read', async () => {
   const { form } = await receiving(OIL);
   await form.scan(`${CASE}(17)270831(10)A`);

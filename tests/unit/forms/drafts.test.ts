@@ -82,11 +82,9 @@ test('what a failed write missed is stored by the next', async () => {
   expect((await resumed()).lines.map((line) => line.qty)).toEqual(['5', '6']);
 });
 
-test('a stored line follows a change of its item’s unit', async () => {
-  const { shop, form, keeper, add, resumed } = await drafting();
+test('an item’s unit cannot change under a stored line, whose text would then mean another amount', async () => {
+  const { shop, keeper, add } = await drafting();
   await add('2500');
-  form.edit({ unitCost: '0.002' });
   await keeper.close();
-  await editItem(shop.ledger, 1, { unit: 'kg', fractional: true });
-  expect((await resumed()).lines).toMatchObject([{ qty: '2.5', unitCost: '2' }]);
+  await expect(editItem(shop.ledger, 1, { unit: 'kg', fractional: true })).rejects.toThrow('unfinished');
 });

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { readItem } from '@/features/items/data/items.repository';
-import { emptyBoxes } from '@/features/lots/components/BoxFields';
-import { QuantityField, readQuantityDraft, type QuantityDraft } from '@/features/lots/components/QuantityField';
+import { QuantityField } from '@/features/lots/components/QuantityField';
+import { emptyBoxes, readQuantityDraft, type QuantityDraft } from '@/features/lots/quantityDraft';
 import { useLedger } from '@/providers/LedgerProvider';
 import { useRead } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';

@@ -1,11 +1,8 @@
 import { PAGE_SIZE } from '@/config/limits';
 import type { Sql } from '@/database/connection';
-import { journalStore } from '@/database/stores/journal';
-import { lotStore } from '@/database/stores/lots';
-import { required } from '@/shared/utils/errors';
 import { groupedBy } from '@/shared/utils/groups';
 import { sumOf } from '@/shared/utils/numbers';
-import type { Lot, Movement, Quantity } from '@/stock/types';
+import type { Quantity } from '@/stock/types';
 
 import { CORRECTED_COLUMNS, type Corrected } from './corrections.repository';
 import { HEAD_COLUMNS, HEADS, type Head } from './heads.repository';
@@ -57,14 +54,4 @@ export async function readHistoryPage(
     next -= change;
     return { ...head, moves: own, change, balance };
   });
-}
-
-export type BookedLine = Movement & { lot: Lot };
-
-/** What an operation booked on an item, for filling its form in again. */
-export async function readBookedLines(sql: Sql, operationId: number | undefined, itemId: number): Promise<BookedLine[]> {
-  if (operationId === undefined) return [];
-  const movements = (await journalStore(sql).movementsOf(operationId)).filter((movement) => movement.itemId === itemId);
-  const lots = new Map((await lotStore(sql).byIds(movements.map((movement) => movement.lotId))).map((lot) => [lot.id, lot]));
-  return movements.map((movement) => ({ ...movement, lot: required(lots.get(movement.lotId), 'moved lot') }));
 }

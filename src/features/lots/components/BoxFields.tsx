@@ -10,8 +10,6 @@ import { formatQuantity, quantityText, WHOLE, type Scale } from '@/stock/rules/q
 
 import type { BoxDraft } from '../quantityDraft';
 
-export { emptyBoxes, type BoxDraft } from '../quantityDraft';
-
 /** The `inputMode` of a field that takes a quantity. */
 export const keypadFor = (scale: Scale): 'decimal' | 'numeric' => (scale.fractional ? 'decimal' : 'numeric');
 

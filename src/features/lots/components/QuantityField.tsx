@@ -12,8 +12,6 @@ import { formatAmount, formatQuantity, quantityText } from '@/stock/rules/quanti
 import { emptyBoxes, readQuantityDraft, type QuantityDraft } from '../quantityDraft';
 import { BoxFields, keypadFor } from './BoxFields';
 
-export { readQuantityDraft, type QuantityDraft };
-
 interface Props {
   item: PackSizes;
   value: QuantityDraft;

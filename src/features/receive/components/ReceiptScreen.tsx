@@ -19,7 +19,7 @@ import { Card, Cluster } from '@/shared/components/layout';
 import { useAsBeforeSaving } from '@/shared/hooks/useSaving';
 
 import type { ReceiptFacts } from '../data/receive.repository';
-import { filledBy, type ReceiptLine } from '../receiptLine';
+import { costText, filledBy, type ReceiptLine } from '../receiptLine';
 import { readReceipt } from '../receiptView';
 import { ReceiptOutcome } from './ReceiptOutcome';
 
@@ -111,7 +111,7 @@ export function ReceiptScreen({ form, entry }: Props) {
                 <Chip
                   icon="history"
                   label={`Last cost ${money.cost(lastCost)}`}
-                  onPress={() => change({ unitCost: String(lastCost) })}
+                  onPress={() => change({ unitCost: costText(lastCost) })}
                 />
               </Cluster>
             )}

@@ -9,6 +9,8 @@ import { Field } from '@/shared/components/Field';
 import { Card, Cluster } from '@/shared/components/layout';
 import { formatDay, type Day } from '@/shared/utils/day';
 import { dayHeading } from '@/shared/utils/timeWords';
+import { checkDetail } from '@/stock/records/heading';
+import { valueOrFault } from '@/stock/refusal';
 
 import type { AnyForm } from '../hooks/useRecordForm';
 
@@ -18,6 +20,7 @@ export type HeadingSheet = 'party' | 'day';
 export function HeadingFields({ form: { draft, terms, look }, onOpen }: { form: AnyForm; onOpen(sheet: HeadingSheet): void }) {
   const { heading, changeHeading, many } = draft;
   const [asked, setAsked] = useState(heading.reference !== '' || (many && heading.note !== ''));
+  const faultOf = (field: 'reference' | 'note') => valueOrFault(checkDetail(field, heading[field]))[1];
   const chips = (
     <Cluster>
       <Chip icon="account-outline" label={heading.party ?? ROLE_TITLES[look.role]} onPress={() => onOpen('party')} />
@@ -45,10 +48,17 @@ export function HeadingFields({ form: { draft, terms, look }, onOpen }: { form: 
               label="Reference"
               placeholder={look.role === 'supplier' ? 'Invoice or delivery note' : 'Order number'}
               value={heading.reference}
+              error={faultOf('reference')}
               onChangeText={(reference) => changeHeading({ reference })}
             />
           )}
-          <Field label="Memo" placeholder="Optional" value={heading.note} onChangeText={(note) => changeHeading({ note })} />
+          <Field
+            label="Memo"
+            placeholder="Optional"
+            value={heading.note}
+            error={faultOf('note')}
+            onChangeText={(note) => changeHeading({ note })}
+          />
         </Card>
       )}
     </>

@@ -42,7 +42,7 @@ function Blocker({ form: { entries, open } }: { form: AnyForm }) {
   const others = blocked.length > 1 ? ` (${countOf(blocked.length - 1, 'more line')} after it)` : '';
   const message = `${lineName(entries, first)}: ${first.view.fault ?? first.view.missing}${others}`;
   return (
-    <Tap onPress={() => open(first.line.number)}>
+    <Tap aria-label={message} onPress={() => open(first.line.number)}>
       <Callout tone={first.view.fault ? 'danger' : 'warning'} message={message} />
     </Tap>
   );
@@ -111,7 +111,7 @@ export function ListScreen({ form, chooserHeader, offer, onNewItem }: Props) {
             {codes.faults.length > 0 && (
               <Callout
                 tone="danger"
-                message={`${countOf(codes.faults.length, 'code')} not added`}
+                message={`${countOf(codes.faults.length, 'code')} to check`}
                 detail={codes.faults.slice(-3).join('\n')}>
                 <Button compact variant="secondary" label="OK" onPress={codes.clearFaults} />
               </Callout>

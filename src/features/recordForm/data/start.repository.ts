@@ -1,12 +1,10 @@
 import type { Sql } from '@/database/connection';
 import { repositoryOn } from '@/database/repository';
 import { readItem } from '@/features/items/data/items.repository';
-import { readQuantityDraft } from '@/features/lots/quantityDraft';
 import type { Day } from '@/shared/utils/day';
 import { idParam } from '@/shared/utils/navigation';
 import { found } from '@/stock/refusal';
-import { convertQuantity } from '@/stock/rules/units';
-import type { Item } from '@/stock/types';
+import type { Item, Quantity } from '@/stock/types';
 import type { Heading, ItemFacts, RecordDraft } from '@/store/recordDraft';
 
 import { baseLine, typedQuantity } from '../lines';
@@ -24,16 +22,6 @@ export const termsOf = ({ day, party, counted }: Heading, today: Day, amending: 
   amending,
 });
 
-/** A line in its item's measure of today. A quantity that cannot be converted is left for the owner. */
-function restate<Line extends FormLine>(kind: FormKind<Line, ItemFacts, unknown>, line: Line, item: Item): Line {
-  const { measure } = baseLine(line.number, item);
-  if (measure.unit === line.measure.unit && measure.fractional === line.measure.fractional) return line;
-  const typed = readQuantityDraft(line, { ...line.measure, unitsPerBox: null, packs: [] });
-  const qty = typeof typed === 'number' ? convertQuantity(typed, line.measure, item) : null;
-  const quantity = typeof qty === 'number' ? typedQuantity(qty, item) : { qty: '', boxes: null };
-  return { ...line, ...kind.restated(line, item), ...quantity, measure };
-}
-
 /** The draft that a link opens: a stored one, a record to amend, a list, one item's line, or none yet. Null where that is gone. */
 export async function readStart<Line extends FormLine, Facts extends ItemFacts>(
   sql: Sql,
@@ -46,15 +34,17 @@ export async function readStart<Line extends FormLine, Facts extends ItemFacts>(
   const blank: Heading = { party: params.party ?? null, reference: '', note: '', day: null, counted: null, startedOn: today };
   let number = 0;
   const blankLine = (item: Item) => kind.blankLine(baseLine(++number, item), item, [], termsOf(blank, today, amending));
+  const lineOf = (item: Item, qty: Quantity) => ({ ...blankLine(item), ...typedQuantity(qty, item) });
+  const { records, journal } = repositoryOn(sql);
+  const itemsById = async (ids: number[]) => new Map((await records.items([...new Set(ids)])).map((item) => [item.id, item]));
 
   async function booked(recordId: number) {
-    const record = await repositoryOn(sql).records.byId(recordId);
+    const record = await records.byId(recordId);
     if (!record || !kind.amends.includes(record.kind) || record.undoneBy !== null) return null;
     const { party, reference, note, day } = record;
-    const lines = await kind.bookedLines(sql, recordId, async (id) => {
-      const item = found(await readItem(sql, id), 'item');
-      return [blankLine(item), item];
-    });
+    const movements = await journal.standing(recordId);
+    const items = await itemsById(movements.map((movement) => movement.itemId));
+    const lines = await kind.bookedLines(sql, movements, (id, qty) => lineOf(found(items.get(id), 'item'), qty));
     return { heading: { ...blank, party, reference: reference ?? '', note: note ?? '', day }, lines };
   }
 
@@ -65,11 +55,12 @@ export async function readStart<Line extends FormLine, Facts extends ItemFacts>(
   }
 
   async function listed() {
-    const lines: Line[] = [];
-    for (const [, id, qty] of (params.lines ?? '').matchAll(/(\d+):(\d+)/g)) {
-      const item = await readItem(sql, Number(id));
-      if (item) lines.push({ ...blankLine(item), ...typedQuantity(Number(qty), item) });
-    }
+    const given = [...(params.lines ?? '').matchAll(/(\d+):(\d+)/g)].map(([, id, qty]) => ({ id: Number(id), qty: Number(qty) }));
+    const items = await itemsById(given.map(({ id }) => id));
+    const lines = given.flatMap(({ id, qty }) => {
+      const item = items.get(id);
+      return item ? [lineOf(item, qty)] : [];
+    });
     return { heading: blank, lines };
   }
 
@@ -85,7 +76,7 @@ export async function readStart<Line extends FormLine, Facts extends ItemFacts>(
   const itemIds = [...new Set(start.lines.map((line) => line.itemId))];
   const read = await kind.readFacts(sql, itemIds, termsOf(start.heading, today, amending));
   const facts = new Map(read.map((one) => [one.item.id, one]));
-  const lines = start.lines.map((line) => restate(kind, line, found(facts.get(line.itemId), 'item').item));
+  const { lines } = start;
   const only = lines.length === 1 && params.lines === undefined && amending === null ? lines[0] : undefined;
   const many = !only && (lines.length > 0 || amending !== null);
   return {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { Sql } from '@/database/connection';
 import { repositoryOn } from '@/database/repository';
 import { readCode } from '@/features/scan/codes/readCode';
+import type { ScanReply } from '@/features/scan/hooks/useCodes';
 import { isUnclaimed, lookUp, type Match, type UnclaimedMatch } from '@/features/scan/lookUp';
 import { useLedger } from '@/providers/LedgerProvider';
 import type { ScannedCode } from '@/services/scanner/types';
@@ -27,18 +28,23 @@ export function useCodeEntry({ terms: { today }, scan, addOne }: AnyForm) {
       const [item] = await repositoryOn(sql).items.activeByCodes([cleanLine(text)], []);
       const reading = readCode(code, today);
       if (!item && reading instanceof Refusal && reading.code === 'malformed') return false;
-      await (item ? addOne(sql, item) : takeTyped(sql, code)).catch(report(text));
+      const remark = await (item ? addOne(sql, item) : takeTyped(sql, code)).catch(messageOf);
+      if (remark) report(text)(remark);
       return true;
     });
 
   async function takeTyped(sql: Sql, code: ScannedCode) {
     const match = await lookUp(sql, code, today);
-    if (isUnclaimed(match)) setUnknown({ text: code.text, match });
-    else await scan(sql, match);
+    if (!isUnclaimed(match)) return scan(sql, match);
+    setUnknown({ text: code.text, match });
+    return null;
   }
 
   return {
-    take: (match: Match) => database.read((sql) => scan(sql, match)),
+    async take(match: Match): Promise<ScanReply | void> {
+      const message = await database.read((sql) => scan(sql, match));
+      if (message) return { tone: 'warning', message };
+    },
     enter,
     faults,
     clearFaults: () => setFaults([]),

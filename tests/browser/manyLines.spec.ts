@@ -1,0 +1,128 @@
+// Deliveries and orders of many lines, with the taps that each takes from Home.
+import { deliver } from '@/stock/commands/deliver';
+import { checkDigit } from '@/stock/rules/gtin';
+
+import { expect, test } from './cameraApp';
+
+const withCheck = (digits) => digits + checkDigit(digits);
+const GOODS = ['Anchovies', 'Capers', 'Harissa', 'Pesto', 'Tahini', 'Sumac'].map((name, index) => ({
+  name,
+  sku: name.slice(0, 3).toUpperCase(),
+  unit: 'jar',
+  unitsPerBox: 6,
+  ean13: withCheck(`95212345000${index}`),
+  gtin14: withCheck(`195212345000${index}`),
+}));
+
+async function stockGoods(shop) {
+  const lines = [];
+  for (const item of GOODS) lines.push({ itemId: await shop.stock(item), lotNo: 'OLD', expiry: '2027-09-01', qty: 10 });
+  await deliver(shop.ledger, { party: 'Delfino', lines });
+}
+
+/** Opens Home, and gives a way to read how many taps the page has had since. */
+async function fromHome(app, page) {
+  await app.open();
+  await page.evaluate(() => {
+    window.taps = 0;
+    addEventListener('pointerup', () => window.taps++, true);
+  });
+  return () => page.evaluate(() => window.taps);
+}
+
+const onHand = async (app) => (await (await app.stored()).rows('SELECT on_hand FROM items')).map((item) => item.on_hand);
+const total = (page) => page.getByTestId('record-total');
+
+test('a five-line order by scanner takes 3 taps', async ({ app, page, camera }) => {
+  await app.seed(stockGoods);
+  const taps = await fromHome(app, page);
+  await app.tap('Ship');
+  await app.tap('Scan a code');
+  for (const [index, { ean13 }] of GOODS.slice(0, 5).entries()) {
+    await camera.showCode('ean13', ean13);
+    await expect(total(page)).toContainText(`${index + 1} jar`);
+  }
+  await app.check('ship-scanning');
+  await app.tap('Confirm');
+  await expect(app.toast()).toContainText('Shipped 5 lines.');
+  expect(await taps()).toBe(3);
+  expect(await onHand(app)).toEqual([9, 9, 9, 9, 9, 10]);
+});
+
+test('a delivery of 12 case codes to a known supplier takes 6 taps', async ({ app, page, camera }) => {
+  await app.seed(stockGoods);
+  const taps = await fromHome(app, page);
+  await app.tap('Receive');
+  await app.tap('Scan a code');
+  for (let line = 0; line < 12; line++) {
+    await camera.showCode('gs1datamatrix', `(01)${GOODS[line % 6].gtin14}(17)280131(10)L${line}`);
+    await expect(total(page)).toContainText(`${(line + 1) * 6} jar`);
+  }
+  await app.tap('Close scanner');
+  await app.tap('Supplier');
+  await app.tap('Delfino');
+  await app.tap('Save');
+  await expect(app.toast()).toContainText('Received 12 lines from Delfino.');
+  expect(await taps()).toBe(6);
+  expect(await onHand(app)).toEqual([22, 22, 22, 22, 22, 22]);
+});
+
+test('a hand scanner types into the search, a kill loses no line and books none, and the next record starts empty', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.seed(stockGoods);
+  await app.open('/receive?party=Delfino');
+  await app.field('Search items').focus();
+  const [anchovies, capers] = GOODS.map(({ gtin14 }) => `(01)${gtin14}(17)280131(10)K`);
+  await page.keyboard.type(`${anchovies}\n${capers}\n9521234543214\n${anchovies}\nTAH\n`);
+  await expect(total(page)).toContainText('3 lines · 19 jar');
+  await expect(page.getByRole('alert')).toContainText(/1 code to check.*check digit/);
+  await expect.poll(async () => (await (await app.stored()).rows('SELECT 1 FROM draft_lines')).length).toBe(3);
+
+  const crashed = page.waitForEvent('crash');
+  (await context.newCDPSession(page)).send('Page.crash').catch(() => undefined);
+  await crashed;
+  await page.close();
+  const next = await app.inNewPage();
+  await next.open();
+  await expect(next.button(/Unfinished delivery: Delfino.*3 lines/)).toBeVisible();
+  await next.check('home-unfinished');
+  expect(await onHand(next)).toEqual([10, 10, 10, 10, 10, 10]);
+
+  await next.tap(/Unfinished delivery/);
+  await next.tap(/Line 3, Tahini: Give the expiry/);
+  await next.choose('No expiry');
+  await next.tap('Done');
+  await next.tap('Save');
+  await expect(next.toast()).toContainText('Received 3 lines from Delfino.');
+  expect(await onHand(next)).toEqual([22, 16, 10, 10, 11, 10]);
+  await next.tap('Back');
+  await expect(next.text('Expired lots')).toBeVisible();
+  await expect(next.button(/Unfinished/)).toHaveCount(0);
+  await next.tap('Receive');
+  await next.tap(/Capers/);
+  await expect(next.button('Supplier')).toBeVisible();
+});
+
+test('a cheese is received by its weight with a scan and one tap, and sold in three cuts to exactly 0', async ({
+  app,
+  page,
+  camera,
+}) => {
+  await app.seed((shop) => shop.stock({ name: 'Brie', unit: 'kg', fractional: true, gtin14: '99521234543216' }));
+  await camera.showCode('gs1datamatrix', '(01)99521234543216(3103)000462(17)270401(10)B1');
+  await app.open('/scan');
+  await expect(app.text('New lot: 0.462 kg · 1 Apr 2027')).toBeVisible();
+  await app.tap('Save');
+  for (const left of ['0.462', '0.308', '0.154']) {
+    await expect(page.getByTestId('lots')).toContainText(left);
+    await app.tap('Ship');
+    await app.field('Quantity').fill('0,154');
+    await app.tap('Confirm');
+  }
+  await expect(app.button('Receive')).toBeVisible();
+  await expect(page.getByTestId('lots').getByText('Lot B1')).toHaveCount(0);
+  expect(await (await app.stored()).lots()).toEqual([['B1', '2027-04-01', 0]]);
+});
