@@ -79,7 +79,7 @@ test('opening stock without dates waits for a choice, and a sack for its weight'
   await app.seed((shop) => shop.stock({ name: 'Flour', unit: 'kg', fractional: true }));
   await app.open();
   await chooseNewList(app, page, 'Item,In stock,Unit\nFlour,2,sack\nComté,3.25,kg', FROM_HOME);
-  await expect(app.button(/^Apply/)).toBeHidden();
+  await expect(app.button('Answer above to apply')).toBeDisabled();
   await app.check('import-opening-undated');
   await app.choose('No expiry');
   await app.tap(/^Flour/);
