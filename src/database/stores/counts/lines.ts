@@ -35,20 +35,17 @@ const SAVE_FIGURES = `
     earlier_operation_id = excluded.earlier_operation_id, earlier_on = excluded.earlier_on,
     typed_operation_id = excluded.typed_operation_id, typed_on = excluded.typed_on`;
 
-const GIVEN_IDS = '(SELECT value FROM json_each(:rows))';
-
-const SUM_FIGURES = `
+/** One script, since each statement of its own would be several more trips to SQLite for every key. */
+const afterFiguresChange = (lineIds: readonly number[]) => `
   UPDATE count_lines SET (counted_qty, after_operation_id, counted_on) = (
     SELECT sum(f.qty), min(f.after_operation_id), max(f.counted_on) FROM count_figures f
     WHERE f.line_id = count_lines.id AND f.qty IS NOT NULL)
-  WHERE id IN ${GIVEN_IDS}`;
+  WHERE id IN (${lineIds.join()});
+  DELETE FROM count_answers WHERE line_id IN (${lineIds.join()});`;
 
 export function countLines(sql: Sql): CountLines {
   /** Every change to a figure ends here, so that its line's sum follows and no answer outlives it. */
-  async function figuresChanged(lineIds: readonly number[]): Promise<void> {
-    await inBulk(sql, SUM_FIGURES, lineIds);
-    await inBulk(sql, `DELETE FROM count_answers WHERE line_id IN ${GIVEN_IDS}`, lineIds);
-  }
+  const figuresChanged = (lineIds: readonly number[]) => sql.script(afterFiguresChange(lineIds));
 
   const store: CountLines = {
     async lineFor(identity) {
@@ -90,7 +87,7 @@ export function countLines(sql: Sql): CountLines {
       await figuresChanged([lineId]);
     },
     async clearFigures(lineIds, unreadableOnly) {
-      const statement = `DELETE FROM count_figures WHERE line_id IN ${GIVEN_IDS} AND (qty IS NULL OR NOT :unreadableOnly)`;
+      const statement = `DELETE FROM count_figures WHERE line_id IN (SELECT value FROM json_each(:rows)) AND (qty IS NULL OR NOT :unreadableOnly)`;
       await inBulk(sql, statement, lineIds, { unreadableOnly });
       await figuresChanged(lineIds);
     },

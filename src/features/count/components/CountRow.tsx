@@ -25,6 +25,9 @@ import { RowButton } from './RowButton';
 /** Longer than any quantity, so that an oversized one is told so and not cut short. */
 const MAX_TYPED = 20;
 
+/** A figure is compared with the book after this pause, so that the 1 on the way to 18 is not called short. */
+const PAUSE_MS = 400;
+
 export interface RowActions {
   /** Tells the list of a row's input, so that Next and a scan can find it. Gives the way to sign off. */
   register(input: TextInput, key: string, lotId: number | null): () => void;
@@ -58,6 +61,12 @@ export const CountRow = memo(function CountRow({ listed, index, shows, queue, ac
   const [editing, setEditing] = useState<string | null>(null);
   const text = editing ?? waiting ?? line.unreadable ?? (line.counted === null ? '' : quantityText(line.counted, line));
   const [counted, fault] = valueOrFault(readQuantity(text, line, 0));
+  const [pausedAt, setPausedAt] = useState<string | null>(null);
+  useEffect(() => {
+    const timer = editing === null ? undefined : setTimeout(() => setPausedAt(editing), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [editing]);
+  const midFigure = editing !== null && editing !== pausedAt;
   const { lotId, retyped, moved } = line;
   const name = fullName(line);
 
@@ -78,9 +87,9 @@ export const CountRow = memo(function CountRow({ listed, index, shows, queue, ac
 
   return (
     <Panel testID="count-row" style={styles.row}>
-      <Cluster spread gap="xs">
+      <Cluster spread gap="xs" style={styles.title}>
         <Txt variant="label">{line.itemName}</Txt>
-        <Standing line={line} counted={counted} shows={shows} unsaved={unsaved} />
+        <Standing line={line} counted={midFigure ? null : counted} shows={shows} unsaved={unsaved} />
       </Cluster>
       <Cluster gap="xs">
         <Column style={styles.facts}>
@@ -165,7 +174,9 @@ function Standing({
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACE.xxs, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
+  row: { gap: SPACE.xxs, paddingHorizontal: SPACE.md, paddingTop: SPACE.xxs, paddingBottom: SPACE.xs },
+  // As high as a pill, so that the rows below stay where they are when one appears.
+  title: { minHeight: 19 },
   facts: { gap: 0, flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   controls: { marginLeft: 'auto' },
 });
