@@ -1,7 +1,6 @@
 import { enterCount } from '@/stock/commands/countEntry';
 import { startCount } from '@/stock/commands/countSession';
 import { deliver } from '@/stock/commands/deliver';
-import { deliver } from '@/stock/commands/deliver';
 import { receive } from '@/stock/commands/receive';
 import { ship } from '@/stock/commands/ship';
 
