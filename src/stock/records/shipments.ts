@@ -30,9 +30,10 @@ export function shelfFor(projection: Projection, itemId: number, terms: Terms, l
   const keptFrom = ({ lot }: Position) => terms.kept?.get(lot.id)?.qty ?? 0;
   const leastOf = (position: Position) => Math.max(canGive(position, timing), terms.sameDay ? keptFrom(position) : 0);
   // A merged lot gives only what an amended order keeps from it, and that much is set aside in the lot that took it over.
+  // Whether that lot can spare it is checked once all lines are drafted.
   const setAside = new Map<Position, Quantity>();
   for (const position of positions.filter((each) => each.merge)) {
-    const qty = Math.min(leastOf(position), keptFrom(position));
+    const qty = keptFrom(position);
     setAside.set(position, qty);
     projection.move(position, -qty, timing);
   }

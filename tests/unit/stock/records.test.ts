@@ -198,6 +198,8 @@ test('what comes back to a merged lot goes on to the lot that took it over', asy
   await correctLot(shop.ledger, { lotId: 1, to: B, confirmed: true });
   await returnGoods(shop.ledger, { orderId: recordId, lines: [{ lotId: 1, qty: 1 }] });
   await amendOrder(shop.ledger, { recordId, lines: [{ itemId: 1, qty: 4 }] });
+  shop.setDay(day(1));
+  await amendOrder(shop.ledger, { recordId, day: day(1), lines: [{ itemId: 1, qty: 4 }] });
   expect(await shop.rows('SELECT qty, merged_into FROM lots')).toEqual([
     { qty: 0, merged_into: 2 },
     { qty: 17, merged_into: null },
