@@ -1,4 +1,4 @@
-import { foldText } from '@/shared/utils/text';
+import { sortKey } from '@/shared/utils/text';
 import type { ListedDetails } from '@/stock/import/planned';
 import type { ImportStore } from '@/stock/ports/imports';
 
@@ -68,7 +68,7 @@ export function importStore(sql: Sql): ImportStore {
       const hasGtin = `'0' || i.ean13 IN ${given} OR i.gtin14 IN ${given} OR i.id IN (SELECT item_id FROM item_packs WHERE gtin IN ${given})`;
       return [
         ...(await itemsWhere(`i.id IN ${given}`, ids)),
-        ...(await itemsWhere(`i.archived IN (0, 1) AND i.name_key IN ${given}`, names.map(foldText))),
+        ...(await itemsWhere(`i.archived IN (0, 1) AND i.name_key IN ${given}`, names.map(sortKey))),
         ...(await itemsWhere(`i.sku IS NOT NULL AND i.sku COLLATE NOCASE IN ${given}`, [...spellings])),
         ...(await itemsWhere(`i.archived = 1 AND (${hasGtin})`, gtins)),
       ].map(toItem);

@@ -1,4 +1,4 @@
-import { foldText } from '@/shared/utils/text';
+import { foldText, sortKey } from '@/shared/utils/text';
 import type { ItemStore } from '@/stock/ports/items';
 import type { Item, ItemDetails, Pack } from '@/stock/types';
 
@@ -50,7 +50,7 @@ function detailValues(item: ItemDetails): BulkRow {
     item.photo,
     item.note,
     item.category,
-    foldText(name),
+    sortKey(name),
     searchKey,
   ];
 }

@@ -10,7 +10,8 @@ const OF_ITS_LINES = `line_id IN (SELECT id FROM count_lines WHERE ${OF_ITEM})`;
 
 /**
  * Every column that holds an item's history in steps, with the way to its rows. The sums for reports are made again from the
- * movements, and the item's safety stock and packs are saved with its details. A test holds this list against the schema.
+ * movements, and the item's safety stock and packs are saved with its details. A draft converts its own lines when it is
+ * opened. A test holds this list against the schema.
  */
 export const QUANTITY_COLUMNS: Record<string, { columns: string[]; rows: string }> = {
   movements: { columns: ['qty'], rows: OF_ITEM },
@@ -26,9 +27,7 @@ const QUANTITIES = Object.entries(QUANTITY_COLUMNS)
   .join(' UNION ALL ');
 
 const SURVEY = `
-  SELECT max(qty) AS largest, min(iif(qty % :divisor, qty, NULL)) AS uneven,
-    EXISTS (SELECT 1 FROM draft_lines WHERE ${OF_ITEM}) AS inDraft
-  FROM (${QUANTITIES})`;
+  SELECT max(qty) AS largest, min(iif(qty % :divisor, qty, NULL)) AS uneven FROM (${QUANTITIES})`;
 
 // A parameter may be bound as a float, and a quantity must stay an integer.
 const scaled = (column: string) => `${column} = ${column} * CAST(:times AS INTEGER) / CAST(:over AS INTEGER)`;
@@ -36,13 +35,13 @@ const scaled = (column: string) => `${column} = ${column} * CAST(:times AS INTEG
 export function rescaleStore(sql: Sql): RescaleStore {
   return {
     async survey(itemId, divisor) {
-      type Row = { largest: number | null; uneven: number | null; inDraft: number };
-      const { largest, uneven, inDraft } = required(await sql.first<Row>(SURVEY, { itemId, divisor }), 'survey');
+      type Row = { largest: number | null; uneven: number | null };
+      const { largest, uneven } = required(await sql.first<Row>(SURVEY, { itemId, divisor }), 'survey');
       const costs = await sql.all<{ cost: number }>(
         `SELECT DISTINCT unit_cost AS cost FROM movements WHERE ${OF_ITEM} AND unit_cost IS NOT NULL`,
         { itemId },
       );
-      return { hasHistory: largest !== null, inDraft: inDraft === 1, largest, uneven, costs: costs.map((row) => row.cost) };
+      return { hasHistory: largest !== null, largest, uneven, costs: costs.map((row) => row.cost) };
     },
     apply(itemId, { unit, fractional }, { steps, costs }) {
       const values = {

@@ -39,5 +39,9 @@ export function foldText(text: string): string {
     .replace(/[øłđðþæœς’]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }
 
+/** A name folded, with each number after its count of digits, so that "150 g" sorts before "1000 g". Equal names have equal keys. */
+export const sortKey = (name: string): string =>
+  foldText(name).replace(/(\d+)(?:[.,]\d+)?/g, (number, whole: string) => Math.min(whole.length, 9) + number);
+
 /** Text, which may be the user's own, as a file's name without its extension. */
 export const fileNameOf = (text: string): string => text.replace(/[^\p{L}\p{M}\d-]+/gu, '-').slice(0, 60);

@@ -16,11 +16,7 @@ export async function planMeasureChange(repository: StockRepository, item: Item,
   const shift = stepShift(item, to);
   const converts = Boolean(unitShift(item.unit, to.unit));
   const field = converts ? 'unit' : 'fractional';
-  const { hasHistory, inDraft, largest, uneven, costs } = await repository.rescale.survey(item.id, 10 ** Math.max(0, -shift));
-  if (inDraft && (converts || shift !== 0)) {
-    const message = `${item.name} is in an unfinished delivery or order. Finish or discard that first.`;
-    return new Refusal('invalid-input', message, { field });
-  }
+  const { hasHistory, largest, uneven, costs } = await repository.rescale.survey(item.id, 10 ** Math.max(0, -shift));
   const misfit = [
     ...[uneven, largest].map((qty) => qty !== null && convertQuantity(qty, item, to)),
     ...costs.map((cost) => converts && convertCost(cost, item.unit, to.unit)),

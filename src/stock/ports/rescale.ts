@@ -3,8 +3,6 @@ import type { Measure, Quantity } from '../types';
 /** What is stored in an item's measure. */
 export interface StoredFigures {
   hasHistory: boolean;
-  /** An unfinished delivery or order has a line of it, which holds its quantity as text. */
-  inDraft: boolean;
   /** The largest quantity, and one that is no multiple of the given divisor. Null where there is none. */
   largest: Quantity | null;
   uneven: Quantity | null;

@@ -151,7 +151,7 @@ export function checkShipment(
   steering: Steering = {},
 ): ShippedRow[] | Refusal {
   const { scale = WHOLE } = shelf;
-  const invalid = firstRefusal(checkQuantity(qty), ...takes.map((take) => checkQuantity(take.qty, 0)));
+  const invalid = firstRefusal(checkQuantity(qty, 1, scale), ...takes.map((take) => checkQuantity(take.qty, 0, scale)));
   if (invalid) return invalid;
 
   const taken = new Map<Lot, Quantity>();

@@ -34,9 +34,10 @@ export function lotTitle({ lotNo }: { lotNo: string }): string {
   return lotNo === '' ? 'No lot number' : `Lot ${lotNo}`;
 }
 
-/** Inside a sentence: "lot A1". */
-export function lotName({ lotNo }: { lotNo: string }): string {
-  return lotNo === '' ? 'the unnumbered lot' : `lot ${lotNo}`;
+/** Inside a sentence: "lot A1". Only its date tells one unnumbered lot from another, so leave that out only where it follows. */
+export function lotName({ lotNo, expiry }: { lotNo: string; expiry?: LotIdentity['expiry'] }): string {
+  if (lotNo !== '') return `lot ${lotNo}`;
+  return expiry ? `the unnumbered lot dated ${formatExpiry(expiry)}` : 'the unnumbered lot';
 }
 
 /** "Lot A1 · 31 May 2027". */

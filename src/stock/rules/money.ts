@@ -1,6 +1,5 @@
-import { MAX_COST_DECIMALS } from '@/config/limits';
-
 import { Refusal } from '../refusal';
+import { costDecimalsOf } from './quantity';
 import { inCurrency, type Money } from './value';
 
 export interface MoneyFormat {
@@ -20,7 +19,7 @@ export function readCurrency(typed: string): string | null | Refusal {
 function makeFormat(currency: string | null): MoneyFormat {
   const style = currency === null ? { minimumFractionDigits: 2 } : ({ style: 'currency', currency } as const);
   const amounts = new Intl.NumberFormat('en-US', style);
-  const costs = new Intl.NumberFormat('en-US', { ...style, maximumFractionDigits: MAX_COST_DECIMALS });
+  const costs = new Intl.NumberFormat('en-US', { ...style, maximumFractionDigits: costDecimalsOf('g') });
   const decimals = amounts.resolvedOptions().minimumFractionDigits;
   return {
     amount: (money) => amounts.format(inCurrency(money, decimals)).replace('-', '−'),

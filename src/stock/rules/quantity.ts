@@ -104,11 +104,13 @@ export function readBoxes(
 }
 
 /** A cost per g or ml has three more decimals, so that it can be any cost per kg or l. */
+export const costDecimalsOf = (unit: string): number => MAX_COST_DECIMALS + placesBelowPriceUnit(unit);
+
 export function checkUnitCost(cost: number, unit = ''): number | Refusal {
   if (!(cost >= 0 && cost <= MAX_UNIT_COST)) {
     return new Refusal('invalid-input', `The unit cost must be from 0 to ${formatNumber(MAX_UNIT_COST)}.`);
   }
-  const decimals = MAX_COST_DECIMALS + placesBelowPriceUnit(unit);
+  const decimals = costDecimalsOf(unit);
   return Number(cost.toFixed(decimals)) === cost
     ? cost
     : new Refusal('invalid-input', `The unit cost can have at most ${decimals} decimals.`);
@@ -119,7 +121,8 @@ export function readUnitCost(typed: string, unit = '', keypad: DecimalMark = PHO
   const text = plainNumber(typed);
   if (text === '') return null;
   const amount = text.replace(CURRENCY, '');
-  const number = readDecimal(amount, keypad, false);
+  // In a currency without cents the app shows ₩1,200, where the comma groups.
+  const number = readDecimal(amount, keypad, amount !== text && keypad === '.' && amount.includes(','));
   if (number === null) return new Refusal('invalid-input', `Type the cost in digits, such as 4${keypad}10.`);
   if ('asThousands' in number) return new Refusal('invalid-input', twoWaysAdvice(amount, number));
   return checkUnitCost(Number(`${number.whole}.${number.decimals}0`), unit);

@@ -1,7 +1,7 @@
 import { MAX_COST_DECIMALS } from '@/config/limits';
 
 import type { Quantity } from '../types';
-import { stepsPerUnit, type Scale } from './quantity';
+import { costDecimalsOf, stepsPerUnit, type Scale } from './quantity';
 
 /**
  * An amount in ten-millionths of the currency. A cost has four decimals and a quantity three, so their product is a whole
@@ -59,6 +59,6 @@ export function inCurrency(money: Money, decimals = 2): number {
 }
 
 /** The cost per unit of `qty` that is worth `value`. */
-export function unitCostOf(value: Money, qty: Quantity, scale: Scale): number {
-  return inCurrency((value * stepsPerUnit(scale)) / qty, MAX_COST_DECIMALS);
+export function unitCostOf(value: Money, qty: Quantity, measure: Scale & { unit: string }): number {
+  return inCurrency((value * stepsPerUnit(measure)) / qty, costDecimalsOf(measure.unit));
 }

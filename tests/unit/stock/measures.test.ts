@@ -2,12 +2,12 @@ import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { MAX_QUANTITY } from '@/config/limits';
-import { formatCost } from '@/shared/utils/numbers';
 import { regionDateOrder } from '@/shared/utils/region';
 import { Refusal } from '@/stock/refusal';
 import { readDate } from '@/stock/rules/dates';
 import { printedBarcode, readGtin } from '@/stock/rules/gtin';
 import { ITEM_DEFAULTS } from '@/stock/rules/itemDetails';
+import { moneyFormat } from '@/stock/rules/money';
 import { NO_CONTENTS, readPackSum, scannedQuantity, withBarcode } from '@/stock/rules/packs';
 import { formatAmount, formatQuantity, inUnits, readQuantity, readUnitCost, stepsOf } from '@/stock/rules/quantity';
 import { convertCost, convertQuantity, unitShift } from '@/stock/rules/units';
@@ -60,12 +60,19 @@ test('every quantity that is shown is taken back, with its unit too', () => {
 
 test('every cost that is shown is taken back', () => {
   fc.assert(
-    fc.property(anySteps, anyKeypad, fc.constantFrom('', '€', 'CHF\u00A0'), (tenThousandths, keypad, currency) => {
-      const cost = tenThousandths / 10_000;
-      expect(readUnitCost(currency + formatCost(cost), 'ea', keypad)).toBe(cost);
+    fc.property(anySteps, anyKeypad, fc.constantFrom(null, 'EUR', 'CHF', 'CAD'), (digits, keypad, currency) => {
+      for (const [unit, cost] of [
+        ['kg', digits / 1e4],
+        ['g', digits / 1e7],
+      ])
+        expect(readUnitCost(moneyFormat(currency).cost(cost), unit, keypad)).toBe(cost);
     }),
     SEEDED,
   );
+});
+
+test('a cost in a currency without cents is taken back as it is shown', () => {
+  expect(readUnitCost(moneyFormat('KRW').cost(1200), 'ea', '.')).toBe(1200);
 });
 
 test('no sum of typed weights is off by a step', () => {

@@ -51,3 +51,11 @@ test('a match among the archived items is known', async () => {
   const inArchive = (search) => shop.read((sql) => hasItemMatch(sql, { filter: 'archived', search }));
   expect([await inArchive('hal'), await inArchive('pesto')]).toEqual([true, false]);
 });
+
+test('numbers in names sort by value', async () => {
+  const sizes = ['1.25 l', '1.5 l', '10 l', '150 g', '1000 g'];
+  const drinks = await openShop();
+  for (const size of [...sizes].reverse()) await drinks.stock(`Juice ${size}`);
+  const items = await drinks.read((sql) => readItemPage(sql, { filter: 'active', search: '', today: TODAY }, null));
+  expect(items.map((item) => item.name)).toEqual(sizes.map((size) => `Juice ${size}`));
+});

@@ -1,5 +1,5 @@
 import { formatDay, formatInstant } from '@/shared/utils/day';
-import { countOf, formatCost } from '@/shared/utils/numbers';
+import { countOf } from '@/shared/utils/numbers';
 import { countedIn, stepsInOne } from '@/stock/import/amounts';
 import type { GoodRow, ListedDetails, ListedRecord, PlannedReceipt } from '@/stock/import/planned';
 import type { ImportTally } from '@/stock/import/tally';
@@ -7,12 +7,13 @@ import { FIELD_NAMES, type ImportKind } from '@/stock/import/types';
 import { formatExpiry } from '@/stock/rules/expiry';
 import { printedBarcode } from '@/stock/rules/gtin';
 import { lotName } from '@/stock/rules/lotIdentity';
+import { moneyFormat } from '@/stock/rules/money';
 import { formatAmount, formatQuantity, stepsPerUnit } from '@/stock/rules/quantity';
 import type { Measure } from '@/stock/types';
 
 function receiptWords(receipt: PlannedReceipt, { item }: GoodRow): string {
   const { before, qty } = receipt;
-  const lot = `${lotName(receipt)} (${formatExpiry(receipt.expiry)})`;
+  const lot = `${lotName({ lotNo: receipt.lotNo })} (${formatExpiry(receipt.expiry)})`;
   if (item.lotTracking && before === null) return `Starts ${lot}`;
   return `Adds to ${item.lotTracking ? lot : 'stock'}: ${formatQuantity(before ?? 0, item)} → ${formatQuantity((before ?? 0) + qty, item)}`;
 }
@@ -68,7 +69,7 @@ export function effectWords(row: GoodRow): string[] {
     ...changeWords(row),
     listedAmount(row),
     receipt && receiptWords(receipt, row),
-    receipt?.unitCost !== undefined && `Cost per ${item.unit}: ${formatCost(receipt.unitCost)}`,
+    receipt?.unitCost !== undefined && `Cost per ${item.unit}: ${moneyFormat(null).cost(receipt.unitCost)}`,
     (row.shipped ?? 0) < 0 && 'Back into the lots last shipped',
   ].flatMap((line) => line || []);
 }

@@ -5,16 +5,25 @@ import { Column, Line } from '@/shared/components/layout';
 import { SummaryStrip } from '@/shared/components/SummaryStrip';
 import { Txt } from '@/shared/components/Txt';
 import { SPACE } from '@/shared/constants/theme';
+import { printedBarcode } from '@/stock/rules/gtin';
 import { formatAmount, formatQuantity } from '@/stock/rules/quantity';
 import { isLow } from '@/stock/rules/safetyStock';
+import type { Measure, Pack } from '@/stock/types';
+
+function packWords({ name, size, gtin }: Pack, measure: Measure): string {
+  const pack = size === null ? name || 'Barcode' : `${formatQuantity(size, measure)} per ${name || 'pack'}`;
+  return gtin === null ? pack : `${pack} (${printedBarcode(gtin)})`;
+}
 
 /** What an item is and how much there is of it. A figure that is 0 and says nothing is left out. */
 export function ItemSummary({ item, heldQty }: { item: ListedItem; heldQty: number }) {
   const facts = [
     item.sku && `SKU ${item.sku}`,
-    item.ean13 && `Barcode ${item.ean13}`,
-    item.gtin14 && `Case ${item.gtin14}`,
+    item.ean13 && `Barcode ${printedBarcode(item.ean13)}`,
+    item.gtin14 && `Case ${printedBarcode(item.gtin14)}`,
     item.unitsPerBox && `${formatQuantity(item.unitsPerBox, item)} per box`,
+    ...item.packs.map((pack) => packWords(pack, item)),
+    item.category,
     !item.lotTracking && 'Lot tracking off',
     item.isSample && 'Sample item',
   ].filter(Boolean);

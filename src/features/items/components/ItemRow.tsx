@@ -1,8 +1,11 @@
+import { StyleSheet } from 'react-native';
+
 import { ExpiryPill } from '@/features/lots/components/ExpiryPill';
 import { Cluster } from '@/shared/components/layout';
 import { Pill } from '@/shared/components/Pill';
 import { Row } from '@/shared/components/Row';
 import { Txt } from '@/shared/components/Txt';
+import { SPACE } from '@/shared/constants/theme';
 import { formatExpiry } from '@/stock/rules/expiry';
 import { printedBarcode } from '@/stock/rules/gtin';
 import { formatQuantity } from '@/stock/rules/quantity';
@@ -23,16 +26,22 @@ export function ItemRow({ item, onPress }: { item: ListedItem; onPress(): void }
       amount={formatQuantity(item.onHand, item)}
       unit={item.unit}
       onPress={onPress}>
-      <Cluster gap="xs">
-        <Txt variant="meta">{item.archived ? 'Archived' : item.onHand === 0 ? 'No stock' : formatExpiry(item.nearestExpiry)}</Txt>
+      <Cluster style={styles.facts}>
+        <Txt variant="label">
+          {item.archived ? 'Archived' : item.onHand === 0 ? 'No stock' : formatExpiry(item.nearestExpiry)}
+        </Txt>
         {item.expiredQty > 0 ? (
           <Pill tone="danger" label={`${formatQuantity(item.expiredQty, item)} expired`} />
         ) : (
           <ExpiryPill expiry={item.nearestExpiry} />
         )}
         {isLow(item) && <Pill tone="warning" label="Low stock" />}
-        {item.isSample && <Txt variant="meta">· Sample</Txt>}
+        {item.isSample && <Txt variant="meta">Sample</Txt>}
       </Cluster>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  facts: { rowGap: SPACE.xxs },
+});

@@ -2,7 +2,7 @@ import type { Sql } from '@/database/connection';
 import { repositoryOn } from '@/database/repository';
 import { ITEM_COLUMNS, toItem, type ItemRow } from '@/database/stores/items';
 import { lotStore } from '@/database/stores/lots';
-import { foldText } from '@/shared/utils/text';
+import { sortKey } from '@/shared/utils/text';
 import { planMeasureChange } from '@/stock/commands/changeMeasure';
 import { archiveRefusal } from '@/stock/commands/items';
 import { BLANK_LOT } from '@/stock/rules/lotIdentity';
@@ -14,7 +14,7 @@ const CATEGORIES_OFFERED = 12;
 export async function readNamesake(sql: Sql, name: string, ownId: number | null): Promise<Item | null> {
   const row = await sql.first<ItemRow>(
     `SELECT ${ITEM_COLUMNS} FROM items i WHERE i.archived = 0 AND i.name_key = :key AND i.id IS NOT :ownId LIMIT 1`,
-    { key: foldText(name), ownId },
+    { key: sortKey(name), ownId },
   );
   return row && toItem(row);
 }

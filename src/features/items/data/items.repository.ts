@@ -4,7 +4,7 @@ import { expiredOn } from '@/database/stockRules';
 import { ITEM_COLUMNS, itemStore, toItem, type ItemRow } from '@/database/stores/items';
 import { lotStore, NEVER_DUE } from '@/database/stores/lots';
 import type { Day } from '@/shared/utils/day';
-import { foldText } from '@/shared/utils/text';
+import { foldText, sortKey } from '@/shared/utils/text';
 import { valueOrFault } from '@/stock/refusal';
 import { readGtin } from '@/stock/rules/gtin';
 import type { Item, Lot } from '@/stock/types';
@@ -73,7 +73,7 @@ export async function readMatchingItems(sql: Sql, query: ItemQuery, exact: boole
   const rows = await sql.all<ListedRow>(
     `SELECT ${LISTED_COLUMNS} FROM ${FILTERS[query.filter]} AND (i.name_key, i.id) > (:afterKey, :afterId) AND ${match}
      ORDER BY i.name_key, i.id LIMIT ${PAGE_SIZE}`,
-    { ...values, today: query.today, afterKey: foldText(after?.name ?? ''), afterId: after?.id ?? 0 },
+    { ...values, today: query.today, afterKey: sortKey(after?.name ?? ''), afterId: after?.id ?? 0 },
   );
   return rows.map((row) => ({ ...toListed(row), exact }));
 }

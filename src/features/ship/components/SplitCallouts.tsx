@@ -22,7 +22,9 @@ function Lock({ line, split: { shelf, qty }, onChange }: Props) {
       tone={passedOver || !locked ? 'warning' : undefined}
       message={locked ? `Locked to ${lotName(locked)}.` : 'The scanned lot has no stock left.'}
       detail={
-        passedOver ? `An earlier expiry is in stock: ${lotName(passedOver)}, ${formatExpiry(passedOver.expiry)}.` : undefined
+        passedOver
+          ? `An earlier expiry is in stock: ${lotName({ lotNo: passedOver.lotNo })}, ${formatExpiry(passedOver.expiry)}.`
+          : undefined
       }>
       {tooSmall && (
         <Button

@@ -48,7 +48,7 @@ export function SplitRowPanel({ row, item, added, onType, onTakeAll, onSwap }: P
         </Column>
         <FigureField
           ref={input}
-          label={`Take from ${lotName(lot)}, ${formatExpiry(lot.expiry)}`}
+          label={`Take from ${lotName({ lotNo: lot.lotNo })}, ${formatExpiry(lot.expiry)}`}
           placeholder="0"
           inputMode={keypadFor(item)}
           enterKeyHint="done"
