@@ -72,7 +72,8 @@ test("today's order is cancelled in 4 taps from Home, after seeing every lot tha
   await app.tap('Undo');
   await expect(app.heading('Not undone')).toBeVisible();
   await page.getByRole('dialog').getByRole('button', { name: 'Amend' }).click();
-  await expect(page).toHaveURL(/receive\?amend=1/);
+  await expect(app.button('Save changes')).toBeVisible();
+  await expect(app.text(/Lot L2407/)).toBeVisible();
 });
 
 test('a return takes 3 taps from its order, and what is binned does not come back into stock', async ({ app, page }) => {

@@ -28,6 +28,8 @@ async function print(app, page, button, shot) {
 // A computer without fonts for the other scripts prints boxes for them.
 const latinOf = (text) => text.replace(/[^!-ÿ]/g, '');
 
+const typedCode = (lotId, code) => `L${lotId}-${code.slice(-4).toUpperCase()}`;
+
 const codesOfLots = async (shop) => (await shop.rows('SELECT uuid FROM lots ORDER BY id')).map(({ uuid }) => `lot:v1:${uuid}`);
 
 test('25 labels fill two A4 pages, and a printed one opens its lot, locked', async ({ app, page, camera }) => {
@@ -50,7 +52,9 @@ test('25 labels fill two A4 pages, and a printed one opens its lot, locked', asy
   const decoded = [];
   for (const sheet of pages) for (const place of PLACES) decoded.push((await sheet.codesIn(onWideSheet(place))).join());
   expect(decoded).toEqual([...Array(23).fill(a1), b7, b7, ...Array(23).fill('')]);
-  expect(pages[1].texts.map(({ text }) => text).join(' ')).toBe('Extra virgin olive oil Lot B7 Exp 1 Aug 2027');
+  expect(pages[1].texts.map(({ text }) => text).join(' ')).toBe(
+    `${typedCode(2, b7)} Extra virgin olive oil Lot B7 Exp 1 Aug 2027`,
+  );
   const edges = [
     [0, 0, 5, 296],
     [205, 0, 4.5, 296],
@@ -105,7 +109,7 @@ test('any text prints whole inside its label, part-way down the smaller sheet', 
     const [left, top, width, height] = onNarrowSheet(20 + index);
     const inside = ({ box: [x, y, w, h] }) => x > left && y > top && x + w < left + width - 2.7 && y + h < top + height - 3;
     const printed = sheet.texts.filter(inside).map(({ text }) => text);
-    expect(latinOf(printed.join(''))).toBe(latinOf(`${name}Lot${lotNo}No expiry`));
+    expect(latinOf(printed.join(''))).toBe(latinOf(`${typedCode(index + 1, codes[index])}${name}Lot${lotNo}No expiry`));
     placed += printed.length;
     expect(await sheet.codesIn([left, top, width, height])).toEqual([codes[index]]);
   }

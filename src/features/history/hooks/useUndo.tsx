@@ -14,7 +14,6 @@ import { OPERATION_LOOKS } from '../operationLooks';
 export interface Undoable {
   id: number;
   kind: OperationKind;
-  itemId?: number;
 }
 
 /** What an undo does besides moving stock. */

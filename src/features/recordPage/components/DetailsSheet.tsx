@@ -2,7 +2,8 @@ import { useState } from 'react';
 
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/config/limits';
 import type { Head } from '@/features/history/data/heads.repository';
-import { readPartyPage } from '@/features/parties/data/parties.repository';
+import { ROLE_TITLES } from '@/features/parties/components/PartyChooser';
+import { readPartyChoices, type PartyRole } from '@/features/parties/data/partyChoices.repository';
 import { useLedger } from '@/providers/LedgerProvider';
 import { useRead } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';
@@ -18,14 +19,14 @@ import { editRecord } from '@/stock/commands/parties';
 const SUGGESTIONS = 4;
 
 /** Edits a record's party, reference and note. No stock moves. */
-export function DetailsSheet({ record, role, onClose }: { record: Head; role: string; onClose(): void }) {
+export function DetailsSheet({ record, role, onClose }: { record: Head; role: PartyRole; onClose(): void }) {
   const ledger = useLedger();
   const stored = { party: record.party ?? '', reference: record.reference ?? '', note: record.note ?? '' };
   const [typed, setTyped] = useState(stored);
   const { party, reference, note } = typed;
   const changed = party !== stored.party || reference !== stored.reference || note !== stored.note;
   const close = useSheetGuard(changed, onClose);
-  const known = useRead(['partiesLike', party], (sql) => readPartyPage(sql, party, null), { keepPrevious: true });
+  const known = useRead(['partyChoices', role, party], (sql) => readPartyChoices(sql, role, party), { keepPrevious: true });
   const suggestions = known?.filter(({ name }) => name !== party).slice(0, SUGGESTIONS) ?? [];
   const save = useAction(() => editRecord(ledger, record.id, typed).then(onClose));
   const change = (changes: Partial<typeof typed>) => {
@@ -41,7 +42,7 @@ export function DetailsSheet({ record, role, onClose }: { record: Head; role: st
   return (
     <Sheet title="Edit details" onClose={close} footer={footer}>
       <Field
-        label={role}
+        label={ROLE_TITLES[role]}
         autoCapitalize="words"
         maxLength={MAX_NAME_LENGTH}
         value={party}

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { ROLE_TITLES } from '@/features/parties/components/PartyChooser';
+import type { PartyRole } from '@/features/parties/data/partyChoices.repository';
 import { Button } from '@/shared/components/Button';
 import { Card, Cluster, SectionTitle } from '@/shared/components/layout';
 import { Row } from '@/shared/components/Row';
@@ -11,22 +13,24 @@ import type { BookedRecord } from '../data/record.repository';
 import { DetailsSheet } from './DetailsSheet';
 
 /** The records whose details can be edited. A return's party is that of its order. */
-const ROLES: Partial<Record<OperationKind, string>> = {
-  RECEIVE: 'Supplier',
-  OPENING: 'Supplier',
-  IMPORT: 'Supplier',
-  SHIP: 'Customer',
+const ROLES: Partial<Record<OperationKind, PartyRole>> = {
+  RECEIVE: 'supplier',
+  OPENING: 'supplier',
+  IMPORT: 'supplier',
+  SHIP: 'customer',
 };
 
-const detailLines = ({ party, reference, note }: RecordDetails, role: string) =>
-  [party && `${role}: ${party}`, reference && `Reference: ${reference}`, note && `Note: ${note}`].filter(Boolean).join('\n');
+const detailLines = ({ party, reference, note }: RecordDetails, role: PartyRole) =>
+  [party && `${ROLE_TITLES[role]}: ${party}`, reference && `Reference: ${reference}`, note && `Note: ${note}`]
+    .filter(Boolean)
+    .join('\n');
 
 /** Who, when and under which reference, with what these were before each edit. */
 export function RecordFacts({ record }: { record: BookedRecord }) {
   const [editing, setEditing] = useState(false);
   const { parentId, importId } = record;
   const role = ROLES[record.kind];
-  const lines = (details: RecordDetails) => detailLines(details, role ?? 'Customer');
+  const lines = (details: RecordDetails) => detailLines(details, role ?? 'customer');
   return (
     <>
       <Cluster spread>
