@@ -101,7 +101,7 @@ test('a sample item that was only edited is kept without its made-up stock, and 
   await app.open(`/item/edit?id=${left.items[0].id}`);
   await app.tap(/^Delete/);
   await app.tap('Delete and archive');
-  await app.open();
+  await app.tab('Home');
   await expect(app.button('Add item')).toBeVisible();
 });
 

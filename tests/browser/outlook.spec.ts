@@ -102,5 +102,7 @@ test('an order is changed, shared, and still there to start its delivery after a
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain('• Kimchi, 400 g: 20 pack (2 boxes)');
   await app.open('/to-order');
   await app.tap('Receive order: Sample Importers');
-  await expect(page).toHaveURL(/receive.*3%3A20/);
+  await expect(app.heading('Sample Importers')).toBeVisible();
+  await expect(app.text(/Kimchi/).first()).toBeVisible();
+  await app.check('order-delivery');
 });

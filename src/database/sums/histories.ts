@@ -20,9 +20,9 @@ export interface Histories {
   start(): Map<number, LotState>;
 }
 
-/** Over `lots l` or any row with its `id` and `item_id`: it was ever on either side of a merge. */
-export const wasMerged = (lotId: string, itemId: string) => `EXISTS (
-  SELECT 1 FROM lot_corrections c WHERE c.item_id = ${itemId} AND c.merged_into IS NOT NULL AND ${lotId} IN (+c.lot_id, +c.merged_into))`;
+/** Over `wanted w`: its lot was ever on either side of a merge. */
+const WAS_MERGED = `EXISTS (
+  SELECT 1 FROM lot_corrections c WHERE c.item_id = w.item_id AND c.merged_into IS NOT NULL AND w.lot_id IN (+c.lot_id, +c.merged_into))`;
 
 // Movements are found by item and day. Where a wanted lot was merged, all of its item's merged lots are read from their start.
 const historiesOf = (wanted: string) => `
@@ -30,7 +30,7 @@ const historiesOf = (wanted: string) => `
   starts AS MATERIALIZED (SELECT item_id, min(day) AS day FROM wanted GROUP BY item_id),
   merges AS MATERIALIZED (
     SELECT lot_id, merged_into FROM lot_corrections WHERE merged_into IS NOT NULL
-      AND item_id IN (SELECT item_id FROM wanted w WHERE ${wasMerged('w.lot_id', 'w.item_id')})),
+      AND item_id IN (SELECT item_id FROM wanted w WHERE ${WAS_MERGED})),
   merged AS MATERIALIZED (SELECT lot_id FROM merges UNION SELECT merged_into FROM merges),
   chosen AS (
     SELECT m.id, s.day AS since FROM starts s CROSS JOIN movements m ON m.item_id = s.item_id AND m.day >= s.day
@@ -63,7 +63,13 @@ export async function readHistories(sql: Sql, wanted: string, params: SqlParams 
   );
   return {
     moves,
-    start: () => new Map([...lots].map(([lotId, lot]) => [lotId, { ...lot, receipts: earlier.get(lotId) ?? [] }])),
+    start: () =>
+      new Map(
+        [...lots].map(([lotId, { itemId, fractional, qty }]) => [
+          lotId,
+          { itemId, fractional, qty, receipts: earlier.get(lotId) ?? [] },
+        ]),
+      ),
   };
 }
 

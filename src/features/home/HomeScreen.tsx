@@ -86,7 +86,7 @@ export function HomeScreen() {
       title="Lot Tracker"
       subtitle={formatDay(today, 'dddd D MMMM YYYY')}
       footer={counts?.hasItems === 1 && <MoveButtons />}>
-      {!counts ? <Busy /> : counts.hasItems ? <Overview counts={counts} /> : <Welcome />}
+      {!counts ? <Busy /> : counts.hasItems ? <Overview counts={counts} /> : <Welcome counts={counts} />}
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { expiryWarning, formatExpiry, isExpired } from '@/stock/rules/expiry';
 import { mayShip } from '@/stock/rules/fefo';
 import { holdCovers } from '@/stock/rules/hold';
 import { BLANK_LOT, checkIdentity, lotTitle } from '@/stock/rules/lotIdentity';
-import { forecast } from '@/stock/rules/outlook';
+import { addedRisk } from '@/stock/rules/outlook';
 import { formatAmount, formatQuantity, readUnitCost } from '@/stock/rules/quantity';
 import { costOf } from '@/stock/rules/value';
 import type { Item, LotIdentity, Quantity } from '@/stock/types';
@@ -25,16 +25,12 @@ export function readReceipt(line: ReceiptLine, item: Item) {
   return { lotNo: identity?.lotNo ?? lotNo, expiry, qty, qtyError, unitCost, unitCostError, lotError };
 }
 
-/** How much of a receipt will be left on its expiry day, at the item's present rate. */
+/** How much more of the item will expire unsold with this receipt: in its own lot, or in the later ones that it pushes back. */
 function willBeLeft({ lots, rate }: ReceiptFacts, expiry: Day, qty: Quantity, today: Day): Quantity {
-  const earlier = lots.filter(
-    (lot) => lot.expiry !== null && lot.expiry <= expiry && mayShip({ today, includeExpired: false }, lot),
-  );
-  const queue = [...earlier, { expiry, qty }].map((lot) => ({
-    qty: lot.qty,
-    daysLeft: daysBetween(today, lot.expiry ?? expiry),
-  }));
-  return forecast(queue, rate)[earlier.length]?.atRisk ?? 0;
+  const shelf = lots
+    .filter((lot) => mayShip({ today, includeExpired: false }, lot))
+    .map((lot) => ({ qty: lot.qty, daysLeft: lot.expiry === null ? null : daysBetween(today, lot.expiry) }));
+  return addedRisk(shelf, { qty, daysLeft: daysBetween(today, expiry) }, rate);
 }
 
 /** The one thing about a receipt that is most worth a second look. */
@@ -49,7 +45,7 @@ function warningOf(line: ReceiptLine, facts: ReceiptFacts, lot: LotIdentity, qty
   if (doubt || qty === null || terms.amending !== null || isExpired(lot.expiry, terms.today)) return doubt;
   const left = willBeLeft(facts, lot.expiry, qty, terms.today);
   return left > 0
-    ? `More than will sell in time: at the present rate, about ${formatQuantity(left, item)} of ${formatAmount(qty, item)} will be left on ${formatDay(lot.expiry, 'D MMM')}.`
+    ? `More than will sell in time: at the present rate, about ${formatQuantity(left, item)} of ${formatAmount(qty, item)} will expire unsold.`
     : null;
 }
 

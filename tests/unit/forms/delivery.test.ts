@@ -131,7 +131,7 @@ test('a delivery that is more than will sell in time says so, and the last cost 
   const form = await openForm(shop, DELIVERY);
   // One a day for the ten days to the 19th, of which the three in stock take three.
   await form.scan(`${CASE}(17)270319(10)B`);
-  expect(form.views()[0].warning).toContain('about 5 of 12 bottle will be left on 19 Mar');
+  expect(form.views()[0].warning).toContain('about 5 of 12 bottle will expire unsold');
   form.edit({ qty: '7' });
   expect(form.views()[0].warning).toBeNull();
   expect(form.now().facts.get(itemId).lastCost).toBe(4);

@@ -11,6 +11,7 @@ export interface HomeCounts {
   lowItems: number;
   hasItems: 0 | 1;
   hasSamples: 0 | 1;
+  hasHistory: 0 | 1;
 }
 
 export async function readHomeCounts(sql: Sql, today: Day, warnDays: number): Promise<HomeCounts> {
@@ -19,7 +20,8 @@ export async function readHomeCounts(sql: Sql, today: Day, warnDays: number): Pr
        (SELECT count(*) FROM lots l WHERE ${dueOn(':today', ':lastDue')}) AS dueLots,
        (SELECT count(*) FROM low_items) AS lowItems,
        EXISTS (SELECT 1 FROM items WHERE archived = 0) AS hasItems,
-       EXISTS (SELECT 1 FROM items WHERE is_sample = 1) AS hasSamples`,
+       EXISTS (SELECT 1 FROM items WHERE is_sample = 1) AS hasSamples,
+       EXISTS (SELECT 1 FROM operations) AS hasHistory`,
     { today, lastDue: lastDueDay(today, warnDays) },
   );
   return required(counts, 'counts');

@@ -44,13 +44,33 @@ export async function readAtRisk(sql: Sql, query: OutlookQuery): Promise<AtRisk>
     const rate = rates.get(itemId);
     return rate ? forecast(lots, rate).flatMap((result) => (result.atRisk > 0 ? { result, rate } : [])) : [];
   });
-  const atRisk = risks.map(({ result }) => result.lot);
-  const names = await jsonResult<Names>(sql, NAMES, { lotIds: JSON.stringify(atRisk.map((lot) => lot.id)) });
-  const receipts = await readReceiptsOn(sql, atRisk, query.today);
-  const lots = risks.map(({ result: { lot, ...figures }, rate }, index): AtRiskLot => {
+  const nearLots = risks.map(({ result }) => result.lot);
+  const names = await jsonResult<Names>(sql, NAMES, { lotIds: JSON.stringify(nearLots.map((lot) => lot.id)) });
+  const receipts = await readReceiptsOn(sql, nearLots, query.today);
+  const lots = risks.map(({ result: { lot, demand, soldEarlier, atRisk }, rate }, index): AtRiskLot => {
+    const { id, itemId, qty, daysLeft, place } = lot;
     const [lotNo, expiry, itemName, unit, fractional, reduced, searchKey] = names[index] as Names;
-    const value = changeValue(figures.atRisk, lot.qty, receipts.get(lot.id) ?? [], { fractional });
-    return { ...lot, ...figures, lotNo, expiry, itemName, unit, fractional, reduced, searchKey, rate, value };
+    const value = changeValue(atRisk, qty, receipts.get(id) ?? [], { fractional });
+    // Spreading these thousands of times would take longer than all the SQL.
+    return {
+      id,
+      itemId,
+      qty,
+      daysLeft,
+      place,
+      demand,
+      soldEarlier,
+      atRisk,
+      lotNo,
+      expiry,
+      itemName,
+      unit,
+      fractional,
+      reduced,
+      searchKey,
+      rate,
+      value,
+    };
   });
   return {
     lots: lots.sort((a, b) => (b.value ?? -1) - (a.value ?? -1) || a.place - b.place),

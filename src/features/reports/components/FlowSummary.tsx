@@ -40,26 +40,27 @@ export function FlowSummary({ period, report, chosen, onChoose }: Props) {
   const words = (amount: number) => (unit === null ? money.cost(amount) : formatNumber(amount));
   return (
     <>
-      <ReportTotals report={report} />
-      {measure !== undefined && (
-        <Card>
-          <FlowChart bars={bars} step={stepOf(period)} measure={unit ? `in ${unit}` : 'at cost'} />
-          {measures.length > 1 && <ChipChoice label="Chart" options={measures} value={measure} onChange={onChoose} />}
-          <Button
-            label={showFigures ? 'Hide figures' : 'Show figures'}
-            variant="quiet"
-            compact
-            onPress={() => setShowFigures(!showFigures)}
+      <ReportTotals report={report}>
+        {measure !== undefined && (
+          <Card>
+            <FlowChart bars={bars} step={stepOf(period)} measure={unit ? `in ${unit}` : 'at cost'} />
+            {measures.length > 1 && <ChipChoice label="Chart" options={measures} value={measure} onChange={onChoose} />}
+            <Button
+              label={showFigures ? 'Hide figures' : 'Show figures'}
+              variant="quiet"
+              compact
+              onPress={() => setShowFigures(!showFigures)}
+            />
+          </Card>
+        )}
+        {measure !== undefined && showFigures && (
+          <FigureTable
+            label="In and out"
+            columns={['When', 'In', 'Out']}
+            rows={bars.map((bar) => [formatPeriod(bar), words(bar.inbound), words(bar.outbound)])}
           />
-        </Card>
-      )}
-      {measure !== undefined && showFigures && (
-        <FigureTable
-          label="In and out"
-          columns={['When', 'In', 'Out']}
-          rows={bars.map((bar) => [formatPeriod(bar), words(bar.inbound), words(bar.outbound)])}
-        />
-      )}
+        )}
+      </ReportTotals>
       <WasteFigures report={report} unit={unit} />
     </>
   );

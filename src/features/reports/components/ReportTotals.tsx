@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { valueWords } from '@/features/value/words';
 import { useMoney } from '@/providers/settings';
 import { FigureTable } from '@/shared/components/FigureTable';
@@ -9,8 +11,8 @@ import { sumValued } from '@/stock/rules/valueHistory';
 import type { Report } from '../data/report.repository';
 import { formatThousandths, unitTotalsOf, valueTotalsOf } from '../figures';
 
-/** The headline: the period at cost, which is the only way to add unlike things, and its quantities unit by unit. */
-export function ReportTotals({ report }: { report: Report }) {
+/** The period at cost, which is the only way to add unlike things, and under `children` its quantities unit by unit. */
+export function ReportTotals({ report, children }: { report: Report; children: ReactNode }) {
   const money = useMoney();
   const { bought, sold, waste } = valueTotalsOf(report);
   const { costed, uncosted } = sumValued([bought, sold, waste]);
@@ -29,6 +31,7 @@ export function ReportTotals({ report }: { report: Report }) {
       {costed > 0 && uncosted > 0 && (
         <Txt variant="meta">{`This leaves out ${countOf(uncosted, 'movement')} with no cost. Amend a delivery to add its costs.`}</Txt>
       )}
+      {children}
       {units.length > 0 && (
         <FigureTable
           label="Quantities"

@@ -53,7 +53,11 @@ async function readLots(sql: Sql, chosen: string, params: SqlParams & { day: Day
     params.day,
   );
   return rows.map(([id, itemId, lotNo, expiry, qty, fractional, held]) => ({
-    ...{ id, itemId, lotNo, expiry, qty },
+    id,
+    itemId,
+    lotNo,
+    expiry,
+    qty,
     standing: isExpired(expiry, params.day) ? 'expired' : held ? 'held' : 'sellable',
     value: lotValue(qty, receipts.get(id) ?? [], { fractional }),
   }));
@@ -103,6 +107,11 @@ export interface ValuedItem extends NamedItem, Valued {
   lots: ValuedLot[];
 }
 
+// Archived items held stock on earlier days. The index of names has them apart, and SQLite merges its two halves as they are read.
+const BY_NAME = `${[0, 1]
+  .map((archived) => `SELECT name_key AS key, id FROM items WHERE archived = ${archived} AND (name_key, id) > (:nameKey, :id)`)
+  .join(' UNION ALL ')} ORDER BY key, id LIMIT -1`;
+
 /** At least `size` of the items that held such stock on the day, by name, unless there are no more. */
 export async function readValuePage(
   sql: Sql,
@@ -114,11 +123,11 @@ export async function readValuePage(
   const page: ValuedItem[] = [];
   for (let last: NamedItem | null = after; page.length < size;) {
     const items: NamedItem[] = await sql.all(
-      `SELECT id, name, name_key AS nameKey, sku, unit, fractional, is_sample AS isSample
-       FROM (SELECT * FROM items WHERE (name_key, id) > (:nameKey, :id) ORDER BY name_key, id LIMIT -1) i
+      `SELECT i.id, name, name_key AS nameKey, sku, unit, fractional, is_sample AS isSample
+       FROM (${BY_NAME}) named CROSS JOIN items i ON i.id = named.id
        WHERE EXISTS (SELECT 1 FROM item_starts WHERE item_id = i.id AND day <= :day)
          AND EXISTS (SELECT 1 FROM lots l WHERE l.item_id = i.id AND ${may})
-       ORDER BY name_key, id LIMIT :size`,
+       LIMIT :size`,
       { nameKey: last?.nameKey ?? '', id: last?.id ?? 0, day, size },
     );
     const lotsOf = new Map(items.map(({ id }) => [id, [] as ValuedLot[]]));
