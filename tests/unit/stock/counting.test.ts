@@ -11,6 +11,7 @@ import { resultWorkbook } from '@/features/count/resultWorkbook';
 import { viewReview } from '@/features/count/reviewView';
 import { totalOf } from '@/features/count/totals';
 import { readWhyNotReopened } from '@/features/history/data/undo.repository';
+import { amendOrder } from '@/stock/commands/amend';
 import { applyCount } from '@/stock/commands/applyCount';
 import { correctLot } from '@/stock/commands/correctLot';
 import { addToCount, answerMovements, answerRetyped, clearFigures, enterCount, typeFigures } from '@/stock/commands/countEntry';
@@ -19,6 +20,7 @@ import { changeCount, reopenCount, startCount } from '@/stock/commands/countSess
 import { archiveItem, editItem } from '@/stock/commands/items';
 import { order } from '@/stock/commands/order';
 import { receive } from '@/stock/commands/receive';
+import { returnGoods } from '@/stock/commands/returnGoods';
 import { ship } from '@/stock/commands/ship';
 import { undo } from '@/stock/commands/undo';
 import { writeOff } from '@/stock/commands/writeOff';
@@ -140,6 +142,43 @@ describe('later movements', () => {
     await order(ledger, { day: '2027-03-10', lines: [{ itemId: 1, qty: 1 }] });
     expect(await later()).toMatchObject([{ qty: -1 }]);
     await applyCount(ledger, { answerForAll: 'before' });
+    expect(await quantities()).toEqual([17, 10]);
+  });
+
+  test('an amendment of an earlier record has been seen, one of a later record changes its question, and a return is another', async () => {
+    const { ledger, type, sell, later, quantities } = await counting();
+    const amend = (recordId, qty) => amendOrder(ledger, { recordId, lines: [{ itemId: 1, qty }] });
+    const earlier = await sell(2);
+    await type(A1, '16');
+    await amend(earlier, 4);
+    expect(await later()).toEqual([]);
+    const orderId = await sell(5);
+    await amend(orderId, 3);
+    await returnGoods(ledger, { orderId, lines: [{ lotId: 1, qty: 1 }] });
+    expect(await later()).toMatchObject([{ recordId: orderId, qty: -3 }, { qty: 1 }]);
+    await applyCount(ledger, { answerForAll: 'before' });
+    expect(await quantities()).toEqual([14, 10]);
+  });
+
+  test('an earlier order that is moved to a day after the figure is asked about', async () => {
+    const { ledger, type, sell, later, setDay } = await counting();
+    const recordId = await sell(2);
+    await type(A1, '20');
+    setDay('2027-03-11');
+    await amendOrder(ledger, { recordId, day: '2027-03-11', lines: [{ itemId: 1, qty: 2 }] });
+    expect(await later()).toMatchObject([{ recordId, qty: -2 }]);
+  });
+
+  test('a late sale that the last count absorbs leaves the open count as it is', async () => {
+    const { ledger, type, later, setDay, quantities } = await counting();
+    await type(A1, '18');
+    await applyCount(ledger);
+    await startCount(ledger, null);
+    await type(A1, '17');
+    setDay('2027-03-11');
+    await order(ledger, { day: '2027-03-10', counted: 'after', lines: [{ itemId: 1, qty: 2 }] });
+    expect(await later()).toEqual([]);
+    await applyCount(ledger);
     expect(await quantities()).toEqual([17, 10]);
   });
 

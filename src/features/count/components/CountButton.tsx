@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { Button } from '@/shared/components/Button';
 
-/** Counts an item, with the sheet opened at `lotId` where that is given. */
+/** Counts an item, with the list opened at `lotId` where that is given. */
 export function CountButton(params: { itemId: number; lotId?: number }) {
   return (
     <Button
