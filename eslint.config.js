@@ -43,7 +43,7 @@ const unlisted = readdirSync(`${__dirname}/src/features`).filter((name) => !name
 if (unlisted.length > 0) throw new Error(`Give each feature its place in FEATURES: ${unlisted.join(', ')}`);
 
 /** Lets `layer` import only itself and the `allowed` layers, and none of the `bannedPackages`. */
-function layerRule(layer, allowed, bannedPackages = []) {
+function layerRule(layer, allowed, bannedPackages = [], files = '**') {
   const others = LAYERS.filter((other) => other !== layer && !allowed.includes(other));
   const patterns = [
     {
@@ -53,7 +53,7 @@ function layerRule(layer, allowed, bannedPackages = []) {
     { regex: '^\\.\\./\\.\\./', message: 'Use the @/ alias to leave a folder.' },
     ...bannedPackages.map((regex) => ({ regex, message: `${layer}/ must stay free of this.` })),
   ];
-  return { files: [`src/${layer}/**`], rules: { 'no-restricted-imports': ['error', { patterns }] } };
+  return { files: [`src/${layer}/${files}`], rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
 
 /** Goes by the resolved file, so it also holds for relative paths and for `import()`. */
@@ -89,6 +89,8 @@ const MISSING_SYNTAX = [
   `MemberExpression[property.name=${ITERATOR_HELPER}] > CallExpression.object[callee.property.name='matchAll']`,
 ];
 
+// A released migration is never edited, so live code must not share its SQL.
+const RELEASED_SCHEMA = 'schema/v[12]/';
 const UI = ['^react($|-)', '^@/shared/(components|hooks)'];
 
 module.exports = defineConfig([
@@ -122,11 +124,18 @@ module.exports = defineConfig([
   layerRule('shared', []),
   layerRule('config', []),
   layerRule('stock', ['config', 'shared'], [...UI, '^@?expo', '^sql\\.js']),
-  layerRule('database', ['stock', 'config', 'shared'], UI),
+  layerRule('database', ['stock', 'config', 'shared'], [...UI, RELEASED_SCHEMA]),
+  layerRule('database', ['stock', 'config', 'shared'], UI, 'migrations.ts'),
   layerRule('services', ['stock', 'config', 'shared']),
   layerRule('store', ['stock', 'config', 'shared']),
   layerRule('providers', ['database', 'services', 'stock', 'config', 'shared']),
-  layerRule('features', ['providers', 'store', 'services', 'database', 'stock', 'config', 'shared'], ['^expo-sqlite']),
+  layerRule(
+    'features',
+    ['providers', 'store', 'services', 'database', 'stock', 'config', 'shared'],
+    ['^expo-sqlite', RELEASED_SCHEMA],
+  ),
+  // A screen reaches the database only through a hook.
+  layerRule('features', ['providers', 'store', 'services', 'stock', 'config', 'shared'], ['^expo-sqlite'], '**/*.tsx'),
   featureOrder,
   layerRule('pcTool', ['features', 'store', 'stock', 'config', 'shared'], [...UI, '^@?expo']),
   layerRule('app', ['features', 'shared']),

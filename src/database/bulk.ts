@@ -1,6 +1,6 @@
 import { BULK_ROWS } from '@/config/limits';
 
-import { isNamed, type Params, type Sql, type SqlParams, type SqlValue } from './connection';
+import type { Sql, SqlParams, SqlValue } from './connection';
 
 export type BulkRow = readonly (SqlValue | boolean | undefined)[];
 
@@ -12,17 +12,12 @@ export async function inBulk<Row = never>(
   sql: Sql,
   statement: string,
   values: readonly (BulkRow | SqlValue)[],
-  ...params: Params
+  params?: SqlParams,
 ): Promise<Row[]> {
   const chunks: Row[][] = [];
   for (let start = 0; start < values.length; start += BULK_ROWS) {
     const rows = JSON.stringify(values.slice(start, start + BULK_ROWS));
-    const named = isNamed(params) ? params[0] : {};
-    chunks.push(
-      await (/\?\d/.test(statement)
-        ? sql.all<Row>(statement, rows, ...(params as SqlValue[]))
-        : sql.all<Row>(statement, { ...named, rows })),
-    );
+    chunks.push(await sql.all<Row>(statement, { ...params, rows }));
   }
   return chunks.flat();
 }

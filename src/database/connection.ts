@@ -5,7 +5,6 @@ export type SqlValue = string | number | null;
 
 /** The value of each `:name` in a statement. A boolean is stored as 1 or 0. Spare values are ignored. */
 export type SqlParams = Readonly<Record<string, SqlValue | boolean>>;
-export type Params = SqlValue[] | [SqlParams];
 
 /** One open SQLite connection: expo-sqlite in the app, sql.js in tests and tools. */
 export interface SqlDriver {
@@ -17,9 +16,9 @@ export interface SqlDriver {
 
 /** The connection, lent to one piece of work at a time. */
 export interface Sql {
-  all<Row>(sql: string, ...params: Params): Promise<Row[]>;
-  first<Row>(sql: string, ...params: Params): Promise<Row | null>;
-  run(sql: string, ...params: Params): Promise<void>;
+  all<Row>(sql: string, params?: SqlParams): Promise<Row[]>;
+  first<Row>(sql: string, params?: SqlParams): Promise<Row | null>;
+  run(sql: string, params?: SqlParams): Promise<void>;
   script(sql: string): Promise<void>;
 }
 
@@ -73,20 +72,16 @@ function valuesFor(sql: string, params: SqlParams): SqlValue[] {
   });
 }
 
-export const isNamed = (params: Params): params is [SqlParams] => typeof params[0] === 'object' && params[0] !== null;
-
 function lend(driver: SqlDriver): Sql {
   const fail = (cause: unknown): never => {
     throw new StorageError(cause);
   };
-  const all = async <Row>(sql: string, ...params: Params) =>
-    (isNamed(params) ? driver.query(sql, valuesFor(sql, params[0])) : driver.query(sql.replaceAll(':rows', '?1'), params)).catch(
-      fail,
-    ) as Promise<Row[]>;
+  const all = async <Row>(sql: string, params: SqlParams = {}) =>
+    driver.query(sql, valuesFor(sql, params)).catch(fail) as Promise<Row[]>;
   return {
     all,
-    first: async <Row>(sql: string, ...params: Params) => (await all<Row>(sql, ...params))[0] ?? null,
-    run: async (sql, ...params) => void (await all(sql, ...params)),
+    first: async <Row>(sql: string, params?: SqlParams) => (await all<Row>(sql, params))[0] ?? null,
+    run: async (sql, params) => void (await all(sql, params)),
     script: (sql) => driver.script(sql).catch(fail),
   };
 }

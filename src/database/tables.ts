@@ -71,7 +71,7 @@ export async function without(sql: Sql, condition: string, work: () => Promise<v
   );
   await sql.script(parts.map(({ type, name }) => `DROP ${type} IF EXISTS main.${quoted(name)};`).join('\n'));
   await work();
-  for (const part of parts) await sql.script(part.sql);
+  await sql.script(parts.map((part) => `${part.sql}\n;`).join('\n'));
 }
 
 /** Lets `work` put rows in as they are. Call it in a transaction. */

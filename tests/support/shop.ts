@@ -12,7 +12,7 @@ export async function openShop({ today = TODAY, bytes = undefined, wrapDriver = 
   const driver = await memoryDriver(bytes);
   const ledger = await memoryLedger(clock, wrapDriver(driver));
   const read = (work) => ledger.database.read(work);
-  const rows = (statement, ...params) => read((sql) => sql.all(statement, ...params));
+  const rows = (statement, params) => read((sql) => sql.all(statement, params));
   return {
     ledger,
     clock,
@@ -33,7 +33,7 @@ export async function openShop({ today = TODAY, bytes = undefined, wrapDriver = 
       for (const [lotNo, expiry, qty] of lots) await receive(ledger, { itemId, lotNo, expiry, qty });
       return itemId;
     },
-    lotId: async (lotNo) => (await rows('SELECT id FROM lots WHERE lot_no = ? ORDER BY id', lotNo))[0].id,
+    lotId: async (lotNo) => (await rows('SELECT id FROM lots WHERE lot_no = :lotNo ORDER BY id', { lotNo }))[0].id,
     /** Every lot, emptied ones too, as [lotNo, expiry, qty] in the order in which they were made. */
     lots: async () => (await rows('SELECT lot_no, expiry, qty FROM lots ORDER BY id')).map(Object.values),
     /** Every row of every table, to show that nothing changed. */

@@ -26,10 +26,9 @@ async function compare(shop, model) {
   );
   const last = model.operations.at(-1);
   if (last?.proposed) {
-    const stored = await shop.rows(
-      'SELECT proposed_lot_id AS id FROM movements WHERE operation_id = ? ORDER BY movements.id',
-      last.id,
-    );
+    const stored = await shop.rows('SELECT proposed_lot_id AS id FROM movements WHERE operation_id = :id ORDER BY movements.id', {
+      id: last.id,
+    });
     assert.deepEqual(
       stored.map((row) => row.id),
       last.proposed,

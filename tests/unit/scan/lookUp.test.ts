@@ -20,7 +20,7 @@ beforeEach(async () => {
   salt = await shop.stock({ name: 'Salt', gtin14: SALT, lotTracking: false }, ['', null, 3]);
 });
 
-const labelOf = async (lotNo) => `lot:v1:${(await shop.rows('SELECT uuid FROM lots WHERE lot_no = ?', lotNo))[0].uuid}`;
+const labelOf = async (lotNo) => `lot:v1:${(await shop.rows('SELECT uuid FROM lots WHERE lot_no = :lotNo', { lotNo }))[0].uuid}`;
 const scan = (text, then = (_, match) => match) =>
   shop.read(async (sql) => then(sql, await lookUp(sql, { type: 'typed', text }, TODAY)));
 const pick = (text, options = {}) =>

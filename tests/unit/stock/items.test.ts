@@ -93,7 +93,7 @@ describe('sample stock', () => {
       await enterCount(shop.ledger, { itemId, lotNo: 'M1', expiry: '2027-03-01' }, scope ? 7 : 6);
       await applyCount(shop.ledger);
     }
-    const own = await shop.rows('SELECT * FROM movements WHERE item_id = ?', itemId);
+    const own = await shop.rows('SELECT * FROM movements WHERE item_id = :itemId', { itemId });
 
     await expect(removeSamples(shop.ledger, NO_FATES)).rejects.toMatchObject({ code: 'unconfirmed' });
     const used = (await shop.read((sql) => sampleStore(sql).items())).filter((item) => item.use !== 'none');
