@@ -1,7 +1,9 @@
 import path from 'node:path';
 
+import { SAMPLE_STOCK } from '@/features/sample/sampleStock';
 import { enterCount } from '@/stock/commands/countEntry';
 import { startCount } from '@/stock/commands/countSession';
+import { loadSamples } from '@/stock/commands/samples';
 import { ship } from '@/stock/commands/ship';
 
 import { expect, test } from './app';
@@ -113,4 +115,16 @@ test('with text at 200% on a small phone, no main screen clips, breaks a word or
   await expectSound('expiring', app.button('Write off all'));
   await app.tab('Settings');
   await expectSound('settings', app.heading('Settings'));
+
+  await app.seed((shop) => loadSamples(shop.ledger, SAMPLE_STOCK));
+  for (const [route, text, action] of [
+    ['/value', /in 3 lots/, app.button('Share as xlsx')],
+    ['/to-order', /sellable/, app.heading('To order')],
+    ['/reports', 'Most wasted', app.heading('Reports')],
+    ['/expiring?group=risk', /will be left/, app.heading('Expiring')],
+  ]) {
+    await app.open(route);
+    await app.text(text).first().waitFor();
+    await expectSound(route.replace(/\W+/g, ''), action);
+  }
 });

@@ -86,7 +86,18 @@ test('the morning round sees what will not sell and why, and marks what it has s
 test('an order is changed, shared, and still there to start its delivery after a restart', async ({ app, page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await app.seed(sampleShop);
-  await app.open('/to-order');
+  await app.open('/settings');
+  await app.tap(/^Currency/);
+  await app.field('Another currency’s code').fill('sek');
+  await app.check('currency');
+  await app.tap('Use this code');
+  await expect(app.button(/^Currency/)).toContainText(/costs read SEK\s12\.50/);
+  await app.tab('Home');
+  await app.tap('To order');
+  await app.tap(/^Enough for 14 days/);
+  await app.field('Days').fill('15');
+  await app.tap('Save');
+  await expect(app.button(/^Enough for 15 days/)).toBeVisible();
   await app.tap(/^Kimchi/);
   await app.field('Quantity to order').fill('2.5');
   await app.tap('Save');
