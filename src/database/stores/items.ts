@@ -71,6 +71,7 @@ export function itemStore(sql: Sql): ItemStore {
 
   return {
     byId: async (id) => (await where('i.id = j.value', [id]))[0] ?? null,
+    byIds: (ids) => where('i.id = j.value', ids),
     restricted: (ids) => where('i.id = j.value AND (i.archived OR NOT i.lot_tracking)', ids),
     async activeByCodes(skus, gtins) {
       const retail = gtins.filter((gtin) => gtin.startsWith('0')).map((gtin) => gtin.slice(1));

@@ -3,7 +3,6 @@ import type { RecordStore, Shipped } from '@/stock/ports/records';
 
 import { inBulk, jsonRows } from '../bulk';
 import type { Sql } from '../connection';
-import { ITEM_COLUMNS, toItem, type ItemRow } from './items';
 import { journalStore, WITH_IMPORTED } from './journal';
 import { FEFO_ORDER } from './lots';
 import { addParties, keyOf } from './parties';
@@ -46,10 +45,6 @@ const TRACE = `
 export function recordStore(sql: Sql): RecordStore {
   return {
     byId: (id) => journalStore(sql).operationById(id),
-    items: async (ids) =>
-      (
-        await inBulk<ItemRow>(sql, `SELECT ${ITEM_COLUMNS} FROM json_each(:rows) j CROSS JOIN items i ON i.id = j.value`, ids)
-      ).map(toItem),
     async lastDay() {
       const newest = await sql.first<{ at: string }>('SELECT at FROM operations ORDER BY id DESC LIMIT 1');
       return newest && localDay(newest.at);

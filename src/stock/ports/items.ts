@@ -7,6 +7,7 @@ export interface NewItem extends ItemDetails {
 
 export interface ItemStore {
   byId(id: number): Promise<Item | null>;
+  byIds(ids: readonly number[]): Promise<Item[]>;
   /** Those of `ids` that are archived or have lot tracking off. */
   restricted(ids: readonly number[]): Promise<Item[]>;
   /** Active items that have one of these SKUs, or one of these GTINs as any barcode. */

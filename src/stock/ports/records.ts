@@ -1,6 +1,6 @@
 import type { Day } from '@/shared/utils/day';
 
-import type { CountAnswer, Flow, Item, Operation, OperationKind, Party, Quantity, RecordDetails, WriteOffReason } from '../types';
+import type { CountAnswer, Flow, Operation, OperationKind, Party, Quantity, RecordDetails, WriteOffReason } from '../types';
 
 /** What an order has from a lot, and how much of that has come back. */
 export interface Shipped {
@@ -23,7 +23,6 @@ export interface TracedMovement extends Omit<RecordDetails, 'note'> {
 
 export interface RecordStore {
   byId(id: number): Promise<Operation | null>;
-  items(ids: readonly number[]): Promise<Item[]>;
   /** The day on which the newest operation was entered. */
   lastDay(): Promise<Day | null>;
   /** Those of `references` that a record of this kind has, in any letter case, and that was not undone. SHIP covers returns too. */

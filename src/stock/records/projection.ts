@@ -71,7 +71,7 @@ export class Projection {
     const itemIds = unique([...takenFrom, ...named, ...[...identities, ...given].map((lot) => lot.itemId)]);
     const lowered = unique([...takenFrom, ...(scope.lowered ?? [])]);
     const projection = new Projection();
-    for (const item of await repository.records.items(itemIds)) projection.items.set(item.id, item);
+    for (const item of await repository.items.byIds(itemIds)) projection.items.set(item.id, item);
     if (scope.withHolds) projection.heldNumbers = new Set((await store.heldNumbers(identities)).map(identityKey));
 
     const changes = lowered.length > 0 ? await store.changesAfter(lowered, since) : [];

@@ -29,13 +29,13 @@ const HELD_LOTS = `
 
 export async function readReceiptFacts(sql: Sql, itemIds: readonly number[], today: Day): Promise<ReceiptFacts[]> {
   if (itemIds.length === 0) return [];
-  const { records, lots } = repositoryOn(sql);
+  const { items, lots } = repositoryOn(sql);
   const itemOf = (row: { itemId: number }) => row.itemId;
   const costs = groupedBy(await inBulk<{ itemId: number; cost: number | null }>(sql, LAST_COSTS, itemIds), itemOf);
   const inStock = groupedBy(await lots.around(itemIds, []), itemOf);
   const held = groupedBy(await inBulk<ItemLotIdentity>(sql, HELD_LOTS, itemIds), itemOf);
   const rates = await readRates(sql, { today, itemId: itemIds.length === 1 ? itemIds[0] : undefined });
-  return (await records.items(itemIds)).map((item) => ({
+  return (await items.byIds(itemIds)).map((item) => ({
     item,
     lastCost: costs.get(item.id)?.[0]?.cost ?? null,
     lots: inStock.get(item.id) ?? [],

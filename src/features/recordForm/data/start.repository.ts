@@ -35,8 +35,8 @@ export async function readStart<Line extends FormLine, Facts extends ItemFacts>(
   let number = 0;
   const blankLine = (item: Item) => kind.blankLine(baseLine(++number, item), item, [], termsOf(blank, today, amending));
   const lineOf = (item: Item, qty: Quantity) => ({ ...blankLine(item), ...typedQuantity(qty, item) });
-  const { records, journal } = repositoryOn(sql);
-  const itemsById = async (ids: number[]) => new Map((await records.items([...new Set(ids)])).map((item) => [item.id, item]));
+  const { items: stored, records, journal } = repositoryOn(sql);
+  const itemsById = async (ids: number[]) => new Map((await stored.byIds([...new Set(ids)])).map((item) => [item.id, item]));
 
   async function booked(recordId: number) {
     const record = await records.byId(recordId);
