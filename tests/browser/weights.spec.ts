@@ -28,7 +28,7 @@ test('a cheese is received by the weight on its label, and sold in three cuts to
   expect(await (await app.stored()).lots()).toEqual([['M77', '2027-04-05', 0]]);
 });
 
-test('Receive takes a date as printed, packs, a new case code and a symbol with only a lot', async ({ app, page, camera }) => {
+test('Receive takes a date as printed, packs, a new case code and a symbol with only a lot', async ({ app, camera }) => {
   await app.seed((shop) => shop.stock({ name: 'Pesto', unit: 'jar', packs: [{ name: 'tray', size: 6, gtin: null }] }));
   await app.open('/settings');
   await app.choose('Day first');
@@ -44,6 +44,10 @@ test('Receive takes a date as printed, packs, a new case code and a symbol with 
   await camera.showCode('code128', '^FNC110B7', { parsefnc: true });
   await app.tap('Scan a code');
   await expect(app.field('Lot number')).toHaveValue('B7');
+  await app.tap('Boxes');
+  await app.field('Boxes').fill('3');
+  await expect(app.text('= 36 jar')).toBeVisible();
+  await app.tap('Type the total');
 
   await app.field('Quantity').fill('3');
   await app.field('Expiry').pressSequentially('202705311');
@@ -52,11 +56,11 @@ test('Receive takes a date as printed, packs, a new case code and a symbol with 
   await app.field('Expiry').fill('040527');
   await expect(app.text('Tue 4 May 2027')).toBeVisible();
   await app.tap('Boxes');
-  await page.getByRole('textbox', { name: 'Boxes' }).fill('2');
+  await app.field('Boxes').fill('2');
   await app.choose('tray of 6');
   await expect(app.text('= 15 jar')).toBeVisible();
   await app.check('receive-packs');
   await app.tap('Save');
-  await expect(app.toast()).toBeVisible();
+  await expect(app.heading('Lots')).toBeVisible();
   expect(await (await app.stored()).lots()).toEqual([['B7', '2027-05-04', 15]]);
 });

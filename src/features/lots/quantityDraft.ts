@@ -1,3 +1,4 @@
+import { valueOrFault } from '@/stock/refusal';
 import { readPackSum, sizedPacks, type PackSizes } from '@/stock/rules/packs';
 import { quantityText, readBoxes } from '@/stock/rules/quantity';
 
@@ -14,6 +15,8 @@ export interface QuantityDraft {
   qty: string;
   /** Set while the quantity is worked out from boxes. */
   boxes: BoxDraft | null;
+  /** The text that a scan put in `qty`. */
+  scanned?: string | null;
 }
 
 /** No boxes yet, of the item's first pack. */
@@ -24,4 +27,20 @@ export function emptyBoxes(item: PackSizes): BoxDraft {
 
 export function readQuantityDraft({ qty, boxes }: QuantityDraft, item: PackSizes, least: 0 | 1 = 1) {
   return boxes ? readBoxes(boxes, item, least) : readPackSum(qty, item, least);
+}
+
+/**
+ * The draft as boxes. What the owner typed stays, as loose units. A scanned pack becomes the boxes that the owner is about to count,
+ * and a scanned piece is one of their contents: as loose units, either would be added on top.
+ */
+export function asBoxes(draft: QuantityDraft, item: PackSizes): BoxDraft {
+  const [total] = valueOrFault(readQuantityDraft(draft, item, 0));
+  if (total === null) return { ...emptyBoxes(item), loose: draft.qty };
+  if (draft.qty === draft.scanned) {
+    const packs = sizedPacks(item);
+    const pack = packs.find(({ size }) => size === total) ?? packs.find(({ size }) => total % size === 0);
+    if (pack) return { boxes: String(total / pack.size), perBox: quantityText(pack.size, item), loose: '' };
+    if (total === 1) return emptyBoxes(item);
+  }
+  return { ...emptyBoxes(item), loose: quantityText(total, item) };
 }

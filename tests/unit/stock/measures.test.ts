@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { MAX_QUANTITY } from '@/config/limits';
+import { asBoxes } from '@/features/lots/quantityDraft';
 import { regionDateOrder } from '@/shared/utils/region';
 import { Refusal } from '@/stock/refusal';
 import { readDate } from '@/stock/rules/dates';
@@ -96,6 +97,16 @@ test.each([
   ['30 + -3', PESTO, expect.stringMatching(/negative/)],
   ['0.0005 kg', GRAMS, expect.stringMatching(/3 decimals/)],
 ])('%s is read as a sum of packs', (typed, item, result) => expect(said(readPackSum(typed, item))).toEqual(result));
+
+test.each([
+  ['a typed figure stays', { qty: '12' }, ['', '12', '12']],
+  ['text that is no figure stays', { qty: '1.5' }, ['', '12', '1.5']],
+  ['a scanned tray is one box', { qty: '6', scanned: '6' }, ['1', '6', '']],
+  ['a scanned jar is not added to the boxes', { qty: '1', scanned: '1' }, ['', '12', '']],
+  ['five scanned jars stay', { qty: '5', scanned: '5' }, ['', '12', '5']],
+])('on changing to boxes, %s', (_, draft, fields) =>
+  expect(Object.values(asBoxes({ ...draft, boxes: null }, PESTO))).toEqual(fields),
+);
 
 test('units convert exactly, or not at all', () => {
   expect([unitShift('KG', 'grams'), unitShift('ml', 'L'), unitShift('Jars', 'jar'), unitShift('kg', 'l')]).toEqual([

@@ -9,7 +9,7 @@ import { valueOrFault } from '@/stock/refusal';
 import type { PackSizes } from '@/stock/rules/packs';
 import { formatAmount, formatQuantity, quantityText } from '@/stock/rules/quantity';
 
-import { emptyBoxes, readQuantityDraft, type QuantityDraft } from '../quantityDraft';
+import { asBoxes, readQuantityDraft, type QuantityDraft } from '../quantityDraft';
 import { BoxFields, keypadFor } from './BoxFields';
 
 interface Props {
@@ -82,11 +82,7 @@ export function QuantityField({
       onChangeText={(qty) => onChange({ qty })}
       accessory={
         <>
-          <Chip
-            icon="package-variant"
-            label="Boxes"
-            onPress={() => onChange({ boxes: { ...emptyBoxes(item), loose: totalText ?? value.qty } })}
-          />
+          <Chip icon="package-variant" label="Boxes" onPress={() => onChange({ boxes: asBoxes(value, item) })} />
           {accessory}
         </>
       }
