@@ -37,7 +37,7 @@ export function entryWords(entry: HistoryEntry, { of, scale, today, money }: Con
       entry.reference,
       entry.kind !== 'UNDO' && entry.moves.some((move) => move.source === 'SCAN') && 'scanned',
     ),
-    details: [...correctionWords(entry), ...lines, more].filter(Boolean).join('\n'),
+    details: [...correctionWords(entry), ...lines, more, entry.id === entry.recordId && entry.note].filter(Boolean).join('\n'),
     amount: moved ? formatChange(entry.change, scale) : undefined,
     unit: `→ ${formatQuantity(entry.balance, scale)}`,
   };

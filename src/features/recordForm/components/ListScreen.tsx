@@ -8,6 +8,7 @@ import { UnknownBarcodeSheet } from '@/features/scan/components/UnknownBarcodeSh
 import type { NewItemDestination } from '@/features/scan/destinations';
 import { Button, IconButton } from '@/shared/components/Button';
 import { Callout } from '@/shared/components/Callout';
+import { DoubleTapCover } from '@/shared/components/DoubleTapCover';
 import { useCramped } from '@/shared/components/KeyboardRoom';
 import { PagedList } from '@/shared/components/PagedList';
 import { Screen } from '@/shared/components/Screen';
@@ -75,21 +76,25 @@ export function ListScreen({ form, chooserHeader, offer, onNewItem }: Props) {
   const isJustScanned = (entry: (typeof entries)[number]) => scanning && entry.line.number === current;
   const rows = [...entries.filter(isJustScanned), ...entries.filter((entry) => !isJustScanned(entry)).reverse()];
   const lines = (
-    <PagedList
-      rows={rows}
-      startOver={String(current)}
-      header={
-        !scanning && (
-          <>
-            <HeadingFields form={form} onOpen={setSheet} />
-            {offer}
-          </>
-        )
-      }
-      keyOf={(entry) => entry.line.number}
-      renderRow={(entry) => <LineRow entry={entry} actions={actions} />}
-      empty={<Txt variant="meta">{emptyWords(form)}</Txt>}
-    />
+    <View style={styles.fill}>
+      <PagedList
+        rows={rows}
+        startOver={String(current)}
+        header={
+          !scanning && (
+            <>
+              <HeadingFields form={form} onOpen={setSheet} />
+              {offer}
+            </>
+          )
+        }
+        keyOf={(entry) => entry.line.number}
+        renderRow={(entry) => <LineRow entry={entry} actions={actions} />}
+        empty={<Txt variant="meta">{emptyWords(form)}</Txt>}
+      />
+      {/* When a line goes, the next one moves under the finger. */}
+      <DoubleTapCover key={entries.length} />
+    </View>
   );
 
   const other =
@@ -155,6 +160,7 @@ function emptyWords({ terms, look, draft }: AnyForm): string {
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   scanner: { flex: 3 },
   lines: { flex: 2 },
 });
