@@ -16,8 +16,14 @@ const PHONE_DATE_ORDER = regionDateOrder();
 /** The order in which a typed date is read. */
 export const useDateOrder = (): DateOrder => useSettings().dateOrder ?? PHONE_DATE_ORDER;
 
-/** Stores a change of settings, and says so where that fails. */
-export function useChangeSettings() {
+/** Stores a change of settings. It throws where that fails, so that a form can stay open with what was typed. */
+export function useStoreSettings() {
   const { database } = useLedger();
-  return (changes: Partial<Settings>) => attempt('The setting was not saved', () => changeSettings(database, changes));
+  return (changes: Partial<Settings>) => changeSettings(database, changes);
+}
+
+/** For a switch or a chip: stores a change of settings, and says so where that fails. */
+export function useChangeSettings() {
+  const store = useStoreSettings();
+  return (changes: Partial<Settings>) => attempt('The setting was not saved', () => store(changes));
 }

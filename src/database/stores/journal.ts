@@ -47,7 +47,7 @@ interface CorrectionRow {
 
 const SETTLEMENT_AFTER = `
   SELECT c.lot_id AS lotId, 'COUNT' AS "by" FROM json_each(:lotIds) j CROSS JOIN lot_counts c ON c.lot_id = j.value
-    WHERE c.operation_id > :id
+    WHERE c.operation_id > :id AND c.found_for IS NOT :id
   UNION ALL
   -- A correction in place moves no stock, so only a merge can settle it; a count cannot.
   SELECT c.lot_id, 'MERGE' FROM (

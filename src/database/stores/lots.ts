@@ -57,7 +57,7 @@ const COUNTS_SINCE = `
     c.qty - ${netOf('c.operation_id', 'l.id')} AS bookQty,
     (SELECT included FROM count_answers WHERE line_id = c.line_id AND record_id = :operationId) AS included
   FROM json_each(:itemIds) j CROSS JOIN lots l ON l.item_id = j.value CROSS JOIN lot_counts c ON c.lot_id = l.id AND c.session_id >= ${FIRST_SESSION}
-  WHERE c.day >= :day OR c.operation_id > :operationId ORDER BY c.day, c.operation_id`;
+  WHERE (c.day >= :day OR c.operation_id > :operationId) AND ifnull(c.found_for <> :operationId, true) ORDER BY c.day, c.operation_id`;
 
 const MERGES_OF = `
   SELECT c.lot_id AS lotId, o.id AS operationId, o.day, -${netOf('o.id', 'c.lot_id')} AS bookQty

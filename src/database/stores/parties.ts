@@ -21,6 +21,20 @@ export async function addParties(sql: Sql, records: readonly { party?: string | 
   );
 }
 
+/** An unfinished record names its party in words. Left with the old name, it would make that party anew, with no least shelf life. */
+async function renameInDrafts(sql: Sql, id: number, name: string): Promise<void> {
+  const drafts = await sql.all<{ id: number; party: string | null; nameKey: string }>(
+    `SELECT d.id, d.typed ->> 'party' AS party, p.name_key AS nameKey FROM parties p CROSS JOIN drafts d WHERE p.id = :id`,
+    { id },
+  );
+  await inBulk(
+    sql,
+    `UPDATE drafts SET typed = json_set(typed, '$.party', :name) WHERE id IN (SELECT value FROM json_each(:rows))`,
+    drafts.flatMap((draft) => (keyOf(draft.party) === draft.nameKey ? draft.id : [])),
+    { name },
+  );
+}
+
 export function partyStore(sql: Sql): PartyStore {
   return {
     byId: (id) => sql.first(`SELECT ${PARTY_COLUMNS} FROM parties p WHERE p.id = :id`, { id }),
@@ -29,6 +43,7 @@ export function partyStore(sql: Sql): PartyStore {
         ...new Set(names.map(foldText)),
       ]),
     async save({ id = null, name, minDays }) {
+      if (id !== null) await renameInDrafts(sql, id, name);
       const saved = await sql.first<{ id: number }>(
         `INSERT INTO parties (id, name, name_key, min_days) VALUES (:id, :name, :key, :minDays)
          ON CONFLICT (id) DO UPDATE SET name = :name, name_key = :key, min_days = :minDays, is_sample = 0 RETURNING id`,
@@ -37,6 +52,7 @@ export function partyStore(sql: Sql): PartyStore {
       return required(saved, 'saved party').id;
     },
     async replace(id, byId) {
+      await renameInDrafts(sql, id, required(await partyStore(sql).byId(byId), 'party').name);
       await sql.run('UPDATE operations SET party_id = :byId WHERE party_id = :id', { id, byId });
       await sql.run('DELETE FROM parties WHERE id = :id', { id });
     },

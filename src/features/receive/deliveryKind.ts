@@ -8,8 +8,10 @@ import { required } from '@/shared/utils/errors';
 import { idParam } from '@/shared/utils/navigation';
 import { amendDelivery, planDeliveryAmendment } from '@/stock/commands/amend';
 import { deliver, planDelivery } from '@/stock/commands/deliver';
+import { lotsCountedAfter } from '@/stock/records/amendment';
 import type { DeliveryLine } from '@/stock/records/types';
 import { Refusal } from '@/stock/refusal';
+import { isBlankLot } from '@/stock/rules/lotIdentity';
 import { sizedPacks } from '@/stock/rules/packs';
 
 import { readReceiptFacts, type ReceiptFacts } from './data/receive.repository';
@@ -45,17 +47,22 @@ export const DELIVERY: FormKind<ReceiptLine, ReceiptFacts, DeliveryLine> = {
     const line = {
       ...withParts(blank, item, lot ?? params),
       ...(qty ? typedQuantity(qty, item) : null),
-      locked: lot !== undefined,
+      locked: lot !== undefined && item.lotTracking,
     };
     return params.source === 'SCAN' ? { ...line, scanned: line.qty } : line;
   },
 
-  async bookedLines(sql, movements, lineOf) {
-    const lots = await repositoryOn(sql).lots.byIds(movements.map((movement) => movement.lotId));
+  async bookedLines(sql, { record, movements, items }, lineOf) {
+    const repository = repositoryOn(sql);
+    const counted = await lotsCountedAfter(repository, record, [...items.keys()]);
+    const lots = await repository.lots.byIds(movements.map((movement) => movement.lotId));
     const lotsById = new Map(lots.map((lot) => [lot.id, lot]));
     return movements.map(({ itemId, lotId, qty, unitCost, memo = null }) => {
       const { lotNo, expiry } = required(lotsById.get(lotId), 'lot of the line');
-      return { ...lineOf(itemId, qty), lotNo, expiry: draftOfExpiry(expiry), unitCost: costText(unitCost), memo };
+      // A counted lot keeps its figure, so goods that were moved out of it here would be in stock twice.
+      // An item whose lot tracking has since been turned off still has its goods in the lots that they came in.
+      const locked = items.get(itemId)?.lotTracking ? counted.has(lotId) : !isBlankLot({ lotNo, expiry });
+      return { ...lineOf(itemId, qty), locked, lotNo, expiry: draftOfExpiry(expiry), unitCost: costText(unitCost), memo };
     });
   },
 

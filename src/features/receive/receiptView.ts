@@ -18,7 +18,8 @@ import type { ReceiptLine } from './receiptLine';
 
 /** What each field says so far. A quantity of null has not been given, and nor has an undefined expiry. */
 export function readReceipt(line: ReceiptLine, item: Item) {
-  const { lotNo, expiry } = item.lotTracking ? { lotNo: line.lotNo, expiry: expiryOfDraft(line.expiry) } : BLANK_LOT;
+  const { lotNo, expiry } =
+    item.lotTracking || line.locked ? { lotNo: line.lotNo, expiry: expiryOfDraft(line.expiry) } : BLANK_LOT;
   const [qty, qtyError] = valueOrFault(readQuantityDraft(line, item));
   const [unitCost, unitCostError] = valueOrFault(readUnitCost(line.unitCost, item.unit));
   const [identity, lotError] = valueOrFault(checkIdentity({ lotNo, expiry: expiry ?? null }));
@@ -56,7 +57,7 @@ export function viewReceipt(line: ReceiptLine, facts: ReceiptFacts, terms: Terms
   const lot = expiry === undefined ? null : { lotNo, expiry };
   return {
     qty,
-    summary: item.lotTracking ? [lotTitle({ lotNo }), ...(lot ? [formatExpiry(lot.expiry)] : [])] : [],
+    summary: item.lotTracking || line.locked ? [lotTitle({ lotNo }), ...(lot ? [formatExpiry(lot.expiry)] : [])] : [],
     missing: !lot ? 'Give the expiry, or choose No expiry.' : qty === null && !qtyError ? 'Type the quantity.' : null,
     fault,
     warning: lot && warningOf(line, facts, lot, qty, terms),

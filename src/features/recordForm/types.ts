@@ -7,7 +7,7 @@ import type { Ledger, StockRepository } from '@/stock/ports';
 import type { DraftKind, DraftLine } from '@/stock/ports/drafts';
 import type { RecordPlan, RecordRequest } from '@/stock/records/types';
 import type { Money } from '@/stock/rules/value';
-import type { CountAnswer, Item, Movement, OperationKind, Quantity } from '@/stock/types';
+import type { CountAnswer, Item, Movement, Operation, OperationKind, Quantity } from '@/stock/types';
 import type { ItemFacts, RecordDraft } from '@/store/recordDraft';
 
 export interface FormLine extends DraftLine, QuantityDraft {
@@ -64,6 +64,13 @@ export interface Scanned<Line> {
   qty: Quantity | null;
 }
 
+/** A stored record with its movements as they stand, and their items by id. */
+export interface BookedGoods {
+  record: Operation;
+  movements: readonly Movement[];
+  items: ReadonlyMap<number, Item>;
+}
+
 export type LineParams = Partial<Record<'itemId' | 'lockedLotId' | 'firstLotId' | 'lotNo' | 'expiry' | 'qty' | 'source', string>>;
 
 /** All that differs between a delivery and an order, apart from the fields of a line. */
@@ -79,7 +86,7 @@ export interface FormKind<Line extends FormLine, Facts extends ItemFacts, Reques
   /** Fills in what a link gives. Null where its lot does not exist. */
   linkedLine(sql: Sql, blank: Line, item: Item, params: LineParams): Promise<Line | null>;
   /** A stored record's lines, as they stand. */
-  bookedLines(sql: Sql, movements: readonly Movement[], lineOf: (itemId: number, qty: Quantity) => Line): Promise<Line[]>;
+  bookedLines(sql: Sql, record: BookedGoods, lineOf: (itemId: number, qty: Quantity) => Line): Promise<Line[]>;
   readScan(sql: Sql, match: Match, lastItem: Item | null): Promise<Scan>;
   addScan(draft: RecordDraft<Line, Facts>, scan: Scan, blank: Line): Scanned<Line>;
   view(line: Line, facts: Facts, terms: Terms): LineView<Request>;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useSettings } from '@/providers/CalendarProvider';
-import { useChangeSettings, useMoney } from '@/providers/settings';
+import { useMoney, useStoreSettings } from '@/providers/settings';
 import { Button } from '@/shared/components/Button';
 import { ChipChoice } from '@/shared/components/Chip';
 import { Field } from '@/shared/components/Field';
@@ -9,40 +9,34 @@ import { Card } from '@/shared/components/layout';
 import { Row } from '@/shared/components/Row';
 import { Sheet } from '@/shared/components/Sheet';
 import { Txt } from '@/shared/components/Txt';
-import { Refusal } from '@/stock/refusal';
+import { useAction } from '@/shared/hooks/useAction';
+import { accepted } from '@/stock/refusal';
 import { readCurrency } from '@/stock/rules/money';
 
 const COMMON = ['EUR', 'USD', 'GBP', 'KRW', 'JPY', 'INR', 'CAD', 'AUD', 'CHF'];
 const OPTIONS = [{ value: '', label: 'None' }, ...COMMON.map((code) => ({ value: code, label: code }))];
 
 function CurrencySheet({ current, onClose }: { current: string; onClose(): void }) {
-  const change = useChangeSettings();
+  const store = useStoreSettings();
   const [typed, setTyped] = useState(COMMON.includes(current) ? '' : current);
-  const [error, setError] = useState<string | null>(null);
-
-  async function choose(text: string) {
-    const currency = readCurrency(text);
-    if (currency instanceof Refusal) return setError(currency.message);
-    await change({ currency });
-    onClose();
-  }
+  const choose = useAction(async (text: string) => store({ currency: accepted(readCurrency(text)) }).then(onClose));
 
   return (
     <Sheet title="Currency" onClose={onClose}>
       <Txt variant="meta">Costs and values are shown in it. Changing it converts nothing.</Txt>
-      <ChipChoice label="Currency" options={OPTIONS} value={current} onChange={choose} />
+      <ChipChoice label="Currency" options={OPTIONS} value={current} onChange={choose.run} />
       <Field
         label="Another currency’s code"
         autoCapitalize="characters"
         maxLength={3}
         value={typed}
-        error={error}
+        error={choose.error}
         onChangeText={(text) => {
           setTyped(text);
-          setError(null);
+          choose.clear();
         }}
       />
-      <Button label="Use this code" disabled={typed.trim() === ''} onPress={() => choose(typed)} />
+      <Button label="Use this code" disabled={typed.trim() === ''} onPress={() => choose.run(typed)} />
     </Sheet>
   );
 }

@@ -3,22 +3,23 @@ import { useState } from 'react';
 
 import { MAX_NAME_LENGTH } from '@/config/limits';
 import { useSettings } from '@/providers/CalendarProvider';
-import { useChangeSettings } from '@/providers/settings';
+import { useStoreSettings } from '@/providers/settings';
 import { Button } from '@/shared/components/Button';
 import { Field } from '@/shared/components/Field';
 import { Card } from '@/shared/components/layout';
 import { Row } from '@/shared/components/Row';
 import { Sheet } from '@/shared/components/Sheet';
+import { useAction } from '@/shared/hooks/useAction';
 import { useSheetGuard } from '@/shared/hooks/useLeaveGuard';
 import { cleanLine } from '@/shared/utils/text';
 
 function ShopNameSheet({ current, onClose }: { current: string; onClose(): void }) {
-  const change = useChangeSettings();
+  const store = useStoreSettings();
   const [typed, setTyped] = useState(current);
   const close = useSheetGuard(typed !== current, onClose);
-  const save = () => change({ shopName: cleanLine(typed) || null }).then(onClose);
+  const save = useAction(() => store({ shopName: cleanLine(typed) || null }).then(onClose));
   return (
-    <Sheet title="Your shop" onClose={close} footer={<Button label="Save" onPress={save} />}>
+    <Sheet title="Your shop" onClose={close} footer={<Button label="Save" busy={save.busy} onPress={save.run} />}>
       <Field
         autoFocus
         label="Shop name"
@@ -26,8 +27,12 @@ function ShopNameSheet({ current, onClose }: { current: string; onClose(): void 
         autoCapitalize="words"
         maxLength={MAX_NAME_LENGTH}
         value={typed}
-        onChangeText={setTyped}
-        onSubmitEditing={save}
+        error={save.error}
+        onChangeText={(text) => {
+          setTyped(text);
+          save.clear();
+        }}
+        onSubmitEditing={() => save.run()}
       />
     </Sheet>
   );

@@ -43,7 +43,7 @@ export const ORDER: FormKind<ShipLine, ShipFacts, OrderLine> = {
     };
   },
 
-  bookedLines: async (_sql, movements, lineOf) =>
+  bookedLines: async (_sql, { movements }, lineOf) =>
     [...groupedBy(movements, (movement) => movement.itemId)].map(([itemId, own]) => ({
       ...lineOf(itemId, -sumOf(own, (movement) => movement.qty)),
       memo: own[0]?.memo ?? null,

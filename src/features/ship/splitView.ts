@@ -1,6 +1,6 @@
 import { readQuantityDraft } from '@/features/lots/quantityDraft';
-import type { LineView } from '@/features/recordForm/types';
-import { addToDay, daysBetween } from '@/shared/utils/day';
+import type { LineView, Terms } from '@/features/recordForm/types';
+import { addToDay, daysBetween, formatDay, type Day } from '@/shared/utils/day';
 import { required } from '@/shared/utils/errors';
 import { countOf, sumOf } from '@/shared/utils/numbers';
 import { foundLotId } from '@/stock/records/foundStock';
@@ -44,7 +44,6 @@ function withFound(shelf: Shelf, { found, itemId }: ShipLine): Shelf {
       id: foundLotId(index),
       qty: 0,
       receivedOn: shelf.today,
-      receivedAt: shelf.today,
       held: 0,
       mergedInto: null,
     };
@@ -129,7 +128,15 @@ export function leftOutWords({ leftOut }: SplitView, item: Item): string | null 
   return parts.length > 0 ? `Left out: ${parts.join(', ')}.` : null;
 }
 
-export function viewShipLine(line: ShipLine, facts: ShipFacts): LineView<OrderLine> {
+/** For an order that is dated back before some of today's stock. Adding that stock as found would book it twice. */
+export function laterStockWords({ shelf, refusal }: SplitView, item: Item, today: Day): string | null {
+  const isLess = item.onHand > sumOf(shelf.lots, (lot) => lot.qty - (shelf.kept?.get(lot.id)?.qty ?? 0));
+  if (refusal?.code !== 'insufficient' || shelf.today >= today || !isLess) return null;
+  const day = formatDay(shelf.today, 'D MMM');
+  return `That is as of ${day}; the book has ${formatAmount(item.onHand, item)} now. If more had arrived by then, amend the day of that delivery.`;
+}
+
+export function viewShipLine(line: ShipLine, facts: ShipFacts, { today }: Terms): LineView<OrderLine> {
   const { item } = facts;
   const split = viewSplit(line, facts);
   const { qty, qtyError, taken, takes, refusal } = split;
@@ -140,7 +147,7 @@ export function viewShipLine(line: ShipLine, facts: ShipFacts): LineView<OrderLi
     summary:
       !item.lotTracking || !only ? [] : another ? splitParts(taken, item) : [lotTitle(only.lot), formatExpiry(only.lot.expiry)],
     missing: qty === null && !qtyError ? 'Type the quantity.' : null,
-    fault: qtyError ?? refusal?.message ?? null,
+    fault: qtyError ?? (refusal && [refusal.message, laterStockWords(split, item, today)].filter(Boolean).join('. ')),
     warning:
       includeExpired && split.expiredTaken > 0
         ? `Takes ${formatAmount(split.expiredTaken, item)} of expired stock.`

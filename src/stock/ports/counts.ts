@@ -34,6 +34,8 @@ export type NewFigure = Pick<PlacedLine, keyof ItemLotIdentity | 'lotId' | 'line
 /** A count that was made and applied in one go, as for stock that is found while shipping. */
 export interface SpotCount {
   operationId: number;
+  /** The order that it was made for. Its figures have that order's goods on the shelf, so it never includes the order. */
+  orderId: number;
   uuid: string;
   at: string;
   day: Day;

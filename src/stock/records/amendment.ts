@@ -4,7 +4,7 @@ import { required } from '@/shared/utils/errors';
 import type { StockRepository, Transaction } from '../ports';
 import { reversalOf, type OperationDraft } from '../posting';
 import { firstRefusal, notFound, Refusal } from '../refusal';
-import type { Timing } from '../rules/lateEntry';
+import { firstCountAfter, type Timing } from '../rules/lateEntry';
 import type { Movement, Operation, OperationKind, RecordDetails } from '../types';
 import { earliest, type Draft } from './draft';
 import { headingOf, unanswered, type Heading } from './heading';
@@ -28,6 +28,20 @@ export function detailsWith(record: RecordDetails, request: Partial<RecordDetail
   return { party, reference, note };
 }
 
+function timingOf({ id, day, isLate, datedBy, counted }: Operation): Timing {
+  return { day, late: isLate === 1, enteredBy: datedBy ?? id, counted };
+}
+
+/** The lots of these items whose counted figure includes the record. */
+export async function lotsCountedAfter(
+  repository: StockRepository,
+  record: Operation,
+  itemIds: readonly number[],
+): Promise<Set<number>> {
+  const counts = await repository.lots.countsSince(itemIds, record.day, record.id);
+  return new Set(counts.flatMap((count) => firstCountAfter([count], timingOf(record))?.lotId ?? []));
+}
+
 export async function readAmendment(
   repository: StockRepository,
   request: RecordRequest & Amending,
@@ -48,8 +62,7 @@ export async function readAmendment(
     { ...detailsWith(record, request), day: redated ? request.day : today, counted: request.counted },
     today,
   );
-  const enteredBy = record.datedBy ?? record.id;
-  const was = { day: record.day, late: record.isLate === 1, enteredBy, counted: record.counted ?? request.counted };
+  const was = { ...timingOf(record), counted: record.counted ?? request.counted };
   const timing = redated ? { ...heading.timing, late: true } : was;
   const since = earliest([timing.day], was.day);
   const scope = {

@@ -59,7 +59,9 @@ export async function postWithFound(
   postingFor: (ownId: number) => Posting,
 ): Promise<number> {
   const count: Posting[] = figures.length > 0 ? [{ draft: { kind: 'COUNT', day }, entries: draft.entries(postingAt(0)) }] : [];
-  const ids = await postAll(tx, [...count, postingFor(postingAt(count.length))]);
+  const posting = postingFor(postingAt(count.length));
+  const ids = await postAll(tx, [...count, posting]);
+  const id = required(ids.at(-1), 'new operation');
   if (figures.length > 0) {
     const stored = new Map((await tx.lots.byIdentities(figures.map(({ lot }) => lot))).map((lot) => [identityKey(lot), lot.id]));
     const lots = figures.map(({ lot, counted, found }) => {
@@ -70,7 +72,8 @@ export async function postWithFound(
         counted,
       };
     });
-    await tx.counts.addSpotCount({ operationId: required(ids[0], 'count'), uuid: tx.newId(), at: tx.now, day, lots });
+    const orderId = posting.draft.parentId ?? id;
+    await tx.counts.addSpotCount({ operationId: required(ids[0], 'count'), orderId, uuid: tx.newId(), at: tx.now, day, lots });
   }
-  return required(ids.at(-1), 'new operation');
+  return id;
 }

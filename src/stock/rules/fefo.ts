@@ -118,7 +118,8 @@ export function splitShipment(shelf: Shelf, qty: Quantity, steering: Steering = 
   // An amended order keeps what has been returned against it, and then what it had, so the latest-expiring lot gets goods back first.
   fill(lots, (lot) => shelf.kept?.get(lot.id)?.returned ?? 0);
   fill(picked, (lot) => pickedQty.get(lot.id) ?? 0);
-  fill(lots, (lot) => keptFrom(shelf, lot));
+  // What is scanned into an amended line comes on top of what the line had.
+  fill(lots, (lot) => keptFrom(shelf, lot) + (unpicked > 0 ? (pickedQty.get(lot.id) ?? 0) : 0));
   fill(picked, (lot) => lot.qty, unpicked);
   fill(lots, (lot) => usableIn(shelf, lot));
   const rows = [...picked, ...lots.filter((lot) => taken.has(lot.id) && !pickedQty.has(lot.id))];

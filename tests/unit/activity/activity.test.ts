@@ -2,6 +2,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 
 import { readActivityPage } from '@/features/activity/data/activity.repository';
 import { foldText } from '@/shared/utils/text';
+import { correctLot } from '@/stock/commands/correctLot';
 import { deliver } from '@/stock/commands/deliver';
 import { order } from '@/stock/commands/order';
 import { returnGoods } from '@/stock/commands/returnGoods';
@@ -64,6 +65,17 @@ test('one or two characters find a reference or lot number only where they are t
   const found = async (search) =>
     (await small.read((sql) => readActivityPage(sql, { search, kinds: [] }, null))).map(({ id }) => id);
   expect([await found('b7'), await found('9')]).toEqual([[1], [3]]);
+});
+
+test('a correction that moved no stock is found by its item and by either number, and so is the lot’s delivery', async () => {
+  const small = await openShop();
+  await small.stock('Jam', ['OLD-1', null, 5]);
+  await small.stock('Tea', ['T-1', null, 5]);
+  await correctLot(small.ledger, { lotId: 1, to: { lotNo: 'NEW-1', expiry: null } });
+  const found = async (search, kinds = []) =>
+    (await small.read((sql) => readActivityPage(sql, { search, kinds }, null))).map(({ id }) => id);
+  for (const search of ['jam', 'old-1', 'Lot new-1']) expect(await found(search)).toEqual([3, 1]);
+  expect([await found('tea'), await found('jam', ['RECEIVE'])]).toEqual([[2], [1]]);
 });
 
 test('a row sums its record: an undone order as it stood, and a return without what it binned', async () => {

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { readHistoryPage } from '@/features/history/data/history.repository';
 import { entryWords } from '@/features/history/entryWords';
+import { withLastReceipts } from '@/features/lots/data/receipts.repository';
 import { readPrintedRecords } from '@/features/paperwork/data/paperwork.repository';
 import { documentOf } from '@/features/paperwork/documents';
 import { readRecord } from '@/features/recordPage/data/record.repository';
@@ -111,4 +112,14 @@ test("an import's pick list sums its orders by lot, leaves out an undone one, an
   expect(pickList + notes).not.toMatch(/<img|<script/);
   expect([pickList.includes('Slow payer'), notes.includes('Slow payer')]).toEqual([true, false]);
   expect(documentOf('note', await printed(largest), { name: null, money }).message).toMatch(/nothing to print/);
+});
+
+test.each(['A', ''])('lot %j was last received on its latest day, whatever was entered or amended last', async (lotNo) => {
+  const shop = await openShop();
+  const line = { itemId: await shop.stock('Pesto'), lotNo, expiry: null, qty: 5 };
+  await deliver(shop.ledger, { day: '2027-03-08', lines: [line] });
+  const recordId = await deliver(shop.ledger, { day: '2027-03-01', lines: [line] });
+  await amendDelivery(shop.ledger, { recordId, lines: [{ ...line, unitCost: 2 }] });
+  await undo(shop.ledger, await deliver(shop.ledger, { lines: [line] }));
+  expect(await shop.read((sql) => withLastReceipts(sql, [{ id: 1 }]))).toEqual([{ id: 1, lastReceivedOn: '2027-03-08' }]);
 });

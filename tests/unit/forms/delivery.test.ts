@@ -4,8 +4,12 @@ import { expect, test, vi } from 'vitest';
 import { DELIVERY } from '@/features/receive/deliveryKind';
 import { filledBy } from '@/features/receive/receiptLine';
 import { totalOf } from '@/features/recordForm/lines';
+import { applyCount } from '@/stock/commands/applyCount';
+import { enterCount } from '@/stock/commands/countEntry';
+import { startCount } from '@/stock/commands/countSession';
 import { deliver } from '@/stock/commands/deliver';
 import { hold } from '@/stock/commands/holds';
+import { editItem } from '@/stock/commands/items';
 import { order } from '@/stock/commands/order';
 import { undo } from '@/stock/commands/undo';
 
@@ -142,4 +146,21 @@ test('a link can start a delivery with its supplier and lines, each of which sti
   const form = await openForm(shop, DELIVERY, { party: 'Delfino', lines: '1:24,2:4350,9:1' });
   expect(form.now()).toMatchObject({ step: 'list', heading: { party: 'Delfino' }, lines: [{ qty: '24' }, { qty: '4.35' }] });
   expect(linesOf(form)).toEqual([null, ['', null, 4350]]);
+});
+
+test('an amendment keeps a line in its lot where that was counted since, or its item no longer tracks lots', async () => {
+  const { shop } = await receiving('Jam', 'Tea', 'Salt');
+  const lines = [1, 2, 3].map((itemId) => ({ itemId, lotNo: 'A', expiry: null, qty: 5 }));
+  const id = await deliver(shop.ledger, { lines });
+  await order(shop.ledger, { lines: [{ itemId: 1, qty: 5 }] });
+  await editItem(shop.ledger, 1, { lotTracking: false });
+  await startCount(shop.ledger, null);
+  await enterCount(shop.ledger, { itemId: 2, lotNo: 'A', expiry: null }, 5);
+  await applyCount(shop.ledger);
+
+  const form = await openForm(shop, DELIVERY, { amend: String(id) });
+  expect(form.now().lines.map((line) => line.locked)).toEqual([true, true, false]);
+  form.edit({ qty: '6' }, 2);
+  await form.save();
+  expect((await shop.lots()).map((lot) => lot[2])).toEqual([0, 5, 6]);
 });

@@ -4,6 +4,7 @@ import { DELIVERY } from '@/features/receive/deliveryKind';
 import { readUnfinished } from '@/features/recordForm/data/drafts.repository';
 import { draftKeeper } from '@/features/recordForm/keepDraft';
 import { editItem } from '@/stock/commands/items';
+import { mergeParties, saveParty } from '@/stock/commands/parties';
 
 import { openForm } from '../../support/forms';
 import { faultInjector, openShop } from '../../support/shop';
@@ -87,4 +88,16 @@ test('an item’s unit cannot change under a stored line, whose text would then 
   await add('2500');
   await keeper.close();
   await expect(editItem(shop.ledger, 1, { unit: 'kg', fractional: true })).rejects.toThrow('unfinished');
+});
+
+test('a draft follows its party through a new name and a merge', async () => {
+  const { shop, form, keeper, add, resumed } = await drafting();
+  const id = await saveParty(shop.ledger, { name: 'Café', minDays: 30 });
+  await add('5');
+  form.now().changeHeading({ party: 'CAFE' });
+  await keeper.close();
+  await saveParty(shop.ledger, { id, name: 'Rosa', minDays: 30 });
+  expect((await resumed()).heading.party).toBe('Rosa');
+  await mergeParties(shop.ledger, id, await saveParty(shop.ledger, { name: 'Deli', minDays: null }));
+  expect((await resumed()).heading.party).toBe('Deli');
 });

@@ -6,9 +6,11 @@ import { ORDER } from '@/features/ship/orderKind';
 import { pickScanned, swapLot, takeAllFrom } from '@/features/ship/shipLine';
 import { viewSplit } from '@/features/ship/splitView';
 import { lookUp } from '@/features/scan/lookUp';
+import { amendOrder } from '@/stock/commands/amend';
 import { hold } from '@/stock/commands/holds';
 import { order } from '@/stock/commands/order';
 import { saveParty } from '@/stock/commands/parties';
+import { undo } from '@/stock/commands/undo';
 
 import { openForm } from '../../support/forms';
 import { openShop, TODAY } from '../../support/shop';
@@ -184,4 +186,37 @@ test('an amendment starts on the order’s own lots, gives back to the latest fi
   form.edit((line, { item }) => takeAllFrom(line, lot('C'), item, 7));
   await form.save();
   expect(await quantitiesIn(shop)).toEqual([5, 4, 3]);
+});
+
+test('a lot that is scanned into an amendment gives what was scanned, on top of what the order had from it', async () => {
+  const { shop } = await shipping([5, 10, 10]);
+  const id = await order(shop.ledger, { lines: [{ itemId: 1, qty: 4, takes: [{ lotId: 2, qty: 4 }] }] });
+  const { form, taken } = withSplit(shop, await openForm(shop, ORDER, { amend: String(id) }));
+  await form.scan(`${JAR}(10)C`, `${JAR}(10)B`);
+  expect(taken()).toEqual({ B: 5, C: 1 });
+});
+
+test('stock that was found for an amendment is no count of that order, which still gives its goods back', async () => {
+  const { shop } = await shipping([5]);
+  const recordId = await order(shop.ledger, { lines: [{ itemId: 1, qty: 5 }] });
+  shop.setDay('2027-03-12');
+  const found = [{ lotNo: 'A', expiry: '2027-04-01', qty: 2 }];
+  await amendOrder(shop.ledger, { recordId, lines: [{ itemId: 1, qty: 7, found }] });
+  await amendOrder(shop.ledger, { recordId, lines: [{ itemId: 1, qty: 3 }] });
+  expect(await quantitiesIn(shop)).toEqual([4]);
+  await undo(shop.ledger, recordId);
+  expect(await quantitiesIn(shop)).toEqual([7]);
+
+  const late = await order(shop.ledger, { day: '2027-03-11', lines: [{ itemId: 1, qty: 9, found }] });
+  await amendOrder(shop.ledger, { recordId: late, lines: [{ itemId: 1, qty: 8 }] });
+  expect(await quantitiesIn(shop)).toEqual([1]);
+});
+
+test('an order that is dated back before its stock came in says so, and does not only call it short', async () => {
+  const { form } = await shipping([5]);
+  form.edit({ qty: '6' });
+  expect(form.views()[0].fault).toBe('Only 5 available');
+  form.now().changeHeading({ day: '2027-03-09' });
+  await form.refresh();
+  expect(form.views()[0].fault).toMatch(/^Only 0 available. That is as of 9 Mar; the book has 5 ea now/);
 });

@@ -17,6 +17,8 @@ INSERT INTO count_places (id, name) VALUES (1, 'Shelf');
 ALTER TABLE count_sessions ADD COLUMN scope_category TEXT;
 ALTER TABLE count_sessions ADD COLUMN blind INTEGER NOT NULL DEFAULT 0 CHECK (blind = 0 OR blind = 1);
 ALTER TABLE count_sessions ADD COLUMN place_id INTEGER NOT NULL DEFAULT 1 REFERENCES count_places;
+-- The order for which the stock was found. It has no foreign key, since the count stays if the order is removed.
+ALTER TABLE count_sessions ADD COLUMN found_for INTEGER;
 
 ALTER TABLE count_lines ADD COLUMN counted_on TEXT;
 ALTER TABLE count_lines ADD COLUMN new_lot_key TEXT;`;

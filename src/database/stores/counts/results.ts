@@ -68,8 +68,8 @@ const RECORD_MATCHES = `
   WHERE session_id = ${OPEN_SESSION} AND difference IS NULL`;
 
 const SPOT_SESSION = `
-  INSERT INTO count_sessions (uuid, state, scope_item_id, started_at, applied_at, operation_id, place_id, blind, after_movement_id)
-  SELECT :uuid, 'APPLIED', :scopeItemId, :at, :at, :operationId, ${FIRST_PLACE},
+  INSERT INTO count_sessions (uuid, state, scope_item_id, started_at, applied_at, operation_id, found_for, place_id, blind, after_movement_id)
+  SELECT :uuid, 'APPLIED', :scopeItemId, :at, :at, :operationId, :orderId, ${FIRST_PLACE},
     ifnull((SELECT blind FROM count_sessions ORDER BY id DESC LIMIT 1), 0), ifnull(max(id), 0) FROM movements RETURNING id`;
 
 const SPOT_LINES = `
@@ -121,10 +121,10 @@ export function countResults(sql: Sql): CountResults {
         },
       );
     },
-    async addSpotCount({ operationId, uuid, at, day, lots }) {
+    async addSpotCount({ operationId, orderId, uuid, at, day, lots }) {
       const itemIds = [...new Set(lots.map(({ itemId }) => itemId))];
       const scopeItemId = itemIds.length === 1 ? (itemIds[0] ?? null) : null;
-      const session = await sql.first<{ id: number }>(SPOT_SESSION, { uuid, scopeItemId, at, operationId });
+      const session = await sql.first<{ id: number }>(SPOT_SESSION, { uuid, scopeItemId, at, operationId, orderId });
       const sessionId = required(session, 'new count').id;
       const weighed = await inBulk<{ id: number }>(
         sql,

@@ -80,14 +80,29 @@ const LEAST_PART = 3;
 const matchOf = (column: string, name: string, text: string) =>
   text.length < LEAST_PART ? `${column} = :${name}` : `instr(${column}, :${name}) > 0`;
 
+const ITEMS = `SELECT i.id FROM items i WHERE ${matchesSearch(':words')}`;
+
+// Corrections keep no folded number, so in a lot's former one only the case of plain letters is ignored.
+const lotsNumbered = (text: string) => `SELECT id FROM lots WHERE ${matchOf('lot_key', 'lotText', text)}
+  UNION ALL SELECT lot_id FROM lot_corrections WHERE merged_into IS NULL AND ${matchOf('lower(old_lot_no)', 'lotText', text)}`;
+
+// A correction in place, and the merge of an empty lot, write no movement. Corrections are few, so each is tested.
+const corrections = (text: string) => `SELECT * FROM (
+  SELECT o.id FROM lot_corrections c CROSS JOIN operations o ON o.id = c.operation_id
+    CROSS JOIN items i ON i.id = c.item_id CROSS JOIN lots l ON l.id = c.lot_id
+  WHERE o.id < :before AND ${IS_WANTED} AND (${matchesSearch(':words')}
+    OR ${['l.lot_key', 'lower(c.old_lot_no)', 'lower(c.new_lot_no)'].map((column) => matchOf(column, 'lotText', text)).join(' OR ')})
+  ORDER BY 1 DESC LIMIT ${PAGE_SIZE})`;
+
 const matches = (text: string, lotText: string) =>
   [
     newestOf(
       'SELECT id FROM parties WHERE instr(name_key, :text) > 0',
       `SELECT o.id FROM operations o WHERE o.party_id = s.id AND o.id < :before AND ${IS_WANTED} ORDER BY 1 DESC`,
     ),
-    newestOf(`SELECT i.id FROM items i WHERE ${matchesSearch(':words')}`, movedBy('item_id')),
-    newestOf(`SELECT id FROM lots WHERE ${matchOf('lot_key', 'lotText', lotText)}`, movedBy('lot_id')),
+    newestOf(ITEMS, movedBy('item_id')),
+    newestOf(lotsNumbered(lotText), movedBy('lot_id')),
+    corrections(lotText),
     // The hint keeps SQLite to the references, where it would otherwise read every operation by its id.
     `SELECT * FROM (SELECT o.id FROM operations o INDEXED BY operations_by_reference
      WHERE o.reference_key IS NOT NULL AND ${matchOf('o.reference_key', 'text', text)} AND o.id < :before AND ${IS_WANTED} ORDER BY 1 DESC LIMIT ${PAGE_SIZE})`,

@@ -1,7 +1,7 @@
 import { MAX_COVER_DAYS } from '@/config/outlook';
 import { useSettings } from '@/providers/CalendarProvider';
 import { useLedger } from '@/providers/LedgerProvider';
-import { useChangeSettings } from '@/providers/settings';
+import { useStoreSettings } from '@/providers/settings';
 import { FigureTable } from '@/shared/components/FigureTable';
 import { countOf } from '@/shared/utils/numbers';
 import { setOrderQuantities } from '@/stock/commands/marks';
@@ -44,12 +44,12 @@ export function OrderLineSheet({ line, onClose }: { line: OrderLine; onClose(): 
 }
 
 export function CoverDaysSheet({ onClose }: { onClose(): void }) {
-  const change = useChangeSettings();
+  const store = useStoreSettings();
   const { coverDays } = useSettings();
   async function save(text: string) {
     const days = /^\s*\d+\s*$/.test(text) ? Number(text) : 0;
     if (days < 1 || days > MAX_COVER_DAYS) throw new Error(`Type a number of days from 1 to ${MAX_COVER_DAYS}.`);
-    await change({ coverDays: days });
+    await store({ coverDays: days });
   }
   return (
     <FigureSheet

@@ -70,10 +70,13 @@ export function ReceiptScreen({ form, entry }: Props) {
       outcome={<ReceiptOutcome entry={entry} matches={matches} amending={form.terms.amending !== null} />}>
       {(rest) => (
         <>
-          {line.locked && item.lotTracking && matches?.exact && (
+          {line.locked && matches?.exact && (
             <Card flush>
               <LotRow lot={matches.exact} measure={item} note="Locked to this lot" />
             </Card>
+          )}
+          {line.locked && item.lotTracking && form.terms.amending !== null && (
+            <Callout message="This lot has been counted since. If its number or date is wrong, use Correct on the lot’s page." />
           )}
           {asksForLot && line.scanned !== null && (
             <Callout icon="barcode-scan" message="Check the scanned lot number and expiry against the pack." />

@@ -44,7 +44,9 @@ export async function readStart<Line extends FormLine, Facts extends ItemFacts>(
     const { party, reference, note, day } = record;
     const movements = await journal.standing(recordId);
     const items = await itemsById(movements.map((movement) => movement.itemId));
-    const lines = await kind.bookedLines(sql, movements, (id, qty) => lineOf(found(items.get(id), 'item'), qty));
+    const lines = await kind.bookedLines(sql, { record, movements, items }, (id, qty) =>
+      lineOf(found(items.get(id), 'item'), qty),
+    );
     return { heading: { ...blank, party, reference: reference ?? '', note: note ?? '', day }, lines };
   }
 

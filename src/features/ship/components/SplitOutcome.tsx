@@ -1,3 +1,4 @@
+import { useToday } from '@/providers/CalendarProvider';
 import { Button } from '@/shared/components/Button';
 import { Callout } from '@/shared/components/Callout';
 import { useCramped } from '@/shared/components/KeyboardRoom';
@@ -7,7 +8,7 @@ import { formatQuantity } from '@/stock/rules/quantity';
 import type { Item } from '@/stock/types';
 
 import type { ShipLine } from '../shipLine';
-import { leftOutWords, splitParts, type SplitView } from '../splitView';
+import { laterStockWords, leftOutWords, splitParts, type SplitView } from '../splitView';
 
 export interface SplitProps {
   line: ShipLine;
@@ -18,11 +19,13 @@ export interface SplitProps {
 /** Why Confirm is blocked or, since later rows may be out of view, what it will take. */
 export function SplitOutcome({ item, split, onFound }: SplitProps & { onFound(): void }) {
   const cramped = useCramped();
+  const today = useToday();
   const { refusal, taken, qty, qtyError } = split;
   if (refusal) {
     const short = refusal.code === 'insufficient';
+    const detail = [short && leftOutWords(split, item), laterStockWords(split, item, today)].filter(Boolean).join(' ');
     return (
-      <Callout tone="danger" message={refusal.message} detail={(short && leftOutWords(split, item)) || undefined}>
+      <Callout tone="danger" message={refusal.message} detail={detail || undefined}>
         {short && <Button compact variant="secondary" label="I found more on the shelf" onPress={onFound} />}
       </Callout>
     );

@@ -112,7 +112,11 @@ export function SplitScreen({ form, entry }: Props) {
             )}
             empty={
               line.locked ? undefined : (
-                <NothingToShip itemId={form.draft.many ? null : item.id} hasStock={shelf.lots.length > 0} />
+                <NothingToShip
+                  itemId={form.draft.many ? null : item.id}
+                  hasStock={shelf.lots.length > 0}
+                  cameLater={item.onHand > 0}
+                />
               )
             }
             footer={
