@@ -19,11 +19,7 @@ export function lineActions<Line extends FormLine, Facts extends ItemFacts>(
   const blankLine = (item: Item) => kind.blankLine(baseLine(now().nextNumber, item), item, now().lines, terms);
   const open = (number: number) => now().change({ step: 'line', current: number, scannedQty: null });
 
-  async function learnItem(sql: Sql, itemId: number): Promise<Item> {
-    const [facts] = await kind.readFacts(sql, [itemId], terms);
-    now().learn([found(facts, 'item')]);
-    return found(facts, 'item').item;
-  }
+  const readFacts = async (sql: Sql, itemId: number) => found((await kind.readFacts(sql, [itemId], terms))[0], 'item');
 
   function openNew(line: Line) {
     now().put(line);
@@ -33,7 +29,8 @@ export function lineActions<Line extends FormLine, Facts extends ItemFacts>(
 
   /** Gives what the owner must be told, where the scan has added no quantity. */
   async function add(sql: Sql, scan: Scan): Promise<string | null> {
-    await learnItem(sql, scan.item.id);
+    const facts = await readFacts(sql, scan.item.id);
+    now().learn([facts]);
     const { line, merged, qty } = kind.addScan(now(), scan, blankLine(scan.item));
     if (merged !== undefined) now().remove(merged);
     now().put(line);
@@ -51,7 +48,9 @@ export function lineActions<Line extends FormLine, Facts extends ItemFacts>(
     /** Opens a line for an item, with what a link gives of it. */
     choose: (itemId: number, params: LineParams = {}) =>
       database.read(async (sql) => {
-        const item = await learnItem(sql, itemId);
+        const facts = await readFacts(sql, itemId);
+        const { item } = facts;
+        now().learn([facts]);
         // The second touch of a double tap finds the line open.
         if (now().step === 'line') return;
         const earlier = kind.lineFor(now().lines, item);

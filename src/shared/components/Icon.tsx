@@ -1,18 +1,23 @@
-// By its own path: the package's index would bundle every icon font.
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { StyleSheet, View } from 'react-native';
+import iconFont from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf';
+import { StyleSheet, Text, View } from 'react-native';
 
+import { GLYPHS } from '../constants/glyphs';
 import { ROUND, SIZE, type HueName, type Tone } from '../constants/theme';
 import { useTint } from '../hooks/useHue';
 import { Txt } from './Txt';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof GLYPHS;
 
-export const ICON_FONT = MaterialCommunityIcons.font;
+const ICON_FAMILY = 'material-community';
+export const ICON_FONT = { [ICON_FAMILY]: iconFont };
 
 /** Icons only decorate: the control that holds one carries the label. */
 export function Icon({ name, color, size = 20 }: { name: IconName; color: string; size?: number }) {
-  return <MaterialCommunityIcons name={name} color={color} size={size} aria-hidden />;
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.icon, { color, fontSize: size }]}>
+      {String.fromCodePoint(GLYPHS[name])}
+    </Text>
+  );
 }
 
 /** The soft-tint square that starts a row. */
@@ -39,5 +44,6 @@ export function InitialTile({ name, size = SIZE.badge }: { name: string; size?: 
 }
 
 const styles = StyleSheet.create({
+  icon: { fontFamily: ICON_FAMILY, userSelect: 'none' },
   tile: { borderRadius: ROUND.control, alignItems: 'center', justifyContent: 'center' },
 });

@@ -29,8 +29,10 @@ export async function readHomeCounts(sql: Sql, today: Day, warnDays: number): Pr
 
 /** How many records of each kind were entered since the instant `since`, and stand. An import counts by its records. */
 export function readBooked(sql: Sql, since: Date): Promise<{ kind: OperationKind; count: number }[]> {
+  // Left to itself, SQLite reads all of history in the order of kinds, to save sorting a day's rows.
   return sql.all(
-    'SELECT kind, count(*) AS count FROM operations WHERE at >= :since AND undone_by IS NULL AND is_sample = 0 GROUP BY kind',
+    `SELECT kind, count(*) AS count FROM operations INDEXED BY operations_by_time
+     WHERE at >= :since AND undone_by IS NULL AND is_sample = 0 GROUP BY kind`,
     { since: since.toISOString() },
   );
 }

@@ -41,8 +41,10 @@ export function useFreshFacts<Line extends FormLine, Facts extends ItemFacts>(
   terms: Terms,
   saving: boolean,
 ): void {
-  const fresh = useRead(['formFacts', store.getState().key, terms], (sql) =>
-    kind.readFacts(sql, [...new Set(store.getState().lines.map((line) => line.itemId))], terms),
+  const fresh = useRead(
+    ['formFacts', store.getState().key, terms],
+    (sql) => kind.readFacts(sql, [...new Set(store.getState().lines.map((line) => line.itemId))], terms),
+    { wanted: !saving },
   );
   useEffect(() => {
     if (fresh && !saving) store.getState().learn(fresh);
