@@ -23,6 +23,8 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
   error?: string | null;
   /** For figures that are read at arm's length. */
   large?: boolean;
+  /** For a box that holds only its text. With a fixed size, a key lays out the input alone, and not the list around it. */
+  width?: number;
   /** Inside the box, before and after the text. */
   prefix?: ReactNode;
   suffix?: ReactNode;
@@ -38,6 +40,7 @@ export function Field({
   hint,
   error,
   large,
+  width,
   prefix,
   suffix,
   accessory,
@@ -56,7 +59,7 @@ export function Field({
   );
   const borderColor = error ? tones.danger.ink : focused ? hue.ink : color.outline;
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={{ width }}>
       {!hideLabel && (
         <Txt variant="label" aria-hidden>
           {label}
@@ -67,6 +70,7 @@ export function Field({
           style={[
             styles.box,
             stacked && styles.wideBox,
+            width !== undefined && styles.fixedBox,
             { borderColor, backgroundColor: color.surface },
             focused && { boxShadow: `0 0 0 1px ${borderColor}` },
           ]}>
@@ -91,7 +95,14 @@ export function Field({
               setFocused(false);
               onBlur?.(event);
             }}
-            style={[styles.input, { color: color.text }, large && styles.large, sized, input.multiline && styles.multiline]}
+            style={[
+              styles.input,
+              { color: color.text },
+              large && styles.large,
+              sized,
+              input.multiline && styles.multiline,
+              width !== undefined && [styles.fixedInput, { width: width - 2 }],
+            ]}
           />
           {typeof suffix === 'string' ? (
             <Txt variant="meta" style={styles.suffix} maxFontSizeMultiplier={MAX_SUFFIX_SCALE}>
@@ -149,6 +160,8 @@ const styles = StyleSheet.create({
   },
   wrapping: { flexWrap: 'wrap' },
   wideBox: { flexBasis: '75%' },
+  fixedBox: { height: SIZE.control },
+  fixedInput: { position: 'absolute', top: 0, left: 0, height: SIZE.control - 2, paddingHorizontal: SPACE.md },
   input: {
     flex: 1,
     minWidth: SIZE.badge,

@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import { useTextScale } from '../hooks/useTextSize';
 import { Field, type FieldProps } from './Field';
 
@@ -12,9 +10,16 @@ const MAX_TEXT_SCALE = 1.3;
 export function FigureField(field: FieldProps & { value: string }) {
   const scale = Math.min(useTextScale(), MAX_TEXT_SCALE);
   const digits = Math.min(Math.max(field.value.length, DIGITS.least), DIGITS.most);
+  const width = FRAME_WIDTH + digits * DIGIT_WIDTH * scale;
   return (
-    <View style={{ width: FRAME_WIDTH + digits * DIGIT_WIDTH * scale }}>
-      <Field large hideLabel selectTextOnFocus inputMode="numeric" maxFontSizeMultiplier={MAX_TEXT_SCALE} {...field} />
-    </View>
+    <Field
+      large
+      hideLabel
+      selectTextOnFocus
+      inputMode="numeric"
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      width={width}
+      {...field}
+    />
   );
 }

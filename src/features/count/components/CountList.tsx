@@ -30,8 +30,8 @@ import { FoundLot, type FoundLotStart } from './FoundLot';
 import { ListHeader, type HeaderActions } from './ListHeader';
 import { ListSearch } from './ListSearch';
 
-/** Next asks for another page this many rows before it is needed. */
-const ROWS_AHEAD = 35;
+/** This many rows are kept read beyond the one in focus, since fast typing leaves little time to read a page. */
+const ROWS_AHEAD = 60;
 
 /** The open count's lots, with a field for each in the place that is being counted. */
 export function CountList({ progress, firstLotId }: { progress: CountProgress; firstLotId?: number }) {
@@ -48,7 +48,6 @@ export function CountList({ progress, firstLotId }: { progress: CountProgress; f
   const latest = (line: PlacedLine) => queue.storedLine(identityKey(line)) ?? line;
 
   function next(index: number) {
-    if (index + ROWS_AHEAD >= (rows?.length ?? 0)) pages.loadMore();
     const [line, following] = [rows?.[index], rows?.[index + 1]];
     if (focus.focusNow(following)) list.current?.scrollToIndex({ index: index + 1, viewPosition: 0.4, animated: false });
     else if (!following && pages.complete) focus.stop({ tone: 'neutral', message: 'That was the last lot on the list.' });
@@ -64,7 +63,10 @@ export function CountList({ progress, firstLotId }: { progress: CountProgress; f
 
   const actions = useStable<RowActions & HeaderActions & { loadMore(): void }>({
     register: focus.register,
-    focused: focus.settle,
+    focused(index) {
+      focus.settle();
+      if (index + ROWS_AHEAD >= (rows?.length ?? 0)) pages.loadMore();
+    },
     loadMore: pages.loadMore,
     next,
     show,

@@ -31,7 +31,7 @@ const PAUSE_MS = 400;
 export interface RowActions {
   /** Tells the list of a row's input, so that Next and a scan can find it. Gives the way to sign off. */
   register(input: TextInput, key: string, lotId: number | null): () => void;
-  focused(): void;
+  focused(index: number): void;
   next(index: number): void;
   /** A key reached the row after its Next, before the focus had moved on. */
   strayKey(line: PlacedLine): void;
@@ -118,7 +118,7 @@ export const CountRow = memo(function CountRow({ listed, index, shows, queue, ac
             onChangeText={type}
             onFocus={() => {
               submitted.current = false;
-              actions.focused();
+              actions.focused(index);
             }}
             onBlur={() => setEditing(null)}
             onSubmitEditing={() => {
