@@ -19,6 +19,7 @@ export function draftStore(sql: Sql): DraftStore {
       await inBulk(sql, PUT_LINES, rows, draft);
       await inBulk(sql, REMOVE_LINES, removed, draft);
     },
+    hasItem: async (itemId) => (await sql.first('SELECT 1 FROM draft_lines WHERE item_id = :itemId', { itemId })) !== null,
     keepItemForm: (typed) => sql.run('INSERT OR REPLACE INTO kept_item_form VALUES (1, :typed)', { typed }),
     takeItemForm: async () => (await sql.first<{ typed: string }>('DELETE FROM kept_item_form RETURNING typed'))?.typed ?? null,
     remove: (key) => sql.run('DELETE FROM drafts WHERE uuid = :key', { key }),

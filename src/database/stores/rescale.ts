@@ -10,8 +10,8 @@ const OF_ITS_LINES = `line_id IN (SELECT id FROM count_lines WHERE ${OF_ITEM})`;
 
 /**
  * Every column that holds an item's history in steps, with the way to its rows. The sums for reports are made again from the
- * movements, and the item's safety stock and packs are saved with its details. A draft converts its own lines when it is
- * opened. A test holds this list against the schema.
+ * movements, and the item's safety stock and packs are saved with its details. A draft's lines are typed text, so a change
+ * waits until no draft has the item. A test holds this list against the schema.
  */
 export const QUANTITY_COLUMNS: Record<string, { columns: string[]; rows: string }> = {
   movements: { columns: ['qty'], rows: OF_ITEM },

@@ -16,6 +16,10 @@ export async function planMeasureChange(repository: StockRepository, item: Item,
   const shift = stepShift(item, to);
   const converts = Boolean(unitShift(item.unit, to.unit));
   const field = converts ? 'unit' : 'fractional';
+  if ((converts || shift !== 0) && (await repository.drafts.hasItem(item.id))) {
+    const message = `An unfinished delivery or order has ${item.name} in ${item.unit}. Finish or discard it on Home first.`;
+    return new Refusal('invalid-input', message, { field });
+  }
   const { hasHistory, largest, uneven, costs } = await repository.rescale.survey(item.id, 10 ** Math.max(0, -shift));
   const misfit = [
     ...[uneven, largest].map((qty) => qty !== null && convertQuantity(qty, item, to)),

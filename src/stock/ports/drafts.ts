@@ -21,6 +21,7 @@ export interface DraftStore {
   /** Stores nothing for a key that has been booked. */
   put(change: DraftChange): Promise<void>;
   remove(key: string): Promise<void>;
+  hasItem(itemId: number): Promise<boolean>;
   keepItemForm(typed: string): Promise<void>;
   /** Gives the kept item form, and forgets it. */
   takeItemForm(): Promise<string | null>;

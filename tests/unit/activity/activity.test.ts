@@ -61,7 +61,8 @@ describe.each([[[]], [['SHIP']], [['RETURN', 'RECEIVE']], [['COUNT']]])('with th
 test('one or two characters find a reference or lot number only where they are the whole of it', async () => {
   const small = await openShop();
   const itemId = await small.stock('Jam', ['B7', null, 5], ['B77', null, 5]);
-  for (const reference of ['9', '19']) await order(small.ledger, { reference, lines: [{ itemId, qty: 1, firstLotId: 2 }] });
+  for (const reference of ['9', '19'])
+    await order(small.ledger, { reference, lines: [{ itemId, qty: 1, takes: [{ lotId: 2, qty: 1 }] }] });
   const found = async (search) =>
     (await small.read((sql) => readActivityPage(sql, { search, kinds: [] }, null))).map(({ id }) => id);
   expect([await found('b7'), await found('9')]).toEqual([[1], [3]]);
