@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 
@@ -18,21 +18,43 @@ function unlessDropped<T>(signal: AbortSignal, read: (sql: Sql) => Promise<T>) {
 /**
  * The result of a read, kept current; undefined until it first arrives. A screen that is out of view reads nothing,
  * and catches up when it comes back. With `keepPrevious`, the last key's result stays while a new key is read.
- * Nothing is read for as long as `wanted` is false.
  */
-export function useRead<T>(
-  key: ReadKey,
-  read: (sql: Sql) => Promise<T>,
-  { keepPrevious = false, wanted = true } = {},
-): T | undefined {
+export function useRead<T>(key: ReadKey, read: (sql: Sql) => Promise<T>, { keepPrevious = false } = {}): T | undefined {
   const { database } = useLedger();
-  const enabled = useIsFocused() && wanted;
+  const enabled = useIsFocused();
   return useQuery({
     queryKey: key,
     queryFn: ({ signal }) => database.read(unlessDropped(signal, read)),
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   }).data;
+}
+
+/**
+ * As `useRead`, for several statements that together take long and write nothing. When the screen goes out of view the read stops
+ * after its present statement, so that the next screen does not wait for it. Nothing is read while `wanted` is false.
+ */
+export function useLongRead<T>(key: ReadKey, read: (sql: Sql) => Promise<T>, { keepPrevious = false, wanted = true } = {}) {
+  const { database } = useLedger();
+  const reads = useQueryClient();
+  const enabled = useIsFocused() && wanted;
+  const stoppable = (sql: Sql, signal: AbortSignal): Sql => ({
+    ...sql,
+    all: (text, params) => unlessDropped(signal, () => sql.all<never>(text, params))(sql),
+    first: (text, params) => unlessDropped(signal, () => sql.first<never>(text, params))(sql),
+  });
+  const { data } = useQuery({
+    queryKey: key,
+    queryFn: ({ signal }) => database.read((sql) => read(stoppable(sql, signal))),
+    enabled,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+  const [name] = key;
+  useEffect(() => {
+    // "Inactive" spares a read that the next screen has taken over.
+    if (!enabled) void reads.cancelQueries({ queryKey: [name], type: 'inactive' });
+  }, [enabled, name, reads]);
+  return data;
 }
 
 export interface Pages<Row> {

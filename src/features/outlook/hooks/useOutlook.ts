@@ -1,5 +1,5 @@
 import { useSettings, useToday } from '@/providers/CalendarProvider';
-import { useRead } from '@/providers/reads';
+import { useLongRead } from '@/providers/reads';
 
 import { readAtRisk, type AtRisk } from '../data/atRisk.repository';
 import { readToOrder, type OrderLine } from '../data/toOrder.repository';
@@ -8,11 +8,14 @@ import { readToOrder, type OrderLine } from '../data/toOrder.repository';
 
 export function useAtRisk(wanted = true): AtRisk | undefined {
   const today = useToday();
-  return useRead(['at risk', today], (sql) => readAtRisk(sql, { today }), { wanted });
+  return useLongRead(['at risk', today], (sql) => readAtRisk(sql, { today }), { wanted });
 }
 
 export function useToOrder(wanted = true): OrderLine[] | undefined {
   const today = useToday();
   const { coverDays } = useSettings();
-  return useRead(['to order', today, coverDays], (sql) => readToOrder(sql, { today }, coverDays), { wanted, keepPrevious: true });
+  return useLongRead(['to order', today, coverDays], (sql) => readToOrder(sql, { today }, coverDays), {
+    wanted,
+    keepPrevious: true,
+  });
 }
