@@ -44,7 +44,7 @@ export function listView(list: ReadList, onSend: () => void): HTMLElement[] {
       [detail, ...list.notes].join(' '),
     ),
     ...(bad > 0 ? [callout('danger', badWords)] : []),
-    ...sendButtons(transferOf(list), onSend),
+    ...(list.rows.length > 0 ? sendButtons(transferOf(list), onSend) : []),
     rowsTable(list.rows),
   ];
 }

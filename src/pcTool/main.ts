@@ -25,7 +25,7 @@ async function outcomeView(source: Source, reading: Suggestion): Promise<HTMLEle
     return [callout('warning', list.message), buttons(...options)];
   }
   return listView(list, () => {
-    const choice = !speaksForItself(source, layout.headerAt) && rememberedOf(layout, answers);
+    const choice = !speaksForItself(source, layout.headerAt) && rememberedOf(reading, storedLayouts(), true);
     if (choice) storeLayout(choice);
   });
 }

@@ -51,7 +51,7 @@ test('a delivery is previewed and applied, and its mended file books only the me
 
   await app.open('/import');
   await chooseList(page, delivery('2027-06-30'));
-  await expect(app.text('Imported 10 Mar 2027')).toHaveCount(2);
+  await expect(app.text('Booked 10 Mar 2027')).toHaveCount(2);
   await expect(app.button(/^Apply/)).toBeHidden();
   await app.check('import-repeats');
   await app.choose('Book them again');

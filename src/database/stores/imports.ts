@@ -18,11 +18,12 @@ const RECEIPTS_INTO = `
     SELECT given.*, c.lot_id FROM asked given CROSS JOIN lot_corrections c
       ON c.item_id = given.item_id AND c.old_lot_no = given.lot_no AND c.old_expiry IS given.expiry)
   SELECT known.item_id AS itemId, known.lot_no AS lotNo, known.expiry, m.qty, o.reference,
-    b.at, b.operation_id AS importId, b.rows_ok AS importRows, b.rows_error > 0 AS partial
+    o.at, b.operation_id AS importId, b.rows_ok AS importRows, b.rows_error > 0 AS partial
   FROM known
-    CROSS JOIN movements m ON m.lot_id = known.lot_id AND m.type = 'RECEIVE' AND m.source = 'IMPORT'
+    CROSS JOIN movements m ON m.lot_id = known.lot_id AND m.type = 'RECEIVE' AND m.qty > 0
     CROSS JOIN operations o ON o.id = m.operation_id AND o.undone_by IS NULL
-    CROSS JOIN import_batches b ON b.operation_id = ifnull(o.import_id, o.id)`;
+    LEFT JOIN import_batches b ON b.operation_id = ifnull(o.import_id, o.id)
+  WHERE b.id IS NOT NULL OR (o.kind = 'RECEIVE' AND o.reference IS NOT NULL)`;
 
 const SALES_IN = `
   SELECT s.scope, s.key, b.at, b.operation_id AS importId, b.rows_error > 0 AS partial

@@ -29,8 +29,7 @@ const LAST_SHIPPED = `
 
 const BOOKED_REFERENCES = `
   SELECT reference FROM ${jsonRows('reference, key')} given WHERE EXISTS (
-    SELECT 1 FROM operations o WHERE o.reference_key = given.key AND +o.undone_by IS NULL
-      AND (o.kind = :kind OR (:kind = 'SHIP' AND o.kind = 'RETURN')))`;
+    SELECT 1 FROM operations o WHERE o.reference_key = given.key AND +o.undone_by IS NULL AND +o.kind = :kind)`;
 
 const HAS_RETURN = `
   SELECT 1 FROM ${WITH_IMPORTED} own CROSS JOIN standing_movements m ON m.order_id = own.id CROSS JOIN operations o ON o.id = m.record_id

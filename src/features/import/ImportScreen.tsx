@@ -12,6 +12,7 @@ import { ColumnGuide } from './components/ColumnGuide';
 import { ColumnsForm } from './components/ColumnsForm';
 import { ImportFrame, ImportProgress } from './components/ImportFrame';
 import { ImportReview } from './components/ImportReview';
+import { WorksheetChoice } from './components/WorksheetChoice';
 import { useImportFile } from './hooks/useImportFile';
 import { dropImport, openFile, openTransfer, useImportStep } from './importFlow';
 
@@ -39,6 +40,8 @@ export function ImportScreen() {
       );
     case 'read':
       return <ImportProgress label="Reading the list" share={state.share} note="Nothing is saved until you apply it." />;
+    case 'worksheet':
+      return <WorksheetChoice {...state} />;
     case 'columns':
       return <ColumnsForm {...state} />;
     case 'ask':

@@ -24,6 +24,8 @@ export interface OpenList {
   list: ReadList;
   /** Opens the columns step, after which any questions are put again. */
   askAgain(): void;
+  /** Notes what a list with these headings has been booked as. */
+  noteBooked(): Promise<void>;
 }
 
 export interface ColumnsStep {
@@ -40,9 +42,17 @@ export interface ColumnsStep {
   back?(): void;
 }
 
+export interface WorksheetStep {
+  step: 'worksheet';
+  title: string;
+  worksheets: readonly string[];
+  choose(worksheet: string): void;
+}
+
 type ImportStep =
   | { step: 'choose'; refusal?: string }
   | { step: 'read'; share: number }
+  | WorksheetStep
   | ColumnsStep
   | { step: 'ask'; title: string; question: Question; answer(value: string): void; back(): void }
   | { step: 'review'; open: OpenList };
@@ -75,7 +85,7 @@ const loadReader = () => import('./listFor');
 
 /** Takes a list that has been found through its columns step and its questions, to the preview. */
 async function firstStep(ledger: SqlLedger, origin: Pick<OpenList, 'title' | 'source'>, found: Source, onProgress: OnProgress) {
-  const { layoutUnder, readConfirmed, suggestionFor } = await loadReader();
+  const { layoutUnder, readConfirmed, remember, suggestionFor } = await loadReader();
   const { title } = origin;
 
   function columnsStep(layout: Layout, more?: Pick<ColumnsStep, 'refusal' | 'back'>): ColumnsStep {
@@ -98,7 +108,8 @@ async function firstStep(ledger: SqlLedger, origin: Pick<OpenList, 'title' | 'so
       return { step: 'ask', title, question: list, answer, back: () => show(columnsStep(layout)) };
     }
     const askAgain = () => show(columnsStep(layout, { back: () => show(review) }));
-    const review: ImportStep = { step: 'review', open: { ...origin, key: ledger.newId(), list, askAgain } };
+    const noteBooked = () => remember(ledger, found, reading, true);
+    const review: ImportStep = { step: 'review', open: { ...origin, key: ledger.newId(), list, askAgain, noteBooked } };
     return review;
   }
 
@@ -112,6 +123,16 @@ async function isBackup(file: PickedFile): Promise<boolean> {
   return false;
 }
 
+async function readFile(ledger: SqlLedger, file: PickedFile, onProgress: OnProgress, worksheet?: string): Promise<ImportStep> {
+  const { readSource } = await loadReader();
+  await letScreenDraw();
+  const title = file.name ?? 'From another app';
+  const found = await readSource(file, worksheet);
+  if (!found.worksheets || worksheet !== undefined) return firstStep(ledger, { title, source: 'FILE' }, found, onProgress);
+  const choose = (name: string) => start((progress) => readFile(ledger, file, progress, name));
+  return { step: 'worksheet', title, worksheets: found.worksheets, choose };
+}
+
 /** A backup is handed on to Restore: a file from another app may come without its name. */
 export function openFile(ledger: SqlLedger, getFile: () => Promise<PickedFile>): void {
   start(async (onProgress) => {
@@ -120,9 +141,7 @@ export function openFile(ledger: SqlLedger, getFile: () => Promise<PickedFile>):
       checkBackup(ledger.database, async () => file);
       return router.replace('/restore');
     }
-    const { readSource } = await loadReader();
-    await letScreenDraw();
-    return firstStep(ledger, { title: file.name ?? 'From another app', source: 'FILE' }, await readSource(file), onProgress);
+    return readFile(ledger, file, onProgress);
   });
 }
 

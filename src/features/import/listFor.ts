@@ -21,17 +21,23 @@ export async function suggestionFor({ database }: SqlLedger, source: Source): Pr
   return suggestLayout(source, await database.read(readListLayouts<Remembered>));
 }
 
+/** Keeps the owner's choice for a list's headings, and with `booked` that such a list has been booked so. */
+export async function remember({ database }: SqlLedger, source: Source, reading: Suggestion, booked = false): Promise<void> {
+  if (speaksForItself(source, reading.layout.headerAt)) return;
+  const choice = rememberedOf(reading, await database.read(readListLayouts<Remembered>), booked);
+  if (choice) await keepListLayout(database, choice);
+}
+
 /** Reads a list as the owner has confirmed it. Once no question is left, that is remembered for its headings. */
 export async function readConfirmed(
-  { database, clock }: SqlLedger,
+  ledger: SqlLedger,
   source: Source,
-  { layout, answers, settled }: Suggestion,
+  reading: Suggestion,
   onProgress?: OnProgress,
 ): Promise<ReadList | Question> {
-  const list = await readList(source, layout, { today: localDay(clock.now()), answers, onProgress });
-  const choice =
-    !settled && !(list instanceof Question) && !speaksForItself(source, layout.headerAt) && rememberedOf(layout, answers);
-  if (choice) await keepListLayout(database, choice);
+  const { layout, answers, settled } = reading;
+  const list = await readList(source, layout, { today: localDay(ledger.clock.now()), answers, onProgress });
+  if (!settled && !(list instanceof Question)) await remember(ledger, source, reading);
   return list;
 }
 

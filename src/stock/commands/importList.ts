@@ -1,3 +1,4 @@
+import type { Day } from '@/shared/utils/day';
 import { required } from '@/shared/utils/errors';
 import { groupedBy } from '@/shared/utils/groups';
 import type { OnProgress } from '@/shared/utils/progress';
@@ -5,6 +6,7 @@ import type { OnProgress } from '@/shared/utils/progress';
 import { recordsOf } from '../import/batch';
 import { namingKey, type ImportChoices } from '../import/choices';
 import { saleMarker } from '../import/goodsOut';
+import { orderMarks } from '../import/orderNumbers';
 import { openQuestion, planImport } from '../import/plan';
 import { isGood, type GoodRow, type ImportPlan, type PlannedRow } from '../import/planned';
 import { listedDetailsOf } from '../import/takeBack';
@@ -60,6 +62,22 @@ function choicesUsed(rows: readonly PlannedRow[], { items = {} }: ImportChoices)
   return Object.entries(items).filter(([key]) => used.has(key));
 }
 
+/** What tells a later list that these goods have gone out: a mark for each numbered order, and for each other row. */
+function salesBooked(
+  list: ImportList,
+  planned: readonly PlannedRow[],
+  records: readonly { rows: GoodRow[] }[],
+  operationIds: readonly (number | null)[],
+  today: Day,
+) {
+  const [markOf, numbered] = [saleMarker(list, today), orderMarks(list, planned)];
+  return records.flatMap(({ rows }, index) => {
+    const operationId = required(operationIds[index], 'imported order');
+    const ofOrder = rows[0]?.record && numbered.get(rows[0].record);
+    return (ofOrder ? [ofOrder] : rows.map(markOf)).map((mark) => ({ ...mark, operationId }));
+  });
+}
+
 /** Stores a list's valid rows in one transaction. It plans them afresh, since the preview may be out of date. */
 export function importList(ledger: Ledger, request: ImportRequest): Promise<ImportOutcome> {
   const { list, source, choices = {}, onProgress } = request;
@@ -85,11 +103,7 @@ export function importList(ledger: Ledger, request: ImportRequest): Promise<Impo
     const refusal = posted.records.flatMap((record) => [record.refusal, ...record.lineRefusals]).find(Boolean);
     if (refusal) throw refusal;
 
-    const markOf = saleMarker(list, tx.today);
-    const sales = (list.kind === 'out' ? records : []).flatMap(({ rows, record }, index) => {
-      const operationId = required(posted.operationIds[index], 'imported order');
-      return (record.reference ? rows.slice(0, 1) : rows).map((row) => ({ ...markOf(row), operationId }));
-    });
+    const sales = list.kind === 'out' ? salesBooked(list, plan.rows, records, posted.operationIds, tx.today) : [];
     const importId = required(posted.importId, 'import');
     await tx.imports.addBatch({
       uuid,

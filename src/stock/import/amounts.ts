@@ -77,8 +77,14 @@ function costPerUnit(cost: Decimal, size: number, item: Measure): number | Refus
   return checked instanceof Refusal ? inField('unitCost', checked) : checked;
 }
 
-function checkAgainstCases(qty: Quantity, values: RowValues, item: Measure): Refusal | null {
-  const size = values.qty !== undefined && values.cases ? detailSteps('unitsPerBox', values, item) : undefined;
+/** Beside cases, a quantity must be their total: it could as well be loose units, or the size of a case. A weight may vary. */
+function checkAgainstCases(qty: Quantity, values: RowValues, item: Measured): Refusal | null {
+  if (values.qty === undefined || !values.cases) return null;
+  const usual = item.fractional || isWeightOrVolume(item.unit) ? null : item.unitsPerBox;
+  const size = detailSteps('unitsPerBox', values, item) ?? usual ?? undefined;
+  if (size === undefined && qty < Math.abs(values.cases)) {
+    return new Refusal('invalid-quantity', 'The quantity is less than the number of cases. Give the total.', { field: 'qty' });
+  }
   const inCases = typeof size === 'number' ? stepsFor(Math.abs(values.cases ?? 0), size, item, 'cases', 0) : size;
   if (inCases === undefined || inCases === qty) return null;
   if (inCases instanceof Refusal) return inCases;

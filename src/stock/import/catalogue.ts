@@ -1,7 +1,7 @@
 import { foldText } from '@/shared/utils/text';
 
 import { Refusal } from '../refusal';
-import { gtinsOf, printedBarcode } from '../rules/gtin';
+import { gtinsOf, printedBarcode, readingsOf } from '../rules/gtin';
 import type { Item } from '../types';
 import type { DraftItem, ItemStep } from './planned';
 import type { RowValues } from './types';
@@ -61,7 +61,11 @@ export function catalogueOf(stored: readonly Item[], wholeItems: boolean): Catal
   function matchCodes(values: RowValues, archived: boolean): DraftItem | undefined | Refusal {
     let item: DraftItem | undefined;
     for (const code of codesOf(values)) {
-      const holders = [...(byCode.get(code) ?? [])].filter((holder) => holder.archived === archived);
+      const holders = [
+        ...(readingsOf(code)
+          .map((reading) => byCode.get(reading))
+          .find(Boolean) ?? []),
+      ].filter((holder) => holder.archived === archived);
       const [holder, another] = preferring(holders, ({ sku }) => sku === values.sku);
       if (!holder) continue;
       if (archived) return holder;

@@ -1,57 +1,68 @@
 import { UNDATED_REPEAT_MONTHS } from '@/config/import';
 import { addToDay, type Day } from '@/shared/utils/day';
 import { groupedBy } from '@/shared/utils/groups';
+import { sumOf } from '@/shared/utils/numbers';
 import { foldText } from '@/shared/utils/text';
 
 import type { StockRepository } from '../ports';
-import type { SaleMark } from '../ports/imports';
-import { isGood, unused, type GoodRow, type ListedRecord, type PlannedRow, type UnusedRow } from './planned';
+import type { EarlierRow, SaleMark } from '../ports/imports';
+import { namingKey } from './choices';
+import { isNumbered } from './orderNumbers';
+import { isGood, unused, type GoodRow, type PlannedRow, type Repeat, type UnusedRow } from './planned';
 import { findRepeats } from './repeats';
 import type { ImportList } from './types';
-
-const isNumbered = (row: PlannedRow): row is PlannedRow & { record: ListedRecord & { reference: string } } =>
-  row.record?.reference !== undefined;
 
 const undatedScope = (day: Day) => `undated ${day.slice(0, 7)}`;
 
 /**
- * Gives what is stored of a booked row, so that a later list is known to hold it again. It goes by what the list says, since
+ * Gives what is stored of a booked row without a number, so that a later list is known to hold it again. It goes by what the list says, since
  * the same file comes again without the owner's mends.
  */
 export function saleMarker(list: ImportList, today: Day): (row: GoodRow) => SaleMark {
   const listed = new Map(list.rows.map((row) => [row.line, row.values]));
   return (row) => {
-    if (isNumbered(row)) return { scope: row.record.key, key: '' };
     const { qty, cases, unit = '', day } = { ...row.values, ...listed.get(row.line) };
     return { scope: day ?? undatedScope(today), key: `${row.item.id} ${qty ?? `${cases} cases`} ${foldText(unit)}` };
   };
 }
 
-/** The rows of orders whose number is booked already, by an import or by hand. */
-export async function bookedOrders({ imports, records }: StockRepository, rows: readonly PlannedRow[]): Promise<UnusedRow[]> {
-  const numbered = rows.filter(isNumbered);
-  const sales = new Set(numbered.map(({ record }) => record).filter(({ returns }) => !returns));
-  const inLedger = new Set(
-    await records.bookedReferences(
-      'SHIP',
-      [...sales].map(({ reference }) => reference),
-    ),
-  );
-  const marked = new Set(
-    (await imports.salesIn([...new Set(numbered.map(({ record }) => record.key))])).map(({ scope }) => scope),
-  );
-  return numbered
-    .filter(({ record }) => marked.has(record.key) || (sales.has(record) && inLedger.has(record.reference)))
-    .map((row) => ({ ...unused(row, 'leftOut', 'Already booked.'), booked: true }));
+/** A mark's quantity, and the rest of it: what is counted, and in which unit. */
+function partsOf(key: string) {
+  const [itemId, amount, ...unit] = key.split(' ');
+  return { amount: Number(amount), what: [itemId, ...unit].join(' ') };
 }
 
-/** When an earlier import booked each of the rows without a number that repeat one, by line. Each day is compared by itself. */
+/**
+ * A day with one row for each item is a summary, which a later export gives again with the rest of the day in it. Gives the
+ * rows whose item had another total in an earlier one.
+ */
+function changedTotals(
+  rows: readonly GoodRow[],
+  keyOf: (row: GoodRow) => string,
+  earlier: readonly Omit<EarlierRow, 'importRows'>[],
+) {
+  if (earlier.length === 0 || new Set(rows.map((row) => namingKey(row.values))).size < rows.length) return [];
+  const marks = groupedBy(earlier, ({ key }) => partsOf(key).what);
+  return [...groupedBy(rows, (row) => row.item.id).values()].flatMap(([row, another]): [GoodRow, Repeat][] => {
+    if (!row || another) return [];
+    const { what, amount } = partsOf(keyOf(row));
+    const ofItem = [...(marks.get(what) ?? [])].sort((a, b) => b.importId - a.importId);
+    const latest = ofItem.filter(({ importId }) => importId === ofItem[0]?.importId);
+    const total = sumOf(latest, ({ key }) => partsOf(key).amount);
+    if (!latest[0] || total * amount <= 0) return [];
+    // A quantity that the owner has typed in the preview is booked as typed.
+    const isMended = amount !== (row.values.qty ?? row.values.cases);
+    return isMended ? [] : [[row, { at: latest[0].at, share: total / amount }]];
+  });
+}
+
+/** The rows without a number that repeat an earlier import, by line. Each day is compared by itself. */
 export async function repeatedSales(
   { imports }: StockRepository,
   list: ImportList,
   rows: readonly GoodRow[],
   today: Day,
-): Promise<Map<number, string>> {
+): Promise<Map<number, Repeat>> {
   const markOf = saleMarker(list, today);
   const byScope = groupedBy(
     rows.filter((row) => !isNumbered(row)),
@@ -68,7 +79,10 @@ export async function repeatedSales(
         // A dated export may have been made before that day was over.
         sales.map((sale) => ({ ...sale, importRows: sales.length, partial: sale.partial || !undated.includes(scope) })),
       );
-      return [...findRepeats(ofScope, (row) => markOf(row).key, before)].map(([row, at]) => [row.line, at] as const);
+      const keyOf = (row: GoodRow) => markOf(row).key;
+      const totals = undated.includes(scope) ? [] : changedTotals(ofScope, keyOf, before);
+      // An equal row comes last, so that it takes the place of a total.
+      return [...totals, ...findRepeats(ofScope, keyOf, before)].map(([row, repeat]) => [row.line, repeat] as const);
     }),
   );
 }

@@ -1,7 +1,7 @@
 import { foldText } from '@/shared/utils/text';
 
 import { Refusal } from '../refusal';
-import { gtinsOf } from '../rules/gtin';
+import { gtinsOf, readingsOf } from '../rules/gtin';
 import { checkPack, ITEM_DEFAULTS } from '../rules/itemDetails';
 import { convertQuantity, isWeightOrVolume, sameUnit } from '../rules/units';
 import type { Measure, Quantity } from '../types';
@@ -36,11 +36,11 @@ function sizesIn(values: RowValues, measure: Measure): Changes | Refusal {
 
 /** The row's codes, without those that the item has already, in whichever place or letter case. */
 function otherCodes({ sku, ean13, gtin14 }: RowValues, item: DraftItem): Changes {
-  const known = gtinsOf(item);
+  const isKnown = (gtin: string) => readingsOf(gtin).some((reading) => gtinsOf(item).includes(reading));
   return {
     sku: sku && !sameSku(sku, item.sku ?? '') ? sku : undefined,
-    ean13: ean13 && !known.includes(`0${ean13}`) ? ean13 : undefined,
-    gtin14: gtin14 && !known.includes(gtin14) ? gtin14 : undefined,
+    ean13: ean13 && !isKnown(`0${ean13}`) ? ean13 : undefined,
+    gtin14: gtin14 && !isKnown(gtin14) ? gtin14 : undefined,
   };
 }
 

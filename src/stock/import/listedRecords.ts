@@ -23,11 +23,11 @@ function detailsOfAll(rows: readonly ImportRow[]): Details {
 
 const isReturn = ({ qty, cases }: RowValues): boolean => (qty ?? cases ?? 0) < 0;
 
-/** A refund may carry the number of its sale, and there can be several, so a return is a record of its own on its day. */
+/** A refund may carry the number of its sale, and a till may start its numbers afresh, so goods out are told apart by day too. */
 function recordKey({ party = '', reference, day = '' }: Details, kind: ImportKind, returns: boolean): string {
   if (reference === undefined) return `${returns ? 'returns' : 'goods'} ${day} ${foldText(party)}`;
   if (kind === 'in') return `delivery ${foldText(party)}\n${foldText(reference)}`;
-  return returns ? `return ${day} ${foldText(reference)}` : `order ${foldText(reference)}`;
+  return `${returns ? 'return' : 'order'} ${day} ${foldText(reference)}`;
 }
 
 /** Gives each row its delivery or order: one for each number, else one for each day and party. */
@@ -44,10 +44,16 @@ export function withRecords(
   }
   const shared = kind === 'in' ? detailsOfAll(rows) : {};
   const partyOf = new Map(rows.flatMap(({ values: { reference, party } }) => (reference && party ? [[reference, party]] : [])));
+  // An order may give its day on one row only. The others take that of the nearest row above, or else of the first.
+  const dayOf = new Map(
+    rows.flatMap(({ values: { reference, day } }) => (reference && day ? [[reference, day] as const] : [])).reverse(),
+  );
   const detailed = rows.map((row) => {
-    const { reference = shared.reference, day = shared.day, party = partyOf.get(reference ?? '') ?? shared.party } = row.values;
-    const details = { party, reference, day };
+    const { reference = shared.reference, day = dayOf.get(reference ?? '') ?? shared.day } = row.values;
+    if (reference && day) dayOf.set(reference, day);
     const returns = kind === 'out' && isReturn(row.values);
+    const byNumber = kind === 'in' || returns ? partyOf.get(reference ?? '') : undefined;
+    const details = { party: row.values.party ?? byNumber ?? shared.party, reference, day };
     return { row, details, returns, key: recordKey(details, kind, returns) };
   });
   const records = new Map<string, ListedRecord>();

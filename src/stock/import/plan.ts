@@ -8,10 +8,12 @@ import { formatAmount } from '../rules/quantity';
 import { recordsOf } from './batch';
 import { mendedRow, type ImportChoices } from './choices';
 import { placeReceipts, repeatedReceipts, type ReceiptRow } from './goodsIn';
-import { bookedOrders, heldBack, repeatedSales } from './goodsOut';
+import { heldBack, repeatedSales } from './goodsOut';
 import { withRecords } from './listedRecords';
-import { isGood, refused, unused, type GoodRow, type ImportPlan, type PlannedRow, type UnusedRow } from './planned';
+import { bookedOrders } from './orderNumbers';
+import { isGood, refused, type GoodRow, type ImportPlan, type PlannedRow, type Repeat, type UnusedRow } from './planned';
 import { isUndated, knownItems, planRows } from './planRows';
+import { withoutRepeat } from './repeats';
 import type { ImportList } from './types';
 
 const hasReceipt = (row: PlannedRow): row is ReceiptRow => isGood(row) && row.receipt !== undefined;
@@ -20,7 +22,8 @@ const hasReceipt = (row: PlannedRow): row is ReceiptRow => isGood(row) && row.re
 function refusedByLedger(row: GoodRow, refusal: Refusal, today: Day): UnusedRow {
   if (refusal.code !== 'insufficient' && refusal.code !== 'too-many') return refused(row, refusal);
   const when = row.record && row.record.day < today ? ` on ${formatDay(row.record.day)}` : '';
-  const wanted = `The list has ${formatAmount(Math.abs(row.shipped ?? 0), row.item)}${when}.`;
+  const further = row.earlierTotal ? 'a further ' : '';
+  const wanted = `The list has ${further}${formatAmount(Math.abs(row.shipped ?? 0), row.item)}${when}.`;
   return refused(row, new Refusal(refusal.code, `${wanted} ${refusal.message.replace(/\.?$/, '.')}`), 'qty');
 }
 
@@ -65,7 +68,9 @@ export async function planImport(
   const listed = withRecords(kind, mended, choices, today);
   const known = await knownItems(repository, kind, mended, choices);
   const dropped = new Map<number, UnusedRow>();
-  const planAll = (given = choices) => planRows(kind, listed, known, given, dropped, today);
+  let leftOut = new Map<number, Repeat>();
+  const planAll = (given = choices) =>
+    planRows(kind, listed, known, given, dropped, today).map((row) => withoutRepeat(row, leftOut.get(row.line)));
   let rows = planAll();
 
   /** A dropped row must not create or change its item, so where one did, the rest are planned again without it. */
@@ -80,13 +85,17 @@ export async function planImport(
 
   const undated =
     kind === 'opening' ? (choices.undated ? planAll({ ...choices, undated: undefined }) : rows).filter(isUndated) : [];
-  if (kind === 'out') drop(await bookedOrders(repository, rows));
+  const booked = kind === 'out' ? await bookedOrders(repository, list, rows) : undefined;
+  drop(booked?.drops ?? []);
   const repeats =
     kind === 'in'
       ? await repeatedReceipts(repository, rows.filter(hasReceipt))
       : await repeatedSales(repository, list, kind === 'out' ? rows.filter(isGood) : [], today);
-  if (choices.repeats !== 'book') {
-    drop(rows.filter(({ line }) => repeats.has(line)).map((row) => unused(row, 'leftOut', 'An earlier import booked this row.')));
+  if (choices.repeats !== 'book' && repeats.size > 0) {
+    leftOut = repeats;
+    const rest = rows.map((row) => withoutRepeat(row, repeats.get(row.line)));
+    for (const row of rest) if (!isGood(row) && repeats.has(row.line)) dropped.set(row.line, row);
+    rows = planAll();
   }
 
   const holdOrdersBack = () => kind === 'out' && drop(heldBack(rows));
@@ -97,14 +106,15 @@ export async function planImport(
   holdOrdersBack();
 
   return {
-    rows: repeats.size > 0 ? rows.map((row) => ({ ...row, repeatOf: repeats.get(row.line) })) : rows,
+    rows: repeats.size > 0 ? rows.map((row) => ({ ...row, repeatOf: repeats.get(row.line)?.at })) : rows,
     questions: {
       undated:
         undated.length > 0 ? { rows: undated.length, all: mended.every(({ values }) => values.expiry === undefined) } : undefined,
-      repeats: repeats.size > 0 ? [...repeats.values()] : undefined,
+      repeats: repeats.size > 0 ? [...repeats.values()].map(({ at }) => at) : undefined,
       counted: countedOn ?? undefined,
     },
     absorbed,
+    outdated: booked?.outdated,
   };
 }
 
@@ -116,7 +126,7 @@ export function openQuestion({ questions, rows }: ImportPlan, choices: ImportCho
     return question('This opening stock has no expiry dates. Choose between “No expiry” and items only.');
   }
   if (questions.repeats && !choices.repeats && rows.some((row) => row.status === 'new' || row.status === 'update')) {
-    return question('Some of these rows were imported before. Say whether to leave them out.');
+    return question('Some of these rows were booked before. Say whether to leave them out.');
   }
   return questions.counted && !choices.counted
     ? question('Some of these items were counted on the same day. Say whether the count includes these goods.')

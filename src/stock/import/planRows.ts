@@ -4,7 +4,7 @@ import type { StockRepository } from '../ports';
 import { stockInRefusal } from '../posting';
 import { checkDay } from '../records/heading';
 import { Refusal } from '../refusal';
-import { gtinsOf } from '../rules/gtin';
+import { gtinsOf, readingsOf } from '../rules/gtin';
 import { stepsOf } from '../rules/quantity';
 import type { Item } from '../types';
 import { amountOf, countedIn } from './amounts';
@@ -33,7 +33,7 @@ export async function knownItems(
   const namings = new Map(rows.map(({ values }) => [namingKey(values), values]));
   const distinct = (pick: (values: RowValues) => string | string[]) => [...new Set([...namings.values()].flatMap(pick))];
   const chosen = new Map([...(await imports.chosenItems([...namings.keys()])), ...Object.entries(choices.items ?? {})]);
-  const gtins = distinct(gtinsOf);
+  const gtins = distinct(gtinsOf).flatMap(readingsOf);
   const found = [
     ...(await items.activeByCodes([], gtins)),
     ...(await imports.itemsNamed({
@@ -135,7 +135,7 @@ export function planRows(
     const onlyNames = isNamed(values) && (kind === 'out' || row.chosen);
     const faults = listed.faults?.filter(({ field }) => !(onlyNames && NAMING_FIELDS.includes(field))) ?? [];
     if (faults.length > 0)
-      return { ...unused(row, 'error', faults.map((fault) => fault.message).join(' ')), mend: faults[0]?.field };
+      return { ...unused(row, 'error', faults.map((fault) => fault.message).join(' ')), mend: faults[0]?.field, faults };
     if (!isNamed(values)) return unused(row, 'error', 'The row needs a name, a SKU or a barcode.');
     if (match instanceof Refusal) return refused(row, match);
 

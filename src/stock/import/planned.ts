@@ -62,7 +62,7 @@ interface RowInPlan extends ImportRow {
   record?: ListedRecord;
   /** The owner has said what this row means, now or in an earlier import. */
   chosen?: boolean;
-  /** When an earlier import booked the same. */
+  /** When the same was booked before. */
   repeatOf?: string;
   /** Its order's number is in the ledger already. */
   booked?: boolean;
@@ -76,6 +76,8 @@ export interface GoodRow extends RowInPlan, ItemStep {
   receipt?: PlannedReceipt;
   /** What goes out; negative for a return. */
   shipped?: Quantity;
+  /** What an earlier list gave as this item's total for the day. `shipped` is then only the difference. */
+  earlierTotal?: Quantity;
 }
 
 /** What would mend a row: another item, the size of its pack, or a value for a field. */
@@ -107,6 +109,18 @@ export interface ImportPlan {
   rows: PlannedRow[];
   questions: ImportQuestions;
   absorbed: Absorbed[];
+  /** The numbers of booked orders that the list no longer agrees with. They stay as booked. */
+  outdated?: { changed: string[]; cancelled: string[] };
+}
+
+/** Why a row looks like something that is booked already. */
+export interface Repeat {
+  /** When that was booked. */
+  at: string;
+  /** What to say of the row, where it is not simply the same. */
+  reason?: string;
+  /** Where the row is a day's total that has changed: the earlier total, as a share of the row's. */
+  share?: number;
 }
 
 export const isGood = (row: PlannedRow): row is GoodRow => row.status !== 'error' && row.status !== 'leftOut';

@@ -76,6 +76,8 @@ export interface RowPlace {
 export interface RowFault {
   field?: Field;
   message: string;
+  /** The units between which the owner must choose, where the row and its heading disagree. */
+  units?: readonly string[];
 }
 
 export interface ImportRow extends RowPlace {
@@ -88,4 +90,6 @@ export interface ImportRow extends RowPlace {
 export interface ImportList {
   kind: ImportKind;
   rows: readonly ImportRow[];
+  /** The rows of goods out that were passed over as cancelled. Their order may have been booked before that. */
+  cancelled?: readonly RowValues[];
 }

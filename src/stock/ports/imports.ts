@@ -2,7 +2,7 @@ import type { ListedDetails } from '../import/planned';
 import type { ImportKind, ImportSource } from '../import/types';
 import type { Item, ItemLotIdentity, Quantity } from '../types';
 
-/** What is kept of a booked row of goods out. The scope is its order's number, or else its day. */
+/** What is kept of booked goods out: of an order under its number, or of a row without one under its day. */
 export interface SaleMark {
   scope: string;
   key: string;
@@ -34,6 +34,13 @@ export interface EarlierRow {
   partial: boolean | number;
 }
 
+/** A line of an earlier delivery, as it was first booked. One that was entered by hand has no import. */
+export interface EarlierReceipt extends Omit<EarlierRow, 'key' | 'importId'>, ItemLotIdentity {
+  importId: number | null;
+  qty: Quantity;
+  reference: string | null;
+}
+
 export interface ImportStore {
   /** Items with one of these ids, or names or SKUs in any case, and archived ones with one of these GTINs. */
   itemsNamed(given: Record<'names' | 'skus' | 'gtins', readonly string[]> & { ids: readonly number[] }): Promise<Item[]>;
@@ -43,10 +50,8 @@ export interface ImportStore {
   everUsed(itemIds: readonly number[]): Promise<number[]>;
   /** Those of `itemIds` with history that is not opening stock, and was not undone. */
   pastOpening(itemIds: readonly number[]): Promise<number[]>;
-  /** What imported deliveries first booked into lots that have these identities, or had them before a correction. */
-  receiptsInto(
-    identities: readonly ItemLotIdentity[],
-  ): Promise<(Omit<EarlierRow, 'key'> & ItemLotIdentity & { qty: Quantity; reference: string | null })[]>;
+  /** What imported or numbered deliveries first booked into lots that have these identities, or had them before a correction. */
+  receiptsInto(identities: readonly ItemLotIdentity[]): Promise<EarlierReceipt[]>;
   /** The marks in these scopes whose order was not undone. */
   salesIn(scopes: readonly string[]): Promise<(Omit<EarlierRow, 'importRows'> & SaleMark)[]>;
   hasBatch(uuid: string): Promise<boolean>;

@@ -25,7 +25,7 @@ export interface RecordStore {
   byId(id: number): Promise<Operation | null>;
   /** The day on which the newest operation was entered. */
   lastDay(): Promise<Day | null>;
-  /** Those of `references` that a record of this kind has, in any letter case, and that was not undone. SHIP covers returns too. */
+  /** Those of `references` that a record of this kind has, in any letter case, and that was not undone. */
   bookedReferences(kind: OperationKind, references: readonly string[]): Promise<string[]>;
   /** Gives the record these details, and keeps its earlier ones. */
   edit(id: number, details: RecordDetails, at: string): Promise<void>;

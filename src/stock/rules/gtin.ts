@@ -42,6 +42,12 @@ export function asEan8(typed: string): string | null {
   return gtin instanceof Refusal || !gtin.startsWith('000000') ? null : gtin;
 }
 
+/** The GTIN, and that of the UPC-E which its digits also spell, where it is such an EAN-8. A list does not say which is meant. */
+export function readingsOf(gtin: string): string[] {
+  const upcE = gtin.startsWith('000000') ? readGtin(gtin.slice(-8), 'upc_e') : gtin;
+  return upcE instanceof Refusal || upcE === gtin ? [gtin] : [gtin, upcE];
+}
+
 /** A stored barcode as it is printed on the pack: without the zeros that pad an EAN-8, a UPC-A or an EAN-13. */
 export const printedBarcode = (stored: string): string => stored.padStart(14, '0').replace(/^(0{6}|0{1,2})/, '');
 

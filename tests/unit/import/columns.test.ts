@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { assign, NO_HEADER, openPoint } from '@/features/import/columns/layout';
-import { layoutUnder, readConfirmed, readSource, suggestedList, suggestionFor } from '@/features/import/listFor';
+import { layoutUnder, readConfirmed, readSource, remember, suggestedList, suggestionFor } from '@/features/import/listFor';
 import { fakeFile } from '@/services/files/fake';
 
 import { listOf, rowsOf, workbook } from '../../support/lists';
@@ -39,7 +39,7 @@ test('a list whose direction is open is not read', async () => {
 
 test.each([
   ['Quantity (kg)', '', { qty: 3, unit: 'kg' }],
-  ['Qty in g', 'jar', { qty: 3, unit: 'g' }],
+  ['Qty in g', 'grams', { qty: 3, unit: 'grams' }],
   ['Qty [sacks]', '', { qty: 3, unit: 'sacks' }],
   ['Qty (units)', 'jar', { qty: 3, unit: 'jar' }],
   ['Quantity (cases)', 'jar', { cases: 3, unit: 'jar' }],
@@ -47,6 +47,15 @@ test.each([
   ['On hand (High Street)', '', { qty: 3 }],
 ])('3 under %s with the unit “%s” is %j', async (heading, unit, values) => {
   expect(await rowsOf(`name,lot,unit,${heading}\nMiso,,${unit},3`)).toEqual([{ name: 'Miso', ...values }]);
+});
+
+test.each([
+  ['Quantity (kg)', 'g', 'kg'],
+  ['Qty in kg', 'sack', 'kg'],
+  ['Qty (units)', 'case', 'units'],
+])('under %s, the unit “%s” is left to the owner', async (heading, unit, said) => {
+  const { rows } = await listOf(`name,lot,unit,${heading}\nMiso,,${unit},500`);
+  expect(rows[0].faults).toMatchObject([{ field: 'unit', units: [said, unit] }]);
 });
 
 test('“Units” is the quantity or the unit, as its values show', async () => {
@@ -103,6 +112,25 @@ test('a changed choice replaces the remembered one, but the app’s own headings
   expect((await suggestedList(shop.ledger, file('Item,Qty\nOil,2'))).kind).toBe('out');
   await suggestedList(shop.ledger, file('name,expiry,qty\nMiso,none,1'), { kind: 'opening' });
   expect(await suggestionOn(shop, 'name,expiry,qty\nOil,none,2')).toMatchObject({ settled: true, layout: { kind: 'in' } });
+});
+
+test('headings that have been booked both ways are asked about each time, and a mere change of mind is not', async () => {
+  const shop = await openShop();
+  const text = 'Barcode,Qty\n96385074,1';
+  const source = await readSource(file(text));
+  const choose = (kind, booked) =>
+    remember(shop.ledger, source, { layout: { ...layoutUnder(source, 0), kind }, answers: {}, settled: false }, booked);
+  await choose('in', false);
+  await choose('out', true);
+  expect(await suggestionOn(shop, text)).toMatchObject({ settled: true, layout: { kind: 'out' } });
+  for (const [kind, booked] of [
+    ['in', false],
+    ['in', true],
+    ['out', true],
+  ]) {
+    await choose(kind, booked);
+    expect(await suggestionOn(shop, text)).toMatchObject({ settled: false, layout: { kind: null, columns: { qty: 1 } } });
+  }
 });
 
 test.each([

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { amendDelivery } from '@/stock/commands/amendDelivery';
 import { correctLot } from '@/stock/commands/correctLot';
+import { deliver } from '@/stock/commands/deliver';
 import { hold } from '@/stock/commands/holds';
 import { importList } from '@/stock/commands/importList';
 import { ship } from '@/stock/commands/ship';
@@ -141,6 +142,24 @@ describe('the same delivery twice', () => {
     expect(await repeatedLines(shop, FOUR[0], FOUR[0])).toEqual([2]);
     expect(await repeatedLines(shop, { ...FOUR[0], reference: 'dn-1' })).toEqual([2]);
     expect(await repeatedLines(shop, { ...FOUR[0], reference: 'DN-2' })).toEqual([]);
+  });
+
+  test('is known by its number where it was entered by hand, or comes again with another quantity', async () => {
+    const shop = await openShop();
+    const itemId = await shop.stock('Oil');
+    const lines = ['A', 'B'].map((lotNo) => ({ itemId, lotNo, expiry: null, qty: 10 }));
+    await deliver(shop.ledger, { reference: 'DN-7', lines });
+    const note = listed(
+      'in',
+      lot('Oil', 'A', 4, { reference: 'dn-7' }),
+      lot('Oil', 'A', 10),
+      lot('Oil', 'B', 12),
+      lot('Oil', 'C', 1),
+    );
+    expect((await previewOf(shop, note))[2]).toMatch(/^leftOut: DN-7 was booked with 10 ea of this lot/);
+    await apply(shop, note, { repeats: 'leaveOut' });
+    expect(await apply(shop, note)).toMatchObject({ importId: null });
+    expect(await quantities(shop)).toEqual([14, 10, 1]);
   });
 
   test.each([1, 3])('a list mended in %i of 4 rows books only those, and then nothing', async (bad) => {

@@ -9,6 +9,7 @@ import { namingKey } from '@/stock/import/choices';
 
 import { runScenario } from '../../../tools/replay/runScenario';
 import { apply, listed, planOf, previewOf, totals } from '../../support/importing';
+import { listOf } from '../../support/lists';
 import { faultInjector, openShop, TODAY } from '../../support/shop';
 
 async function stockedShop(options = {}, salt = 30) {
@@ -138,6 +139,68 @@ describe('exports that overlap', () => {
     expect(await shop.dump()).toEqual(before);
     await undo(shop.ledger, importId);
     expect(statuses(await planOf(shop, list))).toEqual(['leftOut', 'update']);
+  });
+
+  test('a till that starts its numbers afresh each day has every day booked, and each once', async () => {
+    const shop = await stockedShop();
+    const day = (date, ...amounts) => amounts.map((qty, place) => ['Salt', qty, date, String(place + 1)]);
+    const [monday, tuesday, wednesday] = [day('2027-03-08', 1, 2, 3), day('2027-03-09', 1, 4, 1), day(TODAY, 2, 2)];
+    await apply(shop, sales(...monday, ...tuesday));
+    expect((await orders(shop)).map(([, date]) => date)).toEqual([...monday, ...tuesday].map(([, , date]) => date));
+    await apply(shop, sales(...tuesday, ...wednesday));
+    expect(await apply(shop, sales(...monday, ...tuesday, ...wednesday))).toMatchObject({ importId: null });
+    expect(await totals(shop)).toEqual({ Oil: 12, Salt: 14 });
+  });
+
+  test('the same orders under other dates are not booked again', async () => {
+    const shop = await stockedShop();
+    await apply(shop, sales(['Salt', 1, '2027-03-08', '1'], ['Salt', 2, '2027-03-08', '2']));
+    expect(await apply(shop, sales(['Salt', 1, TODAY, '1'], ['Salt', 3, TODAY, '2']))).toMatchObject({ importId: null });
+  });
+
+  test('a refund that was booked does not stand for its sale, which had to wait', async () => {
+    const shop = await stockedShop();
+    const list = sales(['Salt', 5, TODAY, '6'], ['Salt', 3, TODAY, '7'], ['OLIO', 1, TODAY, '7'], ['Salt', -1, TODAY, '7']);
+    await apply(shop, list);
+    await apply(shop, list, { items: { [namingKey({ name: 'OLIO' })]: 1 } });
+    expect(await totals(shop)).toEqual({ Oil: 11, Salt: 23 });
+  });
+
+  test('a refund whose day was mended is known again', async () => {
+    const shop = await stockedShop();
+    const list = sales(['Salt', 5, '2027-03-08', '6'], ['Salt', -1, '2027-03-07', '7']);
+    await apply(shop, list, { mends: { 3: { day: TODAY } } });
+    expect(statuses(await planOf(shop, list))).toEqual(['leftOut', 'leftOut']);
+  });
+
+  test('orders that were changed or cancelled after booking are named', async () => {
+    const shop = await stockedShop();
+    const file = (...rows) => listOf(['Order,Date,Status,Item,Sold', ...rows].join('\n'));
+    const row = (number, status, qty) => `${number},${TODAY},${status},Salt,${qty}`;
+    await apply(shop, await file(row(1, 'Paid', 1), row(2, 'Paid', 1), row(3, 'Paid', 1), row(3, 'Cancelled', 4)));
+    const later = await file(
+      row(1, 'Cancelled', 1),
+      row(2, 'Paid', 2),
+      row(3, 'Paid', 1),
+      row(3, 'Cancelled', 4),
+      row(4, 'Cancelled', 1),
+    );
+    expect((await planOf(shop, later)).outdated).toEqual({ cancelled: ['1'], changed: ['2'] });
+  });
+
+  test('a day’s totals that come again book only what has changed, unless the owner says that they are more sales', async () => {
+    const shop = await stockedShop();
+    const summary = (salt, oil) => sales(['Salt', salt, TODAY], ['Oil', oil, TODAY]);
+    await apply(shop, summary(3, 2));
+    await expect(apply(shop, summary(5, 2))).rejects.toMatchObject({ code: 'question' });
+    await apply(shop, summary(5, 2), { repeats: 'leaveOut' });
+    await apply(shop, summary(9, 1), { repeats: 'leaveOut' });
+    expect(await apply(shop, summary(9, 1))).toMatchObject({ importId: null });
+    expect(await apply(shop, summary(5, 2))).toMatchObject({ importId: null });
+    expect(await totals(shop)).toEqual({ Oil: 11, Salt: 21 });
+    await apply(shop, summary(4, 3), { repeats: 'book' });
+    expect(await totals(shop)).toEqual({ Oil: 8, Salt: 17 });
+    expect(await shop.read(findFault)).toBeNull();
   });
 
   test('without numbers, each day is compared by itself, however little of it the earlier export had', async () => {

@@ -6,6 +6,7 @@ import { undo } from '@/stock/commands/undo';
 import { namingKey } from '@/stock/import/choices';
 
 import { apply, listed, previewOf, totals } from '../../support/importing';
+import { importInto } from '../../support/lists';
 import { openShop } from '../../support/shop';
 
 const [EAN, OTHER_EAN] = ['9521234543213', '9520000000172'];
@@ -162,3 +163,15 @@ describe('the undo of an import', () => {
     ]);
   });
 });
+
+test.each(['02345055', '0000002345055'])(
+  'eight digits that are both a UPC-E and an EAN-8 find the item that has %s',
+  async (ean13) => {
+    const shop = await openShop();
+    await shop.stock({ name: 'Gum', ean13 });
+    const before = await items(shop);
+    await importInto(shop, 'name,ean13,expiry,qty\nChewing gum,02345055,none,3');
+    await importInto(shop, 'ean13,safetyStock\n02345055,0');
+    expect([await items(shop), await totals(shop)]).toEqual([before, { Gum: 3 }]);
+  },
+);

@@ -2,6 +2,9 @@ import { unzipSync, zipSync } from 'fflate';
 import { afterEach, expect, test, vi } from 'vitest';
 import { read, utils, write } from 'xlsx';
 
+import { readSource } from '@/features/import/reader/file';
+import { fakeFile } from '@/services/files/fake';
+
 import { listOf, rowsOf, withSheetXml, workbook } from '../../support/lists';
 
 const number = (v, z) => ({ t: 'n', v, z });
@@ -140,4 +143,24 @@ test.each(['A1:XFD1048576', 'A1:A1'])('a declared range of %s is not trusted', a
     { line: 2, values: { qty: 1 } },
     { line: 900_000, values: { qty: 1 } },
   ]);
+});
+
+test('a workbook with several tables names their sheets, and any of them can be read', async () => {
+  const day = (qty) => [
+    ['Item', 'Sold'],
+    ['Miso', qty],
+  ];
+  const file = fakeFile('list', workbook({ Cover: [['Sales']], Monday: day('1'), Tuesday: day('2') }));
+  expect((await readSource(file)).worksheets).toEqual(['Monday', 'Tuesday']);
+  expect((await readSource(file, 'Tuesday')).rows.map((row) => row.cells)).toEqual(day('2'));
+  expect((await readSource(fakeFile('list', workbook({ Cover: [['Sales']], Monday: day('1') })))).worksheets).toBeUndefined();
+});
+
+test('an ods file is read, unless it has hidden rows, which would be booked', async () => {
+  const ods = new Uint8Array(write(read(workbook({ A: dated('none', 'none') })), { type: 'array', bookType: 'ods' }));
+  expect(await rowsOf(ods)).toHaveLength(2);
+  const parts = unzipSync(ods);
+  const content = Buffer.from(parts['content.xml']).toString();
+  parts['content.xml'] = Buffer.from(content.replace(/(.*<table:table-row)/s, '$1 table:visibility="collapse"'));
+  await expect(listOf(zipSync(parts))).rejects.toThrow(/hidden rows/);
 });

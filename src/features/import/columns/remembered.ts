@@ -5,13 +5,15 @@ import { headingsAt } from '../reader/source';
 import { shownText, type Answers, type Source } from '../reader/types';
 import { spelling } from './headings';
 import { knownLayoutOf } from './knownLayouts';
-import { usedColumns, type Layout } from './layout';
+import type { Layout } from './layout';
 import type { Role } from './roles';
 
 /** The owner's choice for one set of headings, in whatever order they come. It holds no cell of any row. */
 export interface Remembered {
   headings: string;
   kind: ImportKind;
+  /** What lists with these headings have been booked as. "Barcode, Qty" can come from the till and from the stock room. */
+  booked?: readonly ImportKind[];
   /** Each role's column, by its tag. */
   columns: Partial<Record<Role, string>>;
   answers: Answers;
@@ -25,17 +27,24 @@ function tagsOf(headings: readonly string[]): string[] {
 
 const setOf = (headings: readonly string[]) => headings.map(spelling).filter(Boolean).sort().join(' ');
 
-/** Null for a list without headings, which nothing would tell from the next one. */
-export function rememberedOf(layout: Layout, answers: Answers): Remembered | null {
+/** Null where there is nothing new to keep, and for a list without headings, which nothing would tell from the next one. */
+export function rememberedOf(
+  { layout, answers }: { layout: Layout; answers: Answers },
+  remembered: readonly Remembered[],
+  isBooked: boolean,
+): Remembered | null {
   const { kind } = layout;
   const [headings, tags] = [setOf(layout.headings), tagsOf(layout.headings)];
   if (!kind || !headings) return null;
-  const columns = Object.fromEntries(Object.entries(usedColumns(layout)).map(([role, column]) => [role, tags[column]]));
+  const columns = Object.fromEntries(Object.entries(layout.columns).map(([role, column]) => [role, tags[column]]));
+  const earlier = remembered.find((choice) => choice.headings === headings);
+  const booked = [...new Set([...(earlier?.booked ?? []), ...(isBooked ? [kind] : [])])];
   // The owner's own till always writes dates and numbers alike. Two suppliers with the same headings may not.
-  return { headings, kind, columns, answers: kind === 'out' ? answers : {} };
+  const choice = { headings, kind, booked, columns, answers: kind === 'out' ? answers : {} };
+  return JSON.stringify(choice) === JSON.stringify({ headings, ...earlier }) ? null : choice;
 }
 
-/** The earlier choice for the first row near the top whose headings have one. */
+/** The earlier choice for the first row near the top whose headings have one. The kind stays open where they have had two. */
 export function recall(source: Source, remembered: readonly Remembered[]): { layout: Layout; answers: Answers } | undefined {
   if (remembered.length === 0) return undefined;
   const bySet = new Map(remembered.map((choice) => [choice.headings, choice]));
@@ -48,5 +57,6 @@ export function recall(source: Source, remembered: readonly Remembered[]): { lay
   const found = Object.entries(choice.columns).filter(([, tag]) => tags.includes(tag));
   const columns = Object.fromEntries(found.map(([role, tag]) => [role, tags.indexOf(tag)]));
   const origin = knownLayoutOf(headings)?.name;
-  return { layout: { headerAt, headings, kind: choice.kind, columns, doubts: [], origin }, answers: choice.answers };
+  const kind = choice.booked?.some((other) => other !== choice.kind) ? null : choice.kind;
+  return { layout: { headerAt, headings, kind, columns, doubts: [], origin }, answers: choice.answers };
 }

@@ -57,7 +57,9 @@ export function useReview(open: OpenList) {
   const apply = useAction(async () => {
     const onProgress = showingProgress(setSaved);
     await onProgress(0);
-    await importList(ledger, { key, list, source, choices, onProgress })
+    await open
+      .noteBooked()
+      .then(() => importList(ledger, { key, list, source, choices, onProgress }))
       .then(setOutcome)
       .finally(() => setSaved(null));
   });

@@ -55,7 +55,7 @@ export function ImportPreview({ open, plan, review }: { open: OpenList; plan: Im
       <Callout message={[kind.name, list.origin].filter(Boolean).join(' · ')} detail={[kind.detail, ...list.notes].join('\n')}>
         <Button compact variant="secondary" label="Change columns" onPress={unlessMended(askAgain)} />
       </Callout>
-      {nothingToDo && <Callout tone="good" message="Nothing to import" detail="Your ledger needs nothing from this list." />}
+      {nothingToDo && <Callout tone="good" message="Nothing to import" detail="No row of this list is left to book." />}
       <Questions plan={plan} choices={choices} choose={choose} />
       {bookedOrders > 0 && <Callout tone="neutral" message={`${countOf(bookedOrders, 'order')} already booked, and left out`} />}
       {!nothingToDo && <RecordChips list={list} choices={choices} onOpen={setSheet} />}

@@ -89,9 +89,13 @@ export function MendSheet({ row, lines, choices, choose, onClose }: Props) {
       />
     );
   }
+  const units = fault?.faults?.[0]?.units;
   const footer = fault ? (
     <>
-      {mend && mend !== 'packSize' && (
+      {units?.map((unit) => (
+        <Button key={unit} variant="secondary" label={`It counts in ${unit}`} onPress={() => give({ unit })} />
+      ))}
+      {mend && mend !== 'packSize' && !units && (
         <Button label={`Do not read “${FIELD_NAMES[mend]}”`} onPress={() => give({ [mend]: undefined })} />
       )}
       {other}

@@ -51,7 +51,7 @@ export function PlannedRowView({ row, onPress }: { row: PlannedRow; onPress?(): 
       <Cluster>
         <Txt variant="small">{`Row ${row.line}${status}`}</Txt>
         {isAtFault(row) && <Pill tone="danger" label={STATUS_WORDS.error} />}
-        {row.repeatOf && <Pill tone="warning" label={`Imported ${formatDay(localDay(row.repeatOf))}`} />}
+        {row.repeatOf && <Pill tone="warning" label={`Booked ${formatDay(localDay(row.repeatOf))}`} />}
       </Cluster>
       {isGood(row) ? (
         <Effects row={row} />

@@ -7,7 +7,7 @@ import type { ImportChoices } from '@/stock/import/choices';
 import type { ImportPlan } from '@/stock/import/planned';
 
 import type { Choose } from '../hooks/useReview';
-import { repeatWords } from './words';
+import { outdatedWords, repeatWords } from './words';
 
 const UNDATED = [
   { value: 'noExpiry', label: 'No expiry' },
@@ -23,8 +23,10 @@ const REPEATS = [
 export function Questions({ plan, choices, choose }: { plan: ImportPlan; choices: ImportChoices; choose: Choose }) {
   const { undated, repeats, counted } = plan.questions;
   const absorbed = (!counted || choices.counted) && absorbedWords({ absorbed: plan.absorbed, countedOn: null });
+  const outdated = plan.outdated && outdatedWords(plan.outdated);
   return (
     <>
+      {outdated ? <Callout tone="warning" message="Some booked orders differ from this list" detail={outdated} /> : null}
       {undated && (
         <Callout
           tone="warning"

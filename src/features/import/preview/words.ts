@@ -1,7 +1,7 @@
 import { formatDay, formatInstant } from '@/shared/utils/day';
 import { countOf } from '@/shared/utils/numbers';
 import { countedIn, stepsInOne } from '@/stock/import/amounts';
-import type { GoodRow, ListedDetails, ListedRecord, PlannedReceipt } from '@/stock/import/planned';
+import type { GoodRow, ImportPlan, ListedDetails, ListedRecord, PlannedReceipt } from '@/stock/import/planned';
 import type { ImportTally } from '@/stock/import/tally';
 import { FIELD_NAMES, type ImportKind } from '@/stock/import/types';
 import { formatExpiry } from '@/stock/rules/expiry';
@@ -10,6 +10,8 @@ import { lotName } from '@/stock/rules/lotIdentity';
 import { moneyFormat } from '@/stock/rules/money';
 import { formatAmount, formatQuantity, stepsPerUnit } from '@/stock/rules/quantity';
 import type { Measure } from '@/stock/types';
+
+import { listOfSome } from '../listOfSome';
 
 function receiptWords(receipt: PlannedReceipt, { item }: GoodRow): string {
   const { before, qty } = receipt;
@@ -70,6 +72,8 @@ export function effectWords(row: GoodRow): string[] {
     listedAmount(row),
     receipt && receiptWords(receipt, row),
     receipt?.unitCost !== undefined && `Cost per ${item.unit}: ${moneyFormat(null).cost(receipt.unitCost)}`,
+    row.earlierTotal !== undefined &&
+      `Only the difference: ${formatAmount(Math.abs(row.earlierTotal), item)} were booked for this day`,
     (row.shipped ?? 0) < 0 && 'Back into the lots last shipped',
   ].flatMap((line) => line || []);
 }
@@ -80,11 +84,21 @@ export function recordTitle({ party, reference, day, returns }: ListedRecord, ki
   return [reference ? `${noun} ${reference}` : noun, party, formatDay(day)].filter(Boolean).join(' · ');
 }
 
-/** Names the earlier import, given when each repeated row came in. */
+/** Says when the repeated rows were first booked, given each one's time. */
 export function repeatWords(times: readonly string[]): string {
   const sorted = [...times].sort();
   const when = `${sorted[0] === sorted.at(-1) ? 'on' : 'most recently on'} ${formatInstant(sorted.at(-1) ?? '')}`;
-  return `${countOf(times.length, 'row')} came in with an earlier import, ${when}.`;
+  return `${countOf(times.length, 'row')} booked before, ${when}.`;
+}
+
+/** Names the booked orders that the list no longer agrees with. */
+export function outdatedWords({ changed, cancelled }: NonNullable<ImportPlan['outdated']>): string {
+  return [
+    cancelled.length > 0 && `Cancelled: ${listOfSome(cancelled)}. Undo them in Activity if the goods never left.`,
+    changed.length > 0 && `Changed: ${listOfSome(changed)}. Amend them in Activity, if you have not yet.`,
+  ]
+    .filter(Boolean)
+    .join('\n');
 }
 
 export function outcomeWords(

@@ -32,12 +32,12 @@ function readToolFile(text: string): Source {
 }
 
 /** A workbook, delimited text or a file of the PC tool, told apart by content: a file from another app may have no name. */
-export async function readSource(file: ListFile): Promise<Source> {
+export async function readSource(file: ListFile, worksheet?: string): Promise<Source> {
   if (file.size > MAX_IMPORT_MB * 2 ** 20) {
     throw new Refusal('invalid-input', `This file is larger than ${MAX_IMPORT_MB} MB, the limit for one import. Split it.`);
   }
   const bytes = await file.bytes();
-  if (isWorkbook(bytes)) return readWorkbook(bytes);
+  if (isWorkbook(bytes)) return readWorkbook(bytes, worksheet);
   const text = textOf(bytes);
   return /^\s*\{/.test(text) ? readToolFile(text) : readDelimited(text);
 }

@@ -6,6 +6,7 @@ import type { ImportList } from '@/stock/import/types';
 import { Refusal } from '@/stock/refusal';
 
 import { openPoint, type Layout } from '../columns/layout';
+import { listOfSome } from '../listOfSome';
 import { findDateStyle } from './dateStyle';
 import { findDecimalMark } from './numbers';
 import { cancelled, withoutGoods } from './passedOver';
@@ -21,13 +22,6 @@ export interface ReadList extends ImportList {
   notes: string[];
 }
 
-const LISTED_AT_MOST = 8;
-
-function listed(things: readonly (string | number)[]): string {
-  const more = things.length - LISTED_AT_MOST;
-  return things.slice(0, LISTED_AT_MOST).join(', ') + (more > 0 ? ` and ${more} more` : '');
-}
-
 function ignoredNote({ headings, rows, columns, known, delimited }: Table): string[] {
   if (known) return [];
   const ignored = new Set(headings.flatMap((heading, index) => (heading ? [index] : [])));
@@ -37,11 +31,11 @@ function ignoredNote({ headings, rows, columns, known, delimited }: Table): stri
     .filter((index) => index < (delimited?.width ?? Infinity))
     .sort((a, b) => a - b)
     .map((index) => (headings[index] ? `“${headings[index]}”` : `column ${index + 1}`));
-  return names.length > 0 ? [`${countOf(names.length, 'column')} ignored: ${listed(names)}.`] : [];
+  return names.length > 0 ? [`${countOf(names.length, 'column')} ignored: ${listOfSome(names)}.`] : [];
 }
 
 const rowsNote = (what: string, rows: readonly SourceRow[]) =>
-  rows.length > 0 ? [`Passed over as ${what}: row ${listed(rows.map((row) => row.line))}.`] : [];
+  rows.length > 0 ? [`Passed over as ${what}: row ${listOfSome(rows.map((row) => row.line))}.`] : [];
 
 /** The one row reader, for files, pasted lists and QR transfers. Gives the next open question, until `answers` settles all. */
 export async function readList(
@@ -59,10 +53,12 @@ export async function readList(
   await mapInSteps(table.rows, sort, partOf(onProgress, 0, 0.2));
   const rows = sorted.read;
   if (rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
-  if (rows.length === 0) {
+  // Cancelled orders alone are still worth a preview, which names those that are booked.
+  const cancelledSales = table.kind === 'out' ? sorted.cancelled : [];
+  if (rows.length + cancelledSales.length === 0) {
     throw new Refusal(
       'invalid-input',
-      sorted.cancelled.length > 0 ? 'Every order in this list is cancelled.' : 'This list has no rows under its header.',
+      sorted.cancelled.length > 0 ? 'Every row in this list is cancelled.' : 'This list has no rows under its header.',
     );
   }
 
@@ -70,13 +66,15 @@ export async function readList(
   if (mark instanceof Question) return mark;
   const expiry = findDateStyle(rows, table.columns.expiry, 'date', today, answers);
   if (expiry instanceof Question) return expiry;
-  const day = findDateStyle(rows, table.columns.day, 'day', today, answers);
+  const day = findDateStyle([...rows, ...cancelledSales], table.columns.day, 'day', today, answers);
   if (day instanceof Question) return day;
 
+  const readRow = rowReader(table, { mark, expiry, day });
   return {
     kind: table.kind,
     origin: layout.origin,
-    rows: await mapInSteps(rows, rowReader(table, { mark, expiry, day }), partOf(onProgress, 0.4, 1)),
+    rows: await mapInSteps(rows, readRow, partOf(onProgress, 0.4, 1)),
+    cancelled: cancelledSales.map((row) => readRow(row).values),
     notes: [
       ...(source.notes ?? []),
       ...ignoredNote(table),

@@ -1,10 +1,12 @@
 import type { Cell } from '@/features/spreadsheet/types';
 import { cleanLine } from '@/shared/utils/text';
+import { isCaseWord, isSingleWord } from '@/stock/import/amounts';
 import { FIELD_NAMES, type Field, type ImportRow, type RowFault, type RowValues } from '@/stock/import/types';
 import { checkDetail } from '@/stock/records/heading';
 import { Refusal } from '@/stock/refusal';
 import { checkMemo, ITEM_RULES } from '@/stock/rules/itemDetails';
 import { checkIdentity } from '@/stock/rules/lotIdentity';
+import { sameUnit } from '@/stock/rules/units';
 
 import { isMeasure, unitIn } from '../columns/headings';
 import { NAMING_ROLES, partyRole, QUANTITY_ROLES, type Role } from '../columns/roles';
@@ -42,6 +44,13 @@ function checked<Value, Result>(value: Value | Refusal, rule: (value: Value) => 
 
 function readYesOrNo(text: string): boolean | Refusal {
   return YES.test(text) || (NO.test(text) ? false : new Refusal('invalid-input', 'Write “yes” or “no”.'));
+}
+
+/** Under "Quantity (kg)", 25 with the unit "sack" is 25 kg on one supplier's list and 25 sacks on another's. */
+function unitConflict(own: string, heading: string): RowFault[] {
+  const differ = isMeasure(heading) ? !sameUnit(own, heading) : isSingleWord(heading) && isCaseWord(own);
+  const message = `The quantity’s heading says “${heading}”, and the row says “${own}”. Say which it counts, or change the columns so that the unit is not read.`;
+  return differ ? [{ field: 'unit', message, units: [heading, own] }] : [];
 }
 
 function cellReaders({ mark, expiry, day }: CellStyle, table: Table): CellReaders {
@@ -111,8 +120,7 @@ export function rowReader(table: Table, style: CellStyle): (row: SourceRow) => I
     const faults = [...(row.faults ?? []), ...found];
     const lacks = (wanted: readonly Field[]) =>
       !wanted.some((field) => field in values || faults.some((fault) => fault.field === field));
-    // "Quantity (kg)" says what the figure counts, whatever unit the item is sold in. A looser remark gives way to the row's own.
-    if (headingUnit && (isMeasure(headingUnit) || !values.unit)) values.unit = headingUnit;
+    if (headingUnit) faults.push(...unitConflict((values.unit ??= headingUnit), headingUnit));
     // A till writes 0.00 where no cost was entered.
     if (known && values.unitCost === 0) delete values.unitCost;
     if (lacks(NAMING_ROLES)) faults.push({ field: 'name', message: 'The row needs a name, a SKU or a barcode.' });

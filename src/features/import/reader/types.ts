@@ -16,6 +16,8 @@ export interface Source {
   delimited?: { separator: string; emptyEnds: readonly number[] };
   /** Where the source states it, as a transfer does. */
   kind?: ImportKind;
+  /** The worksheets of a workbook that has several with a table. */
+  worksheets?: readonly string[];
   /** What was left unread, in words for the owner. */
   notes?: readonly string[];
 }

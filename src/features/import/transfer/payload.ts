@@ -1,6 +1,7 @@
 import { str as crc32 } from 'crc-32';
 
 import { MAX_IMPORT_ROWS, MAX_PART_BYTES, MAX_SHOWN_PARTS, USUAL_PART_BYTES } from '@/config/import';
+import { MAX_UNIT_LENGTH } from '@/config/limits';
 import { FIELD_NAMES, type Field, type ImportKind, type ImportList, type RowFault } from '@/stock/import/types';
 import { Refusal } from '@/stock/refusal';
 import type { Transfer, TransferPart } from '@/store/transfer.store';
@@ -109,9 +110,10 @@ export function readPart(text: string): TransferPart | Refusal | null {
 }
 
 function faultOf(given: unknown): RowFault {
-  const { field, message } = isRecord(given) ? given : ({} as Record<string, unknown>);
+  const { field, message, units } = isRecord(given) ? given : ({} as Record<string, unknown>);
   const named = Object.keys(FIELD_NAMES).find((name): name is Field => name === field);
-  return { field: named, message: (typeof message === 'string' ? message : UNREAD).slice(0, FAULT_LENGTH) };
+  const offered = Array.isArray(units) ? units.slice(0, 2).map((unit) => String(unit).slice(0, MAX_UNIT_LENGTH)) : undefined;
+  return { field: named, units: offered, message: (typeof message === 'string' ? message : UNREAD).slice(0, FAULT_LENGTH) };
 }
 
 /** Parts a row's number and faults from its values. Rows keep the numbers that they had on the PC, where all have a sound one. */

@@ -2,6 +2,7 @@ import { buf as crc32 } from 'crc-32';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate/browser';
 
 import { MAX_UNPACKED_MB } from '@/config/import';
+import { Refusal } from '@/stock/refusal';
 
 import { tooManyColumns } from '../limits';
 
@@ -9,6 +10,8 @@ const DIRECTORY_END = { signature: 0x06054b50, bytes: 22, entries: 10, start: 16
 const ENTRY = { bytes: 46, checksum: 16, extraLengths: [28, 30, 32] };
 /** A filled cell past column ZZ. On Hermes, each row that has one takes the memory of all the columns before it. */
 const FAR_CELL = / r="[A-Z]{3}\d+"[^<>/]*>/;
+/** SheetJS reads the hidden rows of an ods file as any others. */
+const HIDDEN_IN_ODS = /<table:table-row [^<>]{0,200}table:visibility="(collapse|filter)"/;
 
 /** The checksum of each part, in the directory's order. fflate does not give them. */
 function checksumsIn(bytes: Uint8Array): number[] {
@@ -43,6 +46,9 @@ export function unpackWorkbook(bytes: Uint8Array): Uint8Array {
     const part = parts[name];
     if (!part || crc32(part) !== checksums[index]) throw new Error('it is damaged');
     if (/worksheets/i.test(name) && FAR_CELL.test(strFromU8(part, true))) throw tooManyColumns();
+    if (name === 'content.xml' && HIDDEN_IN_ODS.test(strFromU8(part, true))) {
+      throw new Refusal('malformed', 'This ods file has hidden rows. Save it as xlsx, so that they are left out.');
+    }
     // SheetJS does not count an empty `<si/>`, which would give every later cell its neighbour's text.
     if (/sharedStrings/i.test(name)) parts[name] = strToU8(strFromU8(part, true).replace(/<(\w+:)?si ?\/>/g, '<si></si>'), true);
   }
