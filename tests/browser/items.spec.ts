@@ -48,7 +48,7 @@ test('Item edit names each fault at its field, and keeps a shrunk photo', async 
   await (await chooser).setFiles({ name: 'jar.png', mimeType: 'image/png', buffer: PNG.sync.write(picture) });
   await expect(app.button('Remove photo')).toBeVisible();
   await app.tap('Save and receive');
-  await expect(app.heading('Receive')).toBeVisible();
+  await expect(app.field('Lot number')).toBeVisible();
 
   await app.open('/item/2');
   await expect(app.text('SKU PB · Barcode 036000291452')).toBeVisible();
