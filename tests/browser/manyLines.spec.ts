@@ -45,6 +45,7 @@ test('a five-line order by scanner takes 3 taps', async ({ app, page, camera }) 
   await app.check('ship-scanning');
   await app.tap('Confirm');
   await expect(app.toast()).toContainText('Shipped 5 lines.');
+  await expect(app.button('Amend')).toBeVisible();
   expect(await taps()).toBe(3);
   expect(await onHand(app)).toEqual([9, 9, 9, 9, 9, 10]);
 });

@@ -9,7 +9,6 @@ import type { NewItemDestination } from '@/features/scan/destinations';
 import { Button, IconButton } from '@/shared/components/Button';
 import { Callout } from '@/shared/components/Callout';
 import { DoubleTapCover } from '@/shared/components/DoubleTapCover';
-import { useCramped } from '@/shared/components/KeyboardRoom';
 import { PagedList } from '@/shared/components/PagedList';
 import { Screen } from '@/shared/components/Screen';
 import { Tap } from '@/shared/components/Tap';
@@ -49,19 +48,6 @@ function Blocker({ form: { entries, open } }: { form: AnyForm }) {
   );
 }
 
-/** The camera over the lines. With the keyboard open there is room only for the field that it types in. */
-function ScannerOver({ children, ...panel }: Parameters<typeof LinkingScanPanel>[0] & { children: ReactNode }) {
-  const cramped = useCramped();
-  return (
-    <>
-      <View style={styles.scanner}>
-        <LinkingScanPanel {...panel} />
-      </View>
-      {!cramped && <View style={styles.lines}>{children}</View>}
-    </>
-  );
-}
-
 /** A record's lines with their total, and the three ways to add one: choosing an item, typing a code, and the camera. */
 export function ListScreen({ form, chooserHeader, offer, onNewItem }: Props) {
   const { draft, look, entries, terms, save } = form;
@@ -76,7 +62,7 @@ export function ListScreen({ form, chooserHeader, offer, onNewItem }: Props) {
   const isJustScanned = (entry: (typeof entries)[number]) => scanning && entry.line.number === current;
   const rows = [...entries.filter(isJustScanned), ...entries.filter((entry) => !isJustScanned(entry)).reverse()];
   const lines = (
-    <View style={styles.fill}>
+    <View style={styles.lines}>
       <PagedList
         rows={rows}
         startOver={String(current)}
@@ -127,9 +113,18 @@ export function ListScreen({ form, chooserHeader, offer, onNewItem }: Props) {
         )
       }>
       {scanning ? (
-        <ScannerOver active={focused} paused={save.busy} afterCode={current !== null} onMatch={codes.take} onNewItem={onNewItem}>
+        <>
+          <View style={styles.scanner}>
+            <LinkingScanPanel
+              active={focused}
+              paused={save.busy}
+              afterCode={current !== null}
+              onMatch={codes.take}
+              onNewItem={onNewItem}
+            />
+          </View>
           {lines}
-        </ScannerOver>
+        </>
       ) : (
         <ItemChooser
           onChoose={(item) => form.choose(item.id)}
@@ -160,7 +155,6 @@ function emptyWords({ terms, look, draft }: AnyForm): string {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   scanner: { flex: 3 },
   lines: { flex: 2 },
 });
