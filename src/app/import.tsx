@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/features/import/ImportScreen';
+import { rareScreen } from '@/features/shell/rareScreen';
+
+export default rareScreen('ImportScreen');

@@ -1,1 +1,3 @@
-export { PartiesScreen as default } from '@/features/parties/PartiesScreen';
+import { rareScreen } from '@/features/shell/rareScreen';
+
+export default rareScreen('PartiesScreen');

@@ -1,1 +1,3 @@
-export { RestoreScreen as default } from '@/features/backup/RestoreScreen';
+import { rareScreen } from '@/features/shell/rareScreen';
+
+export default rareScreen('RestoreScreen');

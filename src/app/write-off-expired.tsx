@@ -1,1 +1,3 @@
-export { WriteOffExpiredScreen as default } from '@/features/expiring/WriteOffExpiredScreen';
+import { rareScreen } from '@/features/shell/rareScreen';
+
+export default rareScreen('WriteOffExpiredScreen');

@@ -1,1 +1,3 @@
-export { CountRecordScreen as default } from '@/features/count/CountRecordScreen';
+import { rareScreen } from '@/features/shell/rareScreen';
+
+export default rareScreen('CountRecordScreen');

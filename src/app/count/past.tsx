@@ -1,1 +1,3 @@
-export { PastCountsScreen as default } from '@/features/count/PastCountsScreen';
+import { rareScreen } from '@/features/shell/rareScreen';
+
+export default rareScreen('PastCountsScreen');

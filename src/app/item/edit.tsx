@@ -1,1 +1,3 @@
-export { ItemEditScreen as default } from '@/features/items/ItemEditScreen';
+import { rareScreen } from '@/features/shell/rareScreen';
+
+export default rareScreen('ItemEditScreen');

@@ -1,1 +1,3 @@
-export { CorrectLotScreen as default } from '@/features/lots/CorrectLotScreen';
+import { rareScreen } from '@/features/shell/rareScreen';
+
+export default rareScreen('CorrectLotScreen');

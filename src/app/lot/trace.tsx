@@ -1,1 +1,3 @@
-export { TraceScreen as default } from '@/features/trace/TraceScreen';
+import { rareScreen } from '@/features/shell/rareScreen';
+
+export default rareScreen('TraceScreen');

@@ -1,1 +1,3 @@
-export { ReturnScreen as default } from '@/features/recordPage/ReturnScreen';
+import { rareScreen } from '@/features/shell/rareScreen';
+
+export default rareScreen('ReturnScreen');
