@@ -18,10 +18,15 @@ function unlessDropped<T>(signal: AbortSignal, read: (sql: Sql) => Promise<T>) {
 /**
  * The result of a read, kept current; undefined until it first arrives. A screen that is out of view reads nothing,
  * and catches up when it comes back. With `keepPrevious`, the last key's result stays while a new key is read.
+ * Nothing is read while `wanted` is false.
  */
-export function useRead<T>(key: ReadKey, read: (sql: Sql) => Promise<T>, { keepPrevious = false } = {}): T | undefined {
+export function useRead<T>(
+  key: ReadKey,
+  read: (sql: Sql) => Promise<T>,
+  { keepPrevious = false, wanted = true } = {},
+): T | undefined {
   const { database } = useLedger();
-  const enabled = useIsFocused();
+  const enabled = useIsFocused() && wanted;
   return useQuery({
     queryKey: key,
     queryFn: ({ signal }) => database.read(unlessDropped(signal, read)),
@@ -32,7 +37,7 @@ export function useRead<T>(key: ReadKey, read: (sql: Sql) => Promise<T>, { keepP
 
 /**
  * As `useRead`, for several statements that together take long and write nothing. When the screen goes out of view the read stops
- * after its present statement, so that the next screen does not wait for it. Nothing is read while `wanted` is false.
+ * after its present statement, so that the next screen does not wait for it.
  */
 export function useLongRead<T>(key: ReadKey, read: (sql: Sql) => Promise<T>, { keepPrevious = false, wanted = true } = {}) {
   const { database } = useLedger();
