@@ -1,6 +1,6 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -8,6 +8,7 @@ import { promisify } from 'node:util';
 
 import { expect, test } from './app';
 
+const { name } = JSON.parse(readFileSync('package.json', 'utf8'));
 const APP = 'http://127.0.0.1:47210';
 
 const run = (command, args, cwd) => promisify(execFile)(command, args, { cwd, maxBuffer: 64 * 1024 * 1024 });
@@ -46,18 +47,23 @@ async function start(command) {
 // Both use the one fixed port.
 test.describe.configure({ mode: 'default', timeout: 600_000 });
 
-for (const [name, makeSource] of Object.entries(SOURCES)) {
-  test(`installed from ${name}, one command serves the app and the PC tool, and the ledger is found again`, async ({
+// Both have the same dependencies, which take a minute to install, so the second finds them there.
+let home;
+test.beforeAll(() => void (home = mkdtempSync(path.join(tmpdir(), 'lot-tracker-home-'))));
+test.afterAll(() => rmSync(home, { recursive: true, force: true }));
+
+for (const [route, makeSource] of Object.entries(SOURCES)) {
+  test(`installed from ${route}, one command serves the app and the PC tool, and the ledger is found again`, async ({
     app,
     page,
   }) => {
     const folder = mkdtempSync(path.join(tmpdir(), 'lot-tracker-install-'));
-    const home = path.join(folder, 'home');
     const command = path.join(home, 'node_modules/.bin/lot-tracker');
     let stop;
     try {
       const source = await makeSource(folder);
-      mkdirSync(home);
+      for (const part of [command, path.join(home, 'node_modules', name), path.join(home, 'package-lock.json')])
+        rmSync(part, { recursive: true, force: true });
       writeFileSync(path.join(home, 'package.json'), '{}');
       await run('npm', ['install', '--prefer-offline', '--no-audit', '--no-fund', source], home);
 

@@ -1,5 +1,9 @@
+import { readFileSync } from 'node:fs';
+
 import { expect } from '@playwright/test';
-import axe from 'axe-core';
+
+const AXE = readFileSync('node_modules/axe-core/axe.min.js', 'utf8');
+const AXE_OPTIONS = { runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'], resultTypes: ['violations'] };
 
 export const NARROW = { width: 320, height: 640 };
 
@@ -20,12 +24,12 @@ export function layoutFaults() {
 }
 
 export async function expectSoundScreen(page, name) {
-  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => window.axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'] }));
-  expect(
-    violations.flatMap((rule) => rule.nodes.map((node) => `${rule.id}: ${node.html.slice(0, 200)}`)),
-    `${name}: accessibility`,
-  ).toEqual([]);
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(`${AXE};0`);
+  const violations = await page.evaluate(async (options) => {
+    const { violations } = await window.axe.run(options);
+    return violations.flatMap((rule) => rule.nodes.map((node) => `${rule.id}: ${node.html.slice(0, 200)}`));
+  }, AXE_OPTIONS);
+  expect(violations, `${name}: accessibility`).toEqual([]);
 
   const usual = page.viewportSize();
   await page.setViewportSize(NARROW);

@@ -1,4 +1,5 @@
 import { PAGE_SIZE } from '@/config/limits';
+import { openDatabase } from '@/database/open';
 import { addItem } from '@/stock/commands/items';
 import { receive } from '@/stock/commands/receive';
 
@@ -6,10 +7,18 @@ import { memoryDriver, memoryLedger, settableClock } from '../../tools/memoryLed
 
 export const TODAY = '2027-03-10';
 
+/** Running the migrations takes thirty times as long as opening their result, so they run once in a process. */
+let emptyLedger;
+async function makeEmptyLedger() {
+  const driver = await memoryDriver();
+  await openDatabase(driver);
+  return driver.exportBytes();
+}
+
 /** A ledger on in-memory SQLite, at noon on `today`, with short ways to stock it. `bytes` is a database file to start from. */
 export async function openShop({ today = TODAY, bytes = undefined, wrapDriver = (driver) => driver } = {}) {
   const clock = settableClock(new Date(`${today}T12:00:00`));
-  const driver = await memoryDriver(bytes);
+  const driver = await memoryDriver(bytes ?? (await (emptyLedger ??= makeEmptyLedger())));
   const ledger = await memoryLedger(clock, wrapDriver(driver));
   const read = (work) => ledger.database.read(work);
   const rows = (statement, params) => read((sql) => sql.all(statement, params));
@@ -47,10 +56,10 @@ export async function openShop({ today = TODAY, bytes = undefined, wrapDriver = 
 /** Wraps a driver so that a chosen statement fails as on a full disk. Pass `wrap` to `openShop` as `wrapDriver`. */
 export function faultInjector() {
   let remaining = Infinity;
-  let statements = 0;
+  const statements = [];
   const guard = (call) => async (sql, params) => {
     if (sql !== 'ROLLBACK') {
-      statements++;
+      statements.push(sql);
       if (remaining-- === 0) throw new Error('database or disk is full');
     }
     return call(sql, params);
@@ -60,6 +69,8 @@ export function faultInjector() {
     /** Lets `count` statements through and fails the next. */
     failAfter: (count) => void (remaining = count),
     heal: () => void (remaining = Infinity),
-    statements: () => statements,
+    statements: () => statements.length,
+    /** The text of each statement after the first `count`. */
+    statementsAfter: (count) => statements.slice(count),
   };
 }
