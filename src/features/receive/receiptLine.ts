@@ -7,6 +7,7 @@ import type { Day } from '@/shared/utils/day';
 import { cleanLine } from '@/shared/utils/text';
 import { Refusal, valueOrFault } from '@/stock/refusal';
 import { readQuantityDraft } from '@/features/lots/quantityDraft';
+import { onePiece } from '@/stock/rules/packs';
 import type { Item } from '@/stock/types';
 import type { ItemFacts, RecordDraft } from '@/store/recordDraft';
 
@@ -55,7 +56,9 @@ export function filledBy(line: ReceiptLine, item: Item, code: ScannedFill): Rece
   if (!takesScannedQuantity(line)) return asScanned(filled);
   if (code.qty !== undefined) return withScanned(filled, typedQuantity(code.qty, item));
   // One case's weight says nothing of the next one's.
-  return item.fractional && contradict(partsOf(line), code) ? withScanned(filled, { qty: '', boxes: null }) : asScanned(filled);
+  return onePiece(item) === null && contradict(partsOf(line), code)
+    ? withScanned(filled, { qty: '', boxes: null })
+    : asScanned(filled);
 }
 
 /** Each symbol has the barcode and one half of the lot's identity. */

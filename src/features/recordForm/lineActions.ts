@@ -2,10 +2,11 @@ import type { Database, Sql } from '@/database/connection';
 import type { Match } from '@/features/scan/lookUp';
 import { required } from '@/shared/utils/errors';
 import { found } from '@/stock/refusal';
+import { onePiece } from '@/stock/rules/packs';
 import type { Item } from '@/stock/types';
 import type { ItemFacts, RecordStore } from '@/store/recordDraft';
 
-import { baseLine, onePiece } from './lines';
+import { baseLine } from './lines';
 import type { FormKind, FormLine, LineParams, Scan, Terms } from './types';
 
 /** The ways in which a line comes into a record, and goes out of it. */

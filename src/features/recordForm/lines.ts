@@ -20,9 +20,6 @@ export function addedTo(line: QuantityDraft, item: Item, more: Quantity | null):
   return typedQuantity(Math.max((qty ?? 0) + more, 0), item);
 }
 
-/** What a lot label or a SKU adds to a list. A weight is left for the owner. */
-export const onePiece = (item: Item): Quantity | null => (item.fractional ? null : 1);
-
 /** A scan on a line's own screen may set its quantity, unless the owner has typed one. */
 export const takesScannedQuantity = ({ qty, boxes, scanned }: FormLine): boolean =>
   boxes ? boxes.boxes === '' && boxes.loose === '' : qty === '' || qty === scanned;

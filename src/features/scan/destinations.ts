@@ -22,10 +22,10 @@ export function goodsDestination(match: GoodsMatch): Href {
 
 /** The quantity depends on the item that is yet to be made, so what the code says of it goes along. */
 export function newItemDestination(match: UnclaimedMatch) {
-  const { gtin, count, weights } = match;
+  const { gtin, count, countsPieces, weights } = match;
   return {
     pathname: '/item/edit' as const,
-    params: { gtin, contents: JSON.stringify({ count, weights }), ...scannedParams(match) },
+    params: { gtin, contents: JSON.stringify({ count, countsPieces, weights }), ...scannedParams(match) },
   } satisfies Href;
 }
 

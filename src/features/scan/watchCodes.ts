@@ -4,7 +4,8 @@ import type { ScannedCode, Scanner } from '@/services/scanner/types';
 interface CodeHandlers {
   /** False while the last code is still being dealt with. A code that is seen meanwhile waits its turn. */
   isFree(): boolean;
-  onNew(code: ScannedCode): void;
+  /** `beside` has the texts of the codes that have acted and are still in sight. */
+  onNew(code: ScannedCode, beside: string[]): void;
   /** A code that will not act by itself is in sight. Of several, this is the one that acted last. */
   onHeld(code: ScannedCode): void;
 }
@@ -29,7 +30,8 @@ export function codeWatcher(now: () => number) {
       inSight.set(code.text, { seenAt: now(), held: held || acts });
       if (acts) {
         latest = code.text;
-        handlers.onNew(code);
+        const beside = [...inSight].filter(([text, other]) => other.held && text !== code.text).map(([text]) => text);
+        handlers.onNew(code, beside);
       } else if (held && (code.text === latest || !inSight.has(latest ?? ''))) {
         handlers.onHeld(code);
       }

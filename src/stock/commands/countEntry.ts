@@ -69,6 +69,11 @@ function readFigure(text: string, scale: Scale): Figure {
   return reading instanceof Refusal ? { counted: null, unreadable: cleanLine(text) } : { counted: reading, unreadable: null };
 }
 
+/** A 4.35 that was refused for a whole item is its figure once the item is sold by weight, as its row then shows. */
+export function rereadFigures(tx: Transaction, itemId: number, scale: Scale): Promise<void> {
+  return tx.counts.rereadFigures(itemId, (text) => readFigure(text, scale).counted);
+}
+
 export interface TypedFigure {
   lot: ItemLotIdentity;
   text: string;

@@ -11,6 +11,7 @@ import { formatAmount } from '../rules/quantity';
 import { convertDetails, usualMeasure } from '../rules/units';
 import type { Item, ItemDetails, Pack } from '../types';
 import { changeMeasure } from './changeMeasure';
+import { rereadFigures } from './countEntry';
 
 async function refuseTakenCodes(tx: Transaction, details: ItemDetails, ownId?: number): Promise<void> {
   const holders = await tx.items.activeByCodes(details.sku === null ? [] : [details.sku], gtinsOf(details));
@@ -69,7 +70,10 @@ export function editItem(ledger: Ledger, id: number, changes: Partial<ItemDetail
         throw new Refusal('has-stock', message, { field: 'lotTracking' });
       }
     }
-    if (unit !== item.unit || measure.fractional !== item.fractional) await changeMeasure(tx, item, measure);
+    if (unit !== item.unit || measure.fractional !== item.fractional) {
+      await changeMeasure(tx, item, measure);
+      await rereadFigures(tx, id, measure);
+    }
     await tx.items.update([{ ...details, id }], tx.now);
   });
 }

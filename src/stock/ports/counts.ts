@@ -75,6 +75,8 @@ export interface CountLines {
   addLines(lots: readonly (ItemLotIdentity & { lotId: number | null })[]): Promise<number[]>;
   /** Stores figures as entered now, and clears their lines' answers. Gives the lines' ids. */
   saveFigures(figures: readonly NewFigure[], today: Day): Promise<number[]>;
+  /** Turns the item's unreadable entries into the figures that `read` makes of them. They keep their moments. */
+  rereadFigures(itemId: number, read: (text: string) => Quantity | null): Promise<void>;
   /** Also clears the line's answers. */
   setRetyped(lineId: number, placeId: number, retyped: RetypedAs): Promise<void>;
   /** Deletes the lines' figures and answers. With `unreadableOnly`, their readable figures stay. */

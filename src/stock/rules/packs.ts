@@ -40,20 +40,30 @@ export function withBarcode(item: Packed, pack: Pack & { gtin: string }): Partia
 export interface CodeContents {
   /** (37) or (30). */
   count: number | null;
+  /** The count is (30), of the pieces inside. */
+  countsPieces?: boolean;
   /** The net weight, (310n) and (320n). A label may give both. */
   weights: { unit: 'kg' | 'lb'; amount: number }[];
 }
 
 export const NO_CONTENTS: CodeContents = { count: null, weights: [] };
 
-function stepsScanned(item: Packed, { gtin, count, weights }: CodeContents & { gtin: string | null }): number | null {
+/** One piece of the item. Null where it is kept by weight or volume, whole grams included: a bag is not 1 g. */
+export const onePiece = (item: Measure): Quantity | null => (item.fractional || isWeightOrVolume(item.unit) ? null : 1);
+
+/** Whether a barcode without a size is on a single piece. One on a case or a named pack holds an unknown number of them. */
+const isOnPiece = (gtin: string, pack?: Pack): boolean => !pack?.name && isRetail(gtin);
+
+function stepsScanned(item: Packed, code: CodeContents & { gtin: string | null }): number | null {
+  const { gtin, count, countsPieces, weights } = code;
   for (const { unit, amount } of weights) {
     const shift = unitShift(unit, item.unit);
     if (shift !== null) return shifted(amount, shift + decimalsOf(item));
   }
   // A label's second symbol does not say which pack it is on.
   if (gtin === null) return null;
-  const size = packOf(item, gtin)?.size ?? (item.fractional ? null : 1);
+  const pack = packOf(item, gtin);
+  const size = pack?.size ?? (countsPieces || isOnPiece(gtin, pack) ? onePiece(item) : null);
   return size === null ? null : size * (count ?? 1);
 }
 

@@ -64,6 +64,7 @@ test.each([
   ['a pallet number alone', 'code128', ']C100395212340000000175', 'malformed'],
   ['a lot glued to the next fields', 'code128', `01${GTIN}10ABCDEFGHIJ1727053111260101`, 'malformed'],
   ['a typed count that runs into a lot', 'typed', `02${GTIN}37510123`, 'malformed'],
+  ['a typed lot that runs into a count', 'typed', `02${GTIN}10A375`, 'malformed'],
   ['two lots', 'typed', '(10)A(10)B', 'malformed'],
   ['an empty lot', 'typed', `(01)${GTIN}(10)`, 'malformed'],
   ['a broken escape', 'qr', `https://brand.example/01/${GTIN}/10/%E0`, 'malformed'],

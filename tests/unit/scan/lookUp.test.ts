@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { shortLotCode } from '@/features/labels/lotCode';
 import { countedFrom, fillFrom, shipmentFrom } from '@/features/scan/inForms';
 import { lookUp } from '@/features/scan/lookUp';
+import { besideLast } from '@/features/scan/samePack';
 import { correctLot } from '@/stock/commands/correctLot';
 import { archiveItem, linkBarcode } from '@/stock/commands/items';
 import { ship } from '@/stock/commands/ship';
@@ -136,4 +137,21 @@ test('an item keeps every barcode that is linked to it, each with its size, and 
   const fills = await Promise.all([OIL, CASE_OF_OIL, tray.gtin].map((code) => fill(code)));
   expect(fills.map(({ qty }) => qty)).toEqual([1, 12, 6]);
   await expect(linkBarcode(shop.ledger, salt, tray)).rejects.toThrow('Olive oil already has the barcode 29521234543217.');
+});
+
+test('(30) counts the pieces in a case, and without it a case that has no size is left to the owner', async () => {
+  await shop.stock({ name: 'Quail', gtin14: CASE_OF_OIL });
+  const codes = [`(01)${CASE_OF_OIL}(30)18`, `(02)${CASE_OF_OIL}(37)5`, CASE_OF_OIL];
+  expect(await Promise.all(codes.map(async (code) => (await fill(code)).qty))).toEqual([18, undefined, undefined]);
+});
+
+test('two codes in sight together are one pack, unless they disagree or are both whole labels', async () => {
+  const beside = async (last, next) => besideLast(await scan(last), await scan(next));
+  const label = `(01)${OIL}(17)270531(10)A1`;
+  expect(await beside(label, OIL)).toBeNull();
+  expect(await beside(OIL, label)).toMatchObject({ gtin: null, lotNo: 'A1', item: { id: oil } });
+  expect(await beside(`(01)${OIL}(3103)004350`, `${label}(3103)004350`)).toMatchObject({ gtin: null, weights: [] });
+  expect(await beside(`${label}(3103)004350`, `${label}(3103)004100`)).toMatchObject({ gtin: OIL });
+  expect(await beside(`${label}(21)1`, `${label}(21)2`)).toMatchObject({ gtin: OIL });
+  expect(await beside(label, `(01)${SALT}`)).toMatchObject({ gtin: SALT });
 });

@@ -7,10 +7,12 @@ import { readListPage } from '@/features/count/data/countList.repository';
 import { readCountRecord, readLastCounted, readRecordedLines } from '@/features/count/data/pastCounts.repository';
 import { readProgress } from '@/features/count/data/progress.repository';
 import { readReviewFacts } from '@/features/count/data/review.repository';
+import { readCountScan } from '@/features/count/data/scans.repository';
 import { resultWorkbook } from '@/features/count/resultWorkbook';
 import { viewReview } from '@/features/count/reviewView';
 import { totalOf } from '@/features/count/totals';
 import { readWhyNotReopened } from '@/features/history/data/undo.repository';
+import { lookUp } from '@/features/scan/lookUp';
 import { amendOrder } from '@/stock/commands/amend';
 import { applyCount } from '@/stock/commands/applyCount';
 import { correctLot } from '@/stock/commands/correctLot';
@@ -449,4 +451,29 @@ test('a version 2 ledger keeps its past count’s value, and its open count’s 
   expect([await later(), await listed({ search: 'f1' })]).toMatchObject([[{ qty: -4, answer: null }], ['F1']]);
   await applyCount(ledger, { answerForAll: 'before' });
   expect(await quantities()).toEqual([34, 0, 6, 24, 2]);
+});
+
+test('a weight typed for a whole item becomes its figure, with its moment, once the item is sold by weight', async () => {
+  const shop = await counting();
+  await shop.type(A1, '18.35');
+  await shop.sell(5);
+  await editItem(shop.ledger, 1, { fractional: true });
+  await expect(applyCount(shop.ledger)).rejects.toMatchObject({ code: 'moved' });
+  await applyCount(shop.ledger, { answerForAll: 'before' });
+  expect(await shop.quantities()).toEqual([13_350, 10_000]);
+});
+
+test('a scanned pack may be of a found lot, or of a lot that the book has under another name', async () => {
+  const shop = await counting();
+  const itemId = await shop.stock({ name: 'Brie', ean13: '9521234543213' }, ['', '2027-04-05', 6], ['m9', '2027-04-20', 6]);
+  const candidates = (text) =>
+    shop.read(async (sql) => {
+      const scan = await readCountScan(sql, await lookUp(sql, { type: 'typed', text }, '2027-03-10'));
+      return scan.candidates.map((lot) => lot.lotNo);
+    });
+  expect(await candidates('(01)09521234543213(17)270405(10)M7')).toEqual(['', 'M7']);
+  expect(await candidates('(01)09521234543213(17)270420(10)M9')).toEqual(['m9', 'M9']);
+  await enterCount(shop.ledger, { itemId, lotNo: 'M7', expiry: '2027-04-05' }, 1);
+  expect(await candidates('(01)09521234543213(17)270405(10)M7')).toEqual([]);
+  expect(await candidates('9521234543213')).toEqual(['', 'm9', 'M7']);
 });

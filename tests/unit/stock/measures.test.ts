@@ -122,6 +122,17 @@ test('units convert exactly, or not at all', () => {
 
 test.each([
   ['a count of cases', PESTO, { gtin: CASE, count: 5 }, 60],
+  ['a product barcode', { ...PESTO, ean13: SINGLE.slice(1) }, { gtin: SINGLE }, 1],
+  ['a case that has no size', { ...PESTO, unitsPerBox: null }, { gtin: CASE }, null],
+  ['a count of cases that have no size', { ...PESTO, unitsPerBox: null }, { gtin: CASE, count: 5 }, null],
+  ['the pieces in a case that has no size', { ...PESTO, unitsPerBox: null }, { gtin: CASE, count: 9, countsPieces: true }, 9],
+  [
+    'a retail barcode on a tray that has no size',
+    { ...PESTO, packs: [{ name: 'tray', size: null, gtin: SINGLE }] },
+    { gtin: SINGLE },
+    null,
+  ],
+  ['the barcode of a bag, for an item in grams', { ...GRAMS, ean13: SINGLE.slice(1) }, { gtin: SINGLE }, null],
   ['a count of none', PESTO, { gtin: CASE, count: 0 }, null],
   ['the weight of a case of jars', PESTO, { gtin: CASE, weights: [{ unit: 'kg', amount: 2.28 }] }, 12],
   ['kilograms for an item in grams', GRAMS, { gtin: CASE, weights: [{ unit: 'kg', amount: 4.35 }] }, 4350],

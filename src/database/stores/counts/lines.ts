@@ -35,6 +35,14 @@ const SAVE_FIGURES = `
     earlier_operation_id = excluded.earlier_operation_id, earlier_on = excluded.earlier_on,
     typed_operation_id = excluded.typed_operation_id, typed_on = excluded.typed_on`;
 
+const UNREADABLE_OF_ITEM = `
+  SELECT f.line_id AS lineId, f.place_id AS placeId, f.unreadable AS text FROM count_figures f CROSS JOIN count_lines c ON c.id = f.line_id
+  WHERE f.session_id = ${OPEN_SESSION} AND f.unreadable IS NOT NULL AND c.item_id = :itemId`;
+
+const MAKE_READABLE = `
+  UPDATE count_figures SET qty = given.qty, unreadable = NULL FROM ${jsonRows('line_id, place_id, qty')} given
+  WHERE count_figures.line_id = given.line_id AND count_figures.place_id = given.place_id`;
+
 /** One script, since each statement of its own would be several more trips to SQLite for every key. */
 const afterFiguresChange = (lineIds: readonly number[]) => `
   UPDATE count_lines SET (counted_qty, after_operation_id, counted_on) = (
@@ -78,6 +86,16 @@ export function countLines(sql: Sql): CountLines {
       );
       await figuresChanged(lineIds);
       return lineIds;
+    },
+    async rereadFigures(itemId, read) {
+      const entries = await sql.all<{ lineId: number; placeId: number; text: string }>(UNREADABLE_OF_ITEM, { itemId });
+      const figures = entries.map((entry) => ({ ...entry, qty: read(entry.text) })).filter(({ qty }) => qty !== null);
+      await inBulk(
+        sql,
+        MAKE_READABLE,
+        figures.map(({ lineId, placeId, qty }) => [lineId, placeId, qty]),
+      );
+      await figuresChanged(figures.map(({ lineId }) => lineId));
     },
     async setRetyped(lineId, placeId, retyped) {
       await sql.run(

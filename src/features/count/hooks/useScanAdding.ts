@@ -7,7 +7,7 @@ import { useAction } from '@/shared/hooks/useAction';
 import { addToCount, takeBackAddition } from '@/stock/commands/countEntry';
 import { Refusal } from '@/stock/refusal';
 import type { PlacedLine } from '@/stock/rules/count';
-import { lotCaption } from '@/stock/rules/lotIdentity';
+import { lotCaption, sameIdentity } from '@/stock/rules/lotIdentity';
 import type { ItemLotIdentity, Quantity } from '@/stock/types';
 
 import { MAX_LOT_CHOICES, type CountScan } from '../data/scans.repository';
@@ -26,11 +26,18 @@ const unusable = (cause: string) =>
 
 /** The lot is never guessed: a pack on the wrong lot would be two wrong figures. */
 async function lotOf({ item, lot, candidates }: CountScan): Promise<ItemLotIdentity | null> {
-  if (!('id' in lot) && item.lotTracking && lot.expiry === null) throw unusable('This lot is new, and the code has no date.');
+  const isNew = (other: ItemLotIdentity) => other === lot && !('id' in lot);
+  const [only = lot] = candidates;
+  if ([only, ...candidates].some(isNew) && item.lotTracking && lot.expiry === null) {
+    throw unusable('This lot is new, and the code has no date.');
+  }
   if (candidates.length > MAX_LOT_CHOICES) throw unusable(`${item.name} has many lots, and this code names none.`);
-  if (candidates.length < 2) return lot;
-  const choices = candidates.map((candidate) => ({ value: candidate, label: lotCaption(candidate) }));
-  return ask({ title: `Which lot of ${item.name}?`, message: 'This code does not say.', choices });
+  if (candidates.length < 2) return only;
+  const choices = candidates.map((value) => ({ value, label: (isNew(value) ? 'New: ' : '') + lotCaption(value) }));
+  const message = candidates.some(isNew)
+    ? 'The book does not have this code’s lot, but has a similar one.'
+    : 'This code does not say.';
+  return ask({ title: `Which lot of ${item.name}?`, message, choices });
 }
 
 /** The mode in which each scan adds its pack to its lot. */
@@ -59,6 +66,13 @@ export function useScanAdding(queue: FigureQueue, placeId: number) {
     /** Figures can be typed once the scanner is closed, and a scan's earlier figure would then be stale. */
     forget: () => setAdditions([]),
     async take(scan: CountScan): Promise<ScanReply | void> {
+      if (scan.qty === null && scan.continues && last?.line.itemId === scan.item.id) {
+        if (sameIdentity(last.line, scan.lot)) return;
+        return {
+          tone: 'warning',
+          message: `This code names ${lotCaption(scan.lot)}. If the last pack is of that lot, take it back.`,
+        };
+      }
       if (scan.qty === null) throw unusable('This code does not say how much.');
       const lot = await lotOf(scan);
       if (!lot) return { tone: 'neutral', message: 'Nothing was added.' };

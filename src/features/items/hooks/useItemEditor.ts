@@ -10,7 +10,7 @@ import { useParams } from '@/shared/hooks/useParams';
 import { goBack } from '@/shared/utils/navigation';
 import { archiveItem } from '@/stock/commands/items';
 import { accepted, Refusal } from '@/stock/refusal';
-import { packOf, scannedQuantity, type CodeContents } from '@/stock/rules/packs';
+import { scannedQuantity, type CodeContents } from '@/stock/rules/packs';
 import { formatAmount } from '@/stock/rules/quantity';
 import { sameUnit } from '@/stock/rules/units';
 import type { Item, Measure } from '@/stock/types';
@@ -33,12 +33,12 @@ import {
 
 const MEASURE_FIELDS = ['unit', 'fractional', 'unitsPerBox', 'safetyStock', 'packs'];
 
-/** The quantity of the scan that led to a new item. A pack whose size was left empty is not taken for one unit. */
+/** The quantity of the scan that led to a new item. A product barcode alone gives none, since the first receipt is seldom of one. */
 function scannedFor(details: FormDetails, gtin?: string, contents?: string): number | undefined {
   if (gtin === undefined || contents === undefined) return undefined;
   const code = { gtin, ...(JSON.parse(contents) as CodeContents) };
-  const isKnown = code.weights.length > 0 ? details.fractional : packOf(details, gtin)?.size;
-  return (isKnown && scannedQuantity(details, code)) || undefined;
+  const qty = scannedQuantity(details, code);
+  return qty === null || qty === 1 ? undefined : qty;
 }
 
 /** The state and the two actions of Item edit. `item` is null for a new one. */

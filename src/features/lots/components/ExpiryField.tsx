@@ -25,11 +25,13 @@ interface Props {
   onChange(value: ExpiryDraft): void;
   /** An expiry has been chosen, or typed and followed by Next: move the focus on. */
   onDone?(): void;
+  /** False where the form warns of a doubtful date itself. */
+  warns?: boolean;
   ref?: Ref<TextInput>;
 }
 
 /** The four ways to give an expiry: typed as it is printed, the date picker, a recent date, or "No expiry". */
-export function ExpiryField({ itemId, value, onChange, onDone, ref }: Props) {
+export function ExpiryField({ itemId, value, onChange, onDone, warns = true, ref }: Props) {
   const today = useToday();
   const recent = useRead(['recentExpiries', itemId], (sql) => readRecentExpiries(sql, itemId)) ?? [];
   const order = useDateOrder();
@@ -38,7 +40,7 @@ export function ExpiryField({ itemId, value, onChange, onDone, ref }: Props) {
   const reading = readExpiryDraft(value);
   // A date that is still being typed is not wrong yet.
   const finished = typing ? /^\d{8}|^\d{4}\D\d\d\D\d\d|\d\D\d+\D\d{4}/.test(value.digits) : value.digits !== '';
-  const warning = expiry && expiryWarning(expiry, today);
+  const warning = warns && expiry && expiryWarning(expiry, today);
 
   // The focus moves on once the read-back has taken its room, which would otherwise push the next field out of view.
   const [timesGiven, setTimesGiven] = useState(0);

@@ -18,12 +18,14 @@ interface Props {
   /** The expiry has been given: move the focus on. */
   onDone?(): void;
   autoFocus?: boolean;
+  /** False where the form warns of a doubtful date itself. */
+  warns?: boolean;
   /** Beside the lot number. */
   accessory?: ReactNode;
 }
 
 /** A lot's number and expiry, asked for in the same way wherever a lot is named. */
-export function LotIdentityFields({ itemId, value, onChange, onDone, autoFocus, accessory }: Props) {
+export function LotIdentityFields({ itemId, value, onChange, onDone, autoFocus, warns, accessory }: Props) {
   const expiry = useRef<TextInput>(null);
   return (
     <>
@@ -45,6 +47,7 @@ export function LotIdentityFields({ itemId, value, onChange, onDone, autoFocus, 
         value={value.expiry}
         onChange={(draft) => onChange({ expiry: draft })}
         onDone={onDone}
+        warns={warns}
       />
     </>
   );

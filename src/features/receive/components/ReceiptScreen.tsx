@@ -88,6 +88,7 @@ export function ReceiptScreen({ form, entry }: Props) {
                 value={line}
                 onChange={change}
                 autoFocus={startsAtLot}
+                warns={false}
                 onDone={() => quantity.current?.focus()}
               />
             )}

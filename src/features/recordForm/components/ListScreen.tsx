@@ -116,6 +116,7 @@ export function ListScreen({ form, chooserHeader, offer, onNewItem }: Props) {
         <>
           <View style={styles.scanner}>
             <LinkingScanPanel
+              adding
               active={focused}
               paused={save.busy}
               afterCode={current !== null}

@@ -61,7 +61,9 @@ export function readGs1(fields: readonly Gs1Field[], today: Day): GoodsCode | Re
     return malformed('A GS1 lot number has up to 20 letters, digits or signs. This one does not fit.');
   }
   // (37) counts what (02) names. Beside (01) it tells what is inside that one pack, whose size the item already knows.
-  const count = (values.has('01') && values.has('02') ? undefined : values.get('37')) ?? values.get('30');
+  const packs = values.has('01') && values.has('02') ? undefined : values.get('37');
+  const count = packs ?? values.get('30');
   if (count !== undefined && !/^\d{1,8}$/.test(count)) return malformed('The count in this code should have up to 8 digits.');
-  return { gtin, lotNo, expiry, count: count === undefined ? null : Number(count), weights: weightsIn(values) };
+  const countsPieces = packs === undefined && count !== undefined;
+  return { gtin, lotNo, expiry, count: count === undefined ? null : Number(count), countsPieces, weights: weightsIn(values) };
 }

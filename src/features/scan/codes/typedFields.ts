@@ -24,7 +24,10 @@ export function fieldsOfTyped(text: string): Gs1Field[] | Refusal {
   const runTogether = fieldsOfSymbol(text.replace(/\s/g, ''));
   if (runTogether instanceof Refusal) return runTogether;
   const fields = runTogether.flatMap((field) => (field[0] === '10' ? splitLot(field[1], runTogether.some(isDate)) : [field]));
-  return fields.some(([ai, value]) => (ai === '30' || ai === '37') && value.length > MAX_COUNT_DIGITS)
-    ? malformed('Type this code with its brackets, so that it is clear where the count ends.')
+  const has = (wanted: string) => fields.some(([ai]) => ai === wanted);
+  // (02) always comes with a count, so without one the lot has swallowed it.
+  const countInLot = has('02') && has('10') && !has('37');
+  return countInLot || fields.some(([ai, value]) => (ai === '30' || ai === '37') && value.length > MAX_COUNT_DIGITS)
+    ? malformed('Type this code with its brackets, so that it is clear where the lot and the count end.')
     : fields;
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
 import type { ScannedCode } from '@/services/scanner/types';
@@ -7,6 +7,7 @@ import type { NewItemDestination } from '../destinations';
 import type { ScanReply } from '../hooks/useCodes';
 import { useLookUp } from '../hooks/useLookUp';
 import { isUnclaimed, type Match, type UnclaimedMatch } from '../lookUp';
+import { besideLast } from '../samePack';
 import { ScanPanel } from './ScanPanel';
 import { UnknownBarcodeSheet } from './UnknownBarcodeSheet';
 
@@ -25,6 +26,8 @@ interface Props {
   itemId?: number;
   /** A code has been scanned that a symbol with only a lot number may belong to. */
   afterCode?: boolean;
+  /** Each code adds its pack to a figure, so two codes on one pack must not both do so. */
+  adding?: boolean;
   /** Gets only codes whose barcode, if they have one, is an active item's. What it throws is shown, and scanning goes on. */
   onMatch(match: Match): Promise<ScanReply | void>;
   /** Offers "New item" for an unknown barcode, and is to open the form at this address. */
@@ -34,17 +37,36 @@ interface Props {
 }
 
 /** A `ScanPanel` that looks codes up. For a barcode that no item has, it lets the owner link it, and then goes on with it. */
-export function LinkingScanPanel({ active = true, paused = false, itemId, afterCode, onMatch, onNewItem, intercept }: Props) {
+export function LinkingScanPanel({
+  active = true,
+  paused = false,
+  itemId,
+  afterCode,
+  adding,
+  onMatch,
+  onNewItem,
+  intercept,
+}: Props) {
   const { find } = useLookUp(itemId !== undefined || afterCode);
   const [unknown, setUnknown] = useState<{ match: UnclaimedMatch; settle(linked: boolean): void } | null>(null);
 
-  async function act(code: ScannedCode): Promise<ScanReply | void> {
+  const last = useRef<{ text: string; match: Match } | null>(null);
+
+  async function take({ text }: ScannedCode, match: Match, beside: readonly string[]): Promise<ScanReply | void> {
+    const meant = adding && last.current && beside.includes(last.current.text) ? besideLast(last.current.match, match) : match;
+    if (!meant) return { tone: 'neutral', message: 'That is a second code on the same pack, so it was not added again.' };
+    const reply = await onMatch(meant);
+    last.current = { text, match };
+    return reply;
+  }
+
+  async function act(code: ScannedCode, beside: readonly string[]): Promise<ScanReply | void> {
     const reply = intercept?.(code);
     if (reply) return reply === 'done' ? undefined : reply;
     const match = await find(code);
-    if (!isUnclaimed(match)) return onMatch(match);
+    if (!isUnclaimed(match)) return take(code, match, beside);
     const linked = await new Promise<boolean>((settle) => setUnknown({ match, settle }));
-    if (linked) return onMatch(await find(code));
+    if (linked) return take(code, await find(code), beside);
   }
 
   function close(linked: boolean) {

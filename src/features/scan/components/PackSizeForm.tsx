@@ -6,6 +6,7 @@ import { Field } from '@/shared/components/Field';
 import { Txt } from '@/shared/components/Txt';
 import { valueOrFault } from '@/stock/refusal';
 import { isRetail, printedBarcode } from '@/stock/rules/gtin';
+import { onePiece } from '@/stock/rules/packs';
 import { quantityText, readQuantity } from '@/stock/rules/quantity';
 import type { Item } from '@/stock/types';
 
@@ -20,7 +21,7 @@ interface Props {
 
 /** A first product barcode is on one unit, and a first case barcode on the item's box. Any other size must be typed. */
 function likelySize(item: Item, gtin: string): string {
-  if (isRetail(gtin)) return item.fractional || item.ean13 !== null ? '' : '1';
+  if (isRetail(gtin)) return onePiece(item) === null || item.ean13 !== null ? '' : '1';
   return item.gtin14 === null && item.unitsPerBox !== null ? quantityText(item.unitsPerBox, item) : '';
 }
 
@@ -29,9 +30,10 @@ export function PackSizeForm({ item, gtin, busy, onLink }: Props) {
   const [typed, setTyped] = useState(() => likelySize(item, gtin));
   const [name, setName] = useState('');
   const [size, fault] = valueOrFault(readQuantity(typed, item));
-  const ready = fault === null && (size !== null || item.fractional);
-  const isSingle = !item.fractional && size === 1;
-  const link = () => ready && onLink({ name: name.trim(), size: isSingle ? null : size });
+  const mayVary = onePiece(item) === null;
+  const ready = fault === null && (size !== null || mayVary);
+  const isSingle = size === onePiece(item) && isRetail(gtin);
+  const link = () => ready && onLink(isSingle ? { name: '', size: null } : { name: name.trim(), size });
   return (
     <>
       <Txt>{`How much is in one pack with the barcode ${printedBarcode(gtin)}?`}</Txt>
@@ -43,7 +45,7 @@ export function PackSizeForm({ item, gtin, busy, onLink }: Props) {
         inputMode={keypadFor(item)}
         enterKeyHint="done"
         suffix={item.unit}
-        hint={item.fractional ? 'Leave this empty where each pack is different.' : undefined}
+        hint={mayVary ? 'Leave this empty where each pack is different.' : undefined}
         value={typed}
         error={fault}
         onChangeText={setTyped}

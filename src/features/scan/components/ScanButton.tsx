@@ -62,7 +62,7 @@ export function ScanButton<Result>({ label, itemId, repeat, resolve, onResult, o
               {children}
             </Column>
           )}
-          <LinkingScanPanel itemId={itemId} onMatch={take} onNewItem={onNewItem && openNewItem} />
+          <LinkingScanPanel itemId={itemId} adding={repeat} onMatch={take} onNewItem={onNewItem && openNewItem} />
         </Sheet>
       )}
     </>

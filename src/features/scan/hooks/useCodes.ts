@@ -14,8 +14,8 @@ export interface ScanReply {
   detail?: string;
 }
 
-/** Acts on a code. What it throws is shown, and scanning goes on. */
-export type CodeAction = (code: ScannedCode) => Promise<ScanReply | void>;
+/** Acts on a code, which the camera saw `beside` these earlier ones. What it throws is shown, and scanning goes on. */
+export type CodeAction = (code: ScannedCode, beside: readonly string[]) => Promise<ScanReply | void>;
 
 const HEADINGS: Partial<Record<RefusalCode, string>> = {
   malformed: 'Unrecognised code',
@@ -37,10 +37,10 @@ export function useCodes(scanner: Scanner | null, paused: boolean, action: CodeA
   const acting = useRef(false);
 
   /** Tells whether the code was dealt with. */
-  async function submit(code: ScannedCode): Promise<boolean> {
+  async function submit(code: ScannedCode, beside: readonly string[] = []): Promise<boolean> {
     if (acting.current) return false;
     acting.current = true;
-    const outcome = await action(code).catch(replyTo);
+    const outcome = await action(code, beside).catch(replyTo);
     acting.current = false;
     setHeld(null);
     setReply(outcome ?? null);
@@ -48,13 +48,17 @@ export function useCodes(scanner: Scanner | null, paused: boolean, action: CodeA
   }
 
   const isFree = useEffectEvent(() => !paused && !acting.current);
-  const onNew = useEffectEvent((code: ScannedCode) => void submit(code));
+  const onNew = useEffectEvent((code: ScannedCode, beside: string[]) => void submit(code, beside));
   const onHeld = useEffectEvent((code: ScannedCode) => {
     if (isFree() && !reply && held?.text !== code.text) setHeld(code);
   });
   useEffect(() => {
     if (!scanner) return;
-    return watcher.watch(scanner, { isFree: () => isFree(), onNew: (code) => onNew(code), onHeld: (code) => onHeld(code) });
+    return watcher.watch(scanner, {
+      isFree: () => isFree(),
+      onNew: (code, beside) => onNew(code, beside),
+      onHeld: (code) => onHeld(code),
+    });
   }, [scanner, watcher]);
 
   function forget() {
