@@ -80,7 +80,7 @@ export function FoundLot({ start, progress, queue, onClose }: Props) {
   );
   return (
     <Sheet title="Found lot" list={itemId === null} onClose={close} footer={footer}>
-      {itemId === null && <ItemChooser onChoose={(chosen) => setItemId(chosen.id)} />}
+      {itemId === null && <ItemChooser blind={progress.blind === 1} onChoose={(chosen) => setItemId(chosen.id)} />}
       {item && (
         <>
           <Cluster spread>

@@ -15,6 +15,8 @@ import { ItemRow } from './ItemRow';
 
 interface Props {
   onChoose(item: Item): void;
+  /** Leaves out how much is in stock, for a blind count. */
+  blind?: boolean;
   /** Beside the search field. */
   accessory?: ReactNode;
   /** Above the items. */
@@ -26,7 +28,7 @@ interface Props {
 }
 
 /** Search and choose an active item. It fills a `Screen` or a `Sheet` that has `list` set. */
-export function ItemChooser({ onChoose, accessory, header, onEnter, children }: Props) {
+export function ItemChooser({ onChoose, blind, accessory, header, onEnter, children }: Props) {
   const [search, setSearch] = useState('');
   const field = useRef<TextInput>(null);
 
@@ -54,13 +56,15 @@ export function ItemChooser({ onChoose, accessory, header, onEnter, children }: 
       {children && search === '' ? (
         children
       ) : (
-        <Matches search={search} header={header} onChoose={onChoose} onMany={() => field.current?.focus()} />
+        <Matches blind={blind} search={search} header={header} onChoose={onChoose} onMany={() => field.current?.focus()} />
       )}
     </>
   );
 }
 
-function Matches({ search, header, onChoose, onMany }: Pick<Props, 'header' | 'onChoose'> & { search: string; onMany(): void }) {
+type MatchesProps = Pick<Props, 'header' | 'blind' | 'onChoose'> & { search: string; onMany(): void };
+
+function Matches({ search, header, blind, onChoose, onMany }: MatchesProps) {
   const today = useToday();
   const items = usePages<ListedItem>(['items', 'active', search, today], (sql, after) =>
     readItemPage(sql, { filter: 'active', search, today }, after),
@@ -75,7 +79,7 @@ function Matches({ search, header, onChoose, onMany }: Pick<Props, 'header' | 'o
       startOver={search}
       header={header}
       keyOf={(item) => item.id}
-      renderRow={(item) => <ItemRow item={item} onPress={() => onChoose(item)} />}
+      renderRow={(item) => <ItemRow item={item} blind={blind} onPress={() => onChoose(item)} />}
       empty={
         <Blank
           icon="magnify"

@@ -17,15 +17,16 @@ import { ItemPhoto } from './ItemPhoto';
 /** What tells an item from another of the same name. */
 const codeOf = ({ sku, ean13 }: ListedItem) => (sku !== null ? `SKU ${sku}` : ean13 !== null ? printedBarcode(ean13) : 'No SKU');
 
-export function ItemRow({ item, onPress }: { item: ListedItem; onPress(): void }) {
+export function ItemRow({ item, blind, onPress }: { item: ListedItem; blind?: boolean; onPress(): void }) {
+  const row = {
+    title: item.name,
+    leading: <ItemPhoto photo={item.photo} name={item.name} />,
+    meta: item.hasNamesake ? codeOf(item) : undefined,
+    onPress,
+  };
+  if (blind) return <Row {...row} />;
   return (
-    <Row
-      title={item.name}
-      leading={<ItemPhoto photo={item.photo} name={item.name} />}
-      meta={item.hasNamesake ? codeOf(item) : undefined}
-      amount={formatQuantity(item.onHand, item)}
-      unit={item.unit}
-      onPress={onPress}>
+    <Row {...row} amount={formatQuantity(item.onHand, item)} unit={item.unit}>
       <Cluster style={styles.facts}>
         <Txt variant="label">
           {item.archived ? 'Archived' : item.onHand === 0 ? 'No stock' : formatExpiry(item.nearestExpiry)}
