@@ -36,7 +36,7 @@ function sendButtons(transfer: Transfer, onSend: () => void): HTMLElement[] {
 export function listView(list: ReadList, onSend: () => void): HTMLElement[] {
   const bad = list.rows.filter((row) => row.faults).length;
   const { name, detail } = KIND_WORDS[list.kind];
-  const badWords = `${countOf(bad, 'bad row')}. Mend the spreadsheet and paste again, or send the list and mend it on the phone.`;
+  const badWords = `${countOf(bad, 'bad row')}. Fix the spreadsheet and paste again, or send the list and fix it on the phone.`;
   return [
     callout(
       'info',

@@ -157,7 +157,7 @@ test('a delivery shows its total and its amendment, keeps its earlier details, a
   await app.check('item-history');
   await app.tap(/^Delivery amended/);
   await expect(app.text('160.20')).toBeVisible();
-  await expect(app.text('The total leaves out 1 line without a cost.')).toBeVisible();
+  await expect(app.text('The total leaves out 1 line with no cost.')).toBeVisible();
   await app.check('record-delivery');
   await app.tap('Edit details');
   await app.field('Reference').fill('INV-1043');
@@ -181,7 +181,7 @@ test("parties are renamed and merged, and a delivery note prints their text as t
   await app.tap(/^Customers and suppliers/);
   await app.tap(/^Liguria/);
   await app.field('Name').fill('Liguria Ltd');
-  await app.field('Least shelf life').fill('30');
+  await app.field('Minimum shelf life').fill('30');
   await app.check('party');
   await app.tap('Save');
   await expect(app.button(/^Liguria Ltd.*Needs 30 days left/)).toBeVisible();

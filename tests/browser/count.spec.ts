@@ -66,7 +66,7 @@ test('book 20, count 18, ship 5: an answer survives a reload, and 13 counted aga
   await expect(app.button(/^Match the book: .*A1/)).toHaveCount(0);
   await counted(app, 'A1').fill('13');
   await app.choose('Counted again just now');
-  await expect(rowOf(page, 'A1')).toContainText('−2 short');
+  await expect(rowOf(page, 'A1')).toContainText('2 short');
   await app.check('count-retyped');
   await app.tap('Review');
   expect(await (await apply(app)).lots()).toEqual([['A1', '2027-05-31', 13], B2]);
@@ -82,7 +82,7 @@ test('a whole list: Next, matches, boxes, a found lot, totals, a mix-up, past co
   await app.open('/count');
   await counted(app, 'A1').click();
   await page.keyboard.type('17\n13\n7');
-  await expect(rowOf(page, 'A1')).toContainText('−3 short');
+  await expect(rowOf(page, 'A1')).toContainText('3 short');
   await app.tap(/^Add boxes or units: .*P1/);
   await app.field('Boxes').fill('2');
   await app.check('count-add');
@@ -109,7 +109,7 @@ test('a whole list: Next, matches, boxes, a found lot, totals, a mix-up, past co
   await app.tap('Review');
   await expect(app.text('Short: 3 bottle')).toBeVisible();
   await expect(app.text('Over: 3 bottle, 1 jar, 6 ea')).toBeVisible();
-  await expect(app.text(/^Value/)).toHaveText(['Value 19.20', 'Value 19.20, and 2 lots with no known cost']);
+  await expect(app.text(/^Value/)).toHaveText(['Value 19.20', 'Value 19.20, and 2 lots with no cost']);
   await expect(app.text('A mix-up? +3 on lot B2')).toBeVisible();
   await app.check('count-review');
   expect((await (await apply(app)).lots()).map((lot) => lot[2])).toEqual([17, 13, 31, 4, 6]);
@@ -248,13 +248,13 @@ test('asking for another count offers to resume, widen or discard', async ({ app
   await app.tap('Resume it');
   await expect(app.text('1 of 1 lot')).toBeVisible();
   await app.open('/count');
-  await app.tap('Widen it to all items');
+  await app.tap('Extend it to all items');
   await expect(app.text('1 of 2 lots')).toBeVisible();
   await app.open('/count?itemId=2');
   await app.tap('Resume it');
   await expect(counted(app, 'B2')).toBeFocused();
   await app.open('/count?itemId=2');
-  await app.tap('Discard it and start anew');
+  await app.tap('Discard it and start again');
   await app.tap('Discard');
   await expect(app.text('0 of 1 lot')).toBeVisible();
   await app.tap('Count options');

@@ -83,7 +83,7 @@ test('a blind count of one category takes a weight, and scans that each add a pa
   await app.tap('Add another');
   await app.tap('Add another');
   await expect(app.text('Added 12 jar: 36 counted')).toBeVisible();
-  await app.tap('Take it back');
+  await app.tap('Undo this scan');
   await scan(EAN);
   await app.tap(/^Lot P1/);
   await expect(app.text('Added 1 jar: 25 counted')).toBeVisible();

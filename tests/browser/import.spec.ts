@@ -39,7 +39,7 @@ test('a delivery is previewed and applied, and its mended file books only the me
   ];
   expect(await lotsOf(app)).toEqual(booked);
 
-  await app.tap('Mend them now');
+  await app.tap('Fix them now');
   await app.tap(/^Tahini/);
   await app.field('Expiry').fill('20270630');
   await app.check('import-mend-expiry');

@@ -43,7 +43,7 @@ test('the till’s file is mended once, then booked in four taps from Home, and 
   await app.field('Quantity, in ea').fill('19');
   await app.tap('Use this');
   await app.tap(/Row 6/);
-  await app.tap('Take my change back');
+  await app.tap('Undo my change');
   await app.tap(/Only 27 available/);
   await app.field('Quantity, in ea').fill('9');
   await app.check('import-mend-quantity');

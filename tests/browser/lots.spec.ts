@@ -51,7 +51,7 @@ test('a lot is corrected in place, then merged, and the old one leads to the new
   await app.tap('Save');
   await expect(app.text(/24 \+ 12 = 36/)).toBeVisible();
   await app.tap('Merge');
-  await expect(app.text('Took over Lot Al · 31 May 2027.')).toBeVisible();
+  await expect(app.text('Merged with Lot Al · 31 May 2027.')).toBeVisible();
   await app.check('lot');
   expect(await (await app.stored()).lots()).toEqual([
     ['A1', '2027-05-31', 36],
@@ -65,7 +65,7 @@ test('a lot is corrected in place, then merged, and the old one leads to the new
   await app.tap('OK');
   await app.tap(/^Olive oil Lot Al.*\+12/);
   await app.tap('Open lot A1');
-  await expect(app.text('Took over Lot Al · 31 May 2027.')).toBeVisible();
+  await expect(app.text('Merged with Lot Al · 31 May 2027.')).toBeVisible();
 });
 
 test('a recalled lot is traced by its number, though it is empty', async ({ app }) => {

@@ -103,7 +103,7 @@ test('a delivery is typed from lot to lot and item to item, names its bad line, 
   await app.field('Quantity of Sea salt').fill('8');
   await app.tap('One more: Sea salt');
   await app.tap('Use the last cost for 1 line');
-  await expect(page.getByTestId('record-total')).toHaveText(/3 lines · 36 bottle \+ 9 ea230.401 without a cost/);
+  await expect(page.getByTestId('record-total')).toHaveText(/3 lines · 36 bottle \+ 9 ea230.401 with no cost/);
   await app.tap('Supplier');
   await app.field('Name of the supplier').fill('Delfino');
   await app.check('party-chooser');

@@ -32,7 +32,7 @@ function confirmReplacing(present: Totals, backup: StagedBackup): Promise<boolea
   return confirm({
     title: 'Replace everything?',
     message:
-      `The ${countOf(present.items, 'item')} and ${countOf(present.movements, 'movement')} on this phone give way to the ` +
+      `The ${countOf(present.items, 'item')} and ${countOf(present.movements, 'movement')} on this phone are replaced by the ` +
       `backup of ${formatInstant(backup.createdAt)}, with its photos, counts and settings. This cannot be undone.`,
     action: 'Replace with the backup',
     danger: true,

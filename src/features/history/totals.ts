@@ -27,8 +27,8 @@ export function totalsOf(lines: readonly Move[]): Totals {
   };
 }
 
-/** "€23.50", or "€23.50, leaving out 2 lines without a cost". */
+/** "€23.50", or "€23.50, leaving out 2 lines with no cost". */
 export function costWords({ cost, uncosted }: Totals, money: MoneyFormat): string | null {
   if (cost === null) return null;
-  return money.amount(cost) + (uncosted > 0 ? `, leaving out ${countOf(uncosted, 'line')} without a cost` : '');
+  return money.amount(cost) + (uncosted > 0 ? `, leaving out ${countOf(uncosted, 'line')} with no cost` : '');
 }

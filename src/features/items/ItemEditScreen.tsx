@@ -103,7 +103,7 @@ function ItemEditor({ item }: { item: Item | null }) {
         {errors.fractional ? <FieldError>{errors.fractional}</FieldError> : null}
         <Toggle
           label="Lot tracking"
-          hint="Keeps each receipt with its lot number and expiry."
+          hint="Keeps each delivery with its lot number and expiry."
           value={form.lotTracking}
           onChange={(lotTracking) => change({ lotTracking })}
         />
@@ -128,7 +128,7 @@ function ItemEditor({ item }: { item: Item | null }) {
         )}
       </Cluster>
       {item && !item.archived && (
-        <Button variant="danger" icon="delete-outline" label="Delete item" onPress={() => remove.run(item)} busy={remove.busy} />
+        <Button variant="quiet" icon="delete-outline" label="Delete item" onPress={() => remove.run(item)} busy={remove.busy} />
       )}
     </Screen>
   );

@@ -62,7 +62,7 @@ function LotPage({ lot, item, successor, predecessors }: LotOverview) {
         <HoldCallout lot={lot} withRelease />
         {lot.mergedInto !== null && <MergeCallout words="Merged into" other={successor} />}
         {predecessors.map((earlier) => (
-          <MergeCallout key={earlier.id} words="Took over" other={earlier} />
+          <MergeCallout key={earlier.id} words="Merged with" other={earlier} />
         ))}
         <Cluster>
           <Action icon="source-branch" label="Trace or hold" href={{ pathname: '/lot/trace', params }} />

@@ -31,9 +31,9 @@ function confirmPlan({ lot, to, target, clearedEntries }: CorrectionPlan, item: 
     `${formatQuantity(target.qty, item)} + ${formatQuantity(lot.qty, item)} = ${formatAmount(target.qty + lot.qty, item)}`;
   const paragraphs = [
     sum
-      ? `${lotCaption(to)} already exists. This lot's stock moves there: ${sum}.`
+      ? `${lotCaption(to)} already exists. This lot’s stock moves there: ${sum}.`
       : `The open count has found ${lotCaption(to)}.`,
-    ...clearedEntries.map((entry) => `The open count forgets what was counted for ${lotCaption(entry)}.`),
+    ...clearedEntries.map((entry) => `The open count’s figure for ${lotCaption(entry)} is cleared.`),
   ];
   return confirm({
     title: target ? 'Merge the two lots?' : 'Count this lot again?',

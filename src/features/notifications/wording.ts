@@ -36,7 +36,7 @@ export function expiryNotice(day: Day, warnDays: number, { expiring, unannounced
   return { title, body: lines.join('\n'), list: 'expiring' };
 }
 
-export const LAST_NOTICE_LINE = 'Open the app to keep these notices coming.';
+export const LAST_NOTICE_LINE = 'Open the app to keep these notifications coming.';
 
 export function lowStockNotice(items: readonly DroppedItem[]): PhoneNotice {
   const names = items

@@ -116,7 +116,7 @@ function articles(kind: DocumentKind, records: readonly PrintedRecord[], { money
 
 /** The records as an HTML document. It refers to nothing outside itself. */
 export function documentOf(kind: DocumentKind, records: readonly PrintedRecord[], shop: Shop): string | Refusal {
-  if (records.length === 0) return new Refusal('not-found', 'There is nothing to print: no order or line here still stands.');
+  if (records.length === 0) return new Refusal('not-found', 'There is nothing to print: every line was undone or removed.');
   if (kind === 'note' && records.length > MAX_DELIVERY_NOTES) {
     return new Refusal(
       'invalid-input',

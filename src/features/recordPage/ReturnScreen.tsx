@@ -74,7 +74,9 @@ function ReturnForm({ order, lines }: { order: Head; lines: Returnable[] }) {
         rows={lines}
         keyOf={({ lot }) => lot.id}
         header={
-          <Txt variant="meta">{isOpen ? 'How much came back? It is booked today.' : 'Nothing of this order is still out.'}</Txt>
+          <Txt variant="meta">
+            {isOpen ? 'How much came back? It is booked today.' : 'Everything in this order has already come back.'}
+          </Txt>
         }
         renderRow={(line) => (
           <ReturnLine

@@ -67,7 +67,7 @@ export function ReportsScreen() {
             <Row
               icon="file-export-outline"
               title="Export movements"
-              meta="This period’s, with party and lot, as xlsx"
+              meta="This period’s, with names and lots, as xlsx"
               onPress={() => setExporting(true)}
             />
           </Card>

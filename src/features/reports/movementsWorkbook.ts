@@ -14,7 +14,7 @@ import { countMovements, readMovements, type ExportedMovement, type MovementQuer
 const HEADINGS = [
   'Day',
   'Movement',
-  'Party',
+  'Customer or supplier',
   'Reference',
   'Item',
   'SKU',
@@ -23,7 +23,7 @@ const HEADINGS = [
   'Stock change',
   'Unit',
   'Unit cost',
-  'Note',
+  'Memo',
 ];
 
 const FLOW_WORDS: Record<Flow, string> = {

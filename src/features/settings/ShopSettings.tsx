@@ -23,7 +23,7 @@ function ShopNameSheet({ current, onClose }: { current: string; onClose(): void 
       <Field
         autoFocus
         label="Shop name"
-        hint="It heads your delivery notes."
+        hint="Printed at the top of your delivery notes."
         autoCapitalize="words"
         maxLength={MAX_NAME_LENGTH}
         value={typed}

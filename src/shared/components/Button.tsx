@@ -11,8 +11,8 @@ import { Txt } from './Txt';
 interface Props {
   label: string;
   onPress(): void;
-  /** A screen has one primary button. A quiet one has no outline. */
-  variant?: 'primary' | 'secondary' | 'quiet' | 'danger';
+  /** A screen has one primary button. A quiet one has no outline. `caution` is amber, for what discards or replaces. */
+  variant?: 'primary' | 'secondary' | 'quiet' | 'caution';
   icon?: IconName;
   /** For a button that leads to another section. */
   hue?: HueName;
@@ -41,8 +41,8 @@ export function Button({
   const { color, tones } = useTheme();
   const hue = useHue(hueName);
   const filled = variant === 'primary' && !disabled;
-  const ink = disabled ? color.secondary : filled ? FIXED.white : variant === 'danger' ? tones.danger.ink : hue.ink;
-  const outlined = !disabled && (variant === 'secondary' || variant === 'danger');
+  const ink = disabled ? color.secondary : filled ? FIXED.white : variant === 'caution' ? tones.warning.ink : hue.ink;
+  const outlined = !disabled && (variant === 'secondary' || variant === 'caution');
   return (
     <Tap
       onPress={onPress}

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { ROUND, SPACE } from '../constants/theme';
+import { ROUND, SIZE, SPACE } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 import { useHue } from '../hooks/useHue';
 import { Icon, type IconName } from './Icon';
@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.xs,
+    minWidth: SIZE.control,
     maxWidth: '100%',
     paddingHorizontal: SPACE.md,
     borderRadius: ROUND.panel,

@@ -89,7 +89,7 @@ export function DialogHost() {
         <Button
           key={label}
           label={label}
-          variant={danger ? 'danger' : index === 0 ? 'primary' : 'secondary'}
+          variant={danger ? 'caution' : index === 0 ? 'primary' : 'secondary'}
           onPress={() => dialog.settle(index)}
         />
       ))}

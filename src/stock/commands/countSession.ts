@@ -27,7 +27,7 @@ export function startCount(ledger: Ledger, scopeItemId: number | null, { discard
 
 const OVERTAKEN: Record<Overtaking, string> = {
   counted: 'Some of its lots have been counted again since.',
-  merged: 'Some of its lots have been merged or parted since.',
+  merged: 'Some of its lots have been merged or separated since.',
 };
 
 /** Why a count cannot be reopened once it is undone, or null where it can. */
@@ -44,7 +44,7 @@ export async function reopenRefusal({ counts }: Pick<StockRepository, 'counts'>,
 export function reopenCount(ledger: Ledger, operationId: number): Promise<void> {
   return ledger.transact(async (tx) => {
     const { undoneBy } = found(await tx.journal.operationById(operationId), 'entry');
-    if (undoneBy === null) throw new Refusal('stale', 'This count stands. Undo it first.');
+    if (undoneBy === null) throw new Refusal('stale', 'This count is still applied. Undo it first.');
     const refusal = await reopenRefusal(tx, operationId);
     if (refusal) throw refusal;
     await tx.counts.startFrom(operationId, tx.newId());

@@ -30,7 +30,7 @@ const ADVICE: Partial<Record<OperationKind, string>> = {
   RETURN: 'If the goods are not there, count the lot.',
   WRITE_OFF: 'If the goods are still there, count the lot.',
   COUNT: 'If its figure was wrong, count the lot again.',
-  MERGE: 'To part the two lots as they are now, count them.',
+  MERGE: 'To separate the two lots as they are now, count them.',
 };
 
 const advised = (text: string, { kind }: Operation) => [text, ADVICE[kind]].filter(Boolean).join(' ');

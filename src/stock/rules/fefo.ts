@@ -133,8 +133,8 @@ export function onlyAvailable(available: Quantity, inLot?: LotIdentity, scale: S
 
 const BAR_ADVICE: Record<Bar, (lot: string) => string> = {
   held: (lot) => `There is a hold on ${lot}. Take another lot, or release the hold first.`,
-  expired: (lot) => `Turn on "Include expired" to ship ${lot}, or write it off.`,
-  'short-dated': (lot) => `Turn on "Include short-dated" to ship ${lot}: it has fewer days left than this customer takes.`,
+  expired: (lot) => `Turn on “Include expired” to ship ${lot}, or write it off.`,
+  'short-dated': (lot) => `Turn on “Include short-dated” to ship ${lot}: it has fewer days left than this customer takes.`,
 };
 
 const isLockedOut = ({ locked, picks = [] }: Steering, lotId: number) => locked && !picks.some((pick) => pick.lotId === lotId);

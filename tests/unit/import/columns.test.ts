@@ -156,5 +156,5 @@ test('a list without headings is read from its first row, and not remembered', a
 
 test('one cancelled line does not cancel the rest of its order', async () => {
   const text = 'Order,Status,Item,Sold\n7,Cancelled,Miso,1\n7,Sent,Oil,1\n8,Cancelled,Salt,1\n8,,Halva,1';
-  expect(await listOf(text)).toMatchObject({ rows: [{ label: 'Oil' }], notes: ['Passed over as cancelled: row 2, 4, 5.'] });
+  expect(await listOf(text)).toMatchObject({ rows: [{ label: 'Oil' }], notes: ['Skipped as cancelled: row 2, 4, 5.'] });
 });

@@ -43,7 +43,7 @@ test('an item list takes the usual words', async () => {
 test('rows keep the numbers that the spreadsheet shows, and the notes say what was not read', async () => {
   const list = await listOf(`Delivery\n\n${HEADER};Price;\n${ROW};2;x\n\n"Miso\nwhite";L2;none;1\nTotal;;;7`);
   expect(list.rows.map((row) => row.line)).toEqual([4, 6]);
-  expect(list.notes).toEqual(['2 columns ignored: “Price”, column 6.', 'Passed over as totals, headings or remarks: row 7.']);
+  expect(list.notes).toEqual(['2 columns ignored: “Price”, column 6.', 'Skipped as totals, headings or remarks: row 7.']);
 });
 
 test('a list of one column keeps the commas in its names', async () => {

@@ -72,7 +72,7 @@ export function CountOptions({ progress, whenStored, onChanged, onClose }: Props
       </Txt>
       <SectionTitle>Places</SectionTitle>
       <PlacesEditor draft={draft} onDraft={setDraft} onChanged={onChanged} />
-      <Button compact variant="danger" label="Discard count" onPress={discard} />
+      <Button compact variant="caution" label="Discard count" onPress={discard} />
     </Sheet>
   );
 }

@@ -13,7 +13,7 @@ import { SPACE } from '@/shared/constants/theme';
 import { valueOrFault } from '@/stock/refusal';
 import type { PlacedLine, RetypedAs } from '@/stock/rules/count';
 import { identityKey, lotCaption } from '@/stock/rules/lotIdentity';
-import { formatAmount, formatChange, formatQuantity, quantityText, readQuantity } from '@/stock/rules/quantity';
+import { formatAmount, formatQuantity, quantityText, readQuantity } from '@/stock/rules/quantity';
 import type { Quantity } from '@/stock/types';
 
 import type { ListedLine } from '../data/countList.repository';
@@ -165,7 +165,7 @@ function Standing({
   if (shows !== 'difference') return null;
   const difference = counted - line.bookQty;
   if (difference !== 0)
-    return <Pill tone="warning" label={`${formatChange(difference, line)} ${difference < 0 ? 'short' : 'over'}`} />;
+    return <Pill tone="warning" label={`${formatQuantity(Math.abs(difference), line)} ${difference < 0 ? 'short' : 'over'}`} />;
   return (
     <Txt variant="small" tone="good">
       Matches

@@ -51,7 +51,7 @@ export function CountScanButton({ progress, queue, onLot, onFound }: Props) {
           }
           detail={fullName(last.line)}>
           <Button compact variant="secondary" label="Add another" onPress={() => mend.run('again')} />
-          <Button compact variant="quiet" label="Take it back" onPress={() => mend.run('back')} />
+          <Button compact variant="quiet" label="Undo this scan" onPress={() => mend.run('back')} />
         </Callout>
       )}
     </ScanButton>

@@ -15,7 +15,7 @@ export function CountStart(request: CountRequest) {
   const footer = other && (
     <>
       <Button label="Resume it" onPress={() => proceed.run('resume')} />
-      {!coversAll(other) && <Button variant="secondary" label="Widen it to all items" onPress={() => proceed.run('widen')} />}
+      {!coversAll(other) && <Button variant="secondary" label="Extend it to all items" onPress={() => proceed.run('widen')} />}
     </>
   );
   return (
@@ -25,7 +25,7 @@ export function CountStart(request: CountRequest) {
           <Txt variant="heading">{`A count of ${other.scopeName ?? 'all items'} is open`}</Txt>
           <Txt variant="meta">{`Started ${formatInstant(other.startedAt)}`}</Txt>
           <Progress label={progressWords(other.countedLots, other)} done={other.countedLots} total={other.listedLots} />
-          <Button compact variant="secondary" label="Discard it and start anew" onPress={() => proceed.run('replace')} />
+          <Button compact variant="secondary" label="Discard it and start again" onPress={() => proceed.run('replace')} />
         </Card>
       ) : (
         !proceed.error && <Busy />

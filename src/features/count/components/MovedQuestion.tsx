@@ -53,7 +53,7 @@ export function MovedQuestion({ line, places, actions }: Props) {
         })
       )}
       {outcome === 'impossible' && (
-        <FieldError>That cannot be, given what moved. Change an answer, or count the lot again.</FieldError>
+        <FieldError>That would leave less than 0. Change an answer, or count the lot again.</FieldError>
       )}
       {typeof outcome === 'object' && (
         <Txt variant="strong" aria-live="polite">

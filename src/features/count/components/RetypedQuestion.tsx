@@ -16,7 +16,7 @@ export function RetypedQuestion({ lot, answer, onAnswer }: Props) {
   return (
     <Column gap="xs">
       <Txt variant="label" tone={answer ? undefined : 'warning'}>
-        This lot moved after your earlier figure. What is the new one?
+        This lot moved after you first counted it. Did you count it again?
       </Txt>
       <ChipChoice label={`New figure for ${fullName(lot)}`} options={RETYPED_AS} value={answer} onChange={onAnswer} />
     </Column>

@@ -31,7 +31,7 @@ export function ReviewSummary({ facts, view, zeroing, onZeroing }: Props) {
         <Callout
           tone={places.some((place) => place.countedLots === 0) ? 'warning' : 'neutral'}
           message={places.map((place) => `${place.name}: ${countOf(place.countedLots, 'lot')}`).join(' · ')}
-          detail="A lot’s count is the sum of its places. Where a place has no figure for it, none of it is taken to be there."
+          detail="A counted lot’s places are added up, and a blank place counts as 0."
         />
       )}
       <Totals results={view.results} />

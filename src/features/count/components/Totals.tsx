@@ -12,7 +12,7 @@ export function Totals({ results }: { results: readonly CountResult[] }) {
   if (results.length === 0) return null;
   const [short, over] = [totalOf(results, -1), totalOf(results, 1)];
   const valueOf = ({ value, uncostedLots }: Total) => {
-    const rest = uncostedLots > 0 ? `, and ${countOf(uncostedLots, 'lot')} with no known cost` : '';
+    const rest = uncostedLots > 0 ? `, and ${countOf(uncostedLots, 'lot')} with no cost` : '';
     return value === null ? undefined : `Value ${money.amount(value)}${rest}`;
   };
   return (

@@ -17,7 +17,7 @@ function askHowToJoin(line: PlacedLine, earlier: Quantity, qty: Quantity) {
   const [was, more, sum] = [earlier, qty, earlier + qty].map((figure) => formatQuantity(figure, line));
   return ask({
     title: 'This lot is already counted',
-    message: `${lotCaption(line)} stands at ${was} on the list.`,
+    message: `${lotCaption(line)} is counted as ${was}.`,
     choices: [
       { value: 'add', label: `Add: ${was} + ${more} = ${sum}` },
       { value: 'replace', label: `Replace with ${more}` },

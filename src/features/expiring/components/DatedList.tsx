@@ -58,7 +58,7 @@ export function DatedList({ group, ...list }: ListProps & { group: ExpiringGroup
             <SectionTitle>{titles[statusOf(lot)]}</SectionTitle>
             {/* It takes every expired lot, so it is not offered over a list that shows only some. */}
             {statusOf(lot) === 'expired' && !isNarrowed(list) && (
-              <Button compact variant="danger" label="Write off all" onPress={() => router.push('/write-off-expired')} />
+              <Button compact variant="secondary" label="Write off all" onPress={() => router.push('/write-off-expired')} />
             )}
           </Cluster>
         )}

@@ -20,7 +20,7 @@ export interface Undoable {
 const ALSO: Partial<Record<OperationKind, string>> = {
   CORRECT: 'The lot gets its earlier number and expiry back.',
   IMPORT: 'Item details that it changed go back too, and items that it added are archived unless you have used them.',
-  MERGE: 'An open count forgets both lots.',
+  MERGE: 'An open count’s figures for both lots are cleared.',
 };
 
 const REOPENS = 'The count can then be reopened with its figures, from Past counts.';

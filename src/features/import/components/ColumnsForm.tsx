@@ -62,9 +62,7 @@ export function ColumnsForm({ title, found, layout: suggested, refusal, layoutUn
     <ImportFrame list subtitle={title} footer={footer} error={layout === suggested ? refusal : null} onBack={back}>
       <PagedList
         header={header}
-        footer={
-          <Txt variant="meta">Your choice is kept for the next list with these headings, unless they are the app’s own.</Txt>
-        }
+        footer={<Txt variant="meta">Headings that are new to the app are remembered for next time.</Txt>}
         rows={columns}
         keyOf={({ column }) => column}
         groupOf={({ role }) => (role ? 'read' : 'unread')}

@@ -52,7 +52,7 @@ export function ImportSummary({ open: { title, list }, outcome: { rows, importId
       {tally.leftOut > 0 && <Callout tone="neutral" message={`${countOf(tally.leftOut, 'row')} left out`} />}
       {tally.error > 0 && (
         <Callout tone="warning" message={`${countOf(tally.error, 'row')} not imported`}>
-          <Button compact variant="secondary" label="Mend them now" onPress={onMend} />
+          <Button compact variant="secondary" label="Fix them now" onPress={onMend} />
         </Callout>
       )}
     </>

@@ -57,7 +57,7 @@ export function MendSheet({ row, lines, choices, choose, onClose }: Props) {
     <Callout tone={fault ? 'danger' : 'neutral'} message={fault?.reason ?? `You changed row ${line} in this preview.`}>
       {isNamed(values) && <Button compact variant="secondary" label="Another item" onPress={() => setMend('item')} />}
       {isDatedBack && <Button compact variant="secondary" label="Another day" onPress={() => setMend('day')} />}
-      {fault && unmend && <Button compact variant="secondary" label="Take my change back" onPress={() => choose(unmend)} />}
+      {fault && unmend && <Button compact variant="secondary" label="Undo my change" onPress={() => choose(unmend)} />}
     </Callout>
   );
   const other = <Button variant="quiet" label="Leave this row out" onPress={() => choose({ skipped: { [line]: true } })} />;
@@ -101,7 +101,7 @@ export function MendSheet({ row, lines, choices, choose, onClose }: Props) {
       {other}
     </>
   ) : (
-    unmend && <Button label="Take my change back" onPress={() => choose(unmend)} />
+    unmend && <Button label="Undo my change" onPress={() => choose(unmend)} />
   );
   return (
     <Sheet title={frame.title} onClose={onClose} footer={footer}>

@@ -46,7 +46,7 @@ export function PlannedRowView({ row, onPress }: { row: PlannedRow; onPress?(): 
       title={row.item?.name ?? (row.label || 'No name')}
       amount={good && change ? formatChange(change, good.item) : undefined}
       unit={good?.item.unit}
-      trailing={onPress && isAtFault(row) ? <Txt variant="label">Mend</Txt> : undefined}
+      trailing={onPress && isAtFault(row) ? <Txt variant="label">Fix</Txt> : undefined}
       onPress={onPress}>
       <Cluster>
         <Txt variant="small">{`Row ${row.line}${status}`}</Txt>

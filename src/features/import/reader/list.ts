@@ -35,7 +35,7 @@ function ignoredNote({ headings, rows, columns, known, delimited }: Table): stri
 }
 
 const rowsNote = (what: string, rows: readonly SourceRow[]) =>
-  rows.length > 0 ? [`Passed over as ${what}: row ${listOfSome(rows.map((row) => row.line))}.`] : [];
+  rows.length > 0 ? [`Skipped as ${what}: row ${listOfSome(rows.map((row) => row.line))}.`] : [];
 
 /** The one row reader, for files, pasted lists and QR transfers. Gives the next open question, until `answers` settles all. */
 export async function readList(

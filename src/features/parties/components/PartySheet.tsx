@@ -114,7 +114,7 @@ export function PartySheet({ party, onClose }: { party: Party | null; onClose():
         onChangeText={(name) => change({ name })}
       />
       <Field
-        label="Least shelf life"
+        label="Minimum shelf life"
         hint="For a customer: orders skip lots with fewer days left."
         inputMode="numeric"
         placeholder="Any"

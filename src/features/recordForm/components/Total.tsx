@@ -25,7 +25,7 @@ export function Total({ entries }: { entries: readonly LineEntry[] }) {
           <Txt variant="figure" color={ink}>
             {money.amount(cost)}
           </Txt>
-          {uncosted > 0 && <Txt variant="small" color={ink}>{`${formatNumber(uncosted)} without a cost`}</Txt>}
+          {uncosted > 0 && <Txt variant="small" color={ink}>{`${formatNumber(uncosted)} with no cost`}</Txt>}
         </Column>
       )}
     </Cluster>

@@ -38,7 +38,7 @@ function Totals({ record: { kind, lines } }: { record: BookedRecord }) {
         ]}
       />
       {cost !== null && uncosted > 0 && (
-        <Txt variant="meta">{`The total leaves out ${countOf(uncosted, 'line')} without a cost.`}</Txt>
+        <Txt variant="meta">{`The total leaves out ${countOf(uncosted, 'line')} with no cost.`}</Txt>
       )}
     </>
   );
@@ -57,7 +57,7 @@ function CountedAlready({ record }: { record: BookedRecord }) {
     <Callout
       tone="neutral"
       icon="clipboard-check-outline"
-      message="A count had already seen these goods move, so their stock stayed as counted."
+      message="A later count already included this, so the stock stayed as counted."
       detail={[...named, ...more].join('\n')}
     />
   );
