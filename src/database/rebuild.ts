@@ -2,7 +2,7 @@ import { required } from '@/shared/utils/errors';
 
 import type { Sql } from './connection';
 import type { MigrationStep } from './migrations';
-import { quoted, quotedList, without } from './tables';
+import { indexesOf, quoted, quotedList, without } from './tables';
 
 async function storedColumns(sql: Sql, table: string): Promise<string[]> {
   const columns = await sql.all<{ name: string }>("SELECT name FROM pragma_table_info(:table, 'main')", { table });
@@ -21,16 +21,17 @@ export function rebuildTable(table: string, definition: string, fill: Record<str
     const keys = required(await sql.first<{ foreign_keys: number }>('PRAGMA foreign_keys'), 'foreign key setting');
     if (keys.foreign_keys) throw new Error(`Foreign keys must be off to rebuild ${table}.`);
 
-    const dependants = `type IN ('trigger', 'view') OR (type = 'index' AND tbl_name = '${table}' AND sql IS NOT NULL)`;
+    const dependants = `type IN ('trigger', 'view') OR ${indexesOf(table)}`;
     await without(sql, dependants, async () => {
       await sql.script(`CREATE TABLE ${rebuilt} ${definition}`);
       const earlier = await storedColumns(sql, table);
       const columns = (await storedColumns(sql, rebuilt)).filter((name) => name in fill || earlier.includes(name));
       const values = columns.map((name) => fill[name] ?? `old.${quoted(name)}`);
-      // The counter moves with the table, so that the keys of deleted rows are not given out again.
+      // The counter moves with the table, so that the keys of deleted rows are not given out again. OR ROLLBACK spares SQLite
+      // a copy in memory of every page that it writes over.
       await sql.script(`
         UPDATE sqlite_sequence SET name = '${rebuilt}' WHERE name = '${table}';
-        INSERT INTO ${rebuilt} (${quotedList(columns)}) SELECT ${values.join(', ')} FROM ${table} AS old;
+        INSERT OR ROLLBACK INTO ${rebuilt} (${quotedList(columns)}) SELECT ${values.join(', ')} FROM ${table} AS old;
         DROP TABLE ${table};
         ALTER TABLE ${rebuilt} RENAME TO ${table};`);
     });

@@ -3,7 +3,7 @@ import type { OnProgress } from '@/shared/utils/progress';
 
 import { connect, type Database, type Sql, type SqlDriver } from './connection';
 import { applySteps, MIGRATIONS } from './migrations';
-import { quoted, quotedList, readTables, withoutPlainIndexes, withoutTriggers, type Table } from './tables';
+import { quoted, quotedList, readTables, withoutTriggers, type Table } from './tables';
 
 /** An empty database file on a connection of its own, where a backup is unpacked and checked. */
 export interface Scratch {
@@ -31,16 +31,20 @@ export async function fillScratch(
   await database.write(async (sql) => {
     await applySteps(sql, MIGRATIONS.slice(0, version).flat());
     const tables = await readTables(sql);
-    await withoutTriggers(sql, () => withoutPlainIndexes(sql, () => fill(sql, tables)));
+    await withoutTriggers(sql, () => fill(sql, tables));
   });
   await database.write((sql) => applySteps(sql, MIGRATIONS.slice(version).flat()));
   await database.read((sql) => sql.script('PRAGMA foreign_keys = ON'));
   return database;
 }
 
-// With `*`, SQLite copies a table and its indexes page by page. OR ROLLBACK spares it a statement journal in memory.
-function copyStatement({ name, columns, hasGeneratedColumns }: Table): string {
-  const source = hasGeneratedColumns ? `(${quotedList(columns)}) SELECT ${quotedList(columns)}` : 'SELECT *';
+/**
+ * With `*`, SQLite copies a table and its indexes as they are stored, several times faster than row by row. It takes that for a table
+ * with generated columns too (see xferOptimization in its source), unless a unique index makes it prepare the slow way as well.
+ * OR ROLLBACK spares it a statement journal in memory.
+ */
+function copyStatement({ name, columns, hasGeneratedColumns, hasUniqueIndex }: Table): string {
+  const source = hasGeneratedColumns && hasUniqueIndex ? `(${quotedList(columns)}) SELECT ${quotedList(columns)}` : 'SELECT *';
   return `DELETE FROM main.${quoted(name)}; INSERT OR ROLLBACK INTO main.${quoted(name)} ${source} FROM staged.${quoted(name)};`;
 }
 

@@ -8,7 +8,9 @@ export interface Table {
   name: string;
   /** Without those that SQLite works out from others. */
   columns: string[];
-  hasGeneratedColumns: boolean;
+  hasGeneratedColumns: 0 | 1;
+  /** A primary key counts, unless it is the rowid. */
+  hasUniqueIndex: 0 | 1;
   /** The columns that order its rows. */
   key: string[];
   rows: number;
@@ -17,29 +19,38 @@ export interface Table {
 export const quoted = (name: string) => `"${name}"`;
 export const quotedList = (names: readonly string[]) => names.map(quoted).join(', ');
 
-// sqlite_sequence comes last, since loading any other table changes it.
 const TABLES = `
-  SELECT name, wr AS withoutRowid FROM pragma_table_list
-  WHERE schema = 'main' AND type = 'table' AND (name NOT GLOB 'sqlite_*' OR name = 'sqlite_sequence')
-  ORDER BY name = 'sqlite_sequence', name`;
+  SELECT name, wr FROM pragma_table_list
+  WHERE schema = 'main' AND type = 'table' AND (name NOT GLOB 'sqlite_*' OR name = 'sqlite_sequence')`;
+
+// sqlite_sequence comes last, since loading any other table changes it.
+const SHAPES = `
+  SELECT json_object(
+    'name', t.name,
+    'columns', json_group_array(c.name ORDER BY c.cid) FILTER (WHERE NOT c.hidden),
+    'hasGeneratedColumns', max(c.hidden) > 0,
+    'hasUniqueIndex', EXISTS (SELECT 1 FROM pragma_index_list(t.name, 'main') WHERE "unique"),
+    'key', json(iif(t.wr, json_group_array(c.name ORDER BY c.pk) FILTER (WHERE c.pk > 0), '["rowid"]'))) AS json
+  FROM (${TABLES}) t CROSS JOIN pragma_table_xinfo(t.name, 'main') c
+  GROUP BY t.name ORDER BY t.name = 'sqlite_sequence', t.name`;
+
+async function rowsIn(sql: Sql, tables: readonly { name: string }[]): Promise<Map<string, number>> {
+  if (tables.length === 0) return new Map();
+  const counts = tables.map(({ name }) => `SELECT '${name}' AS name, count(*) AS rows FROM ${quoted(name)}`);
+  return new Map(
+    (await sql.all<{ name: string; rows: number }>(counts.join(' UNION ALL '))).map(({ name, rows }) => [name, rows]),
+  );
+}
+
+/** The number of rows in each of the app's own tables, by its name. */
+export async function countRows(sql: Sql): Promise<Map<string, number>> {
+  return rowsIn(sql, await sql.all(`${TABLES} AND name <> 'sqlite_sequence'`));
+}
 
 export async function readTables(sql: Sql): Promise<Table[]> {
-  const tables: Table[] = [];
-  for (const { name, withoutRowid } of await sql.all<{ name: string; withoutRowid: number }>(TABLES)) {
-    const columns = await sql.all<{ name: string; pk: number; hidden: number }>(
-      "SELECT name, pk, hidden FROM pragma_table_xinfo(:name, 'main') ORDER BY cid",
-      { name },
-    );
-    const primaryKey = columns.filter((column) => column.pk > 0).sort((a, b) => a.pk - b.pk);
-    tables.push({
-      name,
-      columns: columns.filter((column) => !column.hidden).map((column) => column.name),
-      hasGeneratedColumns: columns.some((column) => column.hidden),
-      key: withoutRowid ? primaryKey.map((column) => column.name) : ['rowid'],
-      rows: required(await sql.first<{ rows: number }>(`SELECT count(*) AS rows FROM ${quoted(name)}`), 'row count').rows,
-    });
-  }
-  return tables;
+  const shapes = (await sql.all<{ json: string }>(SHAPES)).map(({ json }) => JSON.parse(json) as Omit<Table, 'rows'>);
+  const rows = await rowsIn(sql, shapes);
+  return shapes.map((shape) => ({ ...shape, rows: required(rows.get(shape.name), 'row count') }));
 }
 
 /** A table's rows as JSON lists of lists, `size` rows to each. SQLite writes the JSON, so no row becomes a JavaScript object. */
@@ -71,21 +82,14 @@ export async function without(sql: Sql, condition: string, work: () => Promise<v
   );
   await sql.script(parts.map(({ type, name }) => `DROP ${type} IF EXISTS main.${quoted(name)};`).join('\n'));
   await work();
-  await sql.script(parts.map((part) => `${part.sql}\n;`).join('\n'));
+  await sql.script(parts.map((part) => part.sql).join(';\n'));
 }
 
 /** Lets `work` put rows in as they are. Call it in a transaction. */
 export const withoutTriggers = (sql: Sql, work: () => Promise<void>) => without(sql, "type = 'trigger'", work);
 
-/** An index is built much faster from all its rows than row by row. Unique ones stay, to refuse a row as it comes. */
-export const withoutPlainIndexes = (sql: Sql, work: () => Promise<void>) => without(sql, "sql LIKE 'CREATE INDEX %'", work);
+/** Meets those of a table's indexes that can be dropped. */
+export const indexesOf = (table: string) => `(type = 'index' AND tbl_name = '${table}' AND sql IS NOT NULL)`;
 
-/** The number of rows in each table, by its name. */
-export async function countRows(sql: Sql): Promise<Map<string, number>> {
-  const tables = await sql.all<{ name: string }>(`SELECT name FROM (${TABLES}) WHERE name <> 'sqlite_sequence'`);
-  if (tables.length === 0) return new Map();
-  const counts = tables.map(({ name }) => `SELECT '${name}' AS name, count(*) AS rows FROM ${quoted(name)}`);
-  return new Map(
-    (await sql.all<{ name: string; rows: number }>(counts.join(' UNION ALL '))).map(({ name, rows }) => [name, rows]),
-  );
-}
+/** An index is built much faster from all its rows than row by row. A unique one refuses its table's rows only then. */
+export const withoutIndexes = (sql: Sql, table: string, work: () => Promise<void>) => without(sql, indexesOf(table), work);

@@ -21,7 +21,7 @@ export interface Histories {
 }
 
 /** Over `wanted w`: its lot was ever on either side of a merge. */
-const WAS_MERGED = `EXISTS (
+export const WAS_MERGED = `EXISTS (
   SELECT 1 FROM lot_corrections c WHERE c.item_id = w.item_id AND c.merged_into IS NOT NULL AND w.lot_id IN (+c.lot_id, +c.merged_into))`;
 
 // Movements are found by item and day. Where a wanted lot was merged, all of its item's merged lots are read from their start.

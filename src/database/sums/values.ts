@@ -5,7 +5,7 @@ import type { Quantity, WriteOffReason } from '@/stock/types';
 
 import { inBulk, jsonRows } from '../bulk';
 import type { Sql } from '../connection';
-import { readHistories, WHOLE_ITEMS, type Histories, type StoredMove } from './histories';
+import { readHistories, WAS_MERGED, WHOLE_ITEMS, type Histories, type StoredMove } from './histories';
 
 /** A row of `value_days`. */
 export interface ValueDay extends Omit<Valued, 'value'> {
@@ -83,14 +83,22 @@ export async function valueItems(sql: Sql, itemIds: readonly number[], way: 'add
   await addToValueDays(sql, way === 'add' ? sumValues(histories, 'stands') : sumValues(histories, undefined, 'valued'));
 }
 
-/** Bounds the memory that an upgrade needs. */
-const ITEMS_AT_A_TIME = 250;
+/** Bounds the memory that an upgrade needs, however few items the history is on. */
+const MOVEMENTS_AT_A_TIME = 10_000;
+
+// The merged lots of an item are valued together. They are equals in the running total's order, so they fall into one batch.
+const LOT_BATCHES = `
+  SELECT json_group_array(lot_id) AS lotIds FROM (
+    SELECT lot_id, sum(moves) OVER (ORDER BY item_id, iif(${WAS_MERGED}, 0, lot_id)) / CAST(:batchSize AS INTEGER) AS batch
+    FROM (SELECT id AS lot_id, item_id, (SELECT count(*) FROM movements WHERE lot_id = l.id) AS moves FROM lots l) w)
+  GROUP BY batch`;
+
+const WHOLE_LOTS = "SELECT item_id, id, '' FROM lots WHERE id IN (SELECT value FROM json_each(:lotIds))";
 
 /** Fills an empty `value_days`. */
-export async function valueAllMovements(sql: Sql): Promise<void> {
-  const ids = (await sql.all<{ id: number }>('SELECT id FROM items ORDER BY id')).map(({ id }) => id);
-  for (let start = 0; start < ids.length; start += ITEMS_AT_A_TIME) {
-    await valueItems(sql, ids.slice(start, start + ITEMS_AT_A_TIME), 'add');
+export async function valueAllMovements(sql: Sql, batchSize = MOVEMENTS_AT_A_TIME): Promise<void> {
+  for (const batch of await sql.all<{ lotIds: string }>(LOT_BATCHES, { batchSize })) {
+    await addToValueDays(sql, sumValues(await readHistories(sql, WHOLE_LOTS, batch), 'stands'));
   }
   await sql.run(MARK_VALUED);
 }

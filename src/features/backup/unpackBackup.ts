@@ -1,5 +1,5 @@
 import { StorageError, type Sql } from '@/database/connection';
-import { loadRows, quoted, type Table } from '@/database/tables';
+import { loadRows, quoted, withoutIndexes, type Table } from '@/database/tables';
 
 import { isPhotoName, photoLine, rowsLine, type Manifest } from './file/format';
 import type { LineReader } from './file/lines';
@@ -15,14 +15,18 @@ export async function unpackTables(reader: LineReader, manifest: Manifest, sql: 
   if (shapeOf(manifest.tables) !== shapeOf(tables)) throw damaged('its tables are not those of this app');
   for (const [index, table] of tables.entries()) {
     const badRows = () => damaged(`its ${table.name.replaceAll('_', ' ')} cannot be read`);
+    const rows = manifest.tables[index]?.rows ?? 0;
     await sql.script(`DELETE FROM ${quoted(table.name)}`);
-    for (let missing = manifest.tables[index]?.rows ?? 0; missing !== 0;) {
-      const json = rowsLine(table.name).inside(await reader.line());
-      if (json === null) throw badRows();
-      missing -= await loadRows(sql, table, json).catch((error: unknown) => {
-        throw error instanceof StorageError && REFUSED_ROWS.test(error.detail) ? badRows() : error;
-      });
-    }
+    if (rows === 0) continue;
+    await withoutIndexes(sql, table.name, async () => {
+      for (let missing = rows; missing !== 0;) {
+        const json = rowsLine(table.name).inside(await reader.line());
+        if (json === null) throw badRows();
+        missing -= await loadRows(sql, table, json);
+      }
+    }).catch((error: unknown) => {
+      throw error instanceof StorageError && REFUSED_ROWS.test(error.detail) ? badRows() : error;
+    });
   }
 }
 

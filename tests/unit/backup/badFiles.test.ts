@@ -90,6 +90,11 @@ test.each([
   ['a fraction', ({ set }) => set('lots', 0, 'qty', 1.5), /lots cannot be read/],
   ['a date that the calendar lacks', ({ set }) => set('lots', 0, 'expiry', '2027-02-30'), /lots cannot be read/],
   ['the same lot twice', ({ set }) => set('lots', 1, 'lot_no', 'A1'), /lots cannot be read/],
+  [
+    'the same operation twice',
+    ({ set }) => [0, 1].map((row) => set('operations', row, 'uuid', 'x')),
+    /operations cannot be read/,
+  ],
   ['stock on an archived item', ({ set }) => set('items', 0, 'archived', 1), /items cannot be read/],
   ['a lot that its movements do not add up to', ({ set }) => set('movements', 0, 'qty', 37), /sum of its movements/],
   ['a lot that is ahead of its movements', ({ set }) => set('lots', 0, 'last_movement_id', 99), /sum of its movements/],

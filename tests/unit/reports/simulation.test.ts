@@ -2,6 +2,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 
 import { findFault } from '@/database/audit';
 import { resumming } from '@/database/sums/resumming';
+import { valueAllMovements } from '@/database/sums/values';
 import { readAtRisk } from '@/features/outlook/data/atRisk.repository';
 import { readToOrder } from '@/features/outlook/data/toOrder.repository';
 import { periodAround } from '@/features/reports/periods';
@@ -107,6 +108,9 @@ describe.each([
     const kept = await sums();
     const ids = auditor.items.map(({ id }) => id);
     await shop.ledger.database.write((sql) => resumming(sql, ids, () => sql.run('DELETE FROM value_days')));
+    expect(await sums()).toEqual(kept);
+    // As an upgrade makes them, in batches so small that they would part merged lots.
+    await shop.ledger.database.write((sql) => sql.run('DELETE FROM value_days').then(() => valueAllMovements(sql, 3)));
     expect(await sums()).toEqual(kept);
     expect(await shop.read(findFault)).toBeNull();
   });

@@ -39,7 +39,7 @@ DROP TRIGGER movement_stays_as_written;
 
 const OPERATIONS = `(
   id INTEGER PRIMARY KEY AUTOINCREMENT,
-  uuid TEXT NOT NULL UNIQUE,
+  uuid TEXT NOT NULL, -- unique by an index of its own, which a restore can build after the rows are in
   kind TEXT NOT NULL ${oneOf('kind', 'SHIP, RECEIVE, OPENING, RETURN, AMEND, WRITE_OFF, CORRECT, MERGE, COUNT, IMPORT, UNDO')},
   at TEXT NOT NULL, -- when it was entered
   day TEXT NOT NULL, -- the local day on which the goods moved
@@ -102,6 +102,7 @@ DROP TABLE temp.day_starts;
 
 const INDEXES = `
 CREATE INDEX lots_fefo ON lots (item_id, due, received_on, id, lot_key) WHERE qty > 0;
+CREATE UNIQUE INDEX operations_by_uuid ON operations (uuid);
 CREATE INDEX operations_by_day ON operations (day);
 CREATE INDEX operations_by_kind ON operations (kind, day);
 CREATE INDEX operations_by_party ON operations (party_id, id, kind) WHERE party_id IS NOT NULL;
