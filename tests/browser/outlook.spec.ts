@@ -91,7 +91,7 @@ test('an order is changed, shared, and still there to start its delivery after a
   await app.field('Another currency’s code').fill('sek');
   await app.check('currency');
   await app.tap('Use this code');
-  await expect(app.button(/^Currency/)).toContainText(/costs read SEK\s12\.50/);
+  await expect(app.button(/^Currency/)).toContainText(/SEK, as in SEK\s12\.50/);
   await app.tab('Home');
   await app.tap('To order');
   await app.tap(/^Enough for 14 days/);

@@ -8,8 +8,8 @@ import { UnfinishedRecords } from '@/features/recordForm/components/UnfinishedRe
 import { SampleBanner } from '@/features/sample/SampleBanner';
 import { StockValueRow } from '@/features/value/components/StockValueRow';
 import { useSettings, useToday } from '@/providers/CalendarProvider';
-import { Card, Cluster, SectionTitle } from '@/shared/components/layout';
-import { Row } from '@/shared/components/Row';
+import { Button } from '@/shared/components/Button';
+import { Card, Cluster } from '@/shared/components/layout';
 import { Screen } from '@/shared/components/Screen';
 import { Busy } from '@/shared/components/states';
 import { formatDay } from '@/shared/utils/day';
@@ -61,16 +61,13 @@ function Overview({ counts }: { counts: HomeCounts }) {
       </Card>
       <SellFirst />
       <LookingAhead />
-      <SectionTitle>Check</SectionTitle>
-      <Card flush>
-        <Row
-          icon="clipboard-check-outline"
-          title="Count all items"
-          meta="Bring the book in line with the shelves"
-          onPress={() => router.push('/count')}
-        />
-        <Row icon="clipboard-text-clock-outline" title="Past counts" onPress={() => router.push('/count/past')} />
-      </Card>
+      <Button
+        compact
+        variant="quiet"
+        icon="clipboard-text-clock-outline"
+        label="Past counts"
+        onPress={() => router.push('/count/past')}
+      />
     </>
   );
 }

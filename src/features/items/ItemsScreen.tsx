@@ -63,7 +63,7 @@ export function ItemsScreen() {
       hue="sky"
       icon="archive-outline"
       title="Items"
-      subtitle="Stock levels and nearest expiry"
+      subtitle="Stock and nearest expiry"
       toolbar={<SearchField label="Search" placeholder="Name, SKU, barcode or lot" value={search} onChangeText={changeSearch} />}
       footer={<Button label="Add item" icon="plus" onPress={() => router.push('/item/edit')} />}>
       <PagedList

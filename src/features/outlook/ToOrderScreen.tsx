@@ -65,7 +65,7 @@ export function ToOrderScreen() {
   }
 
   return (
-    <Screen list hue="orange" icon="cart-outline" title="To order" subtitle="By who last delivered each item">
+    <Screen list hue="orange" icon="cart-outline" title="To order" subtitle="By last supplier">
       <PagedList
         rows={lines}
         header={

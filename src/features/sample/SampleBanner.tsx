@@ -6,7 +6,7 @@ import { useRemoveSamples } from './hooks/useRemoveSamples';
 export function SampleBanner() {
   const remove = useRemoveSamples();
   return (
-    <Callout icon="flask-outline" message="You are looking at sample stock.">
+    <Callout inline icon="flask-outline" message="Sample stock">
       <Button compact variant="secondary" label="Remove sample data" onPress={remove} />
     </Callout>
   );

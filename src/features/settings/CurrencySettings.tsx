@@ -50,7 +50,7 @@ export function CurrencySettings() {
       <Row
         icon="cash"
         title="Currency"
-        meta={`${currency ?? 'None chosen'} · costs read ${money.cost(12.5)}`}
+        meta={currency ? `${currency}, as in ${money.cost(12.5)}` : 'None chosen'}
         onPress={() => setOpen(true)}
       />
       {open && <CurrencySheet current={currency ?? ''} onClose={() => setOpen(false)} />}

@@ -14,7 +14,7 @@ export function DateOrderSettings() {
     <Card>
       <Column gap="xxs">
         <Txt variant="strong">Typed dates</Txt>
-        <Txt variant="meta">{`${DATE_STYLES[order].example} is 31 May 2027. So is 20270531, in any order.`}</Txt>
+        <Txt variant="meta">{`For 31 May 2027, type ${DATE_STYLES[order].example} or 20270531.`}</Txt>
       </Column>
       <ChipChoice label="Typed dates" options={OPTIONS} value={order} onChange={(dateOrder) => change({ dateOrder })} />
     </Card>

@@ -89,7 +89,6 @@ function TracePage({ lot, trace }: { lot: Lot; trace: Trace }) {
       subtitle={`Trace of ${lotName(lot)}`}
       footer={
         <Cluster>
-          <HoldButton lot={lot} />
           <Button
             grow
             variant={lot.held ? 'primary' : 'secondary'}
@@ -97,6 +96,7 @@ function TracePage({ lot, trace }: { lot: Lot; trace: Trace }) {
             label="Share"
             onPress={() => setSharing(true)}
           />
+          <HoldButton lot={lot} />
         </Cluster>
       }>
       <PagedList

@@ -50,7 +50,7 @@ export function Banner({ title, subtitle, icon, onBack, action }: BannerProps) {
         </Txt>
         {subtitle ? (
           <Line gap="xs">
-            {onBack && !cramped && <Icon name={icon} color={FIXED.white} size={16} />}
+            {onBack && !cramped && subtitle.trim() !== '' && <Icon name={icon} color={FIXED.white} size={16} />}
             <Txt variant="meta" color={FIXED.white} numberOfLines={cramped ? 1 : 2} maxFontSizeMultiplier={cramped ? 1 : 1.3}>
               {subtitle}
             </Txt>

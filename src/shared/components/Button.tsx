@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { FIXED, ROUND, SIZE, SPACE, type HueName } from '../constants/theme';
+import { FIXED, ROUND, SIZE, SPACE, TEXT_SCALE, type HueName } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 import { useHue } from '../hooks/useHue';
 import { Gradient } from './Gradient';
@@ -58,7 +58,7 @@ export function Button({
       ]}>
       {filled && <Gradient hue={hueName} style={styles.fill} />}
       {busy ? <ActivityIndicator color={ink} aria-hidden /> : icon && <Icon name={icon} color={ink} />}
-      <Txt variant={compact ? 'label' : 'heading'} color={ink} centered maxFontSizeMultiplier={1.4}>
+      <Txt variant={compact ? 'label' : 'heading'} color={ink} centered maxFontSizeMultiplier={TEXT_SCALE.control}>
         {label}
       </Txt>
     </Tap>

@@ -22,13 +22,18 @@ interface Props {
   icon?: IconName;
   /** Compact buttons that answer the message. */
   children?: ReactNode;
+  /** The buttons stand beside a short message, where they fit. */
+  inline?: boolean;
 }
 
-export function Callout({ message, detail, tone, icon, children }: Props) {
+export function Callout({ message, detail, tone, icon, children, inline }: Props) {
   const { ink, soft } = useTint(tone);
   return (
-    <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={[styles.callout, { backgroundColor: soft }]}>
-      <Line gap="sm" style={styles.text}>
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.callout, inline && styles.inline, { backgroundColor: soft }]}>
+      <Line gap="sm" style={[styles.text, inline && styles.inlineText]}>
         <Icon name={icon ?? TONE_ICONS[tone ?? 'neutral']} color={ink} />
         <Column gap="xxs" grow>
           <Txt variant="label" color={ink}>
@@ -41,12 +46,15 @@ export function Callout({ message, detail, tone, icon, children }: Props) {
           ) : null}
         </Column>
       </Line>
-      {children ? <Cluster>{children}</Cluster> : null}
+      {children ? <Cluster style={styles.buttons}>{children}</Cluster> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   callout: { padding: SPACE.md, gap: SPACE.sm, borderRadius: ROUND.control },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: SPACE.sm },
+  inlineText: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  buttons: { maxWidth: '100%' },
   text: { alignItems: 'flex-start' },
 });

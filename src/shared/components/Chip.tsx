@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { ROUND, SIZE, SPACE } from '../constants/theme';
+import { ROUND, SIZE, SPACE, TEXT_SCALE } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 import { useHue } from '../hooks/useHue';
 import { Icon, type IconName } from './Icon';
@@ -32,7 +32,7 @@ export function Chip({ label, onPress, icon, selected }: ChipProps) {
           : { backgroundColor: color.surface, borderColor: color.hairline },
       ]}>
       {icon && <Icon name={icon} color={ink} size={18} />}
-      <Txt variant="label" color={ink}>
+      <Txt variant="label" color={ink} maxFontSizeMultiplier={TEXT_SCALE.control}>
         {label}
       </Txt>
     </Tap>

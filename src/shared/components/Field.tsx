@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { FONT, ROUND, SIZE, SPACE } from '../constants/theme';
+import { FONT, ROUND, SIZE, SPACE, TEXT_SCALE } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 import { useHue } from '../hooks/useHue';
 import { useStacked, useTextSize } from '../hooks/useTextSize';
@@ -139,6 +139,7 @@ export function SearchField({ value, onChangeText, ...rest }: FieldProps & { val
       hideLabel
       autoCapitalize="none"
       enterKeyHint="search"
+      maxFontSizeMultiplier={TEXT_SCALE.pinned}
       prefix={<Icon name="magnify" color={color.placeholder} />}
       suffix={value !== '' && clear}
       value={value}

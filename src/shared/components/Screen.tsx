@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACE, TEXT_SCALE, type HueName } from '../constants/theme';
 import { HueContext, useHue } from '../hooks/useHue';
 import { MaxTextScale } from '../hooks/useTextSize';
+import { useTheme } from '../hooks/useTheme';
 import { goBack } from '../utils/navigation';
 import { Banner, type BannerProps } from './Banner';
 import { Callout } from './Callout';
@@ -33,6 +34,7 @@ export interface ScreenProps extends BannerProps {
 export function Screen({ hue, tab, list, toolbar, footer, error, children, onBack = goBack, ...banner }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const { page } = useHue(hue);
+  const { color } = useTheme();
   const focused = useIsFocused();
   useDialogHue(hue, focused);
   return (
@@ -57,7 +59,7 @@ export function Screen({ hue, tab, list, toolbar, footer, error, children, onBac
           )}
           <MaxTextScale value={TEXT_SCALE.pinned}>{focused && <ToastSlot />}</MaxTextScale>
           {footer || error ? (
-            <Footer inView={focused} style={[pageStyles.content, styles.footer]}>
+            <Footer inView={focused} style={[pageStyles.content, styles.footer, { borderColor: color.hairline }]}>
               {error ? <Callout tone="danger" message={error} /> : null}
               {footer}
             </Footer>
@@ -79,5 +81,5 @@ const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
   spaced: { gap: SPACE.md },
   toolbar: { paddingBottom: SPACE.xs, gap: SPACE.sm },
-  footer: { paddingVertical: SPACE.sm },
+  footer: { paddingVertical: SPACE.sm, borderTopWidth: 1 },
 });

@@ -102,7 +102,7 @@ export const FIXED = {
 export const SPACE = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48, vast: 64 } as const;
 export const ROUND = { control: 12, card: 16, panel: 24, full: 999 } as const;
 export const SIZE = { badge: 36, target: 44, control: 52, page: 640 } as const;
-/** Text that never scrolls away grows only to `pinned`, so as to leave room for the rest. From `stacked` on, rows stack. */
-export const TEXT_SCALE = { pinned: 1.3, stacked: 1.5 } as const;
+/** Buttons and chips grow only to `control`, and text that never scrolls away to `pinned`, to leave room for the rest. From `stacked` on, rows stack. */
+export const TEXT_SCALE = { control: 1.4, pinned: 1.3, stacked: 1.5 } as const;
 export const FONT = { regular: 'Figtree_400Regular', semibold: 'Figtree_600SemiBold', bold: 'Figtree_700Bold' } as const;
 export const SHADOW = { card: '0 4px 12px rgba(15,23,42,0.05)', raised: '0 6px 20px rgba(15,23,42,0.14)' } as const;

@@ -35,6 +35,7 @@ export function CountScanButton({ progress, queue, onLot, onFound }: Props) {
 
   return (
     <ScanButton
+      inFooter
       label="Scan a lot"
       itemId={progress.scopeItemId ?? undefined}
       repeat={adding}

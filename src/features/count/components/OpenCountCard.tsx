@@ -18,7 +18,7 @@ export function OpenCountCard() {
     <Card>
       <Txt variant="heading">{`Counting ${scopeName ?? 'all items'}`}</Txt>
       <Progress label={progressWords(countedLots, progress)} done={countedLots} total={listedLots} />
-      <Button compact hue="sky" label="Resume" onPress={() => router.push(OPEN_COUNT_ROUTE)} />
+      <Button compact variant="secondary" label="Resume" onPress={() => router.push(OPEN_COUNT_ROUTE)} />
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { IconTile, type IconName } from '@/shared/components/Icon';
-import { useSurface } from '@/shared/components/layout';
+import { Cluster, useSurface } from '@/shared/components/layout';
 import { Tap } from '@/shared/components/Tap';
 import { Txt } from '@/shared/components/Txt';
 import { ROUND, SHADOW, SPACE, type Tone } from '@/shared/constants/theme';
@@ -19,10 +19,12 @@ interface Props {
 export function CountTile({ label, count, icon, alarm, onPress }: Props) {
   return (
     <Tap onPress={onPress} style={[styles.tile, useSurface()]}>
-      <IconTile name={count > 0 ? icon : 'check'} tone={count > 0 ? alarm : 'good'} />
-      <Txt variant="title" tone={count > 0 ? alarm : undefined} maxFontSizeMultiplier={1.5}>
-        {formatNumber(count)}
-      </Txt>
+      <Cluster>
+        <IconTile name={count > 0 ? icon : 'check'} tone={count > 0 ? alarm : 'good'} />
+        <Txt variant="title" tone={count > 0 ? alarm : undefined} maxFontSizeMultiplier={1.5}>
+          {formatNumber(count)}
+        </Txt>
+      </Cluster>
       <Txt variant="small" maxFontSizeMultiplier={1.5}>
         {label}
       </Txt>
@@ -38,7 +40,7 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     gap: SPACE.xs,
     padding: SPACE.md,
-    borderRadius: ROUND.panel,
+    borderRadius: ROUND.card,
     borderWidth: 1,
     boxShadow: SHADOW.card,
   },

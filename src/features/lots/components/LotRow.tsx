@@ -35,7 +35,7 @@ export function LotRow({ lot, measure, itemName, note, withDValue, onPress, asid
       aside={aside}>
       <Cluster style={styles.facts}>
         <Txt variant="label">{formatExpiry(lot.expiry)}</Txt>
-        <ExpiryPill expiry={lot.expiry} withDValue={withDValue} />
+        {lot.qty > 0 && <ExpiryPill expiry={lot.expiry} withDValue={withDValue} />}
         {lot.held ? <Pill tone="warning" label="On hold" /> : null}
       </Cluster>
       {note ? <Txt variant="meta">{note}</Txt> : null}

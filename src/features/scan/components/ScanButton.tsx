@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { IconButton } from '@/shared/components/Button';
+import { Button, IconButton } from '@/shared/components/Button';
 import { attempt } from '@/shared/components/dialog';
 import { Column } from '@/shared/components/layout';
 import { Sheet } from '@/shared/components/Sheet';
@@ -16,6 +16,8 @@ import { afterSheetCloses, LinkingScanPanel } from './LinkingScanPanel';
 
 interface Props<Result> {
   label: string;
+  /** It is a button with its word, in place of the header's round one. */
+  inFooter?: boolean;
   /** The item that the form is open on. */
   itemId?: number;
   /** The sheet stays open for code after code, and shows what `onResult` replies to each. */
@@ -29,8 +31,18 @@ interface Props<Result> {
   children?: ReactNode;
 }
 
-/** A round button that scans for the form that it is in. */
-export function ScanButton<Result>({ label, itemId, repeat, resolve, onResult, onNewItem, onOpen, children }: Props<Result>) {
+/** A button that scans for the form that it is in. */
+export function ScanButton<Result>({
+  label,
+  inFooter,
+  itemId,
+  repeat,
+  resolve,
+  onResult,
+  onNewItem,
+  onOpen,
+  children,
+}: Props<Result>) {
   const { resolveWith } = useLookUp();
   const focused = useIsFocused();
   const [open, setOpen] = useState(false);
@@ -54,7 +66,11 @@ export function ScanButton<Result>({ label, itemId, repeat, resolve, onResult, o
 
   return (
     <>
-      <IconButton icon="barcode-scan" label={label} onPress={show} />
+      {inFooter ? (
+        <Button variant="secondary" icon="barcode-scan" label="Scan" spoken={label} onPress={show} />
+      ) : (
+        <IconButton onHeader icon="barcode-scan" label={label} onPress={show} />
+      )}
       {open && focused && (
         <Sheet list title={label} onClose={() => setOpen(false)}>
           {children && (

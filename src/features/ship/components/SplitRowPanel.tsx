@@ -3,13 +3,14 @@ import { StyleSheet, type TextInput } from 'react-native';
 
 import { keypadFor } from '@/features/lots/components/BoxFields';
 import { ExpiryPill } from '@/features/lots/components/ExpiryPill';
-import { Chip } from '@/shared/components/Chip';
+import { Button } from '@/shared/components/Button';
 import { FieldError } from '@/shared/components/Field';
 import { FigureField } from '@/shared/components/FigureField';
 import { Cluster, Column } from '@/shared/components/layout';
 import { Panel } from '@/shared/components/Panel';
 import { Pill } from '@/shared/components/Pill';
 import { Txt } from '@/shared/components/Txt';
+import { SPACE } from '@/shared/constants/theme';
 import { formatExpiry } from '@/stock/rules/expiry';
 import { lotName, lotTitle } from '@/stock/rules/lotIdentity';
 import { formatAmount } from '@/stock/rules/quantity';
@@ -57,14 +58,16 @@ export function SplitRowPanel({ row, item, added, onType, onTakeAll, onSwap }: P
         />
       </Cluster>
       {row.error && <FieldError>{row.error}</FieldError>}
-      <Cluster>
-        <Chip label="Take all from this lot" onPress={onTakeAll} />
-        {onSwap && <Chip icon="swap-horizontal" label="Change lot" onPress={onSwap} />}
+      <Cluster spread style={styles.actions}>
+        <Button compact variant="quiet" label="Take all from this lot" onPress={onTakeAll} />
+        {onSwap && <Button compact variant="quiet" icon="swap-horizontal" label="Change lot" onPress={onSwap} />}
       </Cluster>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
+  // The buttons have no edge, so their words line up with the text above.
+  actions: { marginHorizontal: -SPACE.md, marginVertical: -SPACE.sm, rowGap: 0 },
   lot: { flexGrow: 1, flexBasis: 150 },
 });
