@@ -7,21 +7,21 @@ import { memoryScratch } from '../../../tools/memoryScratch';
 import { otherShop, stockedShop, withBackups } from '../../support/backup';
 import { faultInjector, openShop } from '../../support/shop';
 
-/** A restore runs the same statements for each table and each migration step, so the first and the last of a kind stand for the rest. */
+/** Unpacking runs the same statements for each table and each migration step, so the first and the last of a kind stand for the rest. */
 function firstAndLastOfEachKind(statements) {
   const kinds = statements.map((statement) => statement.replace(/"\w+"/g, '').trim().split(/\s+/, 3).join(' '));
   return [...kinds.keys()].filter((index) => index === kinds.indexOf(kinds[index]) || index === kinds.lastIndexOf(kinds[index]));
 }
 
-/** Restores with each kind of statement failing in turn. Gives how many runs were refused. */
-async function failEachStatement(faults, open) {
+/** Restores with each chosen statement failing in turn. Gives how many runs were refused. */
+async function failEachStatement(faults, open, choose = (statements) => statements.keys()) {
   const source = await stockedShop();
   const backup = await source.backup();
   const sound = await open();
   const opened = faults.statements();
   await sound.restore(backup);
   let refused = 0;
-  for (const allowed of firstAndLastOfEachKind(faults.statementsAfter(opened))) {
+  for (const allowed of choose(faults.statementsAfter(opened))) {
     const target = await open();
     const before = await target.content();
     const start = faults.statements();
@@ -41,7 +41,7 @@ async function failEachStatement(faults, open) {
   return refused;
 }
 
-test('a full disk at any kind of statement on the ledger leaves all the old data or all the new', async () => {
+test('a full disk at any statement on the ledger leaves all the old data or all the new', async () => {
   const faults = faultInjector();
   const warn = vi.spyOn(console, 'warn').mockReturnValue();
   expect(await failEachStatement(faults, () => otherShop({ wrapDriver: faults.wrap }))).toBeGreaterThan(15);
@@ -57,7 +57,7 @@ test('a full disk at any kind of statement on the scratch database leaves the ol
     open++;
     return { driver: faults.wrap(scratch.driver), discard: () => (open--, scratch.discard()) };
   }
-  expect(await failEachStatement(faults, () => otherShop(undefined, openScratch))).toBeGreaterThan(40);
+  expect(await failEachStatement(faults, () => otherShop(undefined, openScratch), firstAndLastOfEachKind)).toBeGreaterThan(40);
   expect(open).toBe(0);
 });
 
