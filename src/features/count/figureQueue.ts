@@ -6,6 +6,9 @@ import { identityKey, lotName } from '@/stock/rules/lotIdentity';
 
 export type FigureQueue = ReturnType<typeof figureQueue>;
 
+/** Keys that come this soon after a write share the next one. A write for every key would leave a slow phone no time to draw. */
+const REST_MS = 150;
+
 /**
  * Stores what is typed in one place. One write is under way at a time, and the next takes the latest text of every lot that is
  * waiting, so saving is never more than two writes behind and a read waits for at most one. Rows subscribe to it one by one, so a
@@ -18,6 +21,7 @@ export function figureQueue(save: (typed: readonly TypedFigure[]) => Promise<Pla
   const changes = signal<void>();
   let failure: string | null = null;
   let saving: Promise<boolean> | null = null;
+  let resting: ReturnType<typeof setTimeout> | undefined;
 
   function show(lines: readonly PlacedLine[]): void {
     for (const line of lines) changed.set(identityKey(line), line);
@@ -25,14 +29,13 @@ export function figureQueue(save: (typed: readonly TypedFigure[]) => Promise<Pla
   }
 
   async function saveWaiting(): Promise<boolean> {
+    const batch = [...waiting];
     try {
-      while (waiting.size > 0) {
-        const batch = [...waiting];
-        const lines = await save(batch.map(([, typed]) => typed));
-        for (const [key, typed] of batch) if (waiting.get(key) === typed) waiting.delete(key);
-        failure = null;
-        show(lines);
-      }
+      const lines = await save(batch.map(([, typed]) => typed));
+      for (const [key, typed] of batch) if (waiting.get(key) === typed) waiting.delete(key);
+      failure = null;
+      show(lines);
+      resting = setTimeout(write, REST_MS);
     } catch (error) {
       const lots = [...waiting.values()].map(({ lot }) => lotName(lot));
       const what = lots.length === 1 ? `The figure for ${lots.join()} was` : `The figures for ${lots.length} lots were`;
@@ -43,10 +46,20 @@ export function figureQueue(save: (typed: readonly TypedFigure[]) => Promise<Pla
     return failure === null;
   }
 
-  /** Stores all that is waiting, and tells whether that worked. What fails stays waiting. */
-  function flush(): Promise<boolean> {
+  /** Starts a write, unless one is under way or nothing is waiting. */
+  function write(): void {
+    clearTimeout(resting);
+    resting = undefined;
     if (waiting.size > 0) saving ??= saveWaiting();
-    return saving ?? Promise.resolve(true);
+  }
+
+  /** Stores all that is waiting at once, and tells whether that worked. What fails stays waiting. */
+  async function flush(): Promise<boolean> {
+    while (waiting.size > 0) {
+      write();
+      if (!(await saving)) return false;
+    }
+    return true;
   }
 
   return {
@@ -56,7 +69,7 @@ export function figureQueue(save: (typed: readonly TypedFigure[]) => Promise<Pla
     type(lot: TypedFigure['lot'], text: string): void {
       waiting.set(identityKey(lot), { lot, text });
       changes.send();
-      void flush();
+      if (resting === undefined) write();
     },
     /** Takes a page as it comes from the database, which is newer than any line stored before it. */
     noteRead: (lines: readonly PlacedLine[]) => show(lines.filter((line) => changed.has(identityKey(line)))),

@@ -26,6 +26,25 @@ interface Props<Entry> {
   ref?: Ref<FlatList<Entry> | null>;
 }
 
+interface CellProps<Entry> extends Pick<Props<Entry>, 'renderRow' | 'renderGroupTitle'> {
+  row: Entry;
+  index: number;
+  first: boolean;
+  last: boolean;
+}
+
+/** The list asks for every drawn row again as it scrolls. As a component, which the compiler memoises, an unchanged row costs nothing. */
+function Cell<Entry>({ row, index, first, last, renderRow, renderGroupTitle }: CellProps<Entry>) {
+  return (
+    <Column gap="sm" style={last && styles.spaced}>
+      {first && renderGroupTitle?.(row)}
+      <CardSlice first={first} last={last}>
+        {renderRow(row, index)}
+      </CardSlice>
+    </Column>
+  );
+}
+
 /** Rows in cards, of which only about a screenful exists at a time. Rows are never recycled. */
 export function PagedList<Entry>({
   rows,
@@ -50,18 +69,16 @@ export function PagedList<Entry>({
       ref={list}
       data={rows}
       keyExtractor={(row) => String(keyOf(row))}
-      renderItem={({ item: row, index }) => {
-        const first = !sameCard(row, rows?.[index - 1]);
-        const last = !sameCard(row, rows?.[index + 1]);
-        return (
-          <Column gap="sm" style={last && styles.spaced}>
-            {first && renderGroupTitle?.(row)}
-            <CardSlice first={first} last={last}>
-              {renderRow(row, index)}
-            </CardSlice>
-          </Column>
-        );
-      }}
+      renderItem={({ item: row, index }) => (
+        <Cell
+          row={row}
+          index={index}
+          first={!sameCard(row, rows?.[index - 1])}
+          last={!sameCard(row, rows?.[index + 1])}
+          renderRow={renderRow}
+          renderGroupTitle={renderGroupTitle}
+        />
+      )}
       ListHeaderComponent={header ? <Column style={styles.spaced}>{header}</Column> : null}
       ListFooterComponent={footer ? <Column>{footer}</Column> : null}
       ListEmptyComponent={rows ? empty : <Busy />}
