@@ -27,13 +27,15 @@ export function AppProviders({ prepare, Failure, children }: Props) {
   const [opened, setOpened] = useState<PromiseSettledResult<SqlLedger>>();
   const [upgraded, setUpgraded] = useState<number>();
   useEffect(() => {
+    // The database goes first, since it takes longest and opens on another thread.
+    const opening = openLedger(showUpgrade).then((ledger) => prepare(ledger).then(() => ledger));
     const fonts = loadAsync({ Figtree_400Regular, Figtree_600SemiBold, Figtree_700Bold, ...ICON_FONT });
-    const showUpgrade = (share: number) =>
+    function showUpgrade(share: number) {
       void Promise.allSettled([fonts]).then(() => {
         setUpgraded(share);
         SplashScreen.hide();
       });
-    const opening = openLedger(showUpgrade).then((ledger) => prepare(ledger).then(() => ledger));
+    }
     void Promise.allSettled([opening, fonts]).then(([ledger]) => {
       setOpened(ledger);
       SplashScreen.hide();

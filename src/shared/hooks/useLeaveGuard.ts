@@ -16,7 +16,7 @@ export function useLeaveGuard(
   const navigation = useNavigation();
   const released = useRef(false);
   usePreventRemove(hasUnsavedWork, async ({ data }) => {
-    released.current ||= await mayLeave(data.action.type === 'GO_BACK' || data.action.type === 'POP');
+    if (!released.current) released.current = await mayLeave(data.action.type === 'GO_BACK' || data.action.type === 'POP');
     if (released.current) navigation.dispatch(data.action);
   });
   useBrowserExit(hasUnsavedWork, () => released.current);

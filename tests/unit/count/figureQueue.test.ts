@@ -42,3 +42,12 @@ test('what cannot be stored stays waiting, is named, and is stored by the next t
   queue.type(LOTS[1], '8');
   expect([await queue.flush(), queue.failure(), await stored()]).toEqual([true, null, [7, 8]]);
 });
+
+test('keys that come just after a write are stored without anyone asking', async () => {
+  const { stored, queue } = await typing();
+  queue.type(LOTS[0], '1');
+  await queue.flush();
+  queue.type(LOTS[0], '18');
+  queue.type(LOTS[1], '4');
+  await expect.poll(stored, { timeout: 10_000 }).toEqual([18, 4]);
+});

@@ -16,7 +16,6 @@ import { Callout } from '@/shared/components/Callout';
 import { Chip } from '@/shared/components/Chip';
 import { Field } from '@/shared/components/Field';
 import { Card, Cluster } from '@/shared/components/layout';
-import { useAsBeforeSaving } from '@/shared/hooks/useSaving';
 
 import type { ReceiptFacts } from '../data/receive.repository';
 import { costText, filledBy, type ReceiptLine } from '../receiptLine';
@@ -33,7 +32,7 @@ export function ReceiptScreen({ form, entry }: Props) {
   const { item, lastCost } = facts;
   const money = useMoney();
   const reading = readReceipt(line, item);
-  const matches = useAsBeforeSaving(useLotMatches(item.id, reading.lotNo, reading.expiry), form.save.busy);
+  const matches = useLotMatches(item.id, reading.lotNo, reading.expiry, !form.save.busy);
   const quantity = useRef<TextInput>(null);
   const asksForLot = item.lotTracking && !line.locked;
   const [startsAtLot] = useState(asksForLot && line.lotNo === '' && reading.expiry === undefined);

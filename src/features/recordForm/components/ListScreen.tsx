@@ -64,6 +64,7 @@ export function ListScreen({ form, chooserHeader, offer, onNewItem }: Props) {
   const lines = (
     <View style={styles.lines}>
       <PagedList
+        lean
         rows={rows}
         startOver={String(current)}
         header={
