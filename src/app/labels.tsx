@@ -1,1 +1,3 @@
-export { LabelsScreen as default } from '@/features/labels/LabelsScreen';
+import { rareScreen } from '@/features/shell/rareScreen';
+
+export default rareScreen('LabelsScreen');

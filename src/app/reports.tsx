@@ -1,1 +1,3 @@
-export { ReportsScreen as default } from '@/features/reports/ReportsScreen';
+import { rareScreen } from '@/features/shell/rareScreen';
+
+export default rareScreen('ReportsScreen');

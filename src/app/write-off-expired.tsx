@@ -1,3 +1,1 @@
-import { rareScreen } from '@/features/shell/rareScreen';
-
-export default rareScreen('WriteOffExpiredScreen');
+export { WriteOffExpiredScreen as default } from '@/features/expiring/WriteOffExpiredScreen';

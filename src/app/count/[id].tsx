@@ -1,3 +1,1 @@
-import { rareScreen } from '@/features/shell/rareScreen';
-
-export default rareScreen('CountRecordScreen');
+export { CountRecordScreen as default } from '@/features/count/CountRecordScreen';

@@ -1,3 +1,1 @@
-import { rareScreen } from '@/features/shell/rareScreen';
-
-export default rareScreen('PastCountsScreen');
+export { PastCountsScreen as default } from '@/features/count/PastCountsScreen';

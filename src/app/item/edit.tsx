@@ -1,3 +1,1 @@
-import { rareScreen } from '@/features/shell/rareScreen';
-
-export default rareScreen('ItemEditScreen');
+export { ItemEditScreen as default } from '@/features/items/ItemEditScreen';

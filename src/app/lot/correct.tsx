@@ -1,3 +1,1 @@
-import { rareScreen } from '@/features/shell/rareScreen';
-
-export default rareScreen('CorrectLotScreen');
+export { CorrectLotScreen as default } from '@/features/lots/CorrectLotScreen';

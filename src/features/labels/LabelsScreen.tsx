@@ -6,14 +6,12 @@ import { usePages, useRead } from '@/providers/reads';
 import { Button } from '@/shared/components/Button';
 import { Pending } from '@/shared/components/Pending';
 import { Blank } from '@/shared/components/states';
-import { useLoaded } from '@/shared/hooks/useLoaded';
 import { useParams } from '@/shared/hooks/useParams';
 import { idParam } from '@/shared/utils/navigation';
 
+import { LabelsForm } from './components/LabelsForm';
 import { readDeliveredLots, readLabelLots, type LabelLot } from './data/labels.repository';
 import { LABELS_LOOK } from './look';
-
-const useForm = () => useLoaded('labels form', () => import('./components/LabelsForm'));
 
 export function LabelsScreen() {
   const params = useParams<'itemId' | 'recordId'>();
@@ -24,8 +22,7 @@ export function LabelsScreen() {
 function ItemLabels({ itemId }: { itemId: number }) {
   const item = useRead(['item', itemId], (sql) => readItem(sql, itemId));
   const pages = usePages<LabelLot>(['labelLots', itemId], (sql, after) => readLabelLots(sql, itemId, after));
-  const form = useForm();
-  if (!item || !form) return <Pending record={item === null ? null : undefined} what="item" look={LABELS_LOOK} />;
+  if (!item) return <Pending record={item} what="item" look={LABELS_LOOK} />;
   const empty = (
     <Blank icon="tag-off-outline" title="No lots in stock" message="A label belongs to a lot, so receive some stock first.">
       {!item.archived && (
@@ -33,14 +30,13 @@ function ItemLabels({ itemId }: { itemId: number }) {
       )}
     </Blank>
   );
-  return <form.LabelsForm title={item.name} pages={pages} empty={empty} />;
+  return <LabelsForm title={item.name} pages={pages} empty={empty} />;
 }
 
 function DeliveryLabels({ recordId }: { recordId: number }) {
   const delivery = useRead(['head', recordId], (sql) => readHead(sql, recordId));
   const pages = usePages<LabelLot>(['deliveredLots', recordId], (sql, after) => readDeliveredLots(sql, recordId, after));
-  const form = useForm();
-  if (!delivery || !form) return <Pending record={delivery === null ? null : undefined} what="delivery" look={LABELS_LOOK} />;
+  if (!delivery) return <Pending record={delivery} what="delivery" look={LABELS_LOOK} />;
   const empty = <Blank icon="tag-off-outline" title="No lots in stock" message="Nothing of this delivery is left to label." />;
-  return <form.LabelsForm mixed title={delivery.party ?? 'Delivery'} pages={pages} empty={empty} />;
+  return <LabelsForm mixed title={delivery.party ?? 'Delivery'} pages={pages} empty={empty} />;
 }

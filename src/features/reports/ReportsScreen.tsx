@@ -15,10 +15,10 @@ import { Row } from '@/shared/components/Row';
 import { Screen } from '@/shared/components/Screen';
 import { Blank } from '@/shared/components/states';
 import { Txt } from '@/shared/components/Txt';
-import { useLoaded } from '@/shared/hooks/useLoaded';
 import { useParams } from '@/shared/hooks/useParams';
 import { idParam } from '@/shared/utils/navigation';
 
+import { FlowSummary } from './components/FlowSummary';
 import { ItemFilterSheet } from './components/ItemFilterSheet';
 import { PeriodPicker, type PeriodChoice } from './components/PeriodPicker';
 import { TurnoverRow } from './components/TurnoverRow';
@@ -26,8 +26,6 @@ import { readReport } from './data/report.repository';
 import { readTurnoverPage, type ItemFigures, type TurnoverOrder } from './data/turnover.repository';
 import { movementsWorkbook } from './movementsWorkbook';
 import { periodAround } from './periods';
-
-const loadSummary = () => import('./components/FlowSummary');
 
 const ORDERS = [
   { value: 'fastest', label: 'Fastest first' },
@@ -50,7 +48,6 @@ export function ReportsScreen() {
   const turnover = usePages<ItemFigures>(['turnover', query], (sql, after) => readTurnoverPage(sql, query, after), {
     subject: JSON.stringify([period, itemId]),
   });
-  const summary = useLoaded('report summary', loadSummary);
   if (item === null) return <MissingScreen what="item" />;
 
   const header = (
@@ -59,10 +56,10 @@ export function ReportsScreen() {
       <Card flush>
         <Row icon="filter-variant" title={item === 'all' ? 'All items' : (item?.name ?? '')} onPress={() => setChoosing(true)} />
       </Card>
-      {summary && report && Boolean(report.units.length || turnover.rows?.length) && (
+      {report && Boolean(report.units.length || turnover.rows?.length) && (
         <>
           {report.hasSamples && <Callout icon="flask-outline" message="These figures include sample stock." />}
-          <summary.FlowSummary period={period} report={report} chosen={measure} onChoose={setMeasure} />
+          <FlowSummary period={period} report={report} chosen={measure} onChoose={setMeasure} />
           <Card flush>
             <Row
               icon="file-export-outline"
@@ -84,7 +81,7 @@ export function ReportsScreen() {
     <Screen hue="indigo" icon="chart-bar" title="Reports" subtitle="In, out, waste and turnover" list>
       <PagedList
         {...turnover}
-        rows={summary && turnover.rows}
+        rows={turnover.rows}
         header={header}
         keyOf={(row) => row.id}
         renderRow={(row) => <TurnoverRow item={row} />}

@@ -11,6 +11,7 @@ import { watchBrowserExit } from '@/shared/hooks/useBrowserExit';
 import { useHue } from '@/shared/hooks/useHue';
 
 import { OpeningFailure } from './OpeningFailure';
+import { RareScreensLoader } from './rareScreen';
 import { tidyUp } from './tidyUp';
 
 watchBrowserExit();
@@ -28,6 +29,7 @@ export function RootLayout() {
         <Screens />
         <NoticeKeeper />
         <KeptFormOpener />
+        <RareScreensLoader />
         <DialogHost />
       </AppProviders>
     </ThemeProvider>
