@@ -35,7 +35,7 @@ export function entryWords(entry: HistoryEntry, { of, scale, today, money }: Con
       dayHeading(entry.day, today),
       entered !== entry.day && `entered ${formatDay(entered, 'D MMM')}`,
       entry.reference,
-      entry.kind !== 'UNDO' && entry.moves.some((move) => move.source === 'SCAN') && 'scanned',
+      entry.kind === entry.recordKind && entry.moves.some((move) => move.source === 'SCAN') && 'scanned',
     ),
     details: [...correctionWords(entry), ...lines, more, entry.id === entry.recordId && entry.note].filter(Boolean).join('\n'),
     amount: moved ? formatChange(entry.change, scale) : undefined,

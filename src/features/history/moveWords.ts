@@ -66,7 +66,13 @@ export interface LotChange {
 export function lotChanges(head: Pick<Head, 'kind' | 'recordKind'>, moves: readonly Move[], money: MoneyFormat): LotChange[] {
   const isSideEffect = (move: Move) => sideEffectWords(move, head.recordKind) !== null;
   const amended = (move: Move) => head.kind === 'AMEND' && !isSideEffect(move);
-  const factsOf = (move: Move) => (head.kind === 'UNDO' && !isSideEffect(move) ? '' : lineFacts(move, head.recordKind, money));
+  const changesRecord = head.kind !== head.recordKind;
+  function factsOf(move: Move) {
+    // An amendment or an undo may just as well take goods out of what a count had seen.
+    if (changesRecord && move.isLate && move.flow === 'COUNT' && isSideEffect(move))
+      return `Corrects the count of ${formatDay(move.day)}`;
+    return head.kind === 'UNDO' && !isSideEffect(move) ? '' : lineFacts(move, head.recordKind, money);
+  }
   const ownFirst = [...moves.filter((move) => !isSideEffect(move)), ...moves.filter(isSideEffect)];
   const groups = groupedBy(ownFirst, (move) => `${move.lotId} ${amended(move) || factsOf(move)}`);
   return [...groups.values()]

@@ -7,6 +7,11 @@ import { lotName } from '@/stock/rules/lotIdentity';
 export function absorbedWords({ absorbed }: CountEffects): string | null {
   const [first] = absorbed;
   if (!first) return null;
+  const moved = absorbed.find(({ change }) => change !== 0);
+  if (moved) {
+    const way = moved.change > 0 ? 'up' : 'down';
+    return `This changes what the count of ${formatDay(moved.day)} includes, and today’s stock of ${lotName(moved.lot)} goes ${way}.`;
+  }
   const lots = new Set(absorbed.map(({ lot }) => lot.id)).size;
   return lots === 1
     ? `The count of ${formatDay(first.day)} already saw this, so today’s stock of ${lotName(first.lot)} stays as it is.`

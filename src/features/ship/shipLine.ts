@@ -2,8 +2,10 @@ import { readQuantityDraft } from '@/features/lots/quantityDraft';
 import { addedTo, asScanned, takesScannedQuantity, typedQuantity, withScanned } from '@/features/recordForm/lines';
 import type { FormLine, Scan, Scanned } from '@/features/recordForm/types';
 import type { Day } from '@/shared/utils/day';
+import { foundLotId } from '@/stock/records/foundStock';
 import { valueOrFault } from '@/stock/refusal';
 import type { Take } from '@/stock/rules/fefo';
+import { sameIdentity } from '@/stock/rules/lotIdentity';
 import { quantityText } from '@/stock/rules/quantity';
 import type { Item, Lot, LotIdentity, Quantity } from '@/stock/types';
 import type { ItemFacts, RecordDraft } from '@/store/recordDraft';
@@ -84,6 +86,19 @@ export function addShipScan(
 /** The whole line comes from one lot, as far as the lot goes. Without a quantity yet, all of the lot is shipped. */
 export function takeAllFrom(line: ShipLine, lot: Lot, item: Item, qty: Quantity | null): ShipLine {
   return { ...line, ...(qty === null && typedQuantity(lot.qty, item)), ...AS_PROPOSED, picks: [{ lotId: lot.id, qty: lot.qty }] };
+}
+
+/** A lot that the book lacks, and that is in hand for this order. It goes first. */
+export function pickFound(line: ShipLine, found: Found, stocked: readonly Lot[]): ShipLine {
+  const lotId = stocked.find((lot) => sameIdentity(lot, found))?.id ?? foundLotId(line.found.length);
+  return withPick({ ...line, found: [...line.found, found] }, lotId, found.qty);
+}
+
+/** Only the last can go, since the rows know a found lot by its place. */
+export function withoutLastFound(line: ShipLine): ShipLine {
+  const lotId = foundLotId(line.found.length - 1);
+  const picks = line.picks.filter((pick) => pick.lotId !== lotId);
+  return { ...line, found: line.found.slice(0, -1), picks, setRows: without(line.setRows, lotId) };
 }
 
 /** Puts another lot in a row's place. The other rows keep what they give, and the lot that was passed over gives nothing. */

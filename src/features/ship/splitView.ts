@@ -128,12 +128,12 @@ export function leftOutWords({ leftOut }: SplitView, item: Item): string | null 
   return parts.length > 0 ? `Left out: ${parts.join(', ')}.` : null;
 }
 
-/** For an order that is dated back before some of today's stock. Adding that stock as found would book it twice. */
+/** For an order that is dated before some of today's stock, as under a clock that ran ahead. Adding that stock as found would book it twice. */
 export function laterStockWords({ shelf, refusal }: SplitView, item: Item, today: Day): string | null {
   const isLess = item.onHand > sumOf(shelf.lots, (lot) => lot.qty - (shelf.kept?.get(lot.id)?.qty ?? 0));
-  if (refusal?.code !== 'insufficient' || shelf.today >= today || !isLess) return null;
+  if (refusal?.code !== 'insufficient' || (shelf.kept && shelf.today >= today) || !isLess) return null;
   const day = formatDay(shelf.today, 'D MMM');
-  return `That is as of ${day}; the book has ${formatAmount(item.onHand, item)} now. If more had arrived by then, amend the day of that delivery.`;
+  return `That is as of ${day}; the book has ${formatAmount(item.onHand, item)} now. If more had arrived by then, amend the day of that delivery in Activity.`;
 }
 
 export function viewShipLine(line: ShipLine, facts: ShipFacts, { today }: Terms): LineView<OrderLine> {

@@ -21,7 +21,7 @@ import { shortfallOf } from '../records/position';
 import { Projection } from '../records/projection';
 import type { Amending, OrderRequest, PlannedShipment, RecordPlan } from '../records/types';
 import { accepted, firstRefusal, onLine, Refusal } from '../refusal';
-import { onlyAvailable, type Kept } from '../rules/fefo';
+import type { Kept } from '../rules/fefo';
 import { identityKey, lotName } from '../rules/lotIdentity';
 import { formatAmount } from '../rules/quantity';
 
@@ -69,7 +69,8 @@ async function draftAmendment(repository: StockRepository, request: OrderRequest
   const faults = belowReturns(projection, kept, had);
   for (const position of projection.positions().filter((each) => shortfallOf(each) > 0)) {
     const item = required(projection.item(position.lot.itemId), 'item');
-    faults.set(item.id, onlyAvailable(0, position.lot, item));
+    const message = `That would leave ${lotName(position.lot)} of ${item.name} ${formatAmount(shortfallOf(position), item)} short, on the order’s day or since.`;
+    faults.set(item.id, new Refusal('insufficient', message, { available: 0 }));
   }
   const lines = planned.map((line, index) => ({
     ...line,

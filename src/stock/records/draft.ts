@@ -2,7 +2,7 @@ import type { Day } from '@/shared/utils/day';
 
 import type { Entry } from '../posting';
 import type { Timing } from '../rules/lateEntry';
-import type { MovementDetails } from '../types';
+import type { MovementDetails, Quantity } from '../types';
 import type { Position } from './position';
 import type { Offset, Projection } from './projection';
 import type { Absorbed } from './types';
@@ -42,7 +42,14 @@ export class Draft {
   }
 
   absorbed(): Absorbed[] {
-    return this.offsets().flatMap(({ lot, qty, day, by }) => (by === 'COUNT' ? { lot, qty: -qty, day } : []));
+    const offsets = this.offsets();
+    if (offsets.length === 0) return [];
+    const own = this.moves.map(({ position, entry }) => ({ lot: position.lot, qty: entry.qty }));
+    const changes = new Map<number, Quantity>();
+    for (const { lot, qty } of [...own, ...offsets]) changes.set(lot.id, qty + (changes.get(lot.id) ?? 0));
+    return offsets.flatMap(({ lot, qty, day, by }) =>
+      by === 'COUNT' ? { lot, qty: -qty, day, change: changes.get(lot.id) ?? 0 } : [],
+    );
   }
 
   /** What to post for the record with this id. Stock comes in before it goes out, so that no lot is below zero on the way. */

@@ -13,7 +13,7 @@ import type { RecordPlan, RecordRequest } from './types';
 const LIMITS: Record<keyof RecordDetails, [most: number, what: string, clean: (text: string) => string]> = {
   party: [MAX_NAME_LENGTH, 'name', cleanLine],
   reference: [MAX_REFERENCE_LENGTH, 'reference', cleanLine],
-  note: [MAX_NOTE_LENGTH, 'note', cleanText],
+  note: [MAX_NOTE_LENGTH, 'memo', cleanText],
 };
 
 /** A record's party, reference or note as it is stored; blank is null. */

@@ -49,13 +49,15 @@ export interface Amending {
   recordId: number;
 }
 
-/** A change that a count had already seen. It leaves today's stock as it is, and corrects that count's difference. */
+/** A change that a count had already seen. It corrects that count's difference in place of today's stock. */
 export interface Absorbed {
   lot: Lot;
   /** Signed: goods in are positive. */
   qty: Quantity;
   /** The count's day. */
   day: Day;
+  /** What today's stock of the lot changes by all the same, as where a record is moved to the other side of the count. */
+  change: Quantity;
 }
 
 /** What counts have to do with a record. */

@@ -1,14 +1,16 @@
 import { expect, test } from 'vitest';
 
+import { repositoryOn } from '@/database/repository';
 import { readHistoryPage } from '@/features/history/data/history.repository';
 import { entryWords } from '@/features/history/entryWords';
 import { withLastReceipts } from '@/features/lots/data/receipts.repository';
+import { absorbedWords } from '@/features/lots/lateEntry';
 import { readPrintedRecords } from '@/features/paperwork/data/paperwork.repository';
 import { documentOf } from '@/features/paperwork/documents';
 import { readRecord } from '@/features/recordPage/data/record.repository';
 import { readTrace } from '@/features/trace/data/trace.repository';
 import { traceAnswer } from '@/features/trace/traceWords';
-import { amendDelivery, amendOrder } from '@/stock/commands/amend';
+import { amendDelivery, amendOrder, planOrderAmendment } from '@/stock/commands/amend';
 import { applyCount } from '@/stock/commands/applyCount';
 import { postBatch } from '@/stock/commands/batch';
 import { enterCount } from '@/stock/commands/countEntry';
@@ -42,7 +44,7 @@ test('history tells an amendment as one change, with no balance that the book ne
   await amendDelivery(ledger, { recordId: deliveryId, day: '2027-03-02', lines: [{ ...line, qty: 10, unitCost: 2.5 }] });
   await returnGoods(ledger, { orderId, lines: [{ lotId: 1, qty: 1, bin: true }] });
   expect(await history()).toEqual([
-    'Returned · Rosa | Today | +1\n−1 · Binned | 0 | → 7',
+    'Returned · Rosa | Today · SO-1 | +1\n−1 · Binned | 0 | → 7',
     'Delivery amended · Liguria | Today | 100 → 10 jar · Cost €2.00 → €2.50 · Day 1 Mar 2027 → 2 Mar 2027 | −90 | → 7',
     'Shipped · Rosa | Today · SO-1 |  | −3 | → 97',
     'Received · Liguria | Tue 2 Mar · entered 10 Mar | €2.00 per jar | +100 | → 100',
@@ -122,4 +124,20 @@ test.each(['A', ''])('lot %j was last received on its latest day, whatever was e
   await amendDelivery(shop.ledger, { recordId, lines: [{ ...line, unitCost: 2 }] });
   await undo(shop.ledger, await deliver(shop.ledger, { lines: [line] }));
   expect(await shop.read((sql) => withLastReceipts(sql, [{ id: 1 }]))).toEqual([{ id: 1, lastReceivedOn: '2027-03-08' }]);
+});
+
+test('moving an order to before a count says that today’s stock changes, and a return goes by its order’s reference', async () => {
+  const { shop, ledger, line, sell, history } = await stocked(10);
+  await startCount(ledger, null);
+  await enterCount(ledger, line, 8);
+  await applyCount(ledger);
+  const request = { recordId: await sell(2, { reference: 'SO-1' }), day: '2027-03-09', lines: [{ itemId: line.itemId, qty: 2 }] };
+  expect(absorbedWords(await shop.read((sql) => planOrderAmendment(repositoryOn(sql), request, TODAY)))).toBe(
+    'This changes what the count of 10 Mar 2027 includes, and today’s stock of lot A goes up.',
+  );
+  await amendOrder(ledger, request);
+  await returnGoods(ledger, { orderId: request.recordId, lines: [{ lotId: 1, qty: 1 }] });
+  const [returned, amended] = await history();
+  expect(returned).toContain('Today · SO-1');
+  expect(amended).toContain('+2 · Corrects the count of 10 Mar 2027 | +2 | → 8');
 });

@@ -3,7 +3,7 @@ import { expect, test, vi } from 'vitest';
 
 import { readShipScan } from '@/features/ship/data/ship.repository';
 import { ORDER } from '@/features/ship/orderKind';
-import { pickScanned, swapLot, takeAllFrom } from '@/features/ship/shipLine';
+import { pickFound, pickScanned, swapLot, takeAllFrom, withoutLastFound } from '@/features/ship/shipLine';
 import { viewSplit } from '@/features/ship/splitView';
 import { lookUp } from '@/features/scan/lookUp';
 import { amendOrder } from '@/stock/commands/amend';
@@ -219,4 +219,24 @@ test('an order that is dated back before its stock came in says so, and does not
   form.now().changeHeading({ day: '2027-03-09' });
   await form.refresh();
   expect(form.views()[0].fault).toMatch(/^Only 0 available. That is as of 9 Mar; the book has 5 ea now/);
+});
+
+test('stock that came in under a clock that ran ahead is said to be dated later', async () => {
+  const { shop, form } = await shipping([5]);
+  shop.setDay('2027-03-01');
+  await form.refresh();
+  form.edit({ qty: '1' });
+  expect(form.views()[0].fault).toMatch(/as of 1 Mar; the book has 5 ea now.*amend the day/);
+});
+
+test('a lot that the book lacks is shipped in place of the proposed one, and can be taken off again', async () => {
+  const { shop, form, split, taken } = await shipping([5]);
+  const pick = (line) => pickFound(line, { lotNo: 'N', expiry: '2027-09-01', qty: 4 }, split().shelf.lots);
+  form.edit({ qty: '3' });
+  form.edit(pick);
+  form.edit(withoutLastFound);
+  expect([taken(), split().refusal]).toEqual([{ A: 3 }, null]);
+  form.edit(pick);
+  await form.save();
+  expect(await quantitiesIn(shop)).toEqual([5, 1]);
 });

@@ -101,7 +101,7 @@ test('every numeric column is either rescaled with an item’s measure, or known
   const noQuantity = `items.lot_tracking items.archived items.fractional item_packs.position lots.merged_into
     lot_corrections.merged_into operations.dated_by operations.undone_by movements.line movements.reversed_by parties.min_days
     count_sessions.counted_lots count_sessions.blind count_places.retired count_answers.included count_lines.extra count_lines.value
-    tallies.lots_in_stock import_batches.rows_ok import_batches.rows_error draft_lines.number
+    count_sessions.found_for tallies.lots_in_stock import_batches.rows_ok import_batches.rows_error draft_lines.number
     settings.warn_days settings.notifications_on settings.cover_days notice_schedule.warn_days`.split(/\s+/);
   const unknown = columns.filter(
     ({ name }) => !rescaled.includes(name) && !handledApart.test(name) && !noQuantity.includes(name),

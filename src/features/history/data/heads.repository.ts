@@ -2,7 +2,10 @@ import type { Sql } from '@/database/connection';
 import type { Day } from '@/shared/utils/day';
 import type { OperationKind, RecordDetails } from '@/stock/types';
 
-/** An operation as a list names it. An amendment or an undo goes by the party and reference of the record that it changed. */
+/**
+ * An operation as a list names it. An amendment or an undo goes by the party and reference of the record that it changed,
+ * and a return by those of its order.
+ */
 export interface Head extends RecordDetails {
   id: number;
   kind: OperationKind;
@@ -16,7 +19,7 @@ export interface Head extends RecordDetails {
 
 /** Selects a `Head` from `HEADS`. */
 export const HEAD_COLUMNS = `o.id, o.kind, o.day, o.at, o.undone_by AS undoneBy,
-  r.id AS recordId, r.kind AS recordKind, p.name AS party, r.reference, r.note`;
+  r.id AS recordId, r.kind AS recordKind, p.name AS party, ifnull(r.reference, (SELECT reference FROM operations WHERE id = r.parent_id)) AS reference, r.note`;
 
 /** Joins `operations o` to its record `r` and party `p`. */
 export const HEADS = `operations o

@@ -62,7 +62,7 @@ export function DetailsSheet({ record, role, onClose }: { record: Head; role: Pa
         onChangeText={(text) => change({ reference: text })}
       />
       <Field
-        label="Note"
+        label="Memo"
         hint="The earlier values stay readable."
         multiline
         maxLength={MAX_NOTE_LENGTH}

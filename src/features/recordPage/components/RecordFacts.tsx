@@ -21,7 +21,7 @@ const ROLES: Partial<Record<OperationKind, PartyRole>> = {
 };
 
 const detailLines = ({ party, reference, note }: RecordDetails, role: PartyRole) =>
-  [party && `${ROLE_TITLES[role]}: ${party}`, reference && `Reference: ${reference}`, note && `Note: ${note}`]
+  [party && `${ROLE_TITLES[role]}: ${party}`, reference && `Reference: ${reference}`, note && `Memo: ${note}`]
     .filter(Boolean)
     .join('\n');
 
@@ -46,7 +46,7 @@ export function RecordFacts({ record }: { record: BookedRecord }) {
           <Row
             key={earlier.id}
             title={`Until ${formatInstant(earlier.at)}`}
-            meta={lines(earlier) || 'No name, reference or note'}
+            meta={lines(earlier) || 'No name, reference or memo'}
           />
         ))}
         {parentId !== null && <Row title="The order that it came back from" onPress={() => router.push(`/record/${parentId}`)} />}

@@ -25,7 +25,7 @@ function SequelRow({ sequel }: { sequel: Sequel }) {
       {changes.map(({ sample, qty, facts }) => (
         <Column key={sample.id} gap="xxs">
           <Txt variant="meta">{listed(sample.itemName, lotWords(sample))}</Txt>
-          <Txt variant="label">{listed(isReturn && formatAmount(Math.abs(qty), sample), facts)}</Txt>
+          <Txt variant="label">{listed(isReturn && formatAmount(Math.abs(qty), sample), facts || (isReturn && 'Came back'))}</Txt>
         </Column>
       ))}
       {isReturn && sequel.undoneBy !== null && <Pill tone="neutral" label="Undone" />}

@@ -19,6 +19,8 @@ import type { Item } from '@/stock/types';
 import type { Found } from '../shipLine';
 import type { SplitView } from '../splitView';
 
+const BLANK: IdentityDraft & QuantityDraft = { lotNo: '', expiry: UNSET_EXPIRY, qty: '', boxes: null };
+
 /** Starts on the lot that is short, or else on the last one taken, with what is lacking. */
 function firstDraft({ rows, qty, available }: SplitView, item: Item): IdentityDraft & QuantityDraft {
   const overdrawn = rows.find((row) => row.qty > row.lot.qty);
@@ -33,14 +35,15 @@ function firstDraft({ rows, qty, available }: SplitView, item: Item): IdentityDr
 
 interface Props {
   item: Item;
-  split: SplitView;
+  /** The split that is short. Without it, the sheet starts blank. */
+  split: SplitView | null;
   onFound(found: Found): void;
   onClose(): void;
 }
 
 /** Takes stock that is on the shelf and not in the book, so that the order can go on. */
 export function FoundSheet({ item, split, onFound, onClose }: Props) {
-  const [initial] = useState(() => firstDraft(split, item));
+  const [initial] = useState(() => (split ? firstDraft(split, item) : BLANK));
   const [draft, setDraft] = useState(initial);
   const change = (changes: Partial<typeof draft>) => setDraft((current) => ({ ...current, ...changes }));
   const close = useSheetGuard(draft !== initial, onClose);

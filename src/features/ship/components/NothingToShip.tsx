@@ -8,14 +8,19 @@ interface Props {
   /** Given where the form may be left for Receive. */
   itemId: number | null;
   hasStock: boolean;
-  /** The order is dated back before all of today's stock. */
+  /** The order is dated before all of today's stock. */
   cameLater: boolean;
 }
 
 /** In place of the split, where no lot may go. */
 export function NothingToShip({ itemId, hasStock, cameLater }: Props) {
   if (hasStock) return <Txt variant="meta">All the stock is left out.</Txt>;
-  if (cameLater) return <Txt variant="meta">The book had none on that day. Today’s stock came in later.</Txt>;
+  if (cameLater)
+    return (
+      <Txt variant="meta">
+        All its stock is dated after this order. If it had arrived by then, amend the day of its delivery in Activity.
+      </Txt>
+    );
   return (
     <Blank
       icon="package-variant"

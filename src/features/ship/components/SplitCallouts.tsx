@@ -5,7 +5,7 @@ import { mayShip } from '@/stock/rules/fefo';
 import { lotName } from '@/stock/rules/lotIdentity';
 import { formatAmount } from '@/stock/rules/quantity';
 
-import { AS_PROPOSED, type ShipLine } from '../shipLine';
+import { AS_PROPOSED, withoutLastFound, type ShipLine } from '../shipLine';
 import type { SplitProps } from './SplitOutcome';
 
 type Props = SplitProps & { onChange(changes: Partial<ShipLine>): void };
@@ -63,9 +63,8 @@ export function SplitCallouts(props: Props) {
           icon="clipboard-check-outline"
           message={`Found ${formatAmount(found.qty, item)}${item.lotTracking ? ` of ${lotName(found)}` : ''}.`}
           detail="It is booked as a count, together with this order.">
-          {/* Only the last, since the rows know a found lot by its place. */}
           {index === line.found.length - 1 && (
-            <Button compact variant="secondary" label="Remove" onPress={() => onChange({ found: line.found.slice(0, -1) })} />
+            <Button compact variant="secondary" label="Remove" onPress={() => onChange(withoutLastFound(line))} />
           )}
         </Callout>
       ))}

@@ -13,7 +13,7 @@ import { formatAmount, quantityText } from '@/stock/rules/quantity';
 import type { Lot } from '@/stock/types';
 
 import { readShipScan, type ShipFacts } from '../data/ship.repository';
-import { AS_PROPOSED, pickScanned, swapLot, takeAllFrom, type ShipLine } from '../shipLine';
+import { AS_PROPOSED, pickFound, pickScanned, swapLot, takeAllFrom, type Found, type ShipLine } from '../shipLine';
 import { viewSplit, type SplitRow } from '../splitView';
 import { FoundSheet } from './FoundSheet';
 import { LeftOutChoices } from './LeftOutChoices';
@@ -34,7 +34,7 @@ export function SplitScreen({ form, entry }: Props) {
   const { item } = facts;
   const split = viewSplit(line, facts);
   const { shelf, rows, qty } = split;
-  const [sheet, setSheet] = useState<SplitRow | 'extra' | 'found' | null>(null);
+  const [sheet, setSheet] = useState<SplitRow | 'extra' | 'found' | 'unlisted' | null>(null);
   const [addedLotId, setAddedLotId] = useState<number>();
   // Opened on a lot that may not go, the first thing to decide is whether to ship it at all.
   const [startsBarred] = useState(rows.some(({ lot }) => !mayShip(shelf, lot)));
@@ -42,6 +42,7 @@ export function SplitScreen({ form, entry }: Props) {
   const change = (changes: Partial<ShipLine>) => edit((now) => ({ ...now, ...changes }));
   const setRow = (lot: Lot, text: string) => edit((now) => ({ ...now, setRows: { ...now.setRows, [lot.id]: text } }));
   const steerable = !line.locked && shelf.lots.length > 1;
+  const takesLots = steerable || (!line.locked && item.lotTracking && shelf.lots.length > 0);
   const steered = !line.locked && (line.picks.length > 0 || Object.keys(line.setRows).length > 0);
   const choices = <LeftOutChoices line={line} item={item} split={split} party={form.terms.party} onChange={change} />;
 
@@ -50,12 +51,17 @@ export function SplitScreen({ form, entry }: Props) {
     setSheet(purpose);
   }
 
+  function addFound(found: Found) {
+    edit((now) => (sheet === 'unlisted' ? pickFound(now, found, shelf.lots) : { ...now, found: [...now.found, found] }));
+    setSheet(null);
+  }
+
   function choose(lot: Lot) {
     if (sheet === 'extra') {
       const given = rows.find((row) => row.lot.id === lot.id)?.qty;
       setRow(lot, given ? quantityText(given, item) : '');
       setAddedLotId(lot.id);
-    } else if (sheet && sheet !== 'found') {
+    } else if (sheet && typeof sheet === 'object') {
       edit((now) => swapLot(now, rows, sheet.lot, lot, item));
     }
     setSheet(null);
@@ -121,9 +127,9 @@ export function SplitScreen({ form, entry }: Props) {
             }
             footer={
               <>
-                {(steerable || steered) && (
+                {(takesLots || steered) && (
                   <Cluster>
-                    {steerable && <Chip icon="plus" label="Add a lot" onPress={() => openSheet('extra')} />}
+                    {takesLots && <Chip icon="plus" label="Add a lot" onPress={() => openSheet('extra')} />}
                     {steered && <Chip icon="restore" label="Back to the proposal" onPress={() => change(AS_PROPOSED)} />}
                   </Cluster>
                 )}
@@ -132,13 +138,8 @@ export function SplitScreen({ form, entry }: Props) {
               </>
             }
           />
-          {sheet === 'found' ? (
-            <FoundSheet
-              item={item}
-              split={split}
-              onFound={(found) => (edit((now) => ({ ...now, found: [...now.found, found] })), setSheet(null))}
-              onClose={() => setSheet(null)}
-            />
+          {sheet === 'found' || sheet === 'unlisted' ? (
+            <FoundSheet item={item} split={sheet === 'found' ? split : null} onFound={addFound} onClose={() => setSheet(null)} />
           ) : (
             sheet && (
               <LotChooser
@@ -146,6 +147,7 @@ export function SplitScreen({ form, entry }: Props) {
                 lots={shelf.lots.filter((lot) => sheet === 'extra' || lot.id !== sheet.lot.id)}
                 measure={item}
                 onChoose={choose}
+                onUnlisted={sheet === 'extra' ? () => setSheet('unlisted') : undefined}
                 onClose={() => setSheet(null)}
               />
             )
