@@ -188,7 +188,7 @@ test('a sale dated on a count’s day asks which came first, and says what the c
   await expect(app.text(/today’s stock of lot Q stays as it is/)).toBeVisible();
   await app.check('ship-late');
   await app.tap('Confirm');
-  await expect(app.toast()).toContainText('already saw this');
+  await expect(app.toast()).toContainText('already includes this');
   expect((await (await app.stored()).lots())[0][2]).toBe(10);
 
   await page.clock.setSystemTime(new Date('2026-06-29T12:00:00Z'));

@@ -14,7 +14,7 @@ export const ANSWERS: { value: Answer; label: string }[] = [
 
 export const RETYPED_AS: { value: RetypedAs; label: string }[] = [
   { value: 'again', label: 'Counted again just now' },
-  { value: 'mends', label: 'Mends the earlier figure' },
+  { value: 'mends', label: 'Corrects the earlier figure' },
 ];
 
 /** "Olive oil, Lot A1 · 31 May 2027". */

@@ -14,6 +14,6 @@ export function absorbedWords({ absorbed }: CountEffects): string | null {
   }
   const lots = new Set(absorbed.map(({ lot }) => lot.id)).size;
   return lots === 1
-    ? `The count of ${formatDay(first.day)} already saw this, so today’s stock of ${lotName(first.lot)} stays as it is.`
-    : `A later count already saw this, so today’s stock of ${countOf(lots, 'lot')} stays as it is.`;
+    ? `The count of ${formatDay(first.day)} already includes this, so today’s stock of ${lotName(first.lot)} stays as it is.`
+    : `A later count already includes this, so today’s stock of ${countOf(lots, 'lot')} stays as it is.`;
 }

@@ -73,7 +73,7 @@ export function ToOrderScreen() {
             <Row
               icon="calendar-range"
               title={`Enough for ${countOf(coverDays, 'day')}`}
-              meta="At the present rate, on top of safety stock"
+              meta="Of sales, plus safety stock"
               onPress={() => setEditing('days')}
             />
           </Card>

@@ -10,7 +10,7 @@ export function ImportExportSettings() {
       <Row
         icon="file-import-outline"
         title="Import file"
-        meta="Sales, deliveries or items, from xlsx or CSV"
+        meta="Sales, deliveries or items"
         onPress={() => router.push('/import')}
       />
       <ExportRow what="items" title="Export items" meta="Your item list, as xlsx" />

@@ -20,7 +20,7 @@ export function BackupReminder() {
     <Callout
       tone="warning"
       icon="content-save-alert-outline"
-      message={`Changes from ${BACKUP_REMINDER_DAYS} or more days ago are still only on this phone`}
+      message={`For ${BACKUP_REMINDER_DAYS} days or more, your changes have been only on this phone`}
       detail={lastBackupWords(lastBackupAt)}>
       <Button label="Create backup" variant="secondary" compact onPress={() => setBackingUp(true)} />
       {backingUp && <BackupSheet onClose={() => setBackingUp(false)} />}

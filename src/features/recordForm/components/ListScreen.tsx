@@ -153,7 +153,7 @@ function emptyWords({ terms, look, draft }: AnyForm): string {
   if (draft.step === 'scan') return 'Each code adds a line. The same code again adds to its line.';
   return terms.amending === null
     ? 'No lines yet. Search for an item, or scan its code.'
-    : `Saving now takes back the whole ${look.noun}.`;
+    : `Saving with no lines cancels the whole ${look.noun}.`;
 }
 
 const styles = StyleSheet.create({

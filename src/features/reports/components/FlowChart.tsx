@@ -40,7 +40,7 @@ function Plot({ bars, step, width }: { bars: readonly Bar[]; step: Step; width: 
   const barWidth = Math.min(WIDEST_BAR, slot * 0.38);
   const base = PLOT.top + PLOT.height;
   const pattern = step === 'month' ? 'MMM YYYY' : step === 'day' && bars.length <= 7 ? 'ddd' : 'D MMM';
-  const labelWidth = (pattern.length + 1) * CHARACTER_WIDTH;
+  const labelWidth = (pattern.length + 2) * CHARACTER_WIDTH;
   const labelEvery = Math.ceil(labelWidth / slot);
   return (
     <Svg width={width} height={base + PLOT.labels}>

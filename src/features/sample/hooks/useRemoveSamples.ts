@@ -18,9 +18,9 @@ function askAbout(used: readonly StoredSample[]) {
   const edited = used.filter(({ use }) => use === 'edited');
   const booked = used.filter(({ use }) => use === 'booked');
   const message = [
-    edited.length > 0 && `You have edited these. Kept, they become your own, with no stock:\n${listed(edited)}`,
+    edited.length > 0 && `You have edited these. If you keep them, they become your own items, with no stock:\n${listed(edited)}`,
     booked.length > 0 &&
-      `You have booked on these. Kept, their made-up stock and history become real too. Removed, what you booked on them goes as well:\n${listed(booked)}`,
+      `You have booked stock on these. If you keep them, their sample stock and history count as real. If you remove them, your entries go too:\n${listed(booked)}`,
   ]
     .filter(Boolean)
     .join('\n\n');
