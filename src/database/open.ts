@@ -9,7 +9,10 @@ const CONNECTION_SETTINGS = `
   PRAGMA cache_size = -32000;
   PRAGMA temp_store = MEMORY;`;
 
-/** An upgrade writes the largest tables anew, with more indexes, and SQLite's log holds a second copy until the commit. */
+/**
+ * An upgrade writes the largest tables anew, with more indexes, and SQLite's log holds a second copy until the commit. A ledger of
+ * 155 MB grows by 80 MB and has a log of 230 MB, so this leaves a margin.
+ */
 const ROOM_PER_STORED_BYTE = 3;
 const MEGABYTE = 1_000_000;
 const LEAST_MEGABYTES = 10;

@@ -29,6 +29,8 @@ const PLAIN_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ð: '
 
 /** Text without case or accents, for searching and sorting. SQLite folds ASCII alone, so this form is stored beside the original. */
 export function foldText(text: string): string {
+  // Most text is plain ASCII with single spaces, and an import folds several texts in each of its rows.
+  if (!/[^ -~]| {2}/.test(text)) return text.trim().toLowerCase();
   return cleanLine(text)
     .normalize('NFKD')
     .toUpperCase()
