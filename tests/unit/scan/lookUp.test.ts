@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { shortLotCode } from '@/features/labels/lotCode';
 import { countedFrom, fillFrom, shipmentFrom } from '@/features/scan/inForms';
 import { lookUp } from '@/features/scan/lookUp';
-import { besideLast } from '@/features/scan/samePack';
+import { afterPack } from '@/features/scan/samePack';
 import { correctLot } from '@/stock/commands/correctLot';
 import { archiveItem, linkBarcode } from '@/stock/commands/items';
 import { ship } from '@/stock/commands/ship';
@@ -146,7 +146,8 @@ test('(30) counts the pieces in a case, and without it a case that has no size i
 });
 
 test('two codes in sight together are one pack, unless they disagree or are both whole labels', async () => {
-  const beside = async (last, next) => besideLast(await scan(last), await scan(next));
+  const beside = async (last, next) =>
+    afterPack({ texts: [last], match: await scan(last) }, next, await scan(next), [last]).meant;
   const label = `(01)${OIL}(17)270531(10)A1`;
   expect(await beside(label, OIL)).toBeNull();
   expect(await beside(OIL, label)).toMatchObject({ gtin: null, lotNo: 'A1', item: { id: oil } });
@@ -154,4 +155,12 @@ test('two codes in sight together are one pack, unless they disagree or are both
   expect(await beside(`${label}(3103)004350`, `${label}(3103)004100`)).toMatchObject({ gtin: OIL });
   expect(await beside(`${label}(21)1`, `${label}(21)2`)).toMatchObject({ gtin: OIL });
   expect(await beside(label, `(01)${SALT}`)).toMatchObject({ gtin: SALT });
+});
+
+test('a code that is lost and found again adds nothing while its pack’s other code is in sight, and adds once both have gone', async () => {
+  const label = `(01)${OIL}(17)270531(10)A1`;
+  const [bare, full] = [await scan(OIL), await scan(label)];
+  const { pack } = afterPack(afterPack(null, OIL, bare, []).pack, label, full, [OIL]);
+  expect(afterPack(pack, label, full, [OIL]).meant).toBeNull();
+  expect(afterPack(pack, label, full, []).meant).toBe(full);
 });

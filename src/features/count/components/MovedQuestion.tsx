@@ -31,6 +31,7 @@ export function MovedQuestion({ line, places, actions }: Props) {
         <Txt variant="strong">{line.itemName}</Txt>
         <Txt variant="meta">{lotCaption(line)}</Txt>
         <Txt>{`You counted ${formatAmount(line.counted ?? 0, line)}${where}. The book now says ${formatQuantity(line.bookQty, line)}.`}</Txt>
+        {places.length > 1 && <Txt variant="meta">Answer for the place that the goods left, or went into.</Txt>}
       </Column>
       {retypedIn !== null ? (
         <RetypedQuestion lot={line} answer={null} onAnswer={(retyped) => actions.answerRetyped(line, retypedIn, retyped)} />

@@ -7,11 +7,13 @@ import type { NewItemDestination } from '../destinations';
 import type { ScanReply } from '../hooks/useCodes';
 import { useLookUp } from '../hooks/useLookUp';
 import { isUnclaimed, type Match, type UnclaimedMatch } from '../lookUp';
-import { besideLast } from '../samePack';
+import { afterPack, type LastPack } from '../samePack';
 import { ScanPanel } from './ScanPanel';
 import { UnknownBarcodeSheet } from './UnknownBarcodeSheet';
 
 const SHEET_CLOSING_MS = 150;
+
+const SAME_PACK: ScanReply = { tone: 'neutral', message: 'That is another code on the same pack, so it was not added again.' };
 
 /** iOS will not present or dismiss a sheet while another is still closing. */
 export function afterSheetCloses(work: () => void): void {
@@ -50,13 +52,12 @@ export function LinkingScanPanel({
   const { find } = useLookUp(itemId !== undefined || afterCode);
   const [unknown, setUnknown] = useState<{ match: UnclaimedMatch; settle(linked: boolean): void } | null>(null);
 
-  const last = useRef<{ text: string; match: Match } | null>(null);
+  const last = useRef<LastPack | null>(null);
 
   async function take({ text }: ScannedCode, match: Match, beside: readonly string[]): Promise<ScanReply | void> {
-    const meant = adding && last.current && beside.includes(last.current.text) ? besideLast(last.current.match, match) : match;
-    if (!meant) return { tone: 'neutral', message: 'That is a second code on the same pack, so it was not added again.' };
-    const reply = await onMatch(meant);
-    last.current = { text, match };
+    const { meant, pack } = afterPack(adding ? last.current : null, text, match, beside);
+    const reply = meant ? await onMatch(meant) : SAME_PACK;
+    last.current = pack;
     return reply;
   }
 
