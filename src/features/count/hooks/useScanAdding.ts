@@ -70,7 +70,7 @@ export function useScanAdding(queue: FigureQueue, placeId: number) {
         if (sameIdentity(last.line, scan.lot)) return;
         return {
           tone: 'warning',
-          message: `This code names ${lotCaption(scan.lot)}. If the last pack is of that lot, take it back.`,
+          message: `This code names ${lotCaption(scan.lot)}. If the last pack is of that lot, undo its scan.`,
         };
       }
       if (scan.qty === null) throw unusable('This code does not say how much.');
