@@ -31,6 +31,16 @@ const SALES_IN = `
     CROSS JOIN operations o ON o.id = s.operation_id AND o.undone_by IS NULL
     CROSS JOIN import_batches b ON b.operation_id = o.import_id`;
 
+// A till that starts its numbers afresh leaves a mark under each number for every day, so only those that can matter are read.
+const ORDERS_NUMBERED = `
+  SELECT s.scope, s.key FROM ${jsonRows('scope, day')} given CROSS JOIN import_sales s
+    ON s.scope = given.scope AND s.key > given.day || ' ' AND s.key < given.day || '!'
+    CROSS JOIN operations o ON o.id = s.operation_id AND o.undone_by IS NULL
+  UNION
+  SELECT s.scope, s.key FROM ${jsonRows('scope, day')} given CROSS JOIN import_sales s ON s.id IN (
+    SELECT latest.id FROM import_sales latest CROSS JOIN operations o ON o.id = latest.operation_id AND o.undone_by IS NULL
+    WHERE latest.scope = given.scope ORDER BY latest.key DESC LIMIT 2)`;
+
 const CHOSEN_ITEMS = `
   SELECT c.naming_key AS key, c.item_id AS itemId FROM json_each(:rows) j
     CROSS JOIN import_choices c ON c.id = (SELECT max(id) FROM import_choices WHERE naming_key = j.value)`;
@@ -80,6 +90,7 @@ export function importStore(sql: Sql): ImportStore {
     pastOpening: (itemIds) => idsWhere(PAST_OPENING, itemIds),
     receiptsInto: (identities) => inBulk(sql, RECEIPTS_INTO, identities.map(identityValues)),
     salesIn: (scopes) => inBulk(sql, SALES_IN, scopes),
+    ordersNumbered: (numbers) => inBulk(sql, ORDERS_NUMBERED, numbers),
     hasBatch: async (uuid) => (await sql.first('SELECT 1 FROM import_batches WHERE uuid = :uuid', { uuid })) !== null,
     async addBatch({ uuid, kind, source, rowsOk, rowsError, at, importId, sales, items, chosenItems }) {
       const batch = [uuid, STORED_KINDS[kind], source, rowsOk, rowsError, at, importId];

@@ -68,5 +68,8 @@ export async function suggestedList(
 ): Promise<ReadList | Question> {
   const source = await readSource(file);
   const { layout, answers } = await suggestionFor(ledger, source);
-  return readConfirmed(ledger, source, { layout: changedLayout(source, layout, changes), answers, settled: false });
+  const reading = { layout: changedLayout(source, layout, changes), answers, settled: false };
+  const list = await readConfirmed(ledger, source, reading);
+  if (!(list instanceof Question && list.suggested)) return list;
+  return readConfirmed(ledger, source, { ...reading, answers: { ...answers, [list.id]: list.suggested } });
 }

@@ -3,7 +3,7 @@ import { MAX_COST_DECIMALS } from '@/config/limits';
 import { Refusal } from '../refusal';
 import { placesBelowPriceUnit } from '../rules/knownUnits';
 import { sizedPacks, type PackSizes } from '../rules/packs';
-import { checkQuantity, checkUnitCost, decimalsOf, formatAmount, inUnits } from '../rules/quantity';
+import { checkQuantity, checkUnitCost, decimalsOf, formatAmount, inUnits, stepsPerUnit } from '../rules/quantity';
 import { isWeightOrVolume, sameUnit, shifted, unitShift } from '../rules/units';
 import type { Measure, Quantity } from '../types';
 import { FIELD_NAMES, type Decimal, type Field, type RowValues } from './types';
@@ -69,12 +69,16 @@ export interface Amount {
   unitCost?: number;
 }
 
-function costPerUnit(cost: Decimal, size: number, item: Measure): number | Refusal {
-  const units = inUnits(size, item);
+/** `size` is the steps in one of what the row counts. */
+function costPerUnit(values: RowValues, size: number, item: Measure): number | undefined | Refusal {
+  const field = values.singleCost === undefined ? 'unitCost' : 'singleCost';
+  const cost = values[field];
+  if (cost === undefined) return undefined;
+  const units = inUnits(field === 'unitCost' ? size : (stepsInOne(values.unit, item) ?? stepsPerUnit(item)), item);
   const decimals = MAX_COST_DECIMALS + placesBelowPriceUnit(item.unit);
   // A case of 12 for 10.00 has no exact cost per unit.
   const checked = checkUnitCost(units === 1 ? cost : Number((cost / units).toFixed(decimals)), item.unit);
-  return checked instanceof Refusal ? inField('unitCost', checked) : checked;
+  return checked instanceof Refusal ? inField(field, checked) : checked;
 }
 
 /** Beside cases, a quantity must be their total: it could as well be loose units, or the size of a case. A weight may vary. */
@@ -108,7 +112,7 @@ export function amountOf(values: RowValues, item: Measured, least: 0 | 1 | null,
   }
   const qty = stepsFor(least === null ? Math.abs(amount) : amount, size, item, 'qty', least ?? 0);
   if (qty instanceof Refusal) return qty;
-  const unitCost = values.unitCost === undefined || qty === 0 ? undefined : costPerUnit(values.unitCost, size, item);
+  const unitCost = qty === 0 ? undefined : costPerUnit(values, size, item);
   if (unitCost instanceof Refusal) return unitCost;
   return checkAgainstCases(qty, values, item) ?? { qty: amount < 0 ? -qty : qty, unitCost };
 }

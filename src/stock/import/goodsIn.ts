@@ -26,6 +26,7 @@ function onSameNote(rows: readonly ReceiptRow[], earlier: readonly EarlierReceip
     (receipt) => noteKey(receipt.reference, receipt),
   );
   const repeats = new Map<ReceiptRow, Repeat>();
+  if (open.size === 0) return repeats;
   for (const mustEqual of [true, false]) {
     for (const row of rows.filter((each) => !repeats.has(each))) {
       const booked = open.get(noteKey(row.record?.reference, row.receipt)) ?? [];

@@ -20,7 +20,7 @@ function markOf(reference: string, rows: readonly RowValues[], returns = false):
   return { scope: `${returns ? `return ${day}` : 'order'} ${foldText(reference)}`, key: `${day} ${goods}` };
 }
 
-const dayIn = ({ key }: SaleMark) => key.split(' ')[0];
+const dayIn = ({ key }: SaleMark) => key.split(' ')[0] ?? '';
 const goodsIn = ({ key }: SaleMark) => key.split(' ')[1];
 const mayShareDay = (one: SaleMark, other: SaleMark) => !dayIn(one) || !dayIn(other) || dayIn(one) === dayIn(other);
 
@@ -55,8 +55,9 @@ function cancelledOrders({ cancelled = [] }: ImportList, standing: readonly Sale
 export async function bookedOrders({ imports, records }: StockRepository, list: ImportList, rows: readonly PlannedRow[]) {
   const marks = orderMarks(list, rows);
   const cancelled = cancelledOrders(list, [...marks.values()]);
-  const scopes = new Set([...marks.values(), ...cancelled.map(({ mark }) => mark)].map(({ scope }) => scope));
-  const earlier = groupedBy(await imports.salesIn([...scopes]), ({ scope }) => scope);
+  const asked = [...marks.values(), ...cancelled.map(({ mark }) => mark)];
+  const stored = await imports.ordersNumbered(asked.map((mark) => [mark.scope, dayIn(mark)]));
+  const earlier = groupedBy(stored, ({ scope }) => scope);
   const sales = [...marks.keys()].filter(({ returns }) => !returns);
   const references = [...sales, ...cancelled].flatMap(({ reference }) => reference ?? []);
   const inLedger = new Set(await records.bookedReferences('SHIP', references));
@@ -64,12 +65,11 @@ export async function bookedOrders({ imports, records }: StockRepository, list: 
   const ofSameDay = (mark: SaleMark) => earlier.get(mark.scope)?.find((other) => mayShareDay(mark, other));
   const hasGoodsOf = (mark: SaleMark, other = mark) => goodsIn(mark) === goodsIn(other);
   const onOtherDays = [...marks.values()].filter((mark) => earlier.has(mark.scope) && !ofSameDay(mark));
-  const everyMark = [...earlier.values()].flat();
   const isReused = (among: readonly SaleMark[]) =>
     [...groupedBy(among, ({ scope }) => scope).values()].some((ofNumber) => new Set(ofNumber.map(dayIn)).size > 1);
   const alike = onOtherDays.filter((mark) => hasGoodsOf(mark, earlier.get(mark.scope)?.[0]));
   const redated =
-    alike.length > 0 && alike.length * 2 >= onOtherDays.length && !isReused(everyMark) && !isReused([...marks.values()]);
+    alike.length > 0 && alike.length * 2 >= onOtherDays.length && !isReused(stored) && !isReused([...marks.values()]);
   const isBooked = (mark: SaleMark, { reference = '', returns }: Partial<ListedRecord>) =>
     earlier.has(mark.scope) ? redated || Boolean(ofSameDay(mark)) : !returns && inLedger.has(reference);
 

@@ -33,6 +33,8 @@ export interface RowValues {
   cases?: Decimal;
   /** Of one of what the quantity counts: of a case, where the row is in cases. */
   unitCost?: Decimal;
+  /** Of one of the things in a case, in place of `unitCost`. */
+  singleCost?: Decimal;
   memo?: string;
   /** The supplier of goods in, or the customer of goods out. One row of an order is enough to name it. */
   party?: string;
@@ -59,6 +61,7 @@ export const FIELD_NAMES: Record<Field, string> = {
   qty: 'Quantity',
   cases: 'Cases',
   unitCost: 'Unit cost',
+  singleCost: 'Cost of one in a case',
   memo: 'Memo',
   party: 'Supplier or customer',
   reference: 'Reference',

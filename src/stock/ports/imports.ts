@@ -54,6 +54,8 @@ export interface ImportStore {
   receiptsInto(identities: readonly ItemLotIdentity[]): Promise<EarlierReceipt[]>;
   /** The marks in these scopes whose order was not undone. */
   salesIn(scopes: readonly string[]): Promise<(Omit<EarlierRow, 'importRows'> & SaleMark)[]>;
+  /** The marks of standing orders in each scope: those whose key starts with its day, and the two latest. */
+  ordersNumbered(numbers: readonly [scope: string, day: string][]): Promise<SaleMark[]>;
   hasBatch(uuid: string): Promise<boolean>;
   addBatch(batch: ImportBatch): Promise<void>;
 

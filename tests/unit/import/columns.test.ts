@@ -5,6 +5,7 @@ import { assign, NO_HEADER, openPoint } from '@/features/import/columns/layout';
 import { layoutUnder, readConfirmed, readSource, remember, suggestedList, suggestionFor } from '@/features/import/listFor';
 import { fakeFile } from '@/services/files/fake';
 
+import { apply } from '../../support/importing';
 import { listOf, rowsOf, workbook } from '../../support/lists';
 import { openShop } from '../../support/shop';
 
@@ -56,6 +57,18 @@ test.each([
 ])('under %s, the unit “%s” is left to the owner', async (heading, unit, said) => {
   const { rows } = await listOf(`name,lot,unit,${heading}\nMiso,,${unit},500`);
   expect(rows[0].faults).toMatchObject([{ field: 'unit', units: [said, unit] }]);
+});
+
+test('a cost beside a column of cases is asked about, and booked for each unit either way', async () => {
+  const text = 'Item,Lot,Expiry,Cases,Units per case,Unit cost\nOil,A,none,3,12,7.20';
+  expect(await listOf(text)).toMatchObject({ id: 'costOf' });
+  const shop = await openShop();
+  await apply(shop, await suggestedList(shop.ledger, file(text)));
+  await apply(shop, await listOf(text, { costOf: 'single' }), { repeats: 'book' });
+  expect((await shop.rows('SELECT qty, unit_cost FROM movements')).map(Object.values)).toEqual([
+    [36, 0.6],
+    [36, 7.2],
+  ]);
 });
 
 test('“Units” is the quantity or the unit, as its values show', async () => {

@@ -22,7 +22,7 @@ CREATE TABLE import_sales (
   scope TEXT NOT NULL,
   key TEXT NOT NULL
 ) STRICT;
-CREATE INDEX import_sales_by_scope ON import_sales (scope);
+CREATE INDEX import_sales_by_scope ON import_sales (scope, key);
 CREATE INDEX import_sales_by_operation ON import_sales (operation_id);
 
 -- The items that an import made or changed, for its undo. The details are JSON, and null for an item that it made.

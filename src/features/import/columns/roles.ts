@@ -27,7 +27,7 @@ export const QUANTITY_ROLES = ['qty', 'cases'] as const;
 
 const PACKING = ['unit', 'unitsPerBox'] as const;
 const DETAILS = ['safetyStock', 'category', 'fractional', ...VARIANT_ROLES, 'handle'] as const;
-const LOTS = [...NAMING_ROLES, 'qty', 'lotNo', 'expiry', 'cases', ...PACKING, 'unitCost', 'memo'] as const;
+const LOTS = [...NAMING_ROLES, 'qty', 'lotNo', 'expiry', 'cases', ...PACKING, 'unitCost', 'singleCost', 'memo'] as const;
 const RECORDS = ['reference', 'day', 'status', 'cancelled'] as const;
 
 /** The roles that each kind of list reads, the most usual first. */

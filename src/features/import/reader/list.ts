@@ -7,6 +7,7 @@ import { Refusal } from '@/stock/refusal';
 
 import { openPoint, type Layout } from '../columns/layout';
 import { listOfSome } from '../listOfSome';
+import { withCostSettled } from './caseCost';
 import { findDateStyle } from './dateStyle';
 import { findDecimalMark } from './numbers';
 import { cancelled, withoutGoods } from './passedOver';
@@ -45,7 +46,9 @@ export async function readList(
 ): Promise<ReadList | Question> {
   const open = openPoint(layout);
   if (open !== null || !layout.kind) return new Question('columns', open ?? '');
-  const table = tableOf(source, layout, layout.kind);
+  const settled = withCostSettled(source, layout, answers);
+  if (settled instanceof Question) return settled;
+  const table = tableOf(source, settled, layout.kind);
   // A transfer holds only rows that were meant as data.
   const [isWithoutGoods, isCancelled] = [source.kind ? () => false : withoutGoods(table), cancelled(table)];
   const sorted = { read: [] as SourceRow[], noGoods: [] as SourceRow[], cancelled: [] as SourceRow[] };

@@ -8,7 +8,7 @@ import { Question, shownText, type Answers } from './types';
 
 export type DecimalMark = '.' | ',';
 
-const NUMBER_ROLES: readonly Role[] = ['unitsPerBox', 'safetyStock', 'qty', 'cases', 'unitCost'];
+const NUMBER_ROLES: readonly Role[] = ['unitsPerBox', 'safetyStock', 'qty', 'cases', 'unitCost', 'singleCost'];
 
 const CURRENCY = /^(?:[A-Z]{0,2}[$€£¥₩₹₺₽]|[A-Z]{3} )\s*|\s*(?:[$€£¥₩₹₺₽]| [A-Z]{3})$/g;
 const LONGEST_NUMBER = 40;

@@ -73,6 +73,7 @@ function cellReaders({ mark, expiry, day }: CellStyle, table: Table): CellReader
     qty: number,
     cases: number,
     unitCost: (cell) => readAmount(cell, mark),
+    singleCost: (cell) => readAmount(cell, mark),
     memo: (cell) => checkMemo(shownText(cell)),
     party: (cell) => checkDetail('party', shownText(cell)),
     reference: (cell) => checked(readReference(cell, delimited), (text) => checkDetail('reference', text)),

@@ -28,6 +28,8 @@ export class Question {
     readonly id: string,
     readonly message: string,
     readonly options: readonly { value: string; label: string }[] = [],
+    /** The answer that the command-line tools take. The screens always ask. */
+    readonly suggested?: string,
   ) {}
 }
 

@@ -14,7 +14,7 @@ const NEWEST_VERSION = 2;
 const SENT_KINDS: Record<ImportKind, Transfer['kind']> = { items: 'items', in: 'receipts', opening: 'receipts', out: 'sales' };
 const READ_KINDS: Record<Transfer['kind'], ImportKind> = { items: 'items', receipts: 'in', sales: 'out' };
 /** An app that knows only version 1 would ignore these, and book another figure. */
-const VERSION_2_KEYS = ['faults', 'cases', 'fractional', 'day'];
+const VERSION_2_KEYS = ['faults', 'cases', 'singleCost', 'fractional', 'day'];
 const FAULT_LENGTH = 200;
 const UNREAD = 'The PC tool could not read this row.';
 
