@@ -1,22 +1,21 @@
 import { useState } from 'react';
 
-import { letScreenDraw } from '../utils/progress';
 import { useAction, type Action } from './useAction';
+
+const afterNextFrame = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
 /**
  * The main action of a form that is left once it is saved. `save` stores the work, says so, and gives the way out.
  * The next screen is laid out only after that word has been painted. The form stays busy from then on.
  */
 export function useSaving(save: () => Promise<() => void>): Action<[]> {
-  const [left, setLeft] = useState(false);
-  const action = useAction(async () => {
-    if (left) return;
+  return useAction(async () => {
     const leave = await save();
-    await letScreenDraw();
-    setLeft(true);
+    await afterNextFrame();
     leave();
+    // The action never ends, so no later tap can save again, and the form is not drawn once more on its way out.
+    await new Promise(() => undefined);
   });
-  return { ...action, busy: action.busy || left };
 }
 
 /** `value`, as it last was while not `saving`. A form that saw its own movements would refuse them on its way out. */

@@ -64,7 +64,6 @@ export function ListScreen({ form, chooserHeader, offer, onNewItem }: Props) {
   const lines = (
     <View style={styles.lines}>
       <PagedList
-        lean
         rows={rows}
         startOver={String(current)}
         header={
