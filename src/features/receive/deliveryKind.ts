@@ -8,7 +8,7 @@ import { required } from '@/shared/utils/errors';
 import { idParam } from '@/shared/utils/navigation';
 import { amendDelivery, planDeliveryAmendment } from '@/stock/commands/amend';
 import { deliver, planDelivery } from '@/stock/commands/deliver';
-import { lotsCountedAfter } from '@/stock/records/amendment';
+import { countedLotsOf } from '@/stock/records/amendment';
 import type { DeliveryLine } from '@/stock/records/types';
 import { Refusal } from '@/stock/refusal';
 import { isBlankLot } from '@/stock/rules/lotIdentity';
@@ -54,14 +54,14 @@ export const DELIVERY: FormKind<ReceiptLine, ReceiptFacts, DeliveryLine> = {
 
   async bookedLines(sql, { record, movements, items }, lineOf) {
     const repository = repositoryOn(sql);
-    const counted = await lotsCountedAfter(repository, record, [...items.keys()]);
+    const counted = await countedLotsOf(repository, record, [...items.keys()]);
     const lots = await repository.lots.byIds(movements.map((movement) => movement.lotId));
     const lotsById = new Map(lots.map((lot) => [lot.id, lot]));
     return movements.map(({ itemId, lotId, qty, unitCost, memo = null }) => {
-      const { lotNo, expiry } = required(lotsById.get(lotId), 'lot of the line');
-      // A counted lot keeps its figure, so goods that were moved out of it here would be in stock twice.
+      const { lotNo, expiry, held } = required(lotsById.get(lotId), 'lot of the line');
+      // Goods that were given another lot here would escape their hold, or be in stock twice, since a counted lot keeps its figure.
       // An item whose lot tracking has since been turned off still has its goods in the lots that they came in.
-      const locked = items.get(itemId)?.lotTracking ? counted.has(lotId) : !isBlankLot({ lotNo, expiry });
+      const locked = items.get(itemId)?.lotTracking ? held === 1 || counted.has(lotId) : !isBlankLot({ lotNo, expiry });
       return { ...lineOf(itemId, qty), locked, lotNo, expiry: draftOfExpiry(expiry), unitCost: costText(unitCost), memo };
     });
   },

@@ -32,14 +32,18 @@ function timingOf({ id, day, isLate, datedBy, counted }: Operation): Timing {
   return { day, late: isLate === 1, enteredBy: datedBy ?? id, counted };
 }
 
-/** The lots of these items whose counted figure includes the record. */
-export async function lotsCountedAfter(
+/** The lots of these items that have a figure which includes the record, or one in the open count. */
+export async function countedLotsOf(
   repository: StockRepository,
   record: Operation,
   itemIds: readonly number[],
 ): Promise<Set<number>> {
   const counts = await repository.lots.countsSince(itemIds, record.day, record.id);
-  return new Set(counts.flatMap((count) => firstCountAfter([count], timingOf(record))?.lotId ?? []));
+  const lotIds = counts.flatMap((count) => firstCountAfter([count], timingOf(record))?.lotId ?? []);
+  for (const itemId of (await repository.counts.open()) ? itemIds : []) {
+    lotIds.push(...(await repository.counts.stockedLinesOf(itemId)).flatMap((line) => line.lotId ?? []));
+  }
+  return new Set(lotIds);
 }
 
 export async function readAmendment(

@@ -75,7 +75,9 @@ export function ReceiptScreen({ form, entry }: Props) {
             </Card>
           )}
           {line.locked && item.lotTracking && form.terms.amending !== null && (
-            <Callout message="This lot has been counted since. If its number or date is wrong, use Correct on the lot’s page." />
+            <Callout
+              message={`This lot ${matches?.exact?.held ? 'is on hold' : 'has been counted'}. If its number or date is wrong, use Correct on the lot’s page.`}
+            />
           )}
           {asksForLot && line.scanned !== null && (
             <Callout icon="barcode-scan" message="Check the scanned lot number and expiry against the pack." />
