@@ -1,5 +1,6 @@
 import { lookUp } from '@/features/scan/lookUp';
 import { readStart, termsOf } from '@/features/recordForm/data/start.repository';
+import { entryCache } from '@/features/recordForm/entryCache';
 import { lineActions } from '@/features/recordForm/lineActions';
 import { localDay } from '@/shared/utils/day';
 import { createRecordStore } from '@/store/recordDraft';
@@ -13,7 +14,8 @@ export async function openForm(shop, kind, params = {}) {
   const terms = () => termsOf(now().heading, today(), params.amend ? Number(params.amend) : null);
   const actions = () => lineActions(shop.ledger.database, kind, store, terms());
   const factsOf = (line) => now().facts.get(line.itemId);
-  const views = () => now().lines.map((line) => kind.view(line, factsOf(line), terms()));
+  const entriesOf = entryCache(kind);
+  const views = () => entriesOf(now(), terms()).map(({ view }) => view);
   return {
     now,
     views,

@@ -1,7 +1,7 @@
 import { readQuantityDraft } from '@/features/lots/quantityDraft';
 import { expiryOfDraft } from '@/features/lots/expiryDraft';
 import type { LineView, Terms } from '@/features/recordForm/types';
-import { daysBetween, formatDay, type Day } from '@/shared/utils/day';
+import { daysBetween, formatDay } from '@/shared/utils/day';
 import type { DeliveryLine } from '@/stock/records/types';
 import { valueOrFault } from '@/stock/refusal';
 import { expiryWarning, formatExpiry, isExpired } from '@/stock/rules/expiry';
@@ -26,31 +26,40 @@ export function readReceipt(line: ReceiptLine, item: Item) {
   return { lotNo: identity?.lotNo ?? lotNo, expiry, qty, qtyError, unitCost, unitCostError, lotError };
 }
 
-/** How much more of the item will expire unsold with this receipt: in its own lot, or in the later ones that it pushes back. */
-function willBeLeft({ lots, rate }: ReceiptFacts, expiry: Day, qty: Quantity, today: Day): Quantity {
-  const shelf = lots
-    .filter((lot) => mayShip({ today, includeExpired: false }, lot))
-    .map((lot) => ({ qty: lot.qty, daysLeft: lot.expiry === null ? null : daysBetween(today, lot.expiry) }));
-  return addedRisk(shelf, { qty, daysLeft: daysBetween(today, expiry) }, rate);
-}
+type Goods = LotIdentity & { qty: Quantity };
 
-/** The one thing about a receipt that is most worth a second look. */
-function warningOf(line: ReceiptLine, facts: ReceiptFacts, lot: LotIdentity, qty: Quantity | null, terms: Terms): string | null {
-  const { item } = facts;
-  if (facts.held.some((held) => holdCovers(held, lot))) return 'This lot is on hold. It can be received, but not shipped.';
-  if (line.printedExpiry && isExpired(line.printedExpiry, terms.day)) {
-    return `The scanned date, ${formatDay(line.printedExpiry)}, has passed. With lot tracking off, no date is kept.`;
-  }
-  if (lot.expiry === null) return null;
-  const doubt = expiryWarning(lot.expiry, terms.day);
-  if (doubt || qty === null || terms.amending !== null || isExpired(lot.expiry, terms.today)) return doubt;
-  const left = willBeLeft(facts, lot.expiry, qty, terms.today);
+const isHeld = ({ held }: ReceiptFacts, lot: LotIdentity) => held.some((each) => holdCovers(each, lot));
+
+/** Says how much more of the item will expire unsold with these goods: in their own lot, or in the later ones that they push back. */
+function surplusWarning(goods: Goods, facts: ReceiptFacts, earlier: readonly Goods[], terms: Terms): string | null {
+  const { item, lots, rate } = facts;
+  const { today } = terms;
+  if (terms.amending !== null || isExpired(goods.expiry, today)) return null;
+  const sellable = ({ qty, expiry }: Goods) => ({ qty, daysLeft: expiry === null ? null : daysBetween(today, expiry) });
+  const shelf = [...lots, ...earlier.map((line) => ({ ...line, held: Number(isHeld(facts, line)) }))]
+    .filter((lot) => mayShip({ today, includeExpired: false }, lot))
+    .map(sellable);
+  const left = addedRisk(shelf, sellable(goods), rate);
   return left > 0
-    ? `More than will sell in time: at the present rate, about ${formatQuantity(left, item)} of ${formatAmount(qty, item)} will expire unsold.`
+    ? `More than will sell in time: at the present rate, about ${formatQuantity(left, item)} of ${formatAmount(goods.qty, item)} will expire unsold.`
     : null;
 }
 
-export function viewReceipt(line: ReceiptLine, facts: ReceiptFacts, terms: Terms): LineView<DeliveryLine> {
+/** What about a receipt's lot is most worth a second look. */
+function lotWarning(line: ReceiptLine, facts: ReceiptFacts, lot: LotIdentity, terms: Terms): string | null {
+  if (isHeld(facts, lot)) return 'This lot is on hold. It can be received, but not shipped.';
+  if (line.printedExpiry && isExpired(line.printedExpiry, terms.day)) {
+    return `The scanned date, ${formatDay(line.printedExpiry)}, has passed. With lot tracking off, no date is kept.`;
+  }
+  return lot.expiry === null ? null : expiryWarning(lot.expiry, terms.day);
+}
+
+export function viewReceipt(
+  line: ReceiptLine,
+  facts: ReceiptFacts,
+  terms: Terms,
+  earlier: readonly DeliveryLine[],
+): LineView<DeliveryLine> {
   const { item } = facts;
   const { lotNo, expiry, qty, qtyError, unitCost, unitCostError, lotError } = readReceipt(line, item);
   const fault = lotError ?? qtyError ?? unitCostError;
@@ -60,7 +69,9 @@ export function viewReceipt(line: ReceiptLine, facts: ReceiptFacts, terms: Terms
     summary: item.lotTracking || line.locked ? [lotTitle({ lotNo }), ...(lot ? [formatExpiry(lot.expiry)] : [])] : [],
     missing: !lot ? 'Give the expiry, or choose No expiry.' : qty === null && !qtyError ? 'Type the quantity.' : null,
     fault,
-    warning: lot && warningOf(line, facts, lot, qty, terms),
+    warning:
+      lot &&
+      (lotWarning(line, facts, lot, terms) ?? (qty === null ? null : surplusWarning({ ...lot, qty }, facts, earlier, terms))),
     cost: qty === null || unitCost === null ? null : costOf(qty, unitCost, item),
     request: lot && qty !== null && !fault ? { itemId: item.id, ...lot, qty, unitCost, memo: line.memo } : null,
   };

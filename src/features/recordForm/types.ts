@@ -89,7 +89,8 @@ export interface FormKind<Line extends FormLine, Facts extends ItemFacts, Reques
   bookedLines(sql: Sql, record: BookedGoods, lineOf: (itemId: number, qty: Quantity) => Line): Promise<Line[]>;
   readScan(sql: Sql, match: Match, lastItem: Item | null): Promise<Scan>;
   addScan(draft: RecordDraft<Line, Facts>, scan: Scan, blank: Line): Scanned<Line>;
-  view(line: Line, facts: Facts, terms: Terms): LineView<Request>;
+  /** `earlier` is what the lines before it ask for of the same item. */
+  view(line: Line, facts: Facts, terms: Terms, earlier: readonly Request[]): LineView<Request>;
   plan(repository: StockRepository, request: RecordRequest & { lines: Request[] }, terms: Terms): Promise<RecordPlan<unknown>>;
   book(ledger: Ledger, request: RecordRequest & { lines: Request[] }, terms: Terms): Promise<number>;
 }

@@ -67,13 +67,15 @@ export function earliestExpiry(day: Day, minDays: number | null | undefined): Da
   return minDays ? addToDay(day, minDays) : null;
 }
 
-export function barOf({ today, includeExpired, goodUntil, includeShort }: Omit<Shelf, 'lots'>, lot: Lot): Bar | null {
+type JudgedLot = Pick<Lot, 'held' | 'expiry'>;
+
+export function barOf({ today, includeExpired, goodUntil, includeShort }: Omit<Shelf, 'lots'>, lot: JudgedLot): Bar | null {
   if (lot.held) return 'held';
   if (!includeExpired && isExpired(lot.expiry, today)) return 'expired';
   return !includeShort && goodUntil && isExpired(lot.expiry, goodUntil) ? 'short-dated' : null;
 }
 
-export const mayShip = (shelf: Omit<Shelf, 'lots'>, lot: Lot): boolean => barOf(shelf, lot) === null;
+export const mayShip = (shelf: Omit<Shelf, 'lots'>, lot: JudgedLot): boolean => barOf(shelf, lot) === null;
 
 const keptFrom = (shelf: Shelf, lot: Lot): Quantity => shelf.kept?.get(lot.id)?.qty ?? 0;
 const usableIn = (shelf: Shelf, lot: Lot): Quantity => (mayShip(shelf, lot) ? lot.qty : Math.min(lot.qty, keptFrom(shelf, lot)));

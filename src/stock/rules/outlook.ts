@@ -51,9 +51,10 @@ export function forecast<Lot extends SellableLot>(lots: readonly Lot[], rate: Ra
 
 /** How much more of an item is at risk, in whichever lots, once `delivery` joins those that it has. */
 export function addedRisk(lots: readonly SellableLot[], delivery: SellableLot, rate: Rate | null): Quantity {
-  const atRisk = (shelf: readonly SellableLot[]) => sumOf(forecast(shelf, rate), (result) => result.atRisk);
-  const goesFirst = (lot: SellableLot) => (lot.daysLeft ?? Infinity) <= (delivery.daysLeft ?? Infinity);
-  return atRisk([...lots.filter(goesFirst), delivery, ...lots.filter((lot) => !goesFirst(lot))]) - atRisk(lots);
+  const daysOf = (lot: SellableLot) => lot.daysLeft ?? FORECAST_DAYS + 1;
+  const byDate = (a: SellableLot, b: SellableLot) => daysOf(a) - daysOf(b);
+  const atRisk = (shelf: SellableLot[]) => sumOf(forecast(shelf.sort(byDate), rate), (result) => result.atRisk);
+  return atRisk([...lots, delivery]) - atRisk([...lots]);
 }
 
 export interface OrderBasis {

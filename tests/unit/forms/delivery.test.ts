@@ -139,6 +139,13 @@ test('a delivery that is more than will sell in time says so, and the last cost 
   form.edit({ qty: '7' });
   expect(form.views()[0].warning).toBeNull();
   expect(form.now().facts.get(itemId).lastCost).toBe(4);
+
+  // A second lot would sell by itself, but not on top of the first.
+  await form.scan(`${CASE}(17)270318(10)C`);
+  form.edit({ qty: '6' }, 1);
+  expect(form.views().map((view) => view.warning)).toEqual([null, expect.stringContaining('about 6 of 6 bottle')]);
+  form.edit({ qty: '1' });
+  expect(form.views().map((view) => view.warning)).toEqual([null, null]);
 });
 
 test('a link can start a delivery with its supplier and lines, each of which still needs its expiry', async () => {
