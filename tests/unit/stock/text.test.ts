@@ -4,6 +4,9 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { cleanLine, foldText } from '@/shared/utils/text';
+import { applyCount } from '@/stock/commands/applyCount';
+import { enterCount } from '@/stock/commands/countEntry';
+import { editItem } from '@/stock/commands/items';
 import { receive } from '@/stock/commands/receive';
 
 import { memoryDriver } from '../../../tools/memoryLedger';
@@ -41,7 +44,29 @@ test('names and lot numbers that were stored with invisible characters match aft
   expect(await shop.rows('SELECT name FROM items WHERE id = 900')).toEqual([{ name: 'Rose jam' }]);
   expect((await shop.rows('SELECT lot_no, lot_key, qty FROM lots WHERE item_id = 900 ORDER BY id')).map(Object.values)).toEqual([
     ['A1', 'a1', 2],
-    ['B\u200B', 'b', 0],
+    ['B (2)', 'b', 0],
     ['B', 'b', 0],
+  ]);
+});
+
+test('lots, found lots and SKUs that differed only by invisible characters stay apart, and can each be worked on', async () => {
+  const old = await memoryDriver(readFileSync('tests/fixtures/v2/ledger.db'));
+  await old.script(`
+    UPDATE items SET sku = iif(id = 1, 'OIL\u200B', 'OIL'), unit = 'big\u00A0jar' WHERE id < 3;
+    UPDATE lots SET lot_no = 'A\u200B1' WHERE lot_no = 'a1';
+    UPDATE count_lines SET item_id = 1, new_lot_no = 'A1\u200B', new_expiry = '2027-05-31' WHERE lot_id IS NULL`);
+  const shop = await openShop({ bytes: old.exportBytes() });
+  await editItem(shop.ledger, 1, { safetyStock: 3 });
+  await enterCount(shop.ledger, { itemId: 1, lotNo: 'A1 (2)', expiry: '2027-05-31' }, 7);
+  await applyCount(shop.ledger);
+  const values = async (query) => (await shop.rows(query)).map(Object.values);
+  expect(await values('SELECT sku, unit FROM items WHERE id < 3 ORDER BY id')).toEqual([
+    ['OIL (2)', 'big jar'],
+    ['OIL', 'big jar'],
+  ]);
+  expect(await values('SELECT lot_no, qty FROM lots WHERE item_id = 1 ORDER BY id')).toEqual([
+    ['A1', 33],
+    ['A1 (2)', 7],
+    ['A1 (3)', 2],
   ]);
 });
