@@ -6,7 +6,7 @@ import { orderText } from '@/features/outlook/orderSharing';
 import { riskWords } from '@/features/outlook/words';
 import { deliver } from '@/stock/commands/deliver';
 import { hold } from '@/stock/commands/holds';
-import { setOrderQuantities } from '@/stock/commands/marks';
+import { markReduced, setOrderQuantities } from '@/stock/commands/marks';
 import { order } from '@/stock/commands/order';
 import { undo } from '@/stock/commands/undo';
 import { moneyFormat } from '@/stock/rules/money';
@@ -71,4 +71,13 @@ test('the order list goes by last supplier, and keeps what the owner set until t
   expect((await listed('2027-05-01'))[0]).toEqual(['Liguria', oil, 12]);
   await bring('Kreta');
   expect((await listed())[0]).toEqual(['Kreta', oil, 12]);
+});
+
+test('a reduced lot loses its mark when more of it is delivered, and not when some is sold', async () => {
+  const shop = await openShop();
+  const itemId = await shop.stock('Pesto', ['X', '2027-03-14', 5], ['Y', '2027-03-15', 5]);
+  for (const lotId of [1, 2]) await markReduced(shop.ledger, lotId, true);
+  await order(shop.ledger, { lines: [{ itemId, qty: 1 }] });
+  await deliver(shop.ledger, { lines: [{ itemId, lotNo: 'Y', expiry: '2027-03-15', qty: 6 }] });
+  expect(await shop.rows('SELECT lot_id FROM reduced_lots')).toEqual([{ lot_id: 1 }]);
 });

@@ -8,7 +8,10 @@ CREATE TABLE order_quantities (
   qty INTEGER NOT NULL CHECK (qty BETWEEN 0 AND 999999999),
   day TEXT NOT NULL
 ) STRICT;
-CREATE TRIGGER order_is_delivered AFTER INSERT ON movements WHEN NEW.type = 'RECEIVE' AND NEW.record_id = NEW.operation_id BEGIN
+
+-- Goods that have just come have no sticker, so their lot is no longer reduced as a whole.
+CREATE TRIGGER goods_are_delivered AFTER INSERT ON movements WHEN NEW.type = 'RECEIVE' AND NEW.record_id = NEW.operation_id BEGIN
   DELETE FROM order_quantities WHERE item_id = NEW.item_id AND day <= NEW.day;
+  DELETE FROM reduced_lots WHERE lot_id = NEW.lot_id;
 END;
 `;

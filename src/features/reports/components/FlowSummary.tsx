@@ -31,7 +31,11 @@ export function FlowSummary({ period, report, chosen, onChoose }: Props) {
   const money = useMoney();
   const [showFigures, setShowFigures] = useState(false);
   const { costed, uncosted } = sumValued(Object.values(valueTotalsOf(report)));
-  const units = unitTotalsOf(report).map(({ unit }) => ({ value: unit, label: unit }));
+  const barsIn = (unit: string) => report.units.filter((flow) => flow.unit === unit).length;
+  // The unit with the most bars comes first, and so is charted until the owner chooses.
+  const units = unitTotalsOf(report)
+    .map(({ unit }) => ({ value: unit, label: unit }))
+    .sort((a, b) => barsIn(b.value) - barsIn(a.value));
   const value = costed > 0 ? [{ value: AT_COST, label: 'At cost' }] : [];
   const measures = units.length > 1 && uncosted === 0 ? [...value, ...units] : [...units, ...value];
   const measure = measures.find((option) => option.value === chosen)?.value ?? measures[0]?.value;
