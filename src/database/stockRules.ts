@@ -1,8 +1,11 @@
 // The stock rules that SQL needs too. Each is written here once, and tested against the rule in src/stock. Those that do not depend
 // on the day are views: low_items, held_lots and standing_movements. A view cannot take the day, so the others are conditions.
 
-/** Over `lots l`: it holds stock, and `isExpired` on the day that the parameter gives. */
-export const expiredOn = (day: string) => `(l.qty > 0 AND l.due < ${day})`;
+/** Over `lots l`: `isExpired` on the day that the parameter gives. */
+export const pastDateOn = (day: string) => `l.due < ${day}`;
+
+/** The same, of a lot that holds stock. */
+export const expiredOn = (day: string) => `(l.qty > 0 AND ${pastDateOn(day)})`;
 
 /** Over `lots l`: it holds stock, and its `expiryStatus` is "due". `lastDue` is a parameter that gives `lastDueDay`. */
 export const dueOn = (day: string, lastDue: string) => `(l.qty > 0 AND l.due BETWEEN ${day} AND ${lastDue})`;

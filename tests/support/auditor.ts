@@ -39,7 +39,9 @@ export async function auditorOf(shop) {
   }
 
   const isHeld = (lot) =>
-    holds.some((h) => h.item_id === lot.item_id && (h.lot_id === null ? h.lot_key === lot.lot_key : h.lot_id === lot.id));
+    holds.some(
+      (h) => !h.released_at && h.item_id === lot.item_id && (h.lot_id === null ? h.lot_key === lot.lot_key : h.lot_id === lot.id),
+    );
 
   return {
     items,

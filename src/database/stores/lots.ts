@@ -79,7 +79,7 @@ const TRACED = `
 
 const HELD_NUMBERS = `
   SELECT given.item_id AS itemId, given.lot_no AS lotNo, given.expiry FROM ${jsonRows('item_id, lot_no, expiry, lot_key')} given
-    CROSS JOIN holds h ON h.item_id = given.item_id AND h.lot_key = given.lot_key AND h.lot_id IS NULL`;
+    CROSS JOIN holds h ON h.item_id = given.item_id AND h.lot_key = given.lot_key AND h.lot_id IS NULL AND h.released_at IS NULL`;
 
 const NEW_LOT_COLUMNS = 'item_id, lot_no, expiry, lot_key, uuid, received_on';
 const ADD_LOTS = `INSERT INTO lots (${NEW_LOT_COLUMNS}, received_at, is_sample)
@@ -131,11 +131,11 @@ export function lotStore(sql: Sql): LotStore {
          FROM lots WHERE id = :lotId ON CONFLICT DO NOTHING`,
         { lotId, at },
       ),
-    release: (lotId) =>
+    release: (lotId, at) =>
       sql.run(
-        `DELETE FROM holds WHERE lot_id = :lotId
-           OR (lot_id IS NULL AND (item_id, lot_key) = (SELECT item_id, lot_key FROM lots WHERE id = :lotId))`,
-        { lotId },
+        `UPDATE holds SET released_at = :at WHERE released_at IS NULL
+           AND (lot_id = :lotId OR (lot_id IS NULL AND (item_id, lot_key) = (SELECT item_id, lot_key FROM lots WHERE id = :lotId)))`,
+        { lotId, at },
       ),
   };
 }

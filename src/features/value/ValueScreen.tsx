@@ -52,8 +52,8 @@ export function ValueScreen() {
   const [openItemId, setOpenItemId] = useState<number>();
   const [sharing, setSharing] = useState(false);
   const day = picked !== null && picked < today ? picked : today;
-  const summary = useRead(['value summary', day], (sql) => readValueSummary(sql, day));
-  const query = { day, filter };
+  const summary = useRead(['value summary', day, today], (sql) => readValueSummary(sql, day, today));
+  const query = { day, today, filter };
   const items = usePages<ValuedItem>(['value', query], (sql, after) => readValuePage(sql, query, after), {
     subject: JSON.stringify(query),
   });
@@ -107,7 +107,7 @@ export function ValueScreen() {
         }
       />
       {sharing && (
-        <WorkbookSheet {...valueWorkbook(database, day, currency)} title="Stock value" onClose={() => setSharing(false)} />
+        <WorkbookSheet {...valueWorkbook(database, day, currency, today)} title="Stock value" onClose={() => setSharing(false)} />
       )}
     </Screen>
   );

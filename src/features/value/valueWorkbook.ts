@@ -29,13 +29,13 @@ const totalRow = (name: string, { value, costed, uncosted }: Valued): CellValue[
   uncosted,
 ];
 
-async function readWorksheets(sql: Sql, day: Day, currency: string | null, onProgress: OnProgress): Promise<Worksheet[]> {
-  const { total, expired, held } = await readValueSummary(sql, day);
+async function readWorksheets(sql: Sql, [day, today]: [Day, Day?], currency: string | null, onProgress: OnProgress): Promise<Worksheet[]> {
+  const { total, expired, held } = await readValueSummary(sql, day, today);
   const lots = total.costed + total.uncosted;
   if (lots === 0) throw new Error(`No lot held stock on ${formatDay(day)}. Choose another day.`);
   const rows: CellValue[][] = [];
   for (let items: ValuedItem[] = [], more = true; more; more = items.length >= EXPORT_PAGE_ITEMS) {
-    items = await readValuePage(sql, { day, filter: 'all' }, items.at(-1) ?? null, EXPORT_PAGE_ITEMS);
+    items = await readValuePage(sql, { day, today, filter: 'all' }, items.at(-1) ?? null, EXPORT_PAGE_ITEMS);
     for (const item of items) for (const lot of item.lots) rows.push(lotRow(item, lot));
     await onProgress(rows.length / lots);
   }
@@ -51,7 +51,7 @@ async function readWorksheets(sql: Sql, day: Day, currency: string | null, onPro
 }
 
 /** The stock at the end of a day, with each lot's cost and value. */
-export const valueWorkbook = (database: Database, day: Day, currency: string | null): WorkbookRequest => ({
+export const valueWorkbook = (database: Database, day: Day, currency: string | null, today?: Day): WorkbookRequest => ({
   name: `stock-value-${day}`,
-  worksheets: (onProgress) => database.read((sql) => readWorksheets(sql, day, currency, onProgress)),
+  worksheets: (onProgress) => database.read((sql) => readWorksheets(sql, [day, today], currency, onProgress)),
 });

@@ -45,7 +45,7 @@ function transfer(from: Lot, to: Lot): Entry[] {
 /** Gives a lot another number and expiry. A hold follows it, and stays on the earlier number too, which is what was recalled. */
 export async function renameLot(tx: Transaction, lotId: number, identity: LotIdentity): Promise<void> {
   const lot = found((await tx.lots.byIds([lotId]))[0], 'lot');
-  if (lot.held && lot.lotNo === '') await tx.lots.release(lotId);
+  if (lot.held && lot.lotNo === '') await tx.lots.release(lotId, tx.now);
   await tx.lots.setIdentity(lotId, identity);
   if (lot.held) await tx.lots.hold(lotId, tx.now);
 }

@@ -12,5 +12,5 @@ export function hold(ledger: Ledger, lotId: number): Promise<void> {
 }
 
 export function release(ledger: Ledger, lotId: number): Promise<void> {
-  return ledger.transact((tx) => tx.lots.release(lotId));
+  return ledger.transact((tx) => tx.lots.release(lotId, tx.now));
 }

@@ -41,5 +41,5 @@ export interface LotStore {
   /** Those of these identities whose lot number is on hold, though no lot may have them yet. */
   heldNumbers(identities: readonly ItemLotIdentity[]): Promise<ItemLotIdentity[]>;
   hold(lotId: number, at: string): Promise<void>;
-  release(lotId: number): Promise<void>;
+  release(lotId: number, at: string): Promise<void>;
 }

@@ -37,7 +37,7 @@ export interface Scope {
   since: Day;
   /** Whether a count may have seen any of it. */
   late: boolean;
-  /** Counts that only a wrong clock can have dated after this day are left out. */
+  /** Only a wrong clock can have dated a count or a movement after this day. */
   today?: Day;
   /** The record that is being amended. */
   recordId?: number;
@@ -52,6 +52,14 @@ function believable(counts: readonly LotCount[], { today, recordId = Infinity }:
   if (today === undefined || counts.length === 0) return counts;
   const tomorrow = addToDay(today, 1);
   return counts.filter((count) => count.day <= tomorrow || count.operationId > recordId);
+}
+
+/**
+ * Goods that a wrong clock has dated in the future have moved by today, so a new record may take what is on the shelf. An amendment
+ * sees the stored days, since it may be the one that puts such a day right.
+ */
+function believedDay(day: Day, { today, recordId }: Scope): Day {
+  return today !== undefined && recordId === undefined && day > today ? today : day;
 }
 
 /** The part of the ledger that a plan works on, in memory. Each line of a plan sees what the earlier ones left. */
@@ -86,7 +94,11 @@ export class Projection {
     const more = takenFrom.length + lotIds.length > 0 ? await store.around(takenFrom, lotIds, enough) : [];
     for (const lot of [...lots, ...more]) if (!projection.byId.has(lot.id)) projection.add(lot);
 
-    for (const { lotId, day, qty } of changes) projection.position(lotId).changes.unshift({ day, qty, planned: 0 });
+    for (const change of changes) {
+      const [day, known] = [believedDay(change.day, scope), projection.position(change.lotId).changes];
+      if (known[0]?.day === day) known[0].qty += change.qty;
+      else known.unshift({ day, qty: change.qty, planned: 0 });
+    }
     for (const count of believable(counts, scope)) projection.position(count.lotId).counts.push(count);
     const merged = [...projection.byId.values()].filter(({ lot }) => lot.mergedInto !== null);
     for (const { lotId, ...merge } of await store.mergesOf(merged.map(({ lot }) => lot.id))) {

@@ -6,7 +6,7 @@ import { addToDay } from '@/shared/utils/day';
 import { amendDelivery } from '@/stock/commands/amend';
 import { correctLot } from '@/stock/commands/correctLot';
 import { deliver } from '@/stock/commands/deliver';
-import { hold } from '@/stock/commands/holds';
+import { hold, release } from '@/stock/commands/holds';
 import { receive } from '@/stock/commands/receive';
 import { ship } from '@/stock/commands/ship';
 import { undo } from '@/stock/commands/undo';
@@ -83,13 +83,27 @@ test('a lot with many receipts is valued by as many as cover it', async () => {
   expect(await valueOn(shop, '2027-04-01')).toBe(207);
 });
 
-test('a past day has its expired stock apart though it is long written off, and its file adds up', async () => {
+test('today’s value is of what is on the shelf, also of goods that a wrong clock dated in the future', async () => {
+  const shop = await shopWith('Feta', { today: '2028-03-10' });
+  await shop.take('A', 10, 2.5);
+  await hold(shop.ledger, 1);
+  shop.setDay(TODAY);
+  await shop.take('B', 1, 4);
+  const [totals, lots] = await rowsOf(valueWorkbook(shop.ledger.database, TODAY, null, TODAY));
+  expect(totals.map((row) => row[1])).toEqual([29, 0, 25]);
+  expect(lots.map((row) => row[7])).toEqual([4, 25]);
+});
+
+test('a past day has its own expired and held stock apart, whatever became of it, and its file adds up', async () => {
   const shop = await shopWith({ name: 'Feta', unit: 'tub' }, { today: '2027-02-01' });
   await shop.take('OLD', 4, 2.5, '2027-03-20');
   await shop.take('HELD', 2, 3);
   await shop.take('FREE', 1, null);
   await hold(shop.ledger, 2);
   shop.setDay(TODAY);
+  await release(shop.ledger, 2);
+  await hold(shop.ledger, 3);
+  expect((await shop.read((sql) => readValueSummary(sql, TODAY))).held).toEqual({ value: 0, costed: 0, uncosted: 1 });
   await writeOff(shop.ledger, { lotId: 1, qty: 4, reason: 'EXPIRED' });
   await correctLot(shop.ledger, { lotId: 1, to: { lotNo: 'OLD', expiry: '2027-02-20' } });
   const { expired } = await shop.read((sql) => readValueSummary(sql, '2027-02-20'));

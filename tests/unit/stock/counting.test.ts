@@ -71,6 +71,16 @@ async function counting(options?) {
   return withCounting(shop);
 }
 
+test('a sale is asked about though the clock went back after the figure was entered', async () => {
+  const shop = await counting();
+  await shop.type(A1, '18');
+  shop.setDay('2027-03-09');
+  await shop.sell(5);
+  await expect(applyCount(shop.ledger)).rejects.toMatchObject({ code: 'moved' });
+  await applyCount(shop.ledger, { answerForAll: 'before' });
+  expect(await shop.quantities()).toEqual([13, 10]);
+});
+
 describe('a new figure on a lot that has moved', () => {
   async function retyped(...texts) {
     const shop = await counting();

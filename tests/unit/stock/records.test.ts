@@ -192,6 +192,21 @@ test('a count made while the clock was a year ahead does not swallow later sales
   expect(await shop.quantities()).toEqual([5, 10]);
 });
 
+test('goods received while the clock was a year ahead can be shipped today, and their days can be put right', async () => {
+  const shop = await stockedShop();
+  shop.setDay(day(365));
+  const lines = [{ ...B, qty: 30 }];
+  const deliveryId = await deliver(shop.ledger, { lines });
+  const orderId = await shop.sell(4, { includeExpired: true });
+  shop.setDay(TODAY);
+  await expect(shop.sell(21, { day: day(-1) })).rejects.toThrow();
+  await shop.sell(46);
+  await amendDelivery(shop.ledger, { recordId: deliveryId, day: TODAY, lines });
+  await amendOrder(shop.ledger, { recordId: orderId, day: TODAY, lines: [{ itemId: 1, qty: 4 }] });
+  expect(await shop.quantities()).toEqual([0, 0]);
+  expect(await shop.rows('SELECT max(day) AS day FROM standing_movements')).toEqual([{ day: TODAY }]);
+});
+
 test('what comes back to a merged lot goes on to the lot that took it over', async () => {
   const shop = await stockedShop();
   const recordId = await shop.sell(6);

@@ -142,14 +142,17 @@ CREATE TABLE holds (
   lot_key TEXT NOT NULL,
   lot_id INTEGER REFERENCES lots ON DELETE CASCADE,
   at TEXT NOT NULL,
+  released_at TEXT, -- it is kept, for the stock value of an earlier day
   CHECK ((lot_key = '') = (lot_id IS NOT NULL))
 ) STRICT;
-CREATE UNIQUE INDEX holds_once ON holds (item_id, lot_key, ifnull(lot_id, 0));
+CREATE UNIQUE INDEX holds_once ON holds (item_id, lot_key, ifnull(lot_id, 0)) WHERE released_at IS NULL;
+
+CREATE VIEW lot_holds AS
+SELECT l.id, h.at, h.released_at FROM holds h CROSS JOIN lots l ON l.item_id = h.item_id AND +l.lot_key = h.lot_key WHERE h.lot_id IS NULL
+UNION ALL SELECT lot_id, at, released_at FROM holds WHERE lot_id IS NOT NULL;
 
 -- Test a lot with "l.id IN held_lots".
-CREATE VIEW held_lots AS
-SELECT l.id FROM holds h CROSS JOIN lots l ON l.item_id = h.item_id AND +l.lot_key = h.lot_key WHERE h.lot_id IS NULL
-UNION ALL SELECT lot_id FROM holds WHERE lot_id IS NOT NULL;
+CREATE VIEW held_lots AS SELECT id FROM lot_holds WHERE released_at IS NULL;
 
 WITH RECURSIVE recalled (lot_id, at) AS (
   SELECT lot_id, at FROM standing_movements WHERE reason = 'RECALL'

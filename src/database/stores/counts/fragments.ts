@@ -14,13 +14,14 @@ export const countLotColumns = (lotNo = 'c.new_lot_no', expiry = 'c.new_expiry')
   `${ITEM_AND_BOOK}, ifnull(l.lot_no, ${lotNo}) AS lotNo, iif(l.id IS NULL, ${expiry}, l.expiry) AS expiry`;
 
 /**
- * The movements `m` of the line's lot that a figure of this moment may not have seen. It has seen the goods of an earlier day,
- * of a record entered before it (however that is amended) and of a record that an applied count absorbed. An undone movement no
- * longer stands, and a count's adjustment moves no goods.
+ * The movements `m` of the line's lot that a figure of this moment may not have seen. It has seen the goods of a record dated back
+ * to an earlier day, of one entered before it (however that is amended) and of one that an applied count absorbed. A wrong clock dates
+ * nothing back. An undone movement no longer stands, and a count's adjustment moves no goods.
  */
 export const isLater = (afterOperationId: string, day: string) => `
   m.lot_id = c.lot_id AND m.operation_id > ${afterOperationId} AND m.source <> 'COUNT'
-  AND (m.day > ${day} OR (m.day = ${day} AND m.record_id > ${afterOperationId}))
+  AND (m.day > ${day} OR (m.record_id > ${afterOperationId}
+    AND (m.day = ${day} OR NOT (SELECT is_late FROM operations WHERE id = m.record_id))))
   AND NOT EXISTS (SELECT 1 FROM standing_movements o WHERE o.offsets_id = m.record_id AND +o.lot_id = m.lot_id)`;
 
 /** The day of the line's first figure. */

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { useToday } from '@/providers/CalendarProvider';
 import { useRead } from '@/providers/reads';
 import { Row } from '@/shared/components/Row';
-import { startOfDay } from '@/shared/utils/day';
 import { countOf } from '@/shared/utils/numbers';
 import type { OperationKind } from '@/stock/types';
 
@@ -21,7 +20,7 @@ const NOUNS: [OperationKind, one: string, many?: string][] = [
 
 export function BookedToday() {
   const today = useToday();
-  const booked = useRead(['booked', today], (sql) => readBooked(sql, startOfDay(today)));
+  const booked = useRead(['booked', today], (sql) => readBooked(sql, today));
   const words = NOUNS.flatMap(([kind, one, many]) => {
     const count = booked?.find((row) => row.kind === kind)?.count;
     return count ? countOf(count, one, many) : [];

@@ -1,6 +1,6 @@
 import type { Sql } from '@/database/connection';
 import { dueOn, expiredOn } from '@/database/stockRules';
-import type { Day } from '@/shared/utils/day';
+import { addToDay, startOfDay, type Day } from '@/shared/utils/day';
 import { required } from '@/shared/utils/errors';
 import { lastDueDay } from '@/stock/rules/expiry';
 import type { OperationKind } from '@/stock/types';
@@ -27,12 +27,12 @@ export async function readHomeCounts(sql: Sql, today: Day, warnDays: number): Pr
   return required(counts, 'counts');
 }
 
-/** How many records of each kind were entered since the instant `since`, and stand. An import counts by its records. */
-export function readBooked(sql: Sql, since: Date): Promise<{ kind: OperationKind; count: number }[]> {
+/** How many records of each kind were entered on a day, and stand. An import counts by its records. */
+export function readBooked(sql: Sql, day: Day): Promise<{ kind: OperationKind; count: number }[]> {
   // Left to itself, SQLite reads all of history in the order of kinds, to save sorting a day's rows.
   return sql.all(
     `SELECT kind, count(*) AS count FROM operations INDEXED BY operations_by_time
-     WHERE at >= :since AND undone_by IS NULL AND is_sample = 0 GROUP BY kind`,
-    { since: since.toISOString() },
+     WHERE at >= :start AND at < :end AND undone_by IS NULL AND is_sample = 0 GROUP BY kind`,
+    { start: startOfDay(day).toISOString(), end: startOfDay(addToDay(day, 1)).toISOString() },
   );
 }

@@ -11,7 +11,7 @@ import { readStockValue } from '../data/value.repository';
 
 function useStockValue() {
   const today = useToday();
-  return useRead(['stock value', today], (sql) => readStockValue(sql, today));
+  return useRead(['stock value', today], (sql) => readStockValue(sql, today, today));
 }
 
 /** Today's stock value, leading to its details. */

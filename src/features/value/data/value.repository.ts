@@ -1,11 +1,11 @@
 import { PAGE_SIZE } from '@/config/limits';
 import { jsonResult } from '@/database/bulk';
 import type { Sql, SqlParams } from '@/database/connection';
-import { expiredOn } from '@/database/stockRules';
+import { expiredOn, pastDateOn } from '@/database/stockRules';
 import { readReceiptsOn } from '@/database/stores/costs';
-import { FEFO_ORDER } from '@/database/stores/lots';
+import { FEFO_ORDER, NEVER_DUE } from '@/database/stores/lots';
 import { VALUED_COLUMNS } from '@/database/sums/values';
-import type { Day } from '@/shared/utils/day';
+import { addToDay, startOfDay, type Day } from '@/shared/utils/day';
 import { required } from '@/shared/utils/errors';
 import { sumOf } from '@/shared/utils/numbers';
 import { isExpired } from '@/stock/rules/expiry';
@@ -14,13 +14,24 @@ import { lotValue, type Money } from '@/stock/rules/value';
 import { sumValued, valued, type Valued } from '@/stock/rules/valueHistory';
 import type { LotIdentity, Quantity } from '@/stock/types';
 
-/** What all stock was worth at the end of a day. `costed` and `uncosted` count lots. */
-export async function readStockValue(sql: Sql, day: Day): Promise<Valued> {
-  const statement = `SELECT ${VALUED_COLUMNS} FROM value_days WHERE kind = 'STOCK' AND day <= :day`;
-  return required(await sql.first<Valued>(statement, { day }), 'stock value');
+/**
+ * What the statements here take for a day: the last day and the instant up to which they read. Where it is `today` they read
+ * everything, since what a wrong clock has dated in the future is on the shelf all the same.
+ */
+function dayParams(day: Day, today?: Day) {
+  return day === today
+    ? { day, upTo: NEVER_DUE, end: NEVER_DUE }
+    : { day, upTo: day, end: startOfDay(addToDay(day, 1)).toISOString() };
 }
 
-/** Holds keep no history, so a lot counts as held on any day if it is held now. */
+/** What all stock was worth at the end of a day. `costed` and `uncosted` count lots. */
+export async function readStockValue(sql: Sql, day: Day, today?: Day): Promise<Valued> {
+  const statement = `SELECT ${VALUED_COLUMNS} FROM value_days WHERE kind = 'STOCK' AND day <= :upTo`;
+  return required(await sql.first<Valued>(statement, dayParams(day, today)), 'stock value');
+}
+
+const HELD_THEN = 'SELECT id FROM lot_holds WHERE at < :end AND ifnull(released_at >= :end, true)';
+
 export type LotStanding = 'sellable' | 'expired' | 'held';
 
 /** A lot as it was at the end of a day. */
@@ -35,13 +46,13 @@ export interface ValuedLot extends LotIdentity {
 type LotRow = [id: number, itemId: number, lotNo: string, expiry: Day | null, qty: Quantity, fractional: number, held: number];
 
 /** Those of the lots with the ids that `chosen` gives which held stock on `:day`. Stock is worked back from what they hold now. */
-async function readLots(sql: Sql, chosen: string, params: SqlParams & { day: Day }): Promise<ValuedLot[]> {
+async function readLots(sql: Sql, chosen: string, params: SqlParams & { day: Day; upTo: Day }): Promise<ValuedLot[]> {
   const rows = await jsonResult<LotRow>(
     sql,
     `WITH chosen AS MATERIALIZED (SELECT id, item_id FROM lots WHERE id IN (${chosen})),
      later AS MATERIALIZED (
-       SELECT lot_id, sum(qty) AS qty FROM movements WHERE item_id IN (SELECT item_id FROM chosen) AND day > :day GROUP BY +lot_id)
-     SELECT json_group_array(json_array(l.id, l.item_id, l.lot_no, l.expiry, l.qty - ifnull(later.qty, 0), i.fractional, l.id IN held_lots)
+       SELECT lot_id, sum(qty) AS qty FROM movements WHERE item_id IN (SELECT item_id FROM chosen) AND day > :upTo GROUP BY +lot_id)
+     SELECT json_group_array(json_array(l.id, l.item_id, l.lot_no, l.expiry, l.qty - ifnull(later.qty, 0), i.fractional, l.id IN (${HELD_THEN}))
        ORDER BY ${FEFO_ORDER}) AS json
      FROM chosen CROSS JOIN lots l ON l.id = chosen.id CROSS JOIN items i ON i.id = l.item_id LEFT JOIN later ON later.lot_id = l.id
      WHERE l.qty > ifnull(later.qty, 0)`,
@@ -50,7 +61,7 @@ async function readLots(sql: Sql, chosen: string, params: SqlParams & { day: Day
   const receipts = await readReceiptsOn(
     sql,
     rows.map(([id, , , , qty]) => ({ id, qty })),
-    params.day,
+    params.upTo === NEVER_DUE ? null : params.upTo,
   );
   return rows.map(([id, itemId, lotNo, expiry, qty, fractional, held]) => ({
     id,
@@ -67,14 +78,14 @@ const totalOf = (lots: readonly ValuedLot[]) => sumValued(lots.map((lot) => valu
 
 const MAY_BE_EXPIRED = `
   SELECT l.id FROM lots l WHERE ${expiredOn(':day')}
-  UNION ALL SELECT l.id FROM lots_moved_expired e CROSS JOIN lots l ON l.id = e.lot_id WHERE e.day > :day AND l.due < :day`;
+  UNION ALL SELECT l.id FROM lots_moved_expired e CROSS JOIN lots l ON l.id = e.lot_id WHERE e.day > :upTo AND ${pastDateOn(':day')}`;
 
 export type ValueSummary = Record<'total' | 'expired' | 'held', Valued>;
 
-export async function readValueSummary(sql: Sql, day: Day): Promise<ValueSummary> {
-  const apart = await readLots(sql, `${MAY_BE_EXPIRED} UNION ALL SELECT id FROM held_lots`, { day });
+export async function readValueSummary(sql: Sql, day: Day, today?: Day): Promise<ValueSummary> {
+  const apart = await readLots(sql, `${MAY_BE_EXPIRED} UNION ALL ${HELD_THEN}`, dayParams(day, today));
   return {
-    total: await readStockValue(sql, day),
+    total: await readStockValue(sql, day, today),
     expired: totalOf(apart.filter((lot) => lot.standing === 'expired')),
     held: totalOf(apart.filter((lot) => lot.standing === 'held')),
   };
@@ -86,9 +97,9 @@ export type ValueFilter = 'all' | 'expired' | 'held' | 'uncosted';
 const FILTERS: Record<ValueFilter, { may: string; is(lot: ValuedLot): boolean }> = {
   all: { may: 'true', is: () => true },
   expired: { may: `+l.id IN (${MAY_BE_EXPIRED})`, is: (lot) => lot.standing === 'expired' },
-  held: { may: '+l.id IN held_lots', is: (lot) => lot.standing === 'held' },
+  held: { may: `+l.id IN (${HELD_THEN})`, is: (lot) => lot.standing === 'held' },
   uncosted: {
-    may: `NOT EXISTS (SELECT 1 FROM standing_movements WHERE lot_id = l.id AND day <= :day AND type = 'RECEIVE' AND unit_cost IS NOT NULL)`,
+    may: `NOT EXISTS (SELECT 1 FROM standing_movements WHERE lot_id = l.id AND day <= :upTo AND type = 'RECEIVE' AND unit_cost IS NOT NULL)`,
     is: (lot) => lot.value === null,
   },
 };
@@ -115,7 +126,7 @@ const BY_NAME = `${[0, 1]
 /** At least `size` of the items that held such stock on the day, by name, unless there are no more. */
 export async function readValuePage(
   sql: Sql,
-  { day, filter }: { day: Day; filter: ValueFilter },
+  { day, today, filter }: { day: Day; today?: Day; filter: ValueFilter },
   after: ValuedItem | null,
   size = PAGE_SIZE,
 ): Promise<ValuedItem[]> {
@@ -125,14 +136,14 @@ export async function readValuePage(
     const items: NamedItem[] = await sql.all(
       `SELECT i.id, name, name_key AS nameKey, sku, unit, fractional, is_sample AS isSample
        FROM (${BY_NAME}) named CROSS JOIN items i ON i.id = named.id
-       WHERE EXISTS (SELECT 1 FROM item_starts WHERE item_id = i.id AND day <= :day)
+       WHERE EXISTS (SELECT 1 FROM item_starts WHERE item_id = i.id AND day <= :upTo)
          AND EXISTS (SELECT 1 FROM lots l WHERE l.item_id = i.id AND ${may})
        LIMIT :size`,
-      { nameKey: last?.nameKey ?? '', id: last?.id ?? 0, day, size },
+      { nameKey: last?.nameKey ?? '', id: last?.id ?? 0, size, ...dayParams(day, today) },
     );
     const lotsOf = new Map(items.map(({ id }) => [id, [] as ValuedLot[]]));
     const chosen = `SELECT l.id FROM json_each(:itemIds) j CROSS JOIN lots l ON l.item_id = j.value WHERE ${may}`;
-    for (const lot of await readLots(sql, chosen, { itemIds: JSON.stringify([...lotsOf.keys()]), day })) {
+    for (const lot of await readLots(sql, chosen, { itemIds: JSON.stringify([...lotsOf.keys()]), ...dayParams(day, today) })) {
       if (is(lot)) lotsOf.get(lot.itemId)?.push(lot);
     }
     for (const item of items) {
