@@ -121,7 +121,7 @@ test('a refused undo gives advice that fits what was to be undone', async () => 
   const advice = async (id) => (await shop.plan(planUndo, id)).refusal.message.split('. ').at(-1);
   expect(await advice(1)).toMatch(/^Use Amend/);
   expect(await advice(count)).toMatch(/count the lot again/);
-  expect(await advice(merge)).toMatch(/part the two lots/);
+  expect(await advice(merge)).toMatch(/separate the two lots/);
 });
 
 test('a receipt cannot be undone, or dated later, past the day on which its goods were sold', async () => {
