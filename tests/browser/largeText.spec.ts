@@ -122,6 +122,8 @@ test('with text at 200% on a small phone, no main screen clips, breaks a word or
     ['/to-order', /sellable/, app.heading('To order')],
     ['/reports', 'Most wasted', app.heading('Reports')],
     ['/expiring?group=risk', /will be left/, app.heading('Expiring')],
+    ['/labels?itemId=2', 'Lots and copies', app.button(/^Print/)],
+    ['/item/edit', 'Safety stock', app.button('Save and receive')],
   ]) {
     await app.open(route);
     await app.text(text).first().waitFor();

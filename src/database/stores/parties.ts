@@ -21,7 +21,7 @@ export async function addParties(sql: Sql, records: readonly { party?: string | 
   );
 }
 
-/** An unfinished record names its party in words. Left with the old name, it would make that party anew, with no least shelf life. */
+/** An unfinished record names its party in words. Left with the old name, it would make that party anew, with no minimum shelf life. */
 async function renameInDrafts(sql: Sql, id: number, name: string): Promise<void> {
   const drafts = await sql.all<{ id: number; party: string | null; nameKey: string }>(
     `SELECT d.id, d.typed ->> 'party' AS party, p.name_key AS nameKey FROM parties p CROSS JOIN drafts d WHERE p.id = :id`,

@@ -47,7 +47,7 @@ export function ShopSettings() {
       <Row
         icon="account-multiple-outline"
         title="Customers and suppliers"
-        meta="Rename, merge, or set a least shelf life"
+        meta="Rename, merge, or set a minimum shelf life"
         onPress={() => router.push('/parties')}
       />
       {open && <ShopNameSheet current={shopName ?? ''} onClose={() => setOpen(false)} />}

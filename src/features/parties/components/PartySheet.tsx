@@ -47,7 +47,7 @@ function OtherParties({ party, onChoose }: { party: Party; onChoose(other: Party
   );
 }
 
-/** Adds a party, or renames it, sets its least shelf life or merges it into another. */
+/** Adds a party, or renames it, sets its minimum shelf life or merges it into another. */
 export function PartySheet({ party, onClose }: { party: Party | null; onClose(): void }) {
   const ledger = useLedger();
   const stored = { name: party?.name ?? '', days: String(party?.minDays ?? '') };

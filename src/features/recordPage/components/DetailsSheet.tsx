@@ -63,7 +63,7 @@ export function DetailsSheet({ record, role, onClose }: { record: Head; role: Pa
       />
       <Field
         label="Memo"
-        hint="The earlier values stay readable."
+        hint="The earlier details stay on record."
         multiline
         maxLength={MAX_NOTE_LENGTH}
         value={note}

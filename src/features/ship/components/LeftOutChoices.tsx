@@ -21,7 +21,7 @@ interface Props extends SplitProps {
 /** The stock that FEFO passes over, and the switches without which none of it ships. Held stock has no switch. */
 export function LeftOutChoices({ line, item, split, party, onChange }: Props) {
   const { barred, leftOut, shelf, rows, expiredTaken } = split;
-  // With expired stock included, the customer's least shelf life still bars it.
+  // With expired stock included, the customer's minimum shelf life still bars it.
   const short = Math.max(barred.shortDated, leftOut.shortDated);
   const asksShort = short > 0 || line.includeShort;
   if (barred.held + barred.expired === 0 && !asksShort) return null;

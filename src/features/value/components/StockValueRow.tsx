@@ -23,7 +23,7 @@ export function StockValueRow() {
     <Row
       icon="cash-multiple"
       title="Stock value"
-      meta={total?.costed === 0 ? 'Enter unit costs as you receive, to see it' : leftOut}
+      meta={total?.costed === 0 ? 'Enter unit costs to see it' : leftOut}
       amount={total?.costed ? money.amount(total.value) : undefined}
       onPress={() => router.push('/value')}
     />
