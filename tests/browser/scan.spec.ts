@@ -63,7 +63,7 @@ test('a GS1-128 with month 00 is refused, and day 00 fills the end of the month'
   await app.check('scan-refused');
   await camera.showCode('gs1-128', `${OIL}(10)B7(17)270200`);
   await expectLotFields(app, 'B7', '20270228');
-  await expect(app.text('This date has already passed.').first()).toBeVisible();
+  await expect(app.text('This date has already passed.')).toHaveCount(1);
   await app.field('Quantity').fill('6');
   await app.tap('Save');
   await expect(app.toast()).toBeVisible();

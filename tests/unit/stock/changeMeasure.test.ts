@@ -96,7 +96,7 @@ test('every numeric column is either rescaled with an item’s measure, or known
     WHERE t.type = 'table' AND c.type IN ('INTEGER', 'REAL') AND NOT (c.name = 'id' OR c.name GLOB '*_id' OR c.name GLOB 'is_*')`);
   const rescaled = Object.entries(QUANTITY_COLUMNS).flatMap(([table, of]) => of.columns.map((column) => `${table}.${column}`));
   const handledApart =
-    /^(movements\.unit_cost|items\.(on_hand|safety_stock|units_per_box)|item_packs\.size|count_sessions\.found_for|(item|unit|value)_days\.)/;
+    /^(movements\.unit_cost|items\.(on_hand|safety_stock|units_per_box)|item_packs\.size|(item|unit|value)_days\.)/;
   // Add a new column here only if it holds no quantity of an item, and no cost per unit.
   const noQuantity = `items.lot_tracking items.archived items.fractional item_packs.position lots.merged_into
     lot_corrections.merged_into operations.dated_by operations.undone_by movements.line movements.reversed_by parties.min_days
