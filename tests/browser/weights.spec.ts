@@ -32,7 +32,7 @@ test('Receive takes a date as printed, packs, a new case code and a symbol with 
   await app.seed((shop) => shop.stock({ name: 'Pesto', unit: 'jar', packs: [{ name: 'tray', size: 6, gtin: null }] }));
   await app.open('/settings');
   await app.choose('Day first');
-  await expect(app.text(/^310527 is 31 May 2027/)).toBeVisible();
+  await expect(app.text(/^For 31 May 2027, type 310527/)).toBeVisible();
   await app.open('/receive?itemId=1');
 
   await camera.showCode('itf14', '19521234543210');
