@@ -82,7 +82,7 @@ function ItemEditor({ item }: { item: Item | null }) {
         {!save.busy && !saved && <NamesakeWarning name={form.name} ownId={item?.id ?? null} />}
         <Field label="SKU" autoCapitalize="none" {...inOrder('sku')} />
         <Field label="Barcode" inputMode="numeric" placeholder="On the product" {...inOrder('ean13')} />
-        <Field label="Case barcode" inputMode="numeric" placeholder="On the outer box" {...inOrder('gtin14')} />
+        <Field label="Case barcode" inputMode="numeric" placeholder="On the case" {...inOrder('gtin14')} />
         <Field label="Unit" autoCapitalize="none" placeholder={ITEM_DEFAULTS.unit} {...inOrder('unit')} />
         <Field label="Units per box" {...amount} {...inOrder('unitsPerBox')} />
         <Field

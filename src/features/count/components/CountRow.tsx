@@ -174,7 +174,7 @@ function Standing({
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACE.xxs, paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
+  row: { gap: SPACE.xxs, paddingHorizontal: SPACE.md, paddingTop: SPACE.xs + SPACE.xxs, paddingBottom: SPACE.xs },
   // As high as a pill, so that the rows below stay where they are when one appears.
   title: { minHeight: 19 },
   facts: { gap: 0, flexGrow: 1, flexShrink: 1, flexBasis: 120 },

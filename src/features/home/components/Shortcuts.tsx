@@ -8,11 +8,12 @@ import { Tap } from '@/shared/components/Tap';
 import { Txt } from '@/shared/components/Txt';
 import { SPACE } from '@/shared/constants/theme';
 import { useHue } from '@/shared/hooks/useHue';
+import { useStacked } from '@/shared/hooks/useTextSize';
 
 function Shortcut({ icon, label, spoken, onPress }: { icon: IconName; label: string; spoken?: string; onPress(): void }) {
   const { ink } = useHue();
   return (
-    <Tap onPress={onPress} aria-label={spoken} style={styles.tile}>
+    <Tap onPress={onPress} aria-label={spoken} style={[styles.tile, useStacked() && styles.wide]}>
       <Icon name={icon} color={ink} size={22} />
       <Txt variant="small" color={ink} centered maxFontSizeMultiplier={1.5}>
         {label}
@@ -36,6 +37,7 @@ export function Shortcuts() {
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACE.xs, gap: 0 },
+  wide: { flexBasis: '30%' },
   tile: {
     flexGrow: 1,
     flexBasis: 54,
