@@ -76,6 +76,32 @@ test.each([
   expect(read(type, text)).toBe(code);
 });
 
+test.each(['B711260101', 'B713270301', 'B71126010117270531', 'B71126010121S9', 'B721S10', 'B7211234', 'M772100004567', 'A 21 9'])(
+  'a typed lot that may run into another field asks for brackets: %s',
+  (rest) => expect(readCode({ type: 'typed', text: `01${GTIN}10${rest}` }, TODAY).message).toContain('with its brackets'),
+);
+
+test.each([
+  'L2104',
+  'A21',
+  '210315',
+  '20210315',
+  'LOT210327',
+  '270121A',
+  '20261113',
+  '11260101',
+  'L1113',
+  'L21A05',
+  'B21-07',
+  '2711040512',
+])('an ordinary lot is typed without brackets: %s', (lot) =>
+  expect(read('typed', `01${GTIN}10${lot}17270531`)).toEqual(['gs1', GTIN, lot, '2027-05-31']),
+);
+
+test('a typed lot is not doubted for a field that the code has elsewhere', () => {
+  expect(read('typed', `01${GTIN}1126010110L11260101`)).toEqual(['gs1', GTIN, 'L11260101', null]);
+});
+
 test('a symbol with only a lot is read in a form that is open on an item', () => {
   expect(read('code128', '10B7')).toBe('malformed');
   expect(readCode({ type: 'code128', text: '10B7' }, TODAY, true)).toMatchObject({ gtin: null, lotNo: 'B7' });

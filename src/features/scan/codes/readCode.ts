@@ -37,7 +37,7 @@ function readUnmarked({ type, text }: ScannedCode, today: Day, forItem: boolean)
   const product = asProduct({ type, text });
   const hasGtinLength = !(product instanceof Refusal && product.code === 'malformed');
   if (type === 'typed' && hasGtinLength) return product;
-  const gs1 = asGs1(type === 'typed' ? fieldsOfTyped(text) : fieldsOfSymbol(text), today);
+  const gs1 = asGs1(type === 'typed' ? fieldsOfTyped(text, today) : fieldsOfSymbol(text), today);
   if (!(gs1 instanceof Refusal) && (gs1.gtin ?? gs1.expiry) !== null) return gs1;
   if (!(product instanceof Refusal)) return product;
   if (GS1_START.test(text) || (forItem && !(gs1 instanceof Refusal))) return gs1;
