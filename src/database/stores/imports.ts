@@ -33,13 +33,14 @@ const SALES_IN = `
 
 // A till that starts its numbers afresh leaves a mark under each number for every day, so only those that can matter are read.
 const ORDERS_NUMBERED = `
-  SELECT s.scope, s.key FROM ${jsonRows('scope, day')} given CROSS JOIN import_sales s
+  SELECT s.scope, s.key, o.at FROM ${jsonRows('scope, day')} given CROSS JOIN import_sales s
     ON s.scope = given.scope AND s.key > given.day || ' ' AND s.key < given.day || '!'
     CROSS JOIN operations o ON o.id = s.operation_id AND o.undone_by IS NULL
   UNION
-  SELECT s.scope, s.key FROM ${jsonRows('scope, day')} given CROSS JOIN import_sales s ON s.id IN (
+  SELECT s.scope, s.key, o.at FROM ${jsonRows('scope, day')} given CROSS JOIN import_sales s ON s.id IN (
     SELECT latest.id FROM import_sales latest CROSS JOIN operations o ON o.id = latest.operation_id AND o.undone_by IS NULL
-    WHERE latest.scope = given.scope ORDER BY latest.key DESC LIMIT 2)`;
+    WHERE latest.scope = given.scope ORDER BY latest.key DESC LIMIT 2)
+    CROSS JOIN operations o ON o.id = s.operation_id`;
 
 const CHOSEN_ITEMS = `
   SELECT c.naming_key AS key, c.item_id AS itemId FROM json_each(:rows) j

@@ -6,12 +6,18 @@ import { foldText } from '@/shared/utils/text';
 import type { StockRepository } from '../ports';
 import type { SaleMark } from '../ports/imports';
 import { namingKey } from './choices';
-import { unused, type ListedRecord, type PlannedRow, type UnusedRow } from './planned';
+import { isGood, unused, type ListedRecord, type PlannedRow, type Repeat, type UnusedRow } from './planned';
 import type { ImportList, RowValues } from './types';
 
 type NumberedRow = PlannedRow & { record: ListedRecord & { reference: string } };
 
 export const isNumbered = (row: PlannedRow): row is NumberedRow => row.record?.reference !== undefined;
+
+/** The day's first receipt, on a till that starts its numbers afresh: "1", "0001" or "2-001". */
+const FIRST_NUMBER = /(^|\D)0*1$/;
+/** So many receipts, all with the goods that their numbers had on another day, are hardly chance. */
+const TOO_MANY_ALIKE = 3;
+const REDATED = 'This order number was booked for another day.';
 
 /** An order can have several refunds, so each day's has a scope of its own. */
 function markOf(reference: string, rows: readonly RowValues[], returns = false): SaleMark {
@@ -49,8 +55,8 @@ function cancelledOrders({ cancelled = [] }: ImportList, standing: readonly Sale
  * The rows of orders that are booked already, by an import or by hand, and the numbers of booked orders that the list shows as
  * changed or cancelled since.
  *
- * Some tills start their numbers afresh each day, so numbers that were booked for another day are new orders. The exception is
- * where no number is known to have been used twice, and half or more hold the same goods as then: only the dates have changed.
+ * Some tills start their numbers afresh each day, so numbers that were booked for another day are new orders. Where they
+ * look like the same orders under other dates, their rows are given as `repeats`, which the owner is asked about.
  */
 export async function bookedOrders({ imports, records }: StockRepository, list: ImportList, rows: readonly PlannedRow[]) {
   const marks = orderMarks(list, rows);
@@ -68,10 +74,12 @@ export async function bookedOrders({ imports, records }: StockRepository, list: 
   const isReused = (among: readonly SaleMark[]) =>
     [...groupedBy(among, ({ scope }) => scope).values()].some((ofNumber) => new Set(ofNumber.map(dayIn)).size > 1);
   const alike = onOtherDays.filter((mark) => hasGoodsOf(mark, earlier.get(mark.scope)?.[0]));
-  const redated =
-    alike.length > 0 && alike.length * 2 >= onOtherDays.length && !isReused(stored) && !isReused([...marks.values()]);
+  const areAlike = onOtherDays.some(({ scope }) => FIRST_NUMBER.test(scope))
+    ? alike.length === onOtherDays.length && alike.length >= TOO_MANY_ALIKE
+    : alike.length * 2 >= onOtherDays.length;
+  const redated = new Set(areAlike && !isReused(stored) && !isReused([...marks.values()]) ? onOtherDays : []);
   const isBooked = (mark: SaleMark, { reference = '', returns }: Partial<ListedRecord>) =>
-    earlier.has(mark.scope) ? redated || Boolean(ofSameDay(mark)) : !returns && inLedger.has(reference);
+    earlier.has(mark.scope) ? Boolean(ofSameDay(mark)) : !returns && inLedger.has(reference);
 
   const booked = new Map(
     [...marks]
@@ -84,6 +92,11 @@ export async function bookedOrders({ imports, records }: StockRepository, list: 
       .filter(isNumbered)
       .filter(({ record }) => booked.has(record))
       .map((row): UnusedRow => ({ ...unused(row, 'leftOut', reasonFor(row.record)), booked: true })),
+    repeats: rows.filter(isNumbered).flatMap((row): [number, Repeat][] => {
+      const mark = marks.get(row.record);
+      const before = mark && isGood(row) && redated.has(mark) && earlier.get(mark.scope)?.[0];
+      return before ? [[row.line, { at: before.at, reason: REDATED }]] : [];
+    }),
     outdated: {
       changed: [...booked].flatMap(([{ reference }, differs]) => (differs && reference) || []),
       cancelled: cancelled.flatMap(({ reference, mark }) => (isBooked(mark, { reference }) ? reference : [])),

@@ -91,6 +91,7 @@ export async function planImport(
     kind === 'in'
       ? await repeatedReceipts(repository, rows.filter(hasReceipt))
       : await repeatedSales(repository, list, kind === 'out' ? rows.filter(isGood) : [], today);
+  for (const [line, repeat] of booked?.repeats ?? []) repeats.set(line, repeat);
   if (choices.repeats !== 'book' && repeats.size > 0) {
     leftOut = repeats;
     const rest = rows.map((row) => withoutRepeat(row, repeats.get(row.line)));

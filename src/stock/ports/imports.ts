@@ -55,7 +55,7 @@ export interface ImportStore {
   /** The marks in these scopes whose order was not undone. */
   salesIn(scopes: readonly string[]): Promise<(Omit<EarlierRow, 'importRows'> & SaleMark)[]>;
   /** The marks of standing orders in each scope: those whose key starts with its day, and the two latest. */
-  ordersNumbered(numbers: readonly [scope: string, day: string][]): Promise<SaleMark[]>;
+  ordersNumbered(numbers: readonly [scope: string, day: string][]): Promise<(SaleMark & { at: string })[]>;
   hasBatch(uuid: string): Promise<boolean>;
   addBatch(batch: ImportBatch): Promise<void>;
 

@@ -171,3 +171,9 @@ test('one cancelled line does not cancel the rest of its order', async () => {
   const text = 'Order,Status,Item,Sold\n7,Cancelled,Miso,1\n7,Sent,Oil,1\n8,Cancelled,Salt,1\n8,,Halva,1';
   expect(await listOf(text)).toMatchObject({ rows: [{ label: 'Oil' }], notes: ['Skipped as cancelled: row 2, 4, 5.'] });
 });
+
+test('a cancelled receipt does not cancel another day’s with the same number', async () => {
+  const text =
+    'Date,Order,Void,Item,Sold\n2027-03-08 09:00,1,yes,Miso,1\n2027-03-08 09:01,1,,Salt,1\n,1,,Halva,1\n2027-03-09 09:00,1,,Oil,1';
+  expect((await listOf(text)).rows).toMatchObject([{ label: 'Oil' }]);
+});

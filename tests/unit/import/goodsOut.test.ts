@@ -126,6 +126,19 @@ test('a refund goes back to the lots last shipped, once, even above its sale and
   expect((await shop.lots()).map(([, , qty]) => qty)).toEqual([1, 10, 30]);
 });
 
+test.each([
+  ['Date,Receipt number,Receipt type,Item,Sold', 'Sale', 'Refund'],
+  ['Date,Order,Type,Item,Sold', '', 'RETURN'],
+  ['Date,Transaction ID,Event Type,Item,Qty,Price Point Name', 'Payment', 'Refund'],
+])('a row marked as a refund is one return, whatever its sign: %s', async (headings, sale, refund) => {
+  const shop = await stockedShop();
+  const rows = [`${TODAY},7,${sale},Salt,9`, `${TODAY},7,${refund},Salt,2`, `${TODAY},8,${refund},Salt,-1`];
+  const list = await listOf([headings, ...rows].join('\n'));
+  await apply(shop, list);
+  expect(await apply(shop, list)).toMatchObject({ importId: null });
+  expect((await totals(shop)).Salt).toBe(24);
+});
+
 describe('exports that overlap', () => {
   test('a number is booked once: by hand, by an import, and after its reference was edited; not after an undo', async () => {
     const shop = await stockedShop();
@@ -152,11 +165,37 @@ describe('exports that overlap', () => {
     expect(await totals(shop)).toEqual({ Oil: 12, Salt: 14 });
   });
 
-  test('the same orders under other dates are not booked again', async () => {
+  const receipts = (date, first, amounts) => sales(...amounts.map((qty, place) => ['Salt', qty, date, String(first + place)]));
+
+  test.each([
+    [[1, 2], [1, 3], 23],
+    [[1, 2], [1, 2], 24],
+    [[1, 1, 2, 1], [1, 1, 3, 1], 19],
+  ])('such a till’s second day is booked though it is much like the first: %j, %j', async (monday, tuesday, left) => {
     const shop = await stockedShop();
-    await apply(shop, sales(['Salt', 1, '2027-03-08', '1'], ['Salt', 2, '2027-03-08', '2']));
-    expect(await apply(shop, sales(['Salt', 1, TODAY, '1'], ['Salt', 3, TODAY, '2']))).toMatchObject({ importId: null });
+    await apply(shop, receipts('2027-03-08', 1, monday));
+    await apply(shop, receipts('2027-03-09', 1, tuesday));
+    expect(await apply(shop, receipts('2027-03-09', 1, tuesday))).toMatchObject({ importId: null });
+    expect((await totals(shop)).Salt).toBe(left);
   });
+
+  test.each([
+    [1001, [1, 2], [1, 3], 23],
+    [1, [1, 2, 3], [1, 2, 3], 18],
+  ])(
+    'what looks like the same orders under other dates is booked only if the owner says so: from %i',
+    async (first, before, after, left) => {
+      const shop = await stockedShop();
+      await apply(shop, receipts('2027-03-08', first, before));
+      const list = receipts(TODAY, first, after);
+      expect((await planOf(shop, list)).questions.repeats).toHaveLength(after.length);
+      expect(await apply(shop, list)).toMatchObject({ importId: null });
+      await expect(apply(shop, receipts(TODAY, first, [...after, 1]))).rejects.toMatchObject({ code: 'question' });
+      await apply(shop, list, { repeats: 'book' });
+      expect(await apply(shop, list, { repeats: 'book' })).toMatchObject({ importId: null });
+      expect((await totals(shop)).Salt).toBe(left);
+    },
+  );
 
   test('a refund that was booked does not stand for its sale, which had to wait', async () => {
     const shop = await stockedShop();

@@ -148,3 +148,20 @@ test('a row or a list too long for QR codes points to the file', async () => {
   );
   expect(partTexts(transferOf(await listOf(longList(3000)))).message).toMatch(/200 QR codes/);
 });
+
+test.each([
+  'Order\tStatus\tItem\tSold\n1\tCancelled by customer\tSalt\t5\n1\t\tSalt\tsome\n2\tPaid\tSalt\t1\n2\tVoided\tSalt\t4',
+  'Name\tFinancial Status\tLineitem quantity\tLineitem name\tCancelled at\n#1\tpaid\t1\tTip\t2027-03-09\n#1\t\t5\tSalt\t\n#2\tpaid\t1\tSalt\t',
+])('nothing of a cancelled order is sent, so none of it is booked', async (pasted) => {
+  const shop = await openShop();
+  await shop.stock('Salt', ['', null, 30]);
+  const transfer = transferOf(await listOf(pasted));
+  expect(transfer.rows).toMatchObject([{ qty: 1 }]);
+  await importInto(shop, fileText(transfer));
+  expect(await shop.rows('SELECT on_hand FROM items')).toEqual([{ on_hand: 29 }]);
+});
+
+test('a row that is marked as a refund arrives as a return', async () => {
+  const sent = fileText(transferOf(await listOf('Type\tItem\tSold\nRefund\tSalt\t2')));
+  expect(await rowsOf(sent)).toEqual([{ name: 'Salt', qty: -2 }]);
+});

@@ -48,6 +48,7 @@ const HEADINGS: Partial<Record<Role, readonly string[]>> = {
   day: ['delivery date, date delivered, date received, received date, sale date, ship date', 'date, order date, invoice date'],
   status: ['order status'],
   cancelled: ['canceled, cancelled at, void, voided'],
+  saleType: ['event type, receipt type, transaction type', 'type', 'line type, document type, entry type, order type, event'],
 };
 
 const REMARK = /[([]([^()[\]]*)[)\]]/g;

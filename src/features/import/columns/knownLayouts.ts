@@ -69,6 +69,7 @@ const KNOWN_LAYOUTS: readonly KnownLayout[] = [
       unit: 'Unit',
       reference: 'Transaction ID',
       customer: 'Customer Name',
+      saleType: 'Event Type',
     },
     passOver: [{ Item: /^custom amount$/i }, { 'Itemization Type': /gift card|service|custom amount/i }],
   },

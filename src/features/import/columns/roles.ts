@@ -2,7 +2,7 @@ import { FIELD_NAMES, type ImportKind } from '@/stock/import/types';
 
 const { party: _party, ...VALUE_NAMES } = FIELD_NAMES;
 
-/** What a column can be taken for. Most are a row's values; the rest shape the name, or say that a row does not count. */
+/** What a column can be taken for. Most are a row's values; the rest shape the name, or say whether and how a row counts. */
 export const ROLE_NAMES = {
   ...VALUE_NAMES,
   reference: 'Order number or reference',
@@ -14,6 +14,7 @@ export const ROLE_NAMES = {
   handle: 'Code shared by variants',
   status: 'Order status',
   cancelled: 'Cancelled',
+  saleType: 'Sale or refund',
 };
 
 export type Role = keyof typeof ROLE_NAMES;
@@ -34,7 +35,7 @@ const RECORDS = ['reference', 'day', 'status', 'cancelled'] as const;
 const ROLES_OF: Record<ImportKind, readonly Role[]> = {
   items: [...NAMING_ROLES, ...PACKING, ...DETAILS],
   in: [...LOTS, 'supplier', ...RECORDS, ...DETAILS],
-  out: [...NAMING_ROLES, 'qty', 'customer', ...RECORDS, 'cases', ...PACKING, 'memo', ...VARIANT_ROLES],
+  out: [...NAMING_ROLES, 'qty', 'customer', ...RECORDS, 'saleType', 'cases', ...PACKING, 'memo', ...VARIANT_ROLES],
   opening: [...LOTS, ...DETAILS],
 };
 

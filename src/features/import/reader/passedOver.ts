@@ -8,7 +8,8 @@ const TOTALS_LABEL =
   /^((grand |sub[- ]?)?totals?|sum)[\s:(]{0,9}((\d+ )?(items?|units?|lines?|rows?)|qty|quantity|stock)?[\s:)]{0,9}$/i;
 /** Blank, or a line ruled with dashes and the like. */
 const FILLER = /^[\s\-–—_=*.`~]*$/;
-const CANCELLED_STATUS = /^(wc-)?(cancell?ed|void(ed)?|failed)$/i;
+const CANCELLED_STATUS = /^(wc-)?(cancell?ed|void(ed)?|failed)\b/i;
+const TIME = /[ T,]+\d\d?:\d\d.*/;
 const NOT_CANCELLED = /^([-–—]?|0|no?|false|n\/a|none|null)$/i;
 
 /** A row with none of these, such as one that only adds a picture or a remark, is about no goods. */
@@ -55,7 +56,18 @@ export function withoutGoods({ kind, headings, rows, columns, known, text, teste
 /** Gives the test for a cancelled row. A web shop marks only an order's first row, which then speaks for those without a mark. */
 export function cancelled({ rows, text }: Table): (row: SourceRow) => boolean {
   const says = (row: SourceRow) => CANCELLED_STATUS.test(text(row, 'status')) || !NOT_CANCELLED.test(text(row, 'cancelled'));
-  const orders = new Map([...rows].reverse().map((row) => [text(row, 'reference'), row]));
-  orders.delete('');
-  return (row) => says(text(row, 'status') || text(row, 'cancelled') ? row : (orders.get(text(row, 'reference')) ?? row));
+  // A till may start its numbers afresh each day. A row without a day has that of its order's row above.
+  const days = new Map<string, string>();
+  const firstOfOrder = new Map<string, SourceRow>();
+  const firstFor = new Map<SourceRow, SourceRow>();
+  for (const row of rows) {
+    const reference = text(row, 'reference');
+    if (!reference) continue;
+    const day = text(row, 'day').replace(TIME, '') || (days.get(reference) ?? '');
+    days.set(reference, day);
+    const first = firstOfOrder.get(`${day}\n${reference}`) ?? row;
+    firstOfOrder.set(`${day}\n${reference}`, first);
+    firstFor.set(row, first);
+  }
+  return (row) => says(text(row, 'status') || text(row, 'cancelled') ? row : (firstFor.get(row) ?? row));
 }

@@ -34,6 +34,7 @@ const NO = /^(n|no|false|0)$/i;
 const PRECISION = / ?\([\d.]+\)$/;
 /** WooCommerce writes "Pantry > Oils". */
 const PARENT_CATEGORIES = /^.* > /;
+const REFUND = /^((partial|sales?|customer|item) )?(refund|return)(s|ed)?\b|^credit (note|memo)$/i;
 const LABEL_LENGTH = 100;
 
 type CellReaders = { [Name in Field]: (cell: Cell) => RowValues[Name] | null | Refusal };
@@ -122,6 +123,10 @@ export function rowReader(table: Table, style: CellStyle): (row: SourceRow) => I
     const lacks = (wanted: readonly Field[]) =>
       !wanted.some((field) => field in values || faults.some((fault) => fault.field === field));
     if (headingUnit) faults.push(...unitConflict((values.unit ??= headingUnit), headingUnit));
+    // Some tills write a refund's quantity as negative, and others only say so in a column.
+    if (REFUND.test(shownText(cells.saleType))) {
+      for (const field of QUANTITY_ROLES) if (values[field]) values[field] = -Math.abs(values[field]);
+    }
     // A till writes 0.00 where no cost was entered.
     if (known && values.unitCost === 0) delete values.unitCost;
     if (lacks(NAMING_ROLES)) faults.push({ field: 'name', message: 'The row needs a name, a SKU or a barcode.' });
