@@ -1,4 +1,4 @@
-// A backup is JSON Lines: the manifest, the rows of each table, the photos, and a checksum. See docs/backup.md.
+// A backup is JSON Lines: the manifest, the rows of each table, the photos, and a checksum. See docs/reference/backup.md.
 
 export const FORMAT = 'zaego';
 export const FORMAT_VERSION = 1;

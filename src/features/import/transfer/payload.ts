@@ -8,7 +8,7 @@ import type { Transfer, TransferPart } from '@/store/transfer.store';
 
 import { partyRole } from '../columns/roles';
 
-// The PC tool's payload, written and read. docs/pc-tool.md describes it.
+// The PC tool's payload, written and read. docs/reference/pc-tool.md describes it.
 
 const NEWEST_VERSION = 2;
 const SENT_KINDS: Record<ImportKind, Transfer['kind']> = { items: 'items', in: 'receipts', opening: 'receipts', out: 'sales' };
