@@ -33,8 +33,16 @@ export const isNamed = ({ name, sku, ean13, gtin14 }: RowValues): boolean => Boo
 
 export const packKey = (values: RowValues, pack: string): string => `${namingKey(values)}\n${foldText(pack)}`;
 
+/** A return is a negative quantity, whichever sign its list gave it. */
+export function asReturn(values: RowValues): RowValues {
+  const { qty, cases } = values;
+  return { ...values, ...(qty ? { qty: -Math.abs(qty) } : {}), ...(cases ? { cases: -Math.abs(cases) } : {}) };
+}
+
 export function mendedRow(row: ImportRow, mend: RowValues | undefined): ImportRow {
   if (!mend) return row;
   const faults = row.faults?.filter(({ field }) => !field || !(field in mend));
-  return { ...row, values: { ...row.values, ...mend }, faults: faults?.length ? faults : undefined };
+  const values = { ...row.values, ...mend };
+  const isRefund = row.faults?.some(({ refund }) => refund);
+  return { ...row, values: isRefund ? asReturn(values) : values, faults: faults?.length ? faults : undefined };
 }

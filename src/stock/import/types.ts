@@ -81,6 +81,8 @@ export interface RowFault {
   message: string;
   /** The units between which the owner must choose, where the row and its heading disagree. */
   units?: readonly string[];
+  /** The row is marked as a refund, so the quantity that mends it is a return. */
+  refund?: true;
 }
 
 export interface ImportRow extends RowPlace {

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { findFault } from '@/database/audit';
+import { fileText, transferOf } from '@/features/import/transfer/payload';
 import { deliver } from '@/stock/commands/deliver';
 import { order } from '@/stock/commands/order';
 import { editRecord } from '@/stock/commands/parties';
@@ -137,6 +138,15 @@ test.each([
   await apply(shop, list);
   expect(await apply(shop, list)).toMatchObject({ importId: null });
   expect((await totals(shop)).Salt).toBe(24);
+});
+
+test('a refund whose quantity is mended is still a return, also through the PC tool', async () => {
+  const list = await listOf('Type,Item,Sold\nSale,Salt,9\nRefund,Salt,two');
+  for (const given of [list, await listOf(fileText(transferOf(list)))]) {
+    const shop = await stockedShop();
+    await apply(shop, given, { mends: { 3: { qty: 2 } } });
+    expect((await totals(shop)).Salt).toBe(23);
+  }
 });
 
 describe('exports that overlap', () => {

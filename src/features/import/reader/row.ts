@@ -1,6 +1,7 @@
 import type { Cell } from '@/features/spreadsheet/types';
 import { cleanLine } from '@/shared/utils/text';
 import { isCaseWord, isSingleWord } from '@/stock/import/amounts';
+import { asReturn } from '@/stock/import/choices';
 import { FIELD_NAMES, type Field, type ImportRow, type RowFault, type RowValues } from '@/stock/import/types';
 import { checkDetail } from '@/stock/records/heading';
 import { Refusal } from '@/stock/refusal';
@@ -123,10 +124,6 @@ export function rowReader(table: Table, style: CellStyle): (row: SourceRow) => I
     const lacks = (wanted: readonly Field[]) =>
       !wanted.some((field) => field in values || faults.some((fault) => fault.field === field));
     if (headingUnit) faults.push(...unitConflict((values.unit ??= headingUnit), headingUnit));
-    // Some tills write a refund's quantity as negative, and others only say so in a column.
-    if (REFUND.test(shownText(cells.saleType))) {
-      for (const field of QUANTITY_ROLES) if (values[field]) values[field] = -Math.abs(values[field]);
-    }
     // A till writes 0.00 where no cost was entered.
     if (known && values.unitCost === 0) delete values.unitCost;
     if (lacks(NAMING_ROLES)) faults.push({ field: 'name', message: 'The row needs a name, a SKU or a barcode.' });
@@ -134,6 +131,11 @@ export function rowReader(table: Table, style: CellStyle): (row: SourceRow) => I
       // Tills and web shops leave the stock blank for what they do not count.
       if (known && kind === 'opening') values.qty = 0;
       else faults.push({ field: 'qty', message: 'The quantity is missing.' });
+    }
+    // Some tills write a refund's quantity as negative, and others only say so in a column.
+    if (REFUND.test(shownText(cells.saleType))) {
+      Object.assign(values, asReturn(values));
+      for (const fault of faults) if (QUANTITY_ROLES.some((role) => role === fault.field)) fault.refund = true;
     }
     return { line: row.line, label, values, ...(faults.length > 0 && { faults }) };
   };

@@ -110,10 +110,15 @@ export function readPart(text: string): TransferPart | Refusal | null {
 }
 
 function faultOf(given: unknown): RowFault {
-  const { field, message, units } = isRecord(given) ? given : ({} as Record<string, unknown>);
+  const { field, message, units, refund } = isRecord(given) ? given : ({} as Record<string, unknown>);
   const named = Object.keys(FIELD_NAMES).find((name): name is Field => name === field);
   const offered = Array.isArray(units) ? units.slice(0, 2).map((unit) => String(unit).slice(0, MAX_UNIT_LENGTH)) : undefined;
-  return { field: named, units: offered, message: (typeof message === 'string' ? message : UNREAD).slice(0, FAULT_LENGTH) };
+  return {
+    field: named,
+    units: offered,
+    ...(refund === true && { refund }),
+    message: (typeof message === 'string' ? message : UNREAD).slice(0, FAULT_LENGTH),
+  };
 }
 
 /** Parts a row's number and faults from its values. Rows keep the numbers that they had on the PC, where all have a sound one. */
