@@ -49,7 +49,7 @@ salt,Sea salt,,,Title,Default Title,,,,,,`,
     `Token,Item Name,Variation Name,SKU,Unit and Precision,Archived,Current Quantity High St,New Quantity High St,Stock Alert Count High St
 A,Olive oil,500 ml,007,l (0.000),N,12,,4
 B,Halva,Regular,,,Y,0,,`,
-    [{ ...OIL, unit: 'l', qty: 12, safetyStock: 4 }],
+    [{ ...OIL, unit: 'l', fractional: true, qty: 12, safetyStock: 4 }],
   ],
   [
     'Loyverse items',
@@ -69,10 +69,12 @@ comte,,,,,,10001,,`,
     `ID,Type,SKU,"GTIN, UPC, EAN, or ISBN",Name,Published,In stock?,Stock,Weight (kg),Regular price,Categories
 1,variable,,,Olive oil,1,1,,,,Pantry > Oils
 2,variation,007,,Olive oil - 500 ml,1,1,12,0.9,14,
-3,simple,,96385074,Salt - flaky,1,1,30,0.2,3,Pantry > Spices`,
+3,simple,,96385074,Salt - flaky,1,1,30,0.2,3,Pantry > Spices
+4,simple,,,Fig &amp; nut,1,1,2,,3,"Pantry > Nuts\\, seeds &amp; fruit, Gifts > Small"`,
     [
-      { ...OIL, qty: 12 },
+      { ...OIL, category: 'Oils', qty: 12 },
       { name: 'Salt - flaky', ean13: '0000096385074', category: 'Spices', qty: 30 },
+      { name: 'Fig & nut', category: 'Nuts, seeds & fruit', qty: 2 },
     ],
   ],
   [

@@ -19,7 +19,11 @@ export interface KnownLayout {
   variantInName?: RowTest;
   /** Names start with their SKU: "[007] Olive oil". */
   skuInName?: boolean;
+  /** What is replaced in the text of a name or a category, in this order. */
+  rewrite?: Partial<Record<'name' | 'category', readonly [RegExp, string][]>>;
 }
+
+const HTML_AMPERSAND: [RegExp, string] = [/&amp;/g, '&'];
 
 const KNOWN_LAYOUTS: readonly KnownLayout[] = [
   {
@@ -125,6 +129,8 @@ const KNOWN_LAYOUTS: readonly KnownLayout[] = [
     // Stock is kept either on a variable product or on its variations, which then say "parent".
     passOver: [{ Type: /grouped|external|virtual/i }, { Type: /variable/i, Stock: /^$/ }, { Stock: /^parent$/i }],
     variantInName: { Type: /variation/i },
+    // Of several categories the first is kept. A comma within one has a backslash before it.
+    rewrite: { name: [HTML_AMPERSAND], category: [HTML_AMPERSAND, [/([^\\]),.*/, '$1'], [/\\,/g, ',']] },
   },
   {
     name: 'Odoo lots',

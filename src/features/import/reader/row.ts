@@ -33,6 +33,7 @@ const YES = /^(y|yes|true|1|x)$/i;
 const NO = /^(n|no|false|0)$/i;
 /** Square writes "kg (0.000)". */
 const PRECISION = / ?\([\d.]+\)$/;
+const HAS_DECIMALS = /\(\d?\.\d+\)$/;
 /** WooCommerce writes "Pantry > Oils". */
 const PARENT_CATEGORIES = /^.* > /;
 const REFUND = /^((partial|sales?|customer|item) )?(refund|return)(s|ed)?\b|^credit (note|memo)$/i;
@@ -58,16 +59,18 @@ function unitConflict(own: string, heading: string): RowFault[] {
 function cellReaders({ mark, expiry, day }: CellStyle, table: Table): CellReaders {
   const delimited = Boolean(table.delimited);
   const trimmed = (cell: Cell, extra: RegExp) => (table.known ? shownText(cell).replace(extra, '') : shownText(cell));
+  const rewritten = (cell: Cell, role: 'name' | 'category') =>
+    (table.known?.rewrite?.[role] ?? []).reduce((text, [from, to]) => text.replace(from, to), shownText(cell));
   const number = (cell: Cell) => readNumber(cell, mark);
   const code = (cell: Cell) => readCode(cell, delimited);
   return {
-    name: (cell) => ITEM_RULES.name(shownText(cell)),
+    name: (cell) => ITEM_RULES.name(rewritten(cell, 'name')),
     sku: (cell) => checked(code(cell), ITEM_RULES.sku),
     ean13: (cell) => checked(readBarcode(cell), ITEM_RULES.ean13),
     gtin14: (cell) => checked(readBarcode(cell), ITEM_RULES.gtin14),
     unit: (cell) => ITEM_RULES.unit(trimmed(cell, PRECISION)),
     fractional: (cell) => readYesOrNo(shownText(cell)),
-    category: (cell) => ITEM_RULES.category(trimmed(cell, PARENT_CATEGORIES)),
+    category: (cell) => ITEM_RULES.category(trimmed(rewritten(cell, 'category'), PARENT_CATEGORIES)),
     unitsPerBox: number,
     safetyStock: number,
     lotNo: (cell) => checked(code(cell), (lotNo) => checked(checkIdentity({ lotNo, expiry: null }), (lot) => lot.lotNo)),
@@ -124,6 +127,7 @@ export function rowReader(table: Table, style: CellStyle): (row: SourceRow) => I
     const lacks = (wanted: readonly Field[]) =>
       !wanted.some((field) => field in values || faults.some((fault) => fault.field === field));
     if (headingUnit) faults.push(...unitConflict((values.unit ??= headingUnit), headingUnit));
+    if (known && kind !== 'out' && HAS_DECIMALS.test(shownText(cells.unit))) values.fractional ??= true;
     // A till writes 0.00 where no cost was entered.
     if (known && values.unitCost === 0) delete values.unitCost;
     if (lacks(NAMING_ROLES)) faults.push({ field: 'name', message: 'The row needs a name, a SKU or a barcode.' });

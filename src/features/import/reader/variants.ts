@@ -28,10 +28,13 @@ export function itemCells(table: Table): (row: SourceRow) => Partial<Record<Role
       .map((row) => [handleOf(row), row]),
   );
   const hasVariantInName = known?.variantInName && table.tester(known.variantInName);
+  const byName = new Map(hasVariantInName ? rows.map((row) => [text(row, 'name'), row]) : []);
+  const productOf = (row: SourceRow) =>
+    (hasVariantInName?.(row) ? byName.get(splitName(text(row, 'name'))[0] ?? '') : products.get(handleOf(row))) ?? row;
   const places = Object.entries(columns) as [Role, number][];
 
   return (row) => {
-    const product = products.get(handleOf(row)) ?? row;
+    const product = productOf(row);
     const rowWith = (role: Role) => (SHARED_ROLES.includes(role) && !text(row, role) ? product : row);
     const cells: Partial<Record<Role, Cell>> = Object.fromEntries(
       places.map(([role, column]) => [role, rowWith(role).cells[column]]),
