@@ -50,6 +50,8 @@ test('mending a figure with Backspace keeps the question about what moved, and a
   await counted(app, 'A1').click();
   for (const key of ['End', 'Backspace', 'Backspace', '1', '9']) await page.keyboard.press(key);
   await app.tap('Review');
+  // The list asks the same question, so the answer must wait for the review.
+  await app.heading('Review').waitFor();
   await app.choose('Corrects the earlier figure');
   await app.choose('I counted before this');
   await app.tap('Back');
