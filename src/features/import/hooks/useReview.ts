@@ -57,11 +57,11 @@ export function useReview(open: OpenList) {
   const apply = useAction(async () => {
     const onProgress = showingProgress(setSaved);
     await onProgress(0);
-    await open
-      .noteBooked()
-      .then(() => importList(ledger, { key, list, source, choices, onProgress }))
+    await importList(ledger, { key, list, source, choices, onProgress })
       .then(setOutcome)
       .finally(() => setSaved(null));
+    // The list is booked by now, so a failure to remember its direction must not read as a failed import.
+    await open.noteBooked().catch(() => undefined);
   });
 
   const choose: Choose = (more) => {
