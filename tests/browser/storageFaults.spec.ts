@@ -16,7 +16,13 @@ const LOTS = [
 const COMMANDS = {
   'a shipment': {
     route: '/ship?itemId=1',
-    prepare: (page) => page.getByRole('textbox', { name: 'Quantity' }).fill('8'),
+    // The form's draft is a write of its own, and must be out of the way of the fault.
+    async prepare(page) {
+      const draftLines = async () => (await (await storedIn(page)).rows('SELECT 1 FROM draft_lines')).length;
+      const earlier = await draftLines();
+      await page.getByRole('textbox', { name: 'Quantity' }).fill('8');
+      await expect(async () => expect(await draftLines()).toBe(earlier + 1)).toPass();
+    },
     button: 'Confirm',
     done: 'Shipped 8 ea of Olive oil.',
     after: [0, 7],
@@ -55,12 +61,12 @@ for (const [name, { route, prepare, button, done, after }] of Object.entries(COM
   test(`${name} that is killed before or during its commit is absent, and can be made again`, async ({ app, page }) => {
     await seedShop(app);
     await app.open(route);
-    const before = await (await storedIn(page)).dump();
     for (const point of [
       { file: 'ledger.db-journal', count: 8 },
       { file: 'ledger.db', count: 4 },
     ]) {
       await prepare(page);
+      const before = await (await storedIn(page)).dump();
       const kill = await killAt(app, page, point);
       await tap(page);
       page = await kill();

@@ -128,7 +128,7 @@ export function leftOutWords({ leftOut }: SplitView, item: Item): string | null 
   return parts.length > 0 ? `Left out: ${parts.join(', ')}.` : null;
 }
 
-/** For an order that is dated before some of today's stock, as under a clock that ran ahead. Adding that stock as found would book it twice. */
+/** For an order that is dated before some of today's stock. Adding that stock as found would book it twice. */
 export function laterStockWords({ shelf, refusal }: SplitView, item: Item, today: Day): string | null {
   const isLess = item.onHand > sumOf(shelf.lots, (lot) => lot.qty - (shelf.kept?.get(lot.id)?.qty ?? 0));
   if (refusal?.code !== 'insufficient' || (shelf.kept && shelf.today >= today) || !isLess) return null;

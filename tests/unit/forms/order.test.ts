@@ -221,12 +221,21 @@ test('an order that is dated back before its stock came in says so, and does not
   expect(form.views()[0].fault).toMatch(/^Only 0 available. That is as of 9 Mar; the book has 5 ea now/);
 });
 
-test('stock that came in under a clock that ran ahead is said to be dated later', async () => {
+test('an order dated before its stock came says so', async () => {
+  const { form } = await shipping([5]);
+  form.now().changeHeading({ day: '2027-03-01' });
+  await form.refresh();
+  form.edit({ qty: '1' });
+  expect(form.views()[0].fault).toMatch(/as of 1 Mar; the book has 5 ea now.*amend the day/);
+});
+
+test('stock that came in under a clock that ran ahead can be shipped today', async () => {
   const { shop, form } = await shipping([5]);
   shop.setDay('2027-03-01');
   await form.refresh();
   form.edit({ qty: '1' });
-  expect(form.views()[0].fault).toMatch(/as of 1 Mar; the book has 5 ea now.*amend the day/);
+  await form.save();
+  expect(await quantitiesIn(shop)).toEqual([4]);
 });
 
 test('a lot that the book lacks is shipped in place of the proposed one, and can be taken off again', async () => {
