@@ -17,9 +17,7 @@
     <main>
       <section class="card">
         <label for="pasted">Paste your list, with its header row</label>
-        <p id="hint">
-          Any headings will do: you say once what each column is. Columns that are not read stay on this computer.
-        </p>
+        <p id="hint">Any headings will do: you say once what each column is. Columns that are not read stay on this computer.</p>
         <textarea
           id="pasted"
           aria-describedby="hint"

@@ -29,7 +29,12 @@ const totalRow = (name: string, { value, costed, uncosted }: Valued): CellValue[
   uncosted,
 ];
 
-async function readWorksheets(sql: Sql, [day, today]: [Day, Day?], currency: string | null, onProgress: OnProgress): Promise<Worksheet[]> {
+async function readWorksheets(
+  sql: Sql,
+  [day, today]: [Day, Day?],
+  currency: string | null,
+  onProgress: OnProgress,
+): Promise<Worksheet[]> {
   const { total, expired, held } = await readValueSummary(sql, day, today);
   const lots = total.costed + total.uncosted;
   if (lots === 0) throw new Error(`No lot held stock on ${formatDay(day)}. Choose another day.`);
