@@ -4,6 +4,10 @@ import { defineConfig } from '@playwright/test';
 
 import { chromiumOptions, PHONE } from './tools/browser/chromium';
 
+const launch = chromiumOptions();
+// A test's page lives for seconds, too short for V8's optimising compilers to earn back their time.
+const NO_OPTIMISING = '--js-flags=--max-opt=1 --no-wasm-tier-up --no-wasm-dynamic-tiering';
+
 export default defineConfig({
   testDir: 'tests/browser',
   fullyParallel: true,
@@ -16,7 +20,7 @@ export default defineConfig({
     ...PHONE,
     timezoneId: 'Europe/Lisbon',
     actionTimeout: 15_000,
-    launchOptions: chromiumOptions(),
+    launchOptions: { ...launch, args: [...launch.args, NO_OPTIMISING] },
     screenshot: 'only-on-failure',
   },
 });
