@@ -24,6 +24,8 @@ export const WARNING_WINDOWS = [7, 14, 30] as const;
 
 /** Rows that a list reads at a time. */
 export const PAGE_SIZE = 40;
+/** On a slow device, steady typing can keep a read waiting until it pauses, so a count reads most of a minute of it at once. */
+export const COUNT_PAGE_SIZE = 240;
 /** Rows bound to one statement as JSON. Bounds the memory that a bulk write needs. */
 export const BULK_ROWS = 5000;
 /** The longer side of a stored photo, in pixels. */

@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, type ViewToken } from 'react-native';
 
 import { SPACE } from '../constants/theme';
 import { CardSlice, Column } from './layout';
@@ -23,8 +23,12 @@ interface Props<Entry> {
   startOver?: string;
   /** For rows under a tall header, on a screen that every save returns to: fewer are drawn ahead, so there is less to lay out. */
   lean?: boolean;
+  /** Told which rows are wholly in view. It must stay the same function. */
+  onInView?(change: { viewableItems: ViewToken<Entry>[] }): void;
   ref?: Ref<FlatList<Entry> | null>;
 }
+
+const WHOLLY = { itemVisiblePercentThreshold: 100 };
 
 interface CellProps<Entry> extends Pick<Props<Entry>, 'renderRow' | 'renderGroupTitle'> {
   row: Entry;
@@ -58,6 +62,7 @@ export function PagedList<Entry>({
   empty,
   startOver,
   lean,
+  onInView,
   ref,
 }: Props<Entry>) {
   const list = useRef<FlatList<Entry>>(null);
@@ -84,6 +89,8 @@ export function PagedList<Entry>({
       ListEmptyComponent={rows ? empty : <Busy />}
       // Only a row that is already drawn is ever scrolled to.
       onScrollToIndexFailed={() => undefined}
+      onViewableItemsChanged={onInView}
+      viewabilityConfig={onInView && WHOLLY}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
       initialNumToRender={lean ? 4 : 10}

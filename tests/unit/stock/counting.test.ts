@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { describe, expect, test } from 'vitest';
 
+import { COUNT_PAGE_SIZE } from '@/config/limits';
 import { openDatabase } from '@/database/open';
 import { readListPage } from '@/features/count/data/countList.repository';
 import { readCountRecord, readLastCounted, readRecordedLines } from '@/features/count/data/pastCounts.repository';
@@ -13,6 +14,7 @@ import { viewReview } from '@/features/count/reviewView';
 import { totalOf } from '@/features/count/totals';
 import { readWhyNotReopened } from '@/features/history/data/undo.repository';
 import { lookUp } from '@/features/scan/lookUp';
+import { deliver } from '@/stock/commands/deliver';
 import { amendOrder } from '@/stock/commands/amend';
 import { applyCount } from '@/stock/commands/applyCount';
 import { correctLot } from '@/stock/commands/correctLot';
@@ -486,4 +488,16 @@ test('a scanned pack may be of a found lot, or of a lot that the book has under 
   await enterCount(shop.ledger, { itemId, lotNo: 'M7', expiry: '2027-04-05' }, 1);
   expect(await candidates('(01)09521234543213(17)270405(10)M7')).toEqual([]);
   expect(await candidates('9521234543213')).toEqual(['', 'm9', 'M7']);
+});
+
+test('a list of several pages has every lot once, in order', async () => {
+  const shop = withCounting(await openShop());
+  const lines = [];
+  for (const name of ['Anchovies', 'Basil', 'Capers']) {
+    const itemId = await shop.stock(name);
+    for (let lot = 0; lot < COUNT_PAGE_SIZE * 0.75; lot++) lines.push({ itemId, lotNo: `${name}${lot}`, expiry: null, qty: 1 });
+  }
+  await deliver(shop.ledger, { lines });
+  await startCount(shop.ledger, null);
+  expect(await shop.listed()).toEqual(lines.map((line) => line.lotNo));
 });

@@ -24,14 +24,16 @@ import { fullName, headerOf, progressWords } from '../words';
 import { AddToFigure } from './AddToFigure';
 import { CountOptions } from './CountOptions';
 import type { RowActions } from './CountRow';
-import { CountRows } from './CountRows';
+import { CountRows, type ListActions } from './CountRows';
 import { CountScanButton } from './CountScanButton';
 import { FoundLot, type FoundLotStart } from './FoundLot';
 import { ListHeader, type HeaderActions } from './ListHeader';
 import { ListSearch } from './ListSearch';
 
-/** This many rows are kept read beyond the one in focus, since fast typing leaves little time to read a page. */
-const ROWS_AHEAD = 60;
+/** This many rows are kept read beyond the one in focus, since fast typing can leave no time at all to read a page. */
+const ROWS_AHEAD = 120;
+/** A busy list draws only the rows that are in view, so the next few must be, before the focus gets there. */
+const ROWS_SHOWN_AHEAD = 3;
 
 /** The open count's lots, with a field for each in the place that is being counted. */
 export function CountList({ progress, firstLotId }: { progress: CountProgress; firstLotId?: number }) {
@@ -39,6 +41,7 @@ export function CountList({ progress, firstLotId }: { progress: CountProgress; f
   const { view, setView, pages, queue, failure, whenStored } = useCountList(progress, firstLotId);
   const focus = useRowFocus(firstLotId);
   const list = useRef<FlatList<ListedLine>>(null);
+  const rowsInView = useRef<(number | null)[]>([]);
   const [adding, setAdding] = useState<PlacedLine | null>(null);
   const [finding, setFinding] = useState<FoundLotStart | null>(null);
   const [choosing, setChoosing] = useState(false);
@@ -47,9 +50,15 @@ export function CountList({ progress, firstLotId }: { progress: CountProgress; f
   const shows = progress.blind ? 'nothing' : place ? 'quantity' : 'difference';
   const latest = (line: PlacedLine) => queue.storedLine(identityKey(line)) ?? line;
 
+  /** Scrolling for every row would cost a slow phone a third of its time. */
+  function reveal(index: number) {
+    const hasRoom = [index, index + ROWS_SHOWN_AHEAD].every((row) => rowsInView.current.includes(row));
+    if (!hasRoom) list.current?.scrollToIndex({ index, viewPosition: 0.2, animated: false });
+  }
+
   function next(index: number) {
     const [line, following] = [rows?.[index], rows?.[index + 1]];
-    if (focus.focusNow(following)) list.current?.scrollToIndex({ index: index + 1, viewPosition: 0.4, animated: false });
+    if (focus.focusNow(following)) reveal(index + 1);
     else if (!following && pages.complete) focus.stop({ tone: 'neutral', message: 'That was the last lot on the list.' });
     else if (line) halt(`The list could not keep up. Nothing typed after ${fullName(line)} was entered.`);
   }
@@ -61,16 +70,18 @@ export function CountList({ progress, firstLotId }: { progress: CountProgress; f
     setView(nextView);
   }
 
-  const actions = useStable<RowActions & HeaderActions & { loadMore(): void }>({
+  const actions = useStable<RowActions & HeaderActions & ListActions>({
     register: focus.register,
     focused(index) {
       focus.settle();
       if (index + ROWS_AHEAD >= (rows?.length ?? 0)) pages.loadMore();
     },
     loadMore: pages.loadMore,
+    inView: ({ viewableItems }) => void (rowsInView.current = viewableItems.map((row) => row.index)),
     next,
     show,
     strayKey: (line) => halt(`A key came too soon after ${fullName(line)}, and was not entered. Check the lot below it.`),
+    cutOff: (line) => halt(`${fullName(line)} left the screen while you were typing. Check its figure.`),
     startAdding: (line) => whenStored('The lot could not be opened', () => setAdding(latest(line))),
     answerRetyped: (line, retyped) =>
       whenStored('The answer was not saved', async () => queue.show([await answerRetyped(ledger, line, retyped)])),

@@ -1,5 +1,5 @@
 import { memo, type ReactNode, type Ref } from 'react';
-import type { FlatList } from 'react-native';
+import type { FlatList, ViewToken } from 'react-native';
 
 import { PagedList } from '@/shared/components/PagedList';
 import { Blank } from '@/shared/components/states';
@@ -18,12 +18,17 @@ const BLANKS: Record<ListFilter | 'search', { title: string; message: string }> 
   search: { title: 'Nothing found', message: 'If it is on the shelf, add it as a found lot.' },
 };
 
+export interface ListActions {
+  loadMore(): void;
+  inView(change: { viewableItems: ViewToken<ListedLine>[] }): void;
+}
+
 interface Props {
   rows: ListedLine[] | undefined;
   view: ListView;
   shows: BookShown;
   queue: FigureQueue;
-  actions: RowActions & { loadMore(): void };
+  actions: RowActions & ListActions;
   header: ReactNode;
   listRef: Ref<FlatList<ListedLine> | null>;
 }
@@ -36,6 +41,7 @@ export const CountRows = memo(function CountRows({ rows, view, shows, queue, act
       ref={listRef}
       rows={rows}
       loadMore={actions.loadMore}
+      onInView={actions.inView}
       startOver={`${filter} ${atLotId} ${search}`}
       header={header}
       keyOf={identityKey}

@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from '@/config/limits';
+import { COUNT_PAGE_SIZE } from '@/config/limits';
 import type { Sql } from '@/database/connection';
 import { countStore } from '@/database/stores/counts';
 import { countLotColumns, FIGURE_COLUMNS, HAS_MOVED, WITH_FIGURE, WITH_LOT_AND_ITEM } from '@/database/stores/counts/fragments';
@@ -60,7 +60,7 @@ function pageOf(query: ListQuery): string {
       SELECT ${COLUMNS}, l.due, l.received_on AS receivedOn, l.id AS serial
       FROM count_sessions s CROSS JOIN items i CROSS JOIN lots l INDEXED BY lots_fefo ON l.item_id = i.id AND l.qty > 0
         LEFT JOIN count_lines c ON c.lot_id = l.id AND c.session_id = s.id ${WITH_FIGURE}
-      WHERE s.id = (SELECT id FROM session) AND ${inScope} AND ${items} AND ${wanted('l.lot_key')} ORDER BY ${order} LIMIT ${PAGE_SIZE})`;
+      WHERE s.id = (SELECT id FROM session) AND ${inScope} AND ${items} AND ${wanted('l.lot_key')} ORDER BY ${order} LIMIT ${COUNT_PAGE_SIZE})`;
   const later = '(i.name_key, i.id) > (:nameKey, :itemId)';
   const laterItems =
     query.scopeItemId === null
@@ -77,7 +77,7 @@ function pageOf(query: ListQuery): string {
       FROM count_sessions s CROSS JOIN count_lines c ON c.session_id = s.id ${WITH_LOT_AND_ITEM} ${WITH_FIGURE}
       WHERE s.state = 'OPEN' AND ${isExtra(query)} AND ${wanted('ifnull(l.lot_key, c.new_lot_key)')})
     WHERE (nameKey, itemId, due, receivedOn, serial) > (:nameKey, :itemId, :due, :receivedOn, :serial)
-    ORDER BY nameKey, itemId, due, receivedOn, serial LIMIT ${PAGE_SIZE}`;
+    ORDER BY nameKey, itemId, due, receivedOn, serial LIMIT ${COUNT_PAGE_SIZE}`;
 }
 
 const TOP: ListPosition = { nameKey: '', itemId: 0, due: '', receivedOn: '', serial: 0 };
