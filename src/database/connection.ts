@@ -1,4 +1,5 @@
 import { messageOf } from '@/shared/utils/errors';
+import { turns } from '@/shared/utils/turns';
 import type { WriteOptions } from '@/stock/ports';
 
 export type SqlValue = string | number | null;
@@ -90,13 +91,7 @@ function lend(driver: SqlDriver): Sql {
 export function connect(driver: SqlDriver): Database {
   const sql = lend(driver);
   const listeners = new Set<() => void>();
-  let queue: Promise<unknown> = Promise.resolve();
-
-  function inTurn<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
-    const result = queue.then(() => work(sql));
-    queue = result.catch(() => undefined);
-    return result;
-  }
+  const inTurn = turns();
 
   async function inTransaction<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
     try {
@@ -112,7 +107,7 @@ export function connect(driver: SqlDriver): Database {
   }
 
   return {
-    read: inTurn,
+    read: (work) => inTurn(() => work(sql)),
     async write(work, { quiet = false } = {}) {
       const result = await inTurn(() => inTransaction(work));
       // Each listener runs on its own, so that its failure cannot make a stored change look failed.

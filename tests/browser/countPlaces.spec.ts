@@ -80,8 +80,8 @@ test('a blind count of one category takes a weight, and scans that each add a pa
   await app.tap('Scan a lot');
   await page.getByRole('switch', { name: /Each scan adds/ }).click();
   await scan(`(01)${CASE}(17)270401(10)P1`);
-  await app.tap('Add another');
-  await app.tap('Add another');
+  // Both taps land before the first can be stored.
+  await app.button('Add another').evaluate((button) => [button.click(), button.click()]);
   await expect(app.text('Added 12 jar: 36 counted')).toBeVisible();
   await app.tap('Undo this scan');
   await scan(EAN);

@@ -2,6 +2,7 @@ import { REPLAN_DELAY_MS } from '@/config/notifications';
 import type { SqlLedger } from '@/database/repository';
 import type { NoticeAccess, Scheduler } from '@/services/notifications/types';
 import { messageOf } from '@/shared/utils/errors';
+import { turns } from '@/shared/utils/turns';
 
 import { syncNotices } from './syncNotices';
 
@@ -14,7 +15,7 @@ export interface NoticeStatus {
 /** Syncs notices shortly after every change to the ledger. A failure is only reported: the change is already stored. */
 export function keepNotices(ledger: SqlLedger, scheduler: Scheduler, report: (status: NoticeStatus) => void) {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let queue = Promise.resolve();
+  const inTurn = turns();
   let asked = false;
   let armed = false;
 
@@ -27,16 +28,13 @@ export function keepNotices(ledger: SqlLedger, scheduler: Scheduler, report: (st
 
   function syncNow(): Promise<void> {
     clearTimeout(timer);
-    queue = queue
-      .then(() => syncNotices(ledger, scheduler, { mayAsk, armed }))
-      .then(
-        (access) => {
-          armed = true;
-          report({ access, fault: null });
-        },
-        (error) => report({ fault: messageOf(error) }),
-      );
-    return queue;
+    return inTurn(() => syncNotices(ledger, scheduler, { mayAsk, armed })).then(
+      (access) => {
+        armed = true;
+        report({ access, fault: null });
+      },
+      (error) => report({ fault: messageOf(error) }),
+    );
   }
 
   function syncSoon(): void {

@@ -24,7 +24,7 @@ interface Props {
 /** A scan goes to its lot's field, or with adding turned on adds its pack to that lot. */
 export function CountScanButton({ progress, queue, onLot, onFound }: Props) {
   const [adding, setAdding] = useState(false);
-  const { last, mend, take, forget } = useScanAdding(queue, progress.placeId);
+  const { last, failure, addAnother, undoLast, take, forget } = useScanAdding(queue, progress.placeId);
 
   async function use(scan: CountScan) {
     const { item, lot, qty } = scan;
@@ -45,14 +45,13 @@ export function CountScanButton({ progress, queue, onLot, onFound }: Props) {
       <Toggle label="Each scan adds its pack" value={adding} onChange={setAdding} />
       {last && (
         <Callout
-          tone={mend.error ? 'danger' : 'good'}
+          tone={failure ? 'danger' : 'good'}
           message={
-            mend.error ??
-            `Added ${formatAmount(last.qty, last.line)}: ${formatQuantity(last.line.counted ?? 0, last.line)} counted`
+            failure ?? `Added ${formatAmount(last.qty, last.line)}: ${formatQuantity(last.line.counted ?? 0, last.line)} counted`
           }
           detail={fullName(last.line)}>
-          <Button compact variant="secondary" label="Add another" onPress={() => mend.run('again')} />
-          <Button compact variant="quiet" label="Undo this scan" onPress={() => mend.run('back')} />
+          <Button compact variant="secondary" label="Add another" onPress={addAnother} />
+          <Button compact variant="quiet" label="Undo this scan" onPress={undoLast} />
         </Callout>
       )}
     </ScanButton>

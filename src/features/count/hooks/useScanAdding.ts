@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { ScanReply } from '@/features/scan/hooks/useCodes';
 import { useLedger } from '@/providers/LedgerProvider';
 import { ask } from '@/shared/components/dialog';
-import { useAction } from '@/shared/hooks/useAction';
+import { messageOf } from '@/shared/utils/errors';
+import { turns } from '@/shared/utils/turns';
 import { addToCount, takeBackAddition } from '@/stock/commands/countEntry';
 import { Refusal } from '@/stock/refusal';
 import type { PlacedLine } from '@/stock/rules/count';
@@ -40,31 +41,45 @@ async function lotOf({ item, lot, candidates }: CountScan): Promise<ItemLotIdent
   return ask({ title: `Which lot of ${item.name}?`, message, choices });
 }
 
-/** The mode in which each scan adds its pack to its lot. */
+/** The mode in which each scan adds its pack to its lot. Every scan and tap counts, in its turn, however soon it follows another. */
 export function useScanAdding(queue: FigureQueue, placeId: number) {
   const ledger = useLedger();
-  const [additions, setAdditions] = useState<readonly Addition[]>([]);
-  const last = additions.at(-1);
+  const [inTurn] = useState(turns);
+  const additions = useRef<Addition[]>([]);
+  const [{ last, failure }, setShown] = useState<{ last?: Addition; failure?: string }>({});
+  const show = (cause?: string) => setShown({ last: additions.current.at(-1), failure: cause });
 
   async function add(lot: ItemLotIdentity, qty: Quantity) {
     if (!(await queue.flush())) throw new Error(queue.failure() ?? '');
     const { line, before } = await addToCount(ledger, { ...lot, placeId }, qty);
     queue.show([line]);
-    setAdditions((earlier) => [...earlier, { line, qty, before }]);
+    additions.current.push({ line, qty, before });
+    show();
   }
 
-  const mend = useAction(async (how: 'again' | 'back') => {
-    if (!last) return;
-    if (how === 'again') return add(last.line, last.qty);
-    queue.show([await takeBackAddition(ledger, last.line, last.before)]);
-    setAdditions((earlier) => earlier.slice(0, -1));
-  });
+  async function takeBack({ line, before }: Addition) {
+    queue.show([await takeBackAddition(ledger, line, before)]);
+    additions.current.pop();
+    show();
+  }
+
+  const onLast = (work: (addition: Addition) => Promise<void>) =>
+    inTurn(async () => {
+      const addition = additions.current.at(-1);
+      if (addition) await work(addition);
+    }).catch((error: unknown) => show(messageOf(error)));
 
   return {
     last,
-    mend,
+    failure,
+    addAnother: () => onLast(({ line, qty }) => add(line, qty)),
+    undoLast: () => onLast(takeBack),
     /** Figures can be typed once the scanner is closed, and a scan's earlier figure would then be stale. */
-    forget: () => setAdditions([]),
+    forget: () =>
+      inTurn(async () => {
+        additions.current = [];
+        show();
+      }),
     async take(scan: CountScan): Promise<ScanReply | void> {
       if (scan.qty === null && scan.continues && last?.line.itemId === scan.item.id) {
         if (sameIdentity(last.line, scan.lot)) return;
@@ -76,7 +91,8 @@ export function useScanAdding(queue: FigureQueue, placeId: number) {
       if (scan.qty === null) throw unusable('This code does not say how much.');
       const lot = await lotOf(scan);
       if (!lot) return { tone: 'neutral', message: 'Nothing was added.' };
-      await add(lot, scan.qty);
+      const { qty } = scan;
+      await inTurn(() => add(lot, qty));
     },
   };
 }
