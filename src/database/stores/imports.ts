@@ -26,18 +26,18 @@ const RECEIPTS_INTO = `
   WHERE b.id IS NOT NULL OR (o.kind = 'RECEIVE' AND o.reference IS NOT NULL)`;
 
 const SALES_IN = `
-  SELECT s.scope, s.key, b.at, b.operation_id AS importId, b.rows_error > 0 AS partial
+  SELECT s.scope, s.key, o.day, b.at, b.operation_id AS importId, b.rows_error > 0 AS partial
   FROM json_each(:rows) j CROSS JOIN import_sales s ON s.scope = j.value
     CROSS JOIN operations o ON o.id = s.operation_id AND o.undone_by IS NULL
     CROSS JOIN import_batches b ON b.operation_id = o.import_id`;
 
 // A till that starts its numbers afresh leaves a mark under each number for every day, so only those that can matter are read.
 const ORDERS_NUMBERED = `
-  SELECT s.scope, s.key, o.at FROM ${jsonRows('scope, day')} given CROSS JOIN import_sales s
+  SELECT s.scope, s.key, o.at, o.id FROM ${jsonRows('scope, day')} given CROSS JOIN import_sales s
     ON s.scope = given.scope AND s.key > given.day || ' ' AND s.key < given.day || '!'
     CROSS JOIN operations o ON o.id = s.operation_id AND o.undone_by IS NULL
   UNION
-  SELECT s.scope, s.key, o.at FROM ${jsonRows('scope, day')} given CROSS JOIN import_sales s ON s.id IN (
+  SELECT s.scope, s.key, o.at, o.id FROM ${jsonRows('scope, day')} given CROSS JOIN import_sales s ON s.id IN (
     SELECT latest.id FROM import_sales latest CROSS JOIN operations o ON o.id = latest.operation_id AND o.undone_by IS NULL
     WHERE latest.scope = given.scope ORDER BY latest.key DESC LIMIT 2)
     CROSS JOIN operations o ON o.id = s.operation_id`;

@@ -1,4 +1,4 @@
-import { localDay } from '@/shared/utils/day';
+import { localDay, type Day } from '@/shared/utils/day';
 import type { RecordStore, Shipped } from '@/stock/ports/records';
 
 import { inBulk, jsonRows } from '../bulk';
@@ -28,8 +28,10 @@ const LAST_SHIPPED = `
   WHERE ${IS_SHIPMENT} GROUP BY m.record_id, m.lot_id HAVING taken > returned ORDER BY m.day, m.record_id, ${FEFO_ORDER}`;
 
 const BOOKED_REFERENCES = `
-  SELECT reference FROM ${jsonRows('reference, key')} given WHERE EXISTS (
-    SELECT 1 FROM operations o WHERE o.reference_key = given.key AND +o.undone_by IS NULL AND +o.kind = :kind)`;
+  SELECT given.reference, o.id FROM ${jsonRows('reference, key')} given CROSS JOIN operations o ON o.id = (
+    SELECT id FROM operations WHERE reference_key = given.key AND +undone_by IS NULL AND +kind = :kind ORDER BY id DESC LIMIT 1)`;
+
+const FIRST_RETURN_DAY = 'SELECT min(+day) AS day FROM standing_movements WHERE order_id = :orderId';
 
 const HAS_RETURN = `
   SELECT 1 FROM ${WITH_IMPORTED} own CROSS JOIN standing_movements m ON m.order_id = own.id CROSS JOIN operations o ON o.id = m.record_id
@@ -48,9 +50,9 @@ export function recordStore(sql: Sql): RecordStore {
       const newest = await sql.first<{ at: string }>('SELECT at FROM operations ORDER BY id DESC LIMIT 1');
       return newest && localDay(newest.at);
     },
-    async bookedReferences(kind, references) {
+    bookedReferences(kind, references) {
       const rows = references.map((reference) => [reference, keyOf(reference)]);
-      return (await inBulk<{ reference: string }>(sql, BOOKED_REFERENCES, rows, { kind })).map((row) => row.reference);
+      return inBulk(sql, BOOKED_REFERENCES, rows, { kind });
     },
     async edit(id, { party, reference, note }, at) {
       await addParties(sql, [{ party }]);
@@ -86,6 +88,7 @@ export function recordStore(sql: Sql): RecordStore {
         LAST_SHIPPED,
         wanted.map(({ itemId, qty, day }) => [itemId, qty, day]),
       ),
+    firstReturnDay: async (orderId) => (await sql.first<{ day: Day | null }>(FIRST_RETURN_DAY, { orderId }))?.day ?? null,
     hasReturn: async (id) => (await sql.first(HAS_RETURN, { id })) !== null,
     trace: (lotIds) => sql.all(TRACE, { lotIds: JSON.stringify(lotIds) }),
   };

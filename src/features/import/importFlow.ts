@@ -7,11 +7,12 @@ import { checkBackup } from '@/features/backup/restoreFlow';
 import type { PickedFile } from '@/services/files/types';
 import { messageOf } from '@/shared/utils/errors';
 import { letScreenDraw, showingProgress, type OnProgress } from '@/shared/utils/progress';
-import type { ImportSource } from '@/stock/import/types';
+import type { ImportKind, ImportSource } from '@/stock/import/types';
 import type { Transfer } from '@/store/transfer.store';
 
 import type { Layout } from './columns/layout';
 import type { Suggestion } from './columns/suggest';
+import { KIND_WORDS } from './kinds';
 import type { ReadList } from './reader/list';
 import { Question, type Source } from './reader/types';
 
@@ -81,6 +82,12 @@ function start(work: (onProgress: OnProgress) => Promise<ImportStep | void>, ref
     .then((next) => next && !signal.aborted && show(next));
 }
 
+const DIRECTION = new Question(
+  'kind',
+  'Its headings do not say whether the goods came in or went out.',
+  (['opening', 'in', 'out'] as const).map((value) => ({ value, label: KIND_WORDS[value].name })),
+);
+
 const loadReader = () => import('./listFor');
 
 /** Takes a list that has been found through its columns step and its questions, to the preview. */
@@ -113,7 +120,15 @@ async function firstStep(ledger: SqlLedger, origin: Pick<OpenList, 'title' | 'so
     return review;
   }
 
+  function directionStep({ layout, answers }: Suggestion): ImportStep {
+    // The remembered answers are those for the owner's own sales.
+    const answer = (kind: ImportKind) =>
+      read({ layout: { ...layout, kind }, answers: kind === 'out' ? answers : {}, settled: false });
+    return { step: 'ask', title, question: DIRECTION, answer, back: () => show(columnsStep(layout)) };
+  }
+
   const suggestion = await suggestionFor(ledger, found);
+  if (suggestion.asksDirection) return directionStep(suggestion);
   return suggestion.settled ? stepAfter(suggestion, onProgress) : columnsStep(suggestion.layout);
 }
 

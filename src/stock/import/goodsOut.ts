@@ -5,7 +5,7 @@ import { sumOf } from '@/shared/utils/numbers';
 import { foldText } from '@/shared/utils/text';
 
 import type { StockRepository } from '../ports';
-import type { EarlierRow, SaleMark } from '../ports/imports';
+import type { EarlierSale, SaleMark } from '../ports/imports';
 import { namingKey } from './choices';
 import { isNumbered } from './orderNumbers';
 import { isGood, unused, type GoodRow, type PlannedRow, type Repeat, type UnusedRow } from './planned';
@@ -32,28 +32,63 @@ function partsOf(key: string) {
   return { amount: Number(amount), what: [itemId, ...unit].join(' ') };
 }
 
-/**
- * A day with one row for each item is a summary, which a later export gives again with the rest of the day in it. Gives the
- * rows whose item had another total in an earlier one.
- */
-function changedTotals(
-  rows: readonly GoodRow[],
-  keyOf: (row: GoodRow) => string,
-  earlier: readonly Omit<EarlierRow, 'importRows'>[],
-) {
-  if (earlier.length === 0 || new Set(rows.map((row) => namingKey(row.values))).size < rows.length) return [];
-  const marks = groupedBy(earlier, ({ key }) => partsOf(key).what);
+/** For each item, the marks of the latest import that had it. */
+function latestTotals(sales: readonly EarlierSale[]): Map<string, EarlierSale[]> {
+  const byItem = groupedBy(
+    [...sales].sort((a, b) => b.importId - a.importId),
+    ({ key }) => partsOf(key).what,
+  );
+  return new Map([...byItem].map(([what, own]) => [what, own.filter(({ importId }) => importId === own[0]?.importId)]));
+}
+
+/** A day with one row for each item is a summary, which a later export gives again with the rest of the day in it. */
+const isSummary = (rows: readonly GoodRow[]) => new Set(rows.map((row) => namingKey(row.values))).size === rows.length;
+
+/** The rows of a summary whose item has a total in `earlier`. */
+function knownTotals(rows: readonly GoodRow[], keyOf: (row: GoodRow) => string, earlier: readonly EarlierSale[]) {
+  const totals = latestTotals(earlier);
   return [...groupedBy(rows, (row) => row.item.id).values()].flatMap(([row, another]): [GoodRow, Repeat][] => {
     if (!row || another) return [];
     const { what, amount } = partsOf(keyOf(row));
-    const ofItem = [...(marks.get(what) ?? [])].sort((a, b) => b.importId - a.importId);
-    const latest = ofItem.filter(({ importId }) => importId === ofItem[0]?.importId);
+    const latest = totals.get(what) ?? [];
     const total = sumOf(latest, ({ key }) => partsOf(key).amount);
     if (!latest[0] || total * amount <= 0) return [];
     // A quantity that the owner has typed in the preview is booked as typed.
     const isMended = amount !== (row.values.qty ?? row.values.cases);
     return isMended ? [] : [[row, { at: latest[0].at, share: total / amount }]];
   });
+}
+
+/** An import marks only the totals that it changed. Gives each day's last summary whole, under an id that no import has. */
+function lastSummaries(sales: readonly EarlierSale[]): EarlierSale[] {
+  return [...groupedBy(sales, ({ day }) => day).values()].flatMap((ofDay, index) =>
+    [...latestTotals(ofDay).values()].flat().map((sale) => ({ ...sale, importId: -1 - index })),
+  );
+}
+
+/** The repeats among the rows of one day, or among those that give no day. */
+function repeatsAmong(
+  rows: readonly GoodRow[],
+  keyOf: (row: GoodRow) => string,
+  earlier: readonly EarlierSale[],
+  dated: boolean,
+) {
+  const equalTo = (sales: readonly EarlierSale[]) =>
+    findRepeats(
+      rows,
+      keyOf,
+      [...groupedBy(sales, (sale) => sale.importId).values()].flatMap((own) =>
+        // A dated export may have been made before that day was over.
+        own.map((sale) => ({ ...sale, importRows: own.length, partial: sale.partial || dated })),
+      ),
+    );
+  if (earlier.length === 0 || !isSummary(rows)) return [...equalTo(earlier)];
+  const equal = equalTo(dated ? earlier : [...earlier, ...lastSummaries(earlier)]);
+  // Totals without a day are those of the day on which they are booked, unless the whole list has been here before.
+  const sameDay = dated ? earlier : earlier.filter(({ day }) => day === rows[0]?.record?.day);
+  const totals = equal.size === rows.length ? [] : knownTotals(rows, keyOf, sameDay);
+  // An equal row comes last, so that it takes the place of a total.
+  return totals.length === 0 ? [...equal] : [...totals, ...equalTo(sameDay)];
 }
 
 /** The rows without a number that repeat an earlier import, by line. Each day is compared by itself. */
@@ -73,17 +108,11 @@ export async function repeatedSales(
   const earlier = groupedBy(await imports.salesIn([...scopes]), ({ scope }) =>
     undated.includes(scope) ? undatedScope(today) : scope,
   );
+  const keyOf = (row: GoodRow) => markOf(row).key;
   return new Map(
-    [...byScope].flatMap(([scope, ofScope]) => {
-      const before = [...groupedBy(earlier.get(scope) ?? [], (sale) => sale.importId).values()].flatMap((sales) =>
-        // A dated export may have been made before that day was over.
-        sales.map((sale) => ({ ...sale, importRows: sales.length, partial: sale.partial || !undated.includes(scope) })),
-      );
-      const keyOf = (row: GoodRow) => markOf(row).key;
-      const totals = undated.includes(scope) ? [] : changedTotals(ofScope, keyOf, before);
-      // An equal row comes last, so that it takes the place of a total.
-      return [...totals, ...findRepeats(ofScope, keyOf, before)].map(([row, repeat]) => [row.line, repeat] as const);
-    }),
+    [...byScope]
+      .flatMap(([scope, ofScope]) => repeatsAmong(ofScope, keyOf, earlier.get(scope) ?? [], !undated.includes(scope)))
+      .map(([row, repeat]) => [row.line, repeat]),
   );
 }
 

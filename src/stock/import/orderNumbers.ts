@@ -6,7 +6,7 @@ import { foldText } from '@/shared/utils/text';
 import type { StockRepository } from '../ports';
 import type { SaleMark } from '../ports/imports';
 import { namingKey } from './choices';
-import { isGood, unused, type ListedRecord, type PlannedRow, type Repeat, type UnusedRow } from './planned';
+import { isGood, unused, type ListedRecord, type OutdatedOrder, type PlannedRow, type Repeat, type UnusedRow } from './planned';
 import type { ImportList, RowValues } from './types';
 
 type NumberedRow = PlannedRow & { record: ListedRecord & { reference: string } };
@@ -52,7 +52,7 @@ function cancelledOrders({ cancelled = [] }: ImportList, standing: readonly Sale
 }
 
 /**
- * The rows of orders that are booked already, by an import or by hand, and the numbers of booked orders that the list shows as
+ * The rows of orders that are booked already, by an import or by hand, and the booked orders that the list shows as
  * changed or cancelled since.
  *
  * Some tills start their numbers afresh each day, so numbers that were booked for another day are new orders. Where they
@@ -66,7 +66,7 @@ export async function bookedOrders({ imports, records }: StockRepository, list: 
   const earlier = groupedBy(stored, ({ scope }) => scope);
   const sales = [...marks.keys()].filter(({ returns }) => !returns);
   const references = [...sales, ...cancelled].flatMap(({ reference }) => reference ?? []);
-  const inLedger = new Set(await records.bookedReferences('SHIP', references));
+  const inLedger = new Map((await records.bookedReferences('SHIP', references)).map(({ reference, id }) => [reference, id]));
 
   const ofSameDay = (mark: SaleMark) => earlier.get(mark.scope)?.find((other) => mayShareDay(mark, other));
   const hasGoodsOf = (mark: SaleMark, other = mark) => goodsIn(mark) === goodsIn(other);
@@ -78,15 +78,17 @@ export async function bookedOrders({ imports, records }: StockRepository, list: 
     ? alike.length === onOtherDays.length && alike.length >= TOO_MANY_ALIKE
     : alike.length * 2 >= onOtherDays.length;
   const redated = new Set(areAlike && !isReused(stored) && !isReused([...marks.values()]) ? onOtherDays : []);
-  const isBooked = (mark: SaleMark, { reference = '', returns }: Partial<ListedRecord>) =>
-    earlier.has(mark.scope) ? Boolean(ofSameDay(mark)) : !returns && inLedger.has(reference);
+  const bookedId = (mark: SaleMark, { reference = '', returns }: Partial<ListedRecord>) =>
+    earlier.has(mark.scope) ? ofSameDay(mark)?.id : returns ? undefined : inLedger.get(reference);
 
   const booked = new Map(
-    [...marks]
-      .filter(([record, mark]) => isBooked(mark, record))
-      .map(([record, mark]) => [record, !hasGoodsOf(mark, ofSameDay(mark))]),
+    [...marks].flatMap(([record, mark]) => {
+      const id = bookedId(mark, record);
+      return id === undefined ? [] : [[record, { id, differs: !hasGoodsOf(mark, ofSameDay(mark)) }] as const];
+    }),
   );
-  const reasonFor = (record: ListedRecord) => (booked.get(record) ? 'Already booked, with other goods.' : 'Already booked.');
+  const reasonFor = (record: ListedRecord) =>
+    booked.get(record)?.differs ? 'Already booked, with other goods.' : 'Already booked.';
   return {
     drops: rows
       .filter(isNumbered)
@@ -97,9 +99,14 @@ export async function bookedOrders({ imports, records }: StockRepository, list: 
       const before = mark && isGood(row) && redated.has(mark) && earlier.get(mark.scope)?.[0];
       return before ? [[row.line, { at: before.at, reason: REDATED }]] : [];
     }),
-    outdated: {
-      changed: [...booked].flatMap(([{ reference }, differs]) => (differs && reference) || []),
-      cancelled: cancelled.flatMap(({ reference, mark }) => (isBooked(mark, { reference }) ? reference : [])),
-    },
+    outdated: [
+      ...cancelled.flatMap(({ reference, mark }): OutdatedOrder[] => {
+        const id = bookedId(mark, { reference });
+        return id === undefined ? [] : [{ id, reference, now: 'cancelled' }];
+      }),
+      ...[...booked].flatMap(([{ reference = '', returns }, { id, differs }]): OutdatedOrder[] =>
+        differs ? [{ id, reference, now: returns ? 'refundChanged' : 'changed' }] : [],
+      ),
+    ],
   };
 }

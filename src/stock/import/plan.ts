@@ -112,10 +112,11 @@ export async function planImport(
       undated:
         undated.length > 0 ? { rows: undated.length, all: mended.every(({ values }) => values.expiry === undefined) } : undefined,
       repeats: repeats.size > 0 ? [...repeats.values()].map(({ at }) => at) : undefined,
+      totals: [...repeats.values()].some(({ share = 1 }) => share !== 1) || undefined,
       counted: countedOn ?? undefined,
     },
     absorbed,
-    outdated: booked?.outdated,
+    outdated: booked?.outdated ?? [],
   };
 }
 

@@ -101,16 +101,24 @@ export interface ImportQuestions {
   undated?: { rows: number; all: boolean };
   /** When each repeated row was first booked. */
   repeats?: string[];
+  /** Some of those are a day's totals that have changed. */
+  totals?: boolean;
   /** The day of a count that may already include these goods. */
   counted?: Day;
+}
+
+/** A booked order that the list no longer agrees with. Only the owner knows whether its goods left, so it stays as booked. */
+export interface OutdatedOrder {
+  id: number;
+  reference: string;
+  now: 'cancelled' | 'changed' | 'refundChanged';
 }
 
 export interface ImportPlan {
   rows: PlannedRow[];
   questions: ImportQuestions;
   absorbed: Absorbed[];
-  /** The numbers of booked orders that the list no longer agrees with. They stay as booked. */
-  outdated?: { changed: string[]; cancelled: string[] };
+  outdated: OutdatedOrder[];
 }
 
 /** Why a row looks like something that is booked already. */

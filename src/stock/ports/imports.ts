@@ -1,3 +1,5 @@
+import type { Day } from '@/shared/utils/day';
+
 import type { ListedDetails } from '../import/planned';
 import type { ImportKind, ImportSource } from '../import/types';
 import type { Item, ItemLotIdentity, Quantity } from '../types';
@@ -34,6 +36,11 @@ export interface EarlierRow {
   partial: boolean | number;
 }
 
+/** A row of goods out that is booked, with the day of its order. */
+export interface EarlierSale extends Omit<EarlierRow, 'importRows'>, SaleMark {
+  day: Day;
+}
+
 /** A line of an earlier delivery, as it was first booked. One that was entered by hand has no import. */
 export interface EarlierReceipt extends Omit<EarlierRow, 'key' | 'importId'>, ItemLotIdentity {
   importId: number | null;
@@ -53,9 +60,9 @@ export interface ImportStore {
   /** What imported or numbered deliveries first booked into lots that have these identities, or had them before a correction. */
   receiptsInto(identities: readonly ItemLotIdentity[]): Promise<EarlierReceipt[]>;
   /** The marks in these scopes whose order was not undone. */
-  salesIn(scopes: readonly string[]): Promise<(Omit<EarlierRow, 'importRows'> & SaleMark)[]>;
+  salesIn(scopes: readonly string[]): Promise<EarlierSale[]>;
   /** The marks of standing orders in each scope: those whose key starts with its day, and the two latest. */
-  ordersNumbered(numbers: readonly [scope: string, day: string][]): Promise<(SaleMark & { at: string })[]>;
+  ordersNumbered(numbers: readonly [scope: string, day: string][]): Promise<(SaleMark & { at: string; id: number })[]>;
   hasBatch(uuid: string): Promise<boolean>;
   addBatch(batch: ImportBatch): Promise<void>;
 

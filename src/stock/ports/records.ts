@@ -25,8 +25,8 @@ export interface RecordStore {
   byId(id: number): Promise<Operation | null>;
   /** The day on which the newest operation was entered. */
   lastDay(): Promise<Day | null>;
-  /** Those of `references` that a record of this kind has, in any letter case, and that was not undone. */
-  bookedReferences(kind: OperationKind, references: readonly string[]): Promise<string[]>;
+  /** Those of `references` that a record of this kind has, in any letter case, and that was not undone, each with the latest such record. */
+  bookedReferences(kind: OperationKind, references: readonly string[]): Promise<{ reference: string; id: number }[]>;
   /** Gives the record these details, and keeps its earlier ones. */
   edit(id: number, details: RecordDetails, at: string): Promise<void>;
   setDay(id: number, day: Day, amendmentId: number): Promise<void>;
@@ -35,6 +35,8 @@ export interface RecordStore {
   shippedBy(orderId: number): Promise<Shipped[]>;
   /** For each item, enough of its latest shipments up to `day` to take `qty` back, and all later ones. Oldest first. */
   lastShipped(wanted: readonly { itemId: number; qty: Quantity; day: Day }[]): Promise<Shipped[]>;
+  /** The day of the first return that stands against the order. */
+  firstReturnDay(orderId: number): Promise<Day | null>;
   /** A return that stands against the order, or from outside the import against one of its orders. */
   hasReturn(operationId: number): Promise<boolean>;
   trace(lotIds: readonly number[]): Promise<TracedMovement[]>;

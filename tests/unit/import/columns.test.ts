@@ -127,9 +127,21 @@ test('a changed choice replaces the remembered one, but the app’s own headings
   expect(await suggestionOn(shop, 'name,expiry,qty\nOil,none,2')).toMatchObject({ settled: true, layout: { kind: 'in' } });
 });
 
+test.each([
+  ['Barcode,Qty', true],
+  ['Date,Item,Qty', true],
+  ['Item,Sold', false],
+  ['Item,Qty,Net sales', false],
+])('the direction of a second list headed %s is asked again: %s', async (headings, asksDirection) => {
+  const shop = await openShop();
+  const text = `${headings}\n${headings.replace(/[^,]+/g, '7')}`;
+  await suggestedList(shop.ledger, file(text), { kind: 'out' });
+  expect(await suggestionOn(shop, text)).toMatchObject({ asksDirection, settled: !asksDirection });
+});
+
 test('headings that have been booked both ways are asked about each time, and a mere change of mind is not', async () => {
   const shop = await openShop();
-  const text = 'Barcode,Qty\n96385074,1';
+  const text = 'Barcode,Qty,Price\n96385074,1,2';
   const source = await readSource(file(text));
   const choose = (kind, booked) =>
     remember(shop.ledger, source, { layout: { ...layoutUnder(source, 0), kind }, answers: {}, settled: false }, booked);
@@ -142,7 +154,7 @@ test('headings that have been booked both ways are asked about each time, and a 
     ['out', true],
   ]) {
     await choose(kind, booked);
-    expect(await suggestionOn(shop, text)).toMatchObject({ settled: false, layout: { kind: null, columns: { qty: 1 } } });
+    expect(await suggestionOn(shop, text)).toMatchObject({ asksDirection: true, layout: { kind: null, columns: { qty: 1 } } });
   }
 });
 

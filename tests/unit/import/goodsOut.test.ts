@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { findFault } from '@/database/audit';
 import { fileText, transferOf } from '@/features/import/transfer/payload';
+import { amendOrder } from '@/stock/commands/amend';
 import { deliver } from '@/stock/commands/deliver';
 import { order } from '@/stock/commands/order';
 import { editRecord } from '@/stock/commands/parties';
@@ -222,7 +223,7 @@ describe('exports that overlap', () => {
     expect(statuses(await planOf(shop, list))).toEqual(['leftOut', 'leftOut']);
   });
 
-  test('orders that were changed or cancelled after booking are named', async () => {
+  test('orders that were changed or cancelled after booking are named, and can be put right one by one', async () => {
     const shop = await stockedShop();
     const file = (...rows) => listOf(['Order,Date,Status,Item,Sold', ...rows].join('\n'));
     const row = (number, status, qty) => `${number},${TODAY},${status},Salt,${qty}`;
@@ -234,7 +235,18 @@ describe('exports that overlap', () => {
       row(3, 'Cancelled', 4),
       row(4, 'Cancelled', 1),
     );
-    expect((await planOf(shop, later)).outdated).toEqual({ cancelled: ['1'], changed: ['2'] });
+    const { outdated } = await planOf(shop, later);
+    expect(outdated).toMatchObject([
+      { reference: '1', now: 'cancelled' },
+      { reference: '2', now: 'changed' },
+    ]);
+    await undo(shop.ledger, outdated[0].id);
+    await amendOrder(shop.ledger, { recordId: outdated[1].id, lines: [{ itemId: 2, qty: 2 }] });
+    expect(await apply(shop, later)).toMatchObject({ importId: null });
+    expect((await totals(shop)).Salt).toBe(27);
+
+    const id = await order(shop.ledger, { reference: '4', lines: [{ itemId: 2, qty: 1 }] });
+    expect((await planOf(shop, later)).outdated[0]).toEqual({ id, reference: '4', now: 'cancelled' });
   });
 
   test('a day’s totals that come again book only what has changed, unless the owner says that they are more sales', async () => {
@@ -250,6 +262,25 @@ describe('exports that overlap', () => {
     await apply(shop, summary(4, 3), { repeats: 'book' });
     expect(await totals(shop)).toEqual({ Oil: 8, Salt: 17 });
     expect(await shop.read(findFault)).toBeNull();
+  });
+
+  test('a till’s running totals without a day are those of the day on which they are booked', async () => {
+    const shop = await stockedShop();
+    await shop.stock('Miso', ['', null, 9]);
+    const summary = (salt, oil, miso) => sales(['Salt', salt], ['Oil', oil], ['Miso', miso]);
+    await apply(shop, summary(3, 2, 1));
+    await expect(apply(shop, summary(5, 3, 1))).rejects.toMatchObject({ code: 'question' });
+    await apply(shop, summary(5, 3, 1), { repeats: 'leaveOut' });
+    expect(await totals(shop)).toEqual({ Oil: 9, Salt: 25, Miso: 8 });
+
+    shop.setDay('2027-03-11');
+    expect(await apply(shop, summary(5, 3, 1))).toMatchObject({ importId: null });
+    await apply(shop, summary(6, 4, 1), { record: { day: TODAY }, repeats: 'leaveOut' });
+    await apply(shop, summary(1, 1, 2));
+    expect(await apply(shop, summary(6, 4, 1))).toMatchObject({ importId: null });
+    // Two of these totals happen to be yesterday's.
+    await apply(shop, summary(6, 4, 3), { repeats: 'leaveOut' });
+    expect(await totals(shop)).toEqual({ Oil: 4, Salt: 18, Miso: 5 });
   });
 
   test('without numbers, each day is compared by itself, however little of it the earlier export had', async () => {

@@ -4,9 +4,9 @@ import { headerIn, headingsAt } from '../reader/source';
 import { shownText, type Answers, type Source } from '../reader/types';
 import { isOrderHeading, isOwnHeading, isWeight, keyOf, kindIn, meaningOf } from './headings';
 import { columnsUnder, knownLayoutOf } from './knownLayouts';
-import { openPoint, type Layout } from './layout';
+import { openPoint, roleAt, type Layout } from './layout';
 import { recall, type Remembered } from './remembered';
-import { hasAny, QUANTITY_ROLES, ROLES, type Columns, type Role } from './roles';
+import { hasAny, NAMING_ROLES, QUANTITY_ROLES, ROLES, type Columns, type Role } from './roles';
 
 /** No figure hangs on these, so the first of several columns is taken. */
 const HARMLESS: readonly Role[] = ['memo', 'category', 'supplier', 'customer'];
@@ -82,12 +82,20 @@ export function speaksForItself(source: Source, headerAt: number): boolean {
   return layout.headings.filter(Boolean).every(isOwnHeading) && openPoint(layout) === null;
 }
 
+const BARE_ROLES: readonly (Role | undefined)[] = [...NAMING_ROLES, ...QUANTITY_ROLES, 'unit', 'day'];
+
+/** A list of only what and how many, such as "Barcode, Qty", comes from the till and from the stock room alike. */
+const isBare = (layout: Layout) =>
+  layout.headings.every((heading, column) => !heading || BARE_ROLES.includes(roleAt(layout, column)));
+
 export interface Suggestion {
   layout: Layout;
   /** Those given for earlier lists with these headings. */
   answers: Answers;
   /** The owner need not see the columns step. */
   settled: boolean;
+  /** The columns are known, and the owner is only asked which way the goods went. */
+  asksDirection?: boolean;
 }
 
 export function suggestLayout(source: Source, remembered: readonly Remembered[]): Suggestion {
@@ -96,5 +104,8 @@ export function suggestLayout(source: Source, remembered: readonly Remembered[])
   const recalled = recall(source, remembered);
   if (!recalled) return { layout: layoutUnder(source, at), answers: {}, settled: false };
   const layout = { ...recalled.layout, kind: source.kind ? layoutUnder(source, at).kind : recalled.layout.kind };
-  return { layout, answers: recalled.answers, settled: openPoint(layout) === null };
+  const said = layoutUnder(source, layout.headerAt).kind;
+  const saysDirection = said !== null && said !== 'items';
+  const asksDirection = layout.kind === null || (layout.kind !== 'items' && !saysDirection && isBare(layout));
+  return { layout, answers: recalled.answers, settled: !asksDirection && openPoint(layout) === null, asksDirection };
 }

@@ -9,6 +9,6 @@ import type { ImportList } from '@/stock/import/types';
 export const readPlan = (sql: Sql, list: ImportList, choices: ImportChoices, today: Day): Promise<ImportPlan> =>
   planImport(repositoryOn(sql), list, choices, today);
 
-export async function readIsUndone(sql: Sql, importId: number | null): Promise<boolean> {
-  return importId !== null && Boolean((await repositoryOn(sql).records.byId(importId))?.undoneBy);
+export async function readIsUndone(sql: Sql, operationId: number | null): Promise<boolean> {
+  return operationId !== null && Boolean((await repositoryOn(sql).records.byId(operationId))?.undoneBy);
 }

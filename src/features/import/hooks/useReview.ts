@@ -89,4 +89,4 @@ export function useReview(open: OpenList) {
 
 export type Review = ReturnType<typeof useReview>;
 
-export const useIsUndone = (importId: number | null) => useRead(['importUndone', importId], (sql) => readIsUndone(sql, importId));
+export const useIsUndone = (id: number | null) => useRead(['isUndone', id], (sql) => readIsUndone(sql, id));

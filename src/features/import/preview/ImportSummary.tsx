@@ -13,6 +13,7 @@ import { tallyOf } from '@/stock/import/tally';
 import { ImportFrame } from '../components/ImportFrame';
 import { useIsUndone } from '../hooks/useReview';
 import type { OpenList } from '../importFlow';
+import { OutdatedOrders } from './OutdatedOrders';
 import { PlannedRows } from './PlannedRows';
 import { outcomeWords } from './words';
 
@@ -22,7 +23,7 @@ interface Props {
   onMend(): void;
 }
 
-export function ImportSummary({ open: { title, list }, outcome: { rows, importId }, onMend }: Props) {
+export function ImportSummary({ open: { title, list }, outcome: { rows, importId, outdated }, onMend }: Props) {
   const { askToUndo } = useUndo();
   const undone = useIsUndone(importId);
   const tally = tallyOf(rows);
@@ -49,6 +50,7 @@ export function ImportSummary({ open: { title, list }, outcome: { rows, importId
           />
         </Cluster>
       )}
+      <OutdatedOrders orders={outdated} />
       {tally.leftOut > 0 && <Callout tone="neutral" message={`${countOf(tally.leftOut, 'row')} left out`} />}
       {tally.error > 0 && (
         <Callout tone="warning" message={`${countOf(tally.error, 'row')} not imported`}>

@@ -7,7 +7,8 @@ import type { ImportChoices } from '@/stock/import/choices';
 import type { ImportPlan } from '@/stock/import/planned';
 
 import type { Choose } from '../hooks/useReview';
-import { outdatedWords, repeatWords } from './words';
+import { OutdatedOrders } from './OutdatedOrders';
+import { repeatWords } from './words';
 
 const UNDATED = [
   { value: 'noExpiry', label: 'No expiry' },
@@ -19,14 +20,18 @@ const REPEATS = [
   { value: 'book', label: 'Book them again' },
 ] as const;
 
+const TOTALS = [
+  { value: 'leaveOut', label: 'The whole day: book the difference' },
+  { value: 'book', label: 'More sales: book them all' },
+] as const;
+
 /** What the list leaves to the owner. Each answer stays in view, and can be changed until Apply. */
 export function Questions({ plan, choices, choose }: { plan: ImportPlan; choices: ImportChoices; choose: Choose }) {
-  const { undated, repeats, counted } = plan.questions;
+  const { undated, repeats, totals, counted } = plan.questions;
   const absorbed = (!counted || choices.counted) && absorbedWords({ absorbed: plan.absorbed, countedOn: null });
-  const outdated = plan.outdated && outdatedWords(plan.outdated);
   return (
     <>
-      {outdated ? <Callout tone="warning" message="Some booked orders differ from this list" detail={outdated} /> : null}
+      <OutdatedOrders orders={plan.outdated} />
       {undated && (
         <Callout
           tone="warning"
@@ -41,10 +46,17 @@ export function Questions({ plan, choices, choose }: { plan: ImportPlan; choices
         </Callout>
       )}
       {repeats && (
-        <Callout tone="warning" message={repeatWords(repeats)} detail="Book them again only if the goods really moved again.">
+        <Callout
+          tone="warning"
+          message={totals ? 'Some of these items already have sales on this day.' : repeatWords(repeats)}
+          detail={
+            totals
+              ? 'Does this list give the whole day’s totals, or more sales on top of those?'
+              : 'Book them again only if the goods really moved again.'
+          }>
           <ChipChoice
             label="Rows imported before"
-            options={REPEATS}
+            options={totals ? TOTALS : REPEATS}
             value={choices.repeats ?? null}
             onChange={(repeats) => choose({ repeats })}
           />

@@ -1,7 +1,7 @@
 import { formatDay, formatInstant } from '@/shared/utils/day';
 import { countOf } from '@/shared/utils/numbers';
 import { countedIn, stepsInOne } from '@/stock/import/amounts';
-import type { GoodRow, ImportPlan, ListedDetails, ListedRecord, PlannedReceipt } from '@/stock/import/planned';
+import type { GoodRow, ListedDetails, ListedRecord, PlannedReceipt } from '@/stock/import/planned';
 import type { ImportTally } from '@/stock/import/tally';
 import { FIELD_NAMES, type ImportKind } from '@/stock/import/types';
 import { formatExpiry } from '@/stock/rules/expiry';
@@ -10,8 +10,6 @@ import { lotName } from '@/stock/rules/lotIdentity';
 import { moneyFormat } from '@/stock/rules/money';
 import { formatAmount, formatQuantity, stepsPerUnit } from '@/stock/rules/quantity';
 import type { Measure } from '@/stock/types';
-
-import { listOfSome } from '../listOfSome';
 
 function receiptWords(receipt: PlannedReceipt, { item }: GoodRow): string {
   const { before, qty } = receipt;
@@ -89,16 +87,6 @@ export function repeatWords(times: readonly string[]): string {
   const sorted = [...times].sort();
   const when = `${sorted[0] === sorted.at(-1) ? 'on' : 'most recently on'} ${formatInstant(sorted.at(-1) ?? '')}`;
   return `${countOf(times.length, 'row')} booked before, ${when}.`;
-}
-
-/** Names the booked orders that the list no longer agrees with. */
-export function outdatedWords({ changed, cancelled }: NonNullable<ImportPlan['outdated']>): string {
-  return [
-    cancelled.length > 0 && `Cancelled: ${listOfSome(cancelled)}. Undo them in Activity if the goods never left.`,
-    changed.length > 0 && `Changed: ${listOfSome(changed)}. Amend them in Activity, if you have not yet.`,
-  ]
-    .filter(Boolean)
-    .join('\n');
 }
 
 export function outcomeWords(
