@@ -2,12 +2,15 @@ import { messageOf, required } from '@/shared/utils/errors';
 
 import { findFault } from './audit';
 import { connect, StorageError, type Database, type Sql, type SqlDriver } from './connection';
+import { createSchema } from './create';
 import { applySteps, MIGRATIONS, readVersion, SCHEMA_VERSION } from './migrations';
 
 const CONNECTION_SETTINGS = `
   PRAGMA journal_mode = WAL;
   PRAGMA cache_size = -32000;
   PRAGMA temp_store = MEMORY;`;
+
+const MARK_CURRENT = `PRAGMA user_version = ${SCHEMA_VERSION}`;
 
 /**
  * An upgrade writes the largest tables anew, with more indexes, and SQLite's log holds a second copy until the commit. A ledger of
@@ -56,7 +59,7 @@ async function audit(sql: Sql): Promise<void> {
 
 async function upgrade(database: Database, version: number, onProgress?: (share: number) => void): Promise<void> {
   const storedBytes = await database.read(readStoredBytes);
-  const steps = [...MIGRATIONS.slice(version).flat(), audit, `PRAGMA user_version = ${SCHEMA_VERSION}`];
+  const steps = [...MIGRATIONS.slice(version).flat(), audit, MARK_CURRENT];
   onProgress?.(0);
   await database
     .write((sql) => applySteps(sql, steps, onProgress))
@@ -79,7 +82,7 @@ export async function openDatabase(driver: SqlDriver, onUpgrade?: (share: number
     // SQLite takes this setting only outside a transaction.
     await database.read((sql) => sql.script(`${CONNECTION_SETTINGS} PRAGMA foreign_keys = OFF`));
     if (version > 0) await upgrade(database, version, onUpgrade);
-    else await database.write((sql) => applySteps(sql, [...MIGRATIONS.flat(), `PRAGMA user_version = ${SCHEMA_VERSION}`]));
+    else await database.write((sql) => createSchema(sql, SCHEMA_VERSION).then(() => sql.script(MARK_CURRENT)));
   }
   await database.read((sql) => sql.script(`${CONNECTION_SETTINGS} PRAGMA foreign_keys = ON`));
   return database;

@@ -2,6 +2,7 @@ import { required } from '@/shared/utils/errors';
 import type { OnProgress } from '@/shared/utils/progress';
 
 import { connect, type Database, type Sql, type SqlDriver } from './connection';
+import { createSchema } from './create';
 import { applySteps, MIGRATIONS } from './migrations';
 import { quoted, quotedList, readTables, withoutTriggers, type Table } from './tables';
 
@@ -20,7 +21,7 @@ const SCRATCH_SETTINGS = `
   PRAGMA cache_size = -32000;
   PRAGMA temp_store = MEMORY;`;
 
-/** Builds schema `version` in the scratch database, lets `fill` load its tables, and migrates it to the current version. The caller audits the result. */
+/** Builds schema `version` in the scratch database, and lets `fill` load its tables. */
 export async function fillScratch(
   scratch: Scratch,
   version: number,
@@ -29,13 +30,18 @@ export async function fillScratch(
   const database = connect(scratch.driver);
   await database.read((sql) => sql.script(SCRATCH_SETTINGS));
   await database.write(async (sql) => {
-    await applySteps(sql, MIGRATIONS.slice(0, version).flat());
+    await createSchema(sql, version);
     const tables = await readTables(sql);
     await withoutTriggers(sql, () => fill(sql, tables));
   });
-  await database.write((sql) => applySteps(sql, MIGRATIONS.slice(version).flat()));
-  await database.read((sql) => sql.script('PRAGMA foreign_keys = ON'));
   return database;
+}
+
+/** Takes a filled scratch database from `version` to the current one. The caller audits the result. */
+export async function migrateScratch(database: Database, version: number): Promise<void> {
+  const steps = MIGRATIONS.slice(version).flat();
+  if (steps.length > 0) await database.write((sql) => applySteps(sql, steps));
+  await database.read((sql) => sql.script('PRAGMA foreign_keys = ON'));
 }
 
 /**

@@ -12,6 +12,7 @@ import { undo } from '@/stock/commands/undo';
 import { writeOff } from '@/stock/commands/writeOff';
 
 import { memoryScratch } from '../../tools/memoryScratch';
+import { readSchema } from './schema';
 import { openShop } from './shop';
 
 const unwatched = () => undefined;
@@ -44,7 +45,7 @@ export function withBackups(shop, photos = fakePhotoFolder(), openScratch = memo
           backed_up_operation_id: 0,
           items_changed_at: null,
         })),
-        schema: await shop.rows('SELECT name, sql FROM sqlite_master ORDER BY name'),
+        schema: Object.fromEntries((await shop.read(readSchema)).map(({ name, sql }) => [name, sql])),
         photos: Object.fromEntries(photos.stored),
       };
     },

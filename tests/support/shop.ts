@@ -7,7 +7,7 @@ import { memoryDriver, memoryLedger, settableClock } from '../../tools/memoryLed
 
 export const TODAY = '2027-03-10';
 
-/** Running the migrations takes thirty times as long as opening their result, so they run once in a process. */
+/** Making the schema takes several times as long as opening it, so that is done once in a process. */
 let emptyLedger;
 async function makeEmptyLedger() {
   const driver = await memoryDriver();

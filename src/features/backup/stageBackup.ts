@@ -1,6 +1,6 @@
 import { findFault } from '@/database/audit';
 import { StorageError, type Database } from '@/database/connection';
-import { fillScratch, replaceContent, type Scratch } from '@/database/scratch';
+import { fillScratch, migrateScratch, replaceContent, type Scratch } from '@/database/scratch';
 import { recordBackup } from '@/database/stores/settings';
 import type { PickedFile } from '@/services/files/types';
 import type { PhotoFolder } from '@/services/photos/types';
@@ -71,6 +71,7 @@ export async function stageBackup(target: RestoreTarget, file: PickedFile, onPro
     const photoNames = await unpackPhotos(reader, manifest, keeper.keep);
     await reader.finish();
 
+    await migrateScratch(staged, manifest.schema);
     (await staged.read(readPhotoNames)).forEach(checkPhotoName);
     const fault = await staged.read(findFault);
     if (fault) throw damaged(fault);

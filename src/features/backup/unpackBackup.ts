@@ -22,7 +22,9 @@ export async function unpackTables(reader: LineReader, manifest: Manifest, sql: 
       for (let missing = rows; missing !== 0;) {
         const json = rowsLine(table.name).inside(await reader.line());
         if (json === null) throw badRows();
-        missing -= await loadRows(sql, table, json);
+        const loading = loadRows(sql, table, json);
+        reader.readAhead();
+        missing -= await loading;
       }
     }).catch((error: unknown) => {
       throw error instanceof StorageError && REFUSED_ROWS.test(error.detail) ? badRows() : error;
@@ -53,5 +55,12 @@ export function checkPhotoName(name: string): void {
   if (!isPhotoName(name)) throw damaged('a photo has a name that is not allowed');
 }
 
-// Searching for a wrong character, unlike matching the whole text, needs no stack however large the photo is.
-const isBase64 = (text: string) => text.length % 4 === 0 && !/[^A-Za-z0-9+/=]|=[^=]|===/.test(text);
+// On Hermes a pattern takes many times as long over a photo as the built-in decoder.
+function isBase64(text: string): boolean {
+  try {
+    // The decoder also takes text with spaces or without its padding, which gives another length.
+    return Math.ceil(atob(text).length / 3) * 4 === text.length;
+  } catch {
+    return false;
+  }
+}

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import * as fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 
@@ -50,6 +52,11 @@ test('any byte that is changed, lost or added is noticed', async () => {
     }),
     { seed: 20270106, numRuns: 400 },
   );
+});
+
+test('an earlier version’s file is held against its checksum before any migration runs on it', async () => {
+  const file = readFileSync('tests/fixtures/v2/backup.zaego');
+  await expectRefused(Buffer.from(file.toString().replace(/"2027-.{19}"(?=,null,0\])/, '"no time"')), /content has changed/);
 });
 
 test('a line that is lost, doubled or added at the end is noticed', async () => {

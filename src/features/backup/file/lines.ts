@@ -55,22 +55,31 @@ export type LineReader = ReturnType<typeof lineReader>;
 export function lineReader(file: PickedFile, onProgress: OnProgress) {
   const lines = splitLines(file.chunks());
   const decoder = new TextDecoder();
-  let crc = 0;
-  let position = 0;
-  async function line(): Promise<string> {
+  /** Of the lines that have been handed out. */
+  let read = { crc: 0, position: 0 };
+  async function readNext() {
     const { value: bytes } = await lines.next();
     if (!bytes) throw cutOff();
-    crc = crc32(bytes, crc);
-    position += bytes.length;
-    await onProgress(position / file.size);
-    return decoder.decode(bytes.subarray(0, -1));
+    return { text: decoder.decode(bytes.subarray(0, -1)), crc: crc32(bytes, read.crc), position: read.position + bytes.length };
+  }
+  let ahead: ReturnType<typeof readNext> | undefined;
+  async function line(): Promise<string> {
+    const { text, ...upToHere } = await (ahead ?? readNext());
+    ahead = undefined;
+    read = upToHere;
+    await onProgress(read.position / file.size);
+    return text;
   }
   return {
     line,
+    /** Gets the next line ready while SQLite's thread works on the last one. If that fails, `line` says so. */
+    readAhead(): void {
+      (ahead ??= readNext()).catch(() => undefined);
+    },
     /** Refuses a file that does not end here, with the checksum of all that was read. */
     async finish() {
-      const expected = checksumLine(crc);
-      if ((await line()) !== expected || position !== file.size) throw damaged('its content has changed since it was made');
+      const expected = checksumLine(read.crc);
+      if ((await line()) !== expected || read.position !== file.size) throw damaged('its content has changed since it was made');
     },
     close: () => lines.return(),
   };
