@@ -18,7 +18,7 @@
 body {
   margin: 0;
   font:
-    16px/1.4 Figtree,
+    1rem/1.4 Figtree,
     system-ui,
     sans-serif;
   font-variant-numeric: tabular-nums;
@@ -31,10 +31,10 @@ p {
   margin: 0;
 }
 h1 {
-  font-size: 24px;
+  font-size: 1.5rem;
 }
 h2 {
-  font-size: 20px;
+  font-size: 1.25rem;
 }
 header {
   padding: 24px 16px;
@@ -71,7 +71,7 @@ summary {
 .card p,
 dialog p,
 caption {
-  font-size: 14px;
+  font-size: 0.875rem;
   color: var(--secondary);
 }
 summary {
@@ -79,12 +79,12 @@ summary {
 }
 .choices {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(210px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(13rem, 100%), 1fr));
   gap: 12px;
   margin-top: 12px;
 }
 .choices + .choices {
-  max-height: 360px;
+  max-height: 22.5rem;
   overflow-y: auto;
   padding-top: 12px;
   border-top: 1px solid var(--hairline);
@@ -108,8 +108,10 @@ textarea {
   border: 1px solid var(--outline);
   border-radius: 12px;
   font:
-    14px/1.5 ui-monospace,
+    0.875rem/1.5 ui-monospace,
     monospace;
+  color: inherit;
+  background: var(--surface);
   tab-size: 16;
   resize: vertical;
 }
@@ -146,7 +148,7 @@ button {
   font: inherit;
   font-weight: 700;
   color: var(--ink);
-  background: var(--white);
+  background: var(--surface);
   cursor: pointer;
 }
 button:active {
@@ -164,7 +166,7 @@ button:active {
 table {
   width: 100%;
   border-collapse: collapse;
-  font-size: 14px;
+  font-size: 0.875rem;
 }
 caption,
 th,
@@ -183,6 +185,7 @@ dialog {
   border-radius: 24px;
   text-align: center;
   color: inherit;
+  background: var(--surface);
 }
 dialog::backdrop {
   background: var(--scrim);
@@ -192,6 +195,7 @@ dialog .buttons {
 }
 canvas {
   display: block;
-  width: min(80vw, 100vh - 200px, 720px);
-  margin: auto;
+  width: min(80vw, 100vh - 12.5rem, 720px);
+  max-width: 100%;
+  margin: 8px auto;
 }

@@ -54,7 +54,9 @@ test("today's order is cancelled in 4 taps from Home, after seeing every lot tha
   await expect(app.heading('Café Rosa')).toBeVisible();
   await app.check('record-order');
   await app.tap('Undo');
-  await expect(page.getByTestId('undo-moves')).toHaveText(/Pesto.*L2407.*\+6→ 52 jar.*F1.*\+4\.35→ 4\.35 kg.*F2.*\+0\.15→ 5 kg/);
+  await expect(page.getByTestId('undo-moves')).toHaveText(
+    /Pesto.*L2407.*\+6→ 52 jar.*F1.*\+4\.35→ 4\.35\skg.*F2.*\+0\.15→ 5\skg/,
+  );
   await app.check('undo');
   expect(await quantities(app)).toEqual([46, 0, 4850]);
   await app.tap('Undo order');
@@ -96,7 +98,7 @@ test('a return takes 3 taps from its order, and what is binned does not come bac
   await page.getByRole('switch', { name: /^Bin it/ }).click();
   await app.check('return');
   await app.button('Take back 0.35 kg').dblclick();
-  await expect(app.text(/0\.35 kg · Binned/)).toHaveCount(1);
+  await expect(app.text('0.35 kg · Binned')).toHaveCount(1);
   expect(await quantities(app)).toEqual([52, 0, 4850]);
 
   await app.tap(/^Feta Lot F1/);

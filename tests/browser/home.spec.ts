@@ -69,7 +69,7 @@ test('sample data goes whole, except what the user worked on and keeps', async (
   await expect(app.heading('Lots')).toBeVisible();
   await app.tap('Back');
   await app.tap('Remove sample data');
-  await expect(app.text(/• Tahini, 300 g/)).toBeVisible();
+  await expect(app.text('• Tahini, 300 g')).toBeVisible();
   await app.check('sample-removal');
   await app.tap('Keep these, remove the rest');
   await expect(app.button('Remove sample data')).toHaveCount(0);

@@ -86,7 +86,7 @@ test('changing the unit of an item with stock says that nothing is converted', a
   await app.open('/item/edit?id=1');
   await app.field('Unit').fill('kg');
   await app.tap('Save');
-  await expect(app.text(/50 jar becomes 50 kg/)).toBeVisible();
+  await expect(app.text('50 jar becomes 50 kg')).toBeVisible();
   await app.tap('Cancel');
   expect(await (await app.stored()).rows('SELECT unit FROM items')).toEqual([{ unit: 'jar' }]);
 });
@@ -112,9 +112,9 @@ test('grams convert to kilograms, with the safety stock and a new pack', async (
   await app.field('Pack 1 barcode').fill('19521234543210');
   await app.check('item-packs');
   await app.tap('Save');
-  await expect(app.text(/50,000 g becomes 50 kg/)).toBeVisible();
+  await expect(app.text('50,000 g becomes 50 kg')).toBeVisible();
   await app.tap('Convert');
-  await expect(app.text(/^50 kg$/).first()).toBeVisible();
+  await expect(app.text(/^50\skg$/).first()).toBeVisible();
   const stored = await app.stored();
   expect(await stored.rows('SELECT safety_stock, category, size FROM items JOIN item_packs ON item_id = id')).toEqual([
     { safety_stock: 2500, category: 'Baking', size: 12_500 },

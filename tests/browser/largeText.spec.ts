@@ -12,13 +12,19 @@ import { layoutFaults, NARROW } from './soundScreen';
 /** What a header, toolbar and footer must leave to the part that scrolls. */
 const LEAST_ROOM = 200;
 
-/** Runs in the page: words and figures that are broken across lines, and typed text that does not fit its field. */
+/** Runs in the page: words and figures that are broken across lines, and typed text or a placeholder that does not fit its field. */
 function brokenText() {
   const faults = [];
   const range = document.createRange();
+  const ruler = document.createElement('canvas').getContext('2d');
   for (const element of document.querySelectorAll('body *:not([aria-hidden="true"] *)')) {
     if (element.matches('input:not([aria-hidden])') && element.value && element.scrollWidth > element.clientWidth + 1)
       faults.push(`cut short: ${element.value}`);
+    if (element.matches('input:placeholder-shown')) {
+      const { fontSize, fontFamily } = getComputedStyle(element);
+      ruler.font = `${fontSize} ${fontFamily}`;
+      if (ruler.measureText(element.placeholder).width > element.clientWidth) faults.push(`cut short: ${element.placeholder}`);
+    }
     for (const node of [...element.childNodes].filter(({ nodeType }) => nodeType === Node.TEXT_NODE)) {
       for (const { 0: word, index } of node.data.matchAll(/[\p{L}\d,.]+/gu)) {
         range.setStart(node, index);
@@ -84,10 +90,11 @@ test('with text at 200% on a small phone, no main screen clips, breaks a word or
   await app.tap('Save');
   await app.toast().waitFor();
   await expectSound('item-saved', app.button('Undo'));
-  await app.tap('Dismiss');
 
   await app.tap('Ship');
   await app.field('Quantity').fill('5000');
+  // The receipt's Undo must not follow into the order. It would end by itself in time, so this does not wait.
+  expect(await app.toast().count()).toBe(0);
   await expectSound('ship-refused', app.button('Confirm'));
   await app.field('Quantity').fill('1200');
   await expectSound('ship', app.button('Confirm'));
@@ -123,6 +130,7 @@ test('with text at 200% on a small phone, no main screen clips, breaks a word or
     ['/reports', 'Most wasted', app.heading('Reports')],
     ['/expiring?group=risk', /will be left/, app.heading('Expiring')],
     ['/labels?itemId=2', 'Lots and copies', app.button(/^Print/)],
+    ['/receive?itemId=2', 'Expiry', app.button('Save')],
     ['/item/edit', 'Safety stock', app.button('Save and receive')],
   ]) {
     await app.open(route);

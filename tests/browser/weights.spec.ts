@@ -23,7 +23,7 @@ test('a cheese is received by the weight on its label, and sold in three cuts to
     await app.tap('Confirm');
     await expect(app.heading('Lots')).toBeVisible();
   }
-  await expect(app.text(/^0 kg$/)).toBeVisible();
+  await expect(app.text(/^0\skg$/)).toBeVisible();
   await expect(page.getByTestId('lots').getByText('Lot M77')).toHaveCount(0);
   expect(await (await app.stored()).lots()).toEqual([['M77', '2027-04-05', 0]]);
 });

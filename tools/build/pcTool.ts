@@ -2,21 +2,26 @@ import { readFileSync } from 'node:fs';
 
 import { build } from 'esbuild';
 
-import { FIXED, LIGHT } from '@/shared/constants/theme';
+import { DARK, FIXED, LIGHT, type Theme } from '@/shared/constants/theme';
 
 const FOLDER = 'src/pcTool';
 
-const { gradient, ...blue } = LIGHT.hues.blue;
-const THEME = {
-  ...FIXED,
-  ...LIGHT.color,
-  ...blue,
-  gradient: `linear-gradient(135deg, ${gradient.join()})`,
-  warningInk: LIGHT.tones.warning.ink,
-  warningSoft: LIGHT.tones.warning.soft,
-  dangerInk: LIGHT.tones.danger.ink,
-  dangerSoft: LIGHT.tones.danger.soft,
-};
+/** One appearance as a rule of CSS variables. */
+function variablesOf({ appearance, color, hues, tones }: Theme): string {
+  const { gradient, ...blue } = hues.blue;
+  const colors = {
+    ...FIXED,
+    ...color,
+    ...blue,
+    gradient: `linear-gradient(135deg, ${gradient.join()})`,
+    warningInk: tones.warning.ink,
+    warningSoft: tones.warning.soft,
+    dangerInk: tones.danger.ink,
+    dangerSoft: tones.danger.soft,
+  };
+  const variables = Object.entries(colors).map(([name, value]) => `--${name}:${value}`);
+  return `:root{color-scheme:${appearance};${variables.join(';')}}`;
+}
 
 async function bundled(file: string): Promise<string> {
   const { outputFiles } = await build({
@@ -32,8 +37,7 @@ async function bundled(file: string): Promise<string> {
 
 /** The PC tool as one page that needs no other file. */
 export async function pcToolPage(): Promise<string> {
-  const variables = Object.entries(THEME).map(([name, value]) => `--${name}:${value}`);
-  const style = `:root{${variables.join(';')}}${await bundled('page.css')}`;
+  const style = `${variablesOf(LIGHT)}@media(prefers-color-scheme:dark){${variablesOf(DARK)}}${await bundled('page.css')}`;
   // esbuild escapes a closing script tag, but not the opening of a comment, which can hide the real one from the browser.
   const script = (await bundled('main.ts')).replaceAll('<!--', '\\x3C!--');
   return readFileSync(`${FOLDER}/page.html`, 'utf8')

@@ -47,7 +47,7 @@ export function ActivityScreen() {
       icon="history"
       title="Activity"
       subtitle="Everything booked, by day"
-      toolbar={<SearchField label="Search" placeholder="Name, reference, item or lot" value={search} onChangeText={setSearch} />}>
+      toolbar={<SearchField label="Search" placeholder="Name, reference or lot" value={search} onChangeText={setSearch} />}>
       <PagedList
         {...entries}
         startOver={`${filter} ${search}`}

@@ -64,7 +64,7 @@ export function ItemsScreen() {
       icon="archive-outline"
       title="Items"
       subtitle="Stock and nearest expiry"
-      toolbar={<SearchField label="Search" placeholder="Name, SKU, barcode or lot" value={search} onChangeText={changeSearch} />}
+      toolbar={<SearchField label="Search" placeholder="Name, code or lot" value={search} onChangeText={changeSearch} />}
       footer={<Button label="Add item" icon="plus" onPress={() => router.push('/item/edit')} />}>
       <PagedList
         {...hits}

@@ -6,6 +6,7 @@ import { formatDay } from '@/shared/utils/day';
 import { groupedBy } from '@/shared/utils/groups';
 import { htmlText } from '@/shared/utils/html';
 import { countOf, sumOf } from '@/shared/utils/numbers';
+import { sortKey } from '@/shared/utils/text';
 import { Refusal } from '@/stock/refusal';
 import type { MoneyFormat } from '@/stock/rules/money';
 import { formatAmount } from '@/stock/rules/quantity';
@@ -92,8 +93,8 @@ function allToPick(records: readonly PrintedRecord[]): Move[] {
     (line) => line.lotId,
   );
   return [...lots.values()]
-    .map((lines) => ({ ...lines[0], qty: sumOf(lines, (line) => line.qty) }))
-    .sort((a, b) => a.itemName.localeCompare(b.itemName) || a.itemId - b.itemId);
+    .map((lines) => ({ ...lines[0], qty: sumOf(lines, (line) => line.qty), nameKey: sortKey(lines[0].itemName) }))
+    .sort((a, b) => (a.nameKey === b.nameKey ? a.itemId - b.itemId : a.nameKey < b.nameKey ? -1 : 1));
 }
 
 /** The contents of each page that starts afresh. A record's note is the shop's own, so a customer's copy leaves it out. */

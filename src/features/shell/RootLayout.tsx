@@ -7,6 +7,7 @@ import { AppProviders } from '@/providers/AppProviders';
 import { FailureScreen } from '@/providers/FailureScreen';
 import { ThemeProvider } from '@/providers/ThemeProvider';
 import { DialogHost } from '@/shared/components/dialog';
+import { ToastArea } from '@/shared/components/toast';
 import { watchBrowserExit } from '@/shared/hooks/useBrowserExit';
 import { useHue } from '@/shared/hooks/useHue';
 
@@ -26,7 +27,9 @@ export function RootLayout() {
       <AppProviders prepare={tidyUp} Failure={OpeningFailure}>
         {/* It lies on the header, which is dark in both appearances. */}
         <StatusBar style="light" />
-        <Screens />
+        <ToastArea>
+          <Screens />
+        </ToastArea>
         <NoticeKeeper />
         <KeptFormOpener />
         <RareScreensLoader />

@@ -50,7 +50,7 @@ interface ChoiceProps<Value> {
 /** One choice among a few. */
 export function ChipChoice<Value extends string | number>({ label, options, value, onChange }: ChoiceProps<Value>) {
   return (
-    <Cluster role="radiogroup" aria-label={label}>
+    <Cluster role="radiogroup" aria-label={label} style={styles.choice}>
       {options.map((option) => (
         <Chip key={option.value} label={option.label} selected={option.value === value} onPress={() => onChange(option.value)} />
       ))}
@@ -59,6 +59,8 @@ export function ChipChoice<Value extends string | number>({ label, options, valu
 }
 
 const styles = StyleSheet.create({
+  // Inside another `Cluster`, it would otherwise grow past the screen and never wrap.
+  choice: { maxWidth: '100%' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

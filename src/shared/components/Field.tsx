@@ -53,10 +53,9 @@ export function Field({
   const { appearance, color, tones } = useTheme();
   const [focused, setFocused] = useState(false);
   const stacked = useStacked();
-  const [maxScale, sized] = useTextSize(
-    (large ? styles.large : styles.input).fontSize,
-    input.maxFontSizeMultiplier ?? (large ? MAX_FIGURE_SCALE : null),
-  );
+  // A placeholder can neither wrap nor scroll.
+  const ownLimit = input.placeholder && !input.value ? TEXT_SCALE.pinned : large ? MAX_FIGURE_SCALE : null;
+  const [maxScale, sized] = useTextSize((large ? styles.large : styles.input).fontSize, input.maxFontSizeMultiplier ?? ownLimit);
   const borderColor = error ? tones.danger.ink : focused ? hue.ink : color.outline;
   return (
     <Column gap="xs" style={{ width }}>

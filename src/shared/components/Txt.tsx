@@ -23,8 +23,11 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
+/** "190 g" stays on one line. Only what is drawn has the no-break space, and `cleanText` takes it out of anything pasted back. */
+const BEFORE_UNIT = /(\d) (?=(?:kg|g|mg|ml|cl|l|oz|lb)\b)/gi;
+
 /** All text in the app. */
-export function Txt({ variant = 'body', tone, color, centered, style, ...rest }: Props) {
+export function Txt({ variant = 'body', tone, color, centered, style, children, ...rest }: Props) {
   const theme = useTheme();
   const plain = variant === 'meta' || variant === 'small' ? theme.color.secondary : theme.color.text;
   const ink = color ?? (tone ? theme.tones[tone].ink : plain);
@@ -33,8 +36,9 @@ export function Txt({ variant = 'body', tone, color, centered, style, ...rest }:
     <Text
       {...rest}
       maxFontSizeMultiplier={maxScale}
-      style={[styles.base, VARIANTS[variant], sized, { color: ink }, centered && styles.centered, style]}
-    />
+      style={[styles.base, VARIANTS[variant], sized, { color: ink }, centered && styles.centered, style]}>
+      {typeof children === 'string' ? children.replace(BEFORE_UNIT, '$1\u00A0') : children}
+    </Text>
   );
 }
 

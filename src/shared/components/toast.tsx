@@ -1,8 +1,10 @@
+import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { FIXED, ROUND, SIZE, SPACE } from '../constants/theme';
+import { DOUBLE_TAP_MS } from '../hooks/useArrived';
 import { useTheme } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { useCramped } from './KeyboardRoom';
@@ -23,9 +25,33 @@ function dismissToast(): void {
   useToast.setState({ current: null });
 }
 
-/** Says that something was done. It follows the user to the next screen, and never covers a field or a main button. */
+let raisedAt = 0;
+/** The toast that was up when the user last touched a screen. */
+let seen: Toast | null = null;
+
+function noteTouch(): false {
+  // The second touch of a double tap on Save is not the user moving on.
+  if (Date.now() - raisedAt >= DOUBLE_TAP_MS) seen = useToast.getState().current;
+  return false;
+}
+
+function dismissIfSeen(): void {
+  if (seen && seen === useToast.getState().current) dismissToast();
+}
+
+/** Goes round all screens, to tell a screen that the user opened from one that a save led to. */
+export function ToastArea({ children }: { children: ReactNode }) {
+  return (
+    <View style={styles.area} onStartShouldSetResponderCapture={noteTouch}>
+      {children}
+    </View>
+  );
+}
+
+/** Says that something was done. It follows to the screen that a save leads to, and ends when the user leaves that. */
 export function toast(message: string, action?: Toast['action']): void {
   const current = { message, action };
+  raisedAt = Date.now();
   useToast.setState({ current });
   AccessibilityInfo.announceForAccessibility(message);
   setTimeout(() => useToast.getState().current === current && dismissToast(), SHOWN_MS);
@@ -41,7 +67,9 @@ export async function toastWhileSlow<T>(message: string, work: Promise<T>): Prom
   });
 }
 
+/** Only the screen in view has one. It never covers a field or a main button. */
 export function ToastSlot() {
+  useEffect(() => dismissIfSeen, []);
   const current = useToast((state) => state.current);
   const { color } = useTheme();
   const cramped = useCramped();
@@ -75,6 +103,7 @@ export function ToastSlot() {
 }
 
 const styles = StyleSheet.create({
+  area: { flex: 1 },
   frame: { width: '100%', maxWidth: SIZE.page, alignSelf: 'center', paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
   overHeader: { position: 'absolute', left: SPACE.vast, right: SPACE.sm, zIndex: 2 },
   toast: {

@@ -94,6 +94,17 @@ test("a trace's answer adds up, and names what went to nobody in particular", as
   );
 });
 
+test('a pick list sorts numbers in names by value', async () => {
+  const { shop, ledger } = await stocked(1);
+  const records = [];
+  for (const name of ['Honey 1000 g', 'honey 150 g', 'Honey 25 g']) {
+    records.push({ kind: 'SHIP', lines: [{ itemId: await shop.stock(name, ['', null, 1]), qty: 1 }] });
+  }
+  const { importId } = await ledger.transact((tx) => postBatch(tx, { records, source: 'IMPORT' }));
+  const pickList = documentOf('pick', await shop.read((sql) => readPrintedRecords(sql, importId)), { name: null, money });
+  expect(pickList.match(/\d+ g\b/g).slice(0, 3)).toEqual(['25 g', '150 g', '1000 g']);
+});
+
 test("an import's pick list sums its orders by lot, leaves out an undone one, and keeps users' text as text", async () => {
   const { shop, ledger, line } = await stocked(60);
   const records = [2, 3, 40].map((qty) => ({

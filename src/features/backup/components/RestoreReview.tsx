@@ -34,7 +34,7 @@ export function RestoreReview({ backup, present }: { backup: StagedBackup; prese
       />
       <FigureTable
         label="The backup beside this phone"
-        columns={['What', 'Backup', 'This phone']}
+        columns={['Totals', 'Backup', 'This phone']}
         rows={LINES.map(([label, total]) => [label, formatNumber(backup.totals[total]), formatNumber(present[total])])}
       />
       {!holdsNothing(present) && (

@@ -10,6 +10,7 @@ import { Cluster, Column } from '@/shared/components/layout';
 import { Callout } from '@/shared/components/Callout';
 import { Txt } from '@/shared/components/Txt';
 import { WhenPicker } from '@/shared/components/WhenPicker';
+import { useTextScale } from '@/shared/hooks/useTextSize';
 import { formatDay, type Day } from '@/shared/utils/day';
 import { Refusal } from '@/stock/refusal';
 import { DATE_STYLES } from '@/stock/rules/dates';
@@ -47,6 +48,9 @@ export function ExpiryField({ itemId, value, onChange, onDone, warns = true, ref
   const moveOn = useEffectEvent(() => onDone?.());
   useEffect(() => void (timesGiven > 0 && moveOn()), [timesGiven]);
 
+  // With larger text, only one pattern fits the field.
+  const patterns = useTextScale() > 1 ? 'YYYYMMDD' : `${DATE_STYLES[order].pattern} or YYYYMMDD`;
+
   // Typing never moves the focus: a date has no fixed length, and one key too many would land in the next field.
   function choose(day: Day | null) {
     onChange(draftOfExpiry(day));
@@ -58,7 +62,7 @@ export function ExpiryField({ itemId, value, onChange, onDone, warns = true, ref
       <Field
         ref={ref}
         label="Expiry"
-        placeholder={value.none ? 'No expiry' : `${DATE_STYLES[order].pattern} or YYYYMMDD`}
+        placeholder={value.none ? 'No expiry' : patterns}
         inputMode="numeric"
         enterKeyHint="next"
         submitBehavior="submit"

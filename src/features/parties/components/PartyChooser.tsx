@@ -45,7 +45,7 @@ export function PartyChooser({ role, value, onChoose, onClose }: Props) {
       <View style={[pageStyles.content, styles.search]}>
         <SearchField
           label={`Name of the ${role}`}
-          placeholder="Search, or type a new name"
+          placeholder="Find or add a name"
           autoCapitalize="words"
           enterKeyHint="done"
           maxLength={MAX_NAME_LENGTH}

@@ -46,7 +46,7 @@ export function HeadingFields({ form: { draft, terms, look }, onOpen }: { form: 
           {asked && (
             <Field
               label="Reference"
-              placeholder={look.role === 'supplier' ? 'Invoice or delivery note' : 'Order number'}
+              placeholder={look.role === 'supplier' ? 'Invoice or note no.' : 'Order number'}
               value={heading.reference}
               error={faultOf('reference')}
               onChangeText={(reference) => changeHeading({ reference })}

@@ -36,7 +36,7 @@ export function PackSizeForm({ item, gtin, busy, onLink }: Props) {
   const link = () => ready && onLink(isSingle ? { name: '', size: null } : { name: name.trim(), size });
   return (
     <>
-      <Txt>{`How much is in one pack with the barcode ${printedBarcode(gtin)}?`}</Txt>
+      <Txt>{`How much does one pack with the barcode ${printedBarcode(gtin)} hold?`}</Txt>
       <Field
         large
         autoFocus={typed === ''}

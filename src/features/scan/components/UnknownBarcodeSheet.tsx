@@ -7,6 +7,8 @@ import { Card } from '@/shared/components/layout';
 import { Row } from '@/shared/components/Row';
 import { Sheet } from '@/shared/components/Sheet';
 import { Txt } from '@/shared/components/Txt';
+import { TEXT_SCALE } from '@/shared/constants/theme';
+import { MaxTextScale } from '@/shared/hooks/useTextSize';
 import { formatExpiry } from '@/stock/rules/expiry';
 import { printedBarcode } from '@/stock/rules/gtin';
 import { lotTitle } from '@/stock/rules/lotIdentity';
@@ -76,7 +78,10 @@ export function UnknownBarcodeSheet({ match, openItemId, onLinked, onNewItem, on
   return (
     <Sheet title={archived ? 'Archived item' : 'New barcode'} onClose={onClose} footer={actions}>
       <Card flush>
-        <Row icon="barcode" title={printedBarcode(gtin)} meta={carried} />
+        {/* Fourteen digits must fit on one line. */}
+        <MaxTextScale value={TEXT_SCALE.stacked}>
+          <Row icon="barcode" title={printedBarcode(gtin)} meta={carried} />
+        </MaxTextScale>
       </Card>
       <Txt>
         {archived ? `This is the barcode of ${archived.name}, which is archived.` : 'No item has this barcode yet.'}
