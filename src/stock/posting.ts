@@ -9,6 +9,7 @@ import { onlyAvailable } from './rules/fefo';
 import { identityKey, isBlankLot, lotName } from './rules/lotIdentity';
 import { formatAmount } from './rules/quantity';
 import type { Booking, Item, ItemLotIdentity, Lot, Movement, MovementDetails } from './types';
+import { checkClock } from './wrongClock';
 
 type StoredLot = ItemLotIdentity & Pick<Lot, 'id' | 'qty'>;
 
@@ -113,6 +114,12 @@ export async function postAll(tx: Transaction, postings: readonly Posting[]): Pr
   const allEntries = postings.flatMap((posting) => posting.entries);
   await checkBalances(tx, allEntries);
   await checkItems(tx, allEntries);
+  await checkClock(
+    tx,
+    postings.flatMap(({ draft, entries }) =>
+      entries.flatMap(({ lot, qty, day = draft.day ?? tx.today }) => (isStored(lot) ? { lot, qty, day } : [])),
+    ),
+  );
   const newLotIds = await addMissingLots(tx, postings);
   const ids = await tx.journal.addOperations(
     postings.map(({ draft }) => ({ ...draft, uuid: draft.key ?? tx.newId(), day: draft.day ?? tx.today })),

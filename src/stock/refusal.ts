@@ -39,6 +39,8 @@ interface RefusalDetails {
   field?: string;
   /** The line at fault, from 0, where a record has several. */
   line?: number;
+  /** With `future`: the delivery that is dated after today, and whose goods are wanted. */
+  deliveryId?: number;
 }
 
 /**

@@ -31,6 +31,10 @@ export const WITH_IMPORTED = '(SELECT :id AS id UNION ALL SELECT id FROM operati
 const TO_UNDO = `
   SELECT ${MOVEMENT_COLUMNS} FROM standing_movements m WHERE m.record_id IN ${WITH_IMPORTED} OR m.offsets_id IN ${WITH_IMPORTED} ORDER BY m.id`;
 
+const GAIN_AFTER = `
+  SELECT ${MOVEMENT_COLUMNS} FROM standing_movements m WHERE m.item_id = :itemId AND m.day > :day AND +m.lot_id = :id AND m.qty > 0
+  ORDER BY m.type <> 'RECEIVE', m.day LIMIT 1`;
+
 const MARK_UNDONE = `
   UPDATE operations SET undone_by = :undoId
   WHERE +undone_by IS NULL AND (id IN ${WITH_IMPORTED} OR (+kind = 'AMEND' AND parent_id IN ${WITH_IMPORTED}))`;
@@ -81,6 +85,7 @@ export function journalStore(sql: Sql): JournalStore {
     hasMovements: async (id) => (await sql.first('SELECT 1 FROM movements WHERE operation_id = :id LIMIT 1', { id })) !== null,
     standing: (id) =>
       sql.all(`SELECT ${MOVEMENT_COLUMNS} FROM standing_movements m WHERE m.record_id = :id ORDER BY m.line, m.id`, { id }),
+    gainAfter: ({ id, itemId }, day) => sql.first(GAIN_AFTER, { id, itemId, day }),
     toUndo: (id) => sql.all(TO_UNDO, { id }),
     addCorrection: (operationId, { itemId, lotId, from, to, mergedInto }) =>
       sql.run(

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { askingAboutClock } from '@/features/history/clockQuestion';
 import { useUndo } from '@/features/history/hooks/useUndo';
 import { REASON_WORDS } from '@/features/history/operationLooks';
 import { Pending } from '@/shared/components/Pending';
@@ -60,7 +61,8 @@ function WriteOffForm({ lot: current, item }: { lot: Lot; item: Item }) {
 
   const save = useSaving(async () => {
     const amount = required(accepted(readAmount(typed, current, item)), 'quantity');
-    const id = await writeOff(ledger, { key, lotId: current.id, qty: amount, reason: required(reason, 'reason'), memo });
+    const request = { key, lotId: current.id, qty: amount, reason: required(reason, 'reason'), memo };
+    const id = await askingAboutClock(ledger, () => writeOff(ledger, request));
     announce(`Wrote off ${formatAmount(amount, item)} of ${item.name}.`, { id, kind: 'WRITE_OFF' });
     release();
     return goBack;

@@ -1,6 +1,6 @@
 import type { Sql } from '@/database/connection';
 import type { QuantityDraft } from '@/features/lots/quantityDraft';
-import type { ScannedFill } from '@/features/scan/inForms';
+import type { ScannedFill, UnbookedLot } from '@/features/scan/inForms';
 import type { Match } from '@/features/scan/lookUp';
 import type { Day } from '@/shared/utils/day';
 import type { Ledger, StockRepository } from '@/stock/ports';
@@ -51,6 +51,8 @@ export interface Scan extends Omit<ScannedFill, 'itemId'> {
   item: Item;
   /** The lot in stock that it names, for an order. */
   lotId?: number;
+  /** In place of `lotId`, where the book has none of that lot. */
+  unbooked?: UnbookedLot;
   /** It has no barcode of its own, so it is another symbol of the label that was scanned last. */
   continues: boolean;
 }

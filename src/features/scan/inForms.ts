@@ -68,32 +68,40 @@ async function lotMeant(sql: Sql, match: Match, item: Item | null): Promise<Lot 
   return lot ?? null;
 }
 
-function noStock(match: Match, item: Item | null): Refusal {
-  const { lotNo, expiry } = match.kind === 'label' ? match.lot : partsOf(match, item);
+function noStock({ lotNo, expiry }: Pick<GoodsMatch, 'lotNo' | 'expiry'>): Refusal {
   const wanted = [lotNo && ` of ${lotName({ lotNo })}`, expiry && ` dated ${formatExpiry(expiry)}`].join('');
-  return unusable(
-    item
-      ? `${item.name} has no stock${wanted}. If it is on the shelf, count it first, or add it to the line as found.`
-      : `There is no stock${wanted}.`,
-  );
+  return unusable(`There is no stock${wanted}.`);
 }
 
-async function lotInStock(sql: Sql, match: Match, item: Item | null): Promise<Lot> {
-  const lot = await lotMeant(sql, match, item);
-  if (!lot?.qty) throw noStock(match, item);
-  return lot;
+/** A lot that is in hand, and of which the book has no stock. Without `expiry`, its code gave no date. */
+export interface UnbookedLot {
+  lotNo: string;
+  expiry?: Day | null;
 }
 
-/** For Ship: the item, how much of it, and the lot in stock where the code names one. With `itemId`, another item's code is refused. */
-export async function shipmentFrom(
-  sql: Sql,
-  match: Match,
-  itemId?: number,
-): Promise<{ item: Item; lotId?: number; qty?: Quantity }> {
-  const named = await itemMeant(sql, match, itemId);
-  const lot = named && !(named.lotTracking && namesLot(match)) ? null : await lotInStock(sql, match, named);
-  const item = named ?? found(lot && (await readItem(sql, lot.itemId)), 'item');
-  return { item, lotId: lot?.id, qty: scanLine(match, item).qty ?? undefined };
+interface ScannedShipment {
+  item: Item;
+  lotId?: number;
+  unbooked?: UnbookedLot;
+  qty?: Quantity;
+}
+
+async function lotToShip(sql: Sql, match: Match, named: Item | null): Promise<Omit<ScannedShipment, 'qty'>> {
+  if (named && !(named.lotTracking && namesLot(match))) return { item: named, lotId: undefined };
+  const lot = await lotMeant(sql, match, named);
+  if (lot) {
+    const item = named ?? found(await readItem(sql, lot.itemId), 'item');
+    return lot.qty > 0 ? { item, lotId: lot.id } : { item, unbooked: { lotNo: lot.lotNo, expiry: lot.expiry } };
+  }
+  const { lotNo, expiry } = match.kind === 'label' ? match.lot : match;
+  if (!named) throw noStock({ lotNo, expiry });
+  return { item: named, unbooked: { lotNo: lotNo ?? '', expiry: expiry ?? undefined } };
+}
+
+/** For Ship: the item, how much of it, and the lot where the code names one. With `itemId`, another item's code is refused. */
+export async function shipmentFrom(sql: Sql, match: Match, itemId?: number): Promise<ScannedShipment> {
+  const goods = await lotToShip(sql, match, await itemMeant(sql, match, itemId));
+  return { ...goods, qty: scanLine(match, goods.item).qty ?? undefined };
 }
 
 /**
@@ -106,7 +114,7 @@ export async function countedFrom(sql: Sql, match: Match): Promise<Lot | ItemLot
   const lot =
     item?.lotTracking && !namesLot(match) ? (await lotStore(sql).inStock(item.id, 1))[0] : await lotMeant(sql, match, item);
   if (lot) return lot;
-  if (!item) throw noStock(match, item);
+  if (!item) throw noStock(match);
   const { lotNo, expiry } = partsOf(match, item);
   return { itemId: item.id, lotNo: lotNo ?? '', expiry };
 }

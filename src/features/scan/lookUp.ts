@@ -6,7 +6,7 @@ import { asEan8, checkDigit } from '@/stock/rules/gtin';
 import type { Item, Lot } from '@/stock/types';
 
 import { readCode, type GoodsReading } from './codes/readCode';
-import { readItemByGtin, readLabelledLot } from './data/scan.repository';
+import { hasLotNumber, readItemByGtin, readLabelledLot } from './data/scan.repository';
 
 export interface LabelMatch {
   kind: 'label';
@@ -37,9 +37,18 @@ async function likelyContents(sql: Sql, gtin: string): Promise<Item | null> {
   return item?.archived ? null : item;
 }
 
+/** A typed lot that might run into another field is whole where its item has had a lot of just that number. */
+async function withKnownLot(sql: Sql, code: ScannedCode, today: Day): Promise<GoodsReading | null> {
+  const reading = readCode(code, today, false, true);
+  if (reading instanceof Refusal || reading.kind === 'label' || reading.gtin === null || reading.lotNo === null) return null;
+  const item = await readItemByGtin(sql, reading.gtin);
+  return item && (await hasLotNumber(sql, item.id, reading.lotNo)) ? reading : null;
+}
+
 /** Reads a code and finds what it names in the ledger. Throws a refusal for one that cannot be used. */
 export async function lookUp(sql: Sql, code: ScannedCode, today: Day, forItem = false): Promise<Match> {
-  const reading = accepted(readCode(code, today, forItem));
+  const plain = readCode(code, today, forItem);
+  const reading = accepted((plain instanceof Refusal && (await withKnownLot(sql, code, today))) || plain);
   if (reading.kind === 'label') {
     const labelled = await readLabelledLot(sql, reading);
     if (!labelled || labelled.item.archived) {

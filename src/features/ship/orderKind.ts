@@ -1,3 +1,4 @@
+import { lotStore } from '@/database/stores/lots';
 import { typedQuantity } from '@/features/recordForm/lines';
 import type { FormKind } from '@/features/recordForm/types';
 import { groupedBy } from '@/shared/utils/groups';
@@ -27,19 +28,23 @@ export const ORDER: FormKind<ShipLine, ShipFacts, OrderLine> = {
     includeExpired: false,
     includeShort: false,
     found: [],
+    unbooked: [],
     proposedOn: today,
     memo: null,
   }),
 
-  async linkedLine(_sql, blank, item, params) {
+  async linkedLine(sql, blank, item, params) {
     const lotId = idParam(params.lockedLotId ?? params.firstLotId);
     const qty = idParam(params.qty);
     const line = { ...blank, ...(qty ? typedQuantity(qty, item) : null) };
+    const scanned = params.source === 'SCAN' ? line.qty : null;
+    const [labelled] = lotId !== undefined && params.lockedLotId !== undefined ? await lotStore(sql).byIds([lotId]) : [];
+    if (labelled?.qty === 0) return { ...line, scanned, unbooked: [{ lotNo: labelled.lotNo, expiry: labelled.expiry, qty: 0 }] };
     return {
       ...line,
       picks: lotId === undefined ? [] : [{ lotId, qty: 0 }],
       locked: params.lockedLotId !== undefined,
-      scanned: params.source === 'SCAN' ? line.qty : null,
+      scanned,
     };
   },
 

@@ -1,6 +1,7 @@
 import { readQuantityDraft } from '@/features/lots/quantityDraft';
 import { addedTo, asScanned, takesScannedQuantity, typedQuantity, withScanned } from '@/features/recordForm/lines';
 import type { FormLine, Scan, Scanned } from '@/features/recordForm/types';
+import type { UnbookedLot } from '@/features/scan/inForms';
 import type { Day } from '@/shared/utils/day';
 import { foundLotId } from '@/stock/records/foundStock';
 import { valueOrFault } from '@/stock/refusal';
@@ -8,7 +9,9 @@ import type { Take } from '@/stock/rules/fefo';
 import { sameIdentity } from '@/stock/rules/lotIdentity';
 import { quantityText } from '@/stock/rules/quantity';
 import type { Item, Lot, LotIdentity, Quantity } from '@/stock/types';
-import type { ItemFacts, RecordDraft } from '@/store/recordDraft';
+import type { RecordDraft } from '@/store/recordDraft';
+
+import type { ShipFacts } from './data/ship.repository';
 
 /** Stock on the shelf that the book lacks. */
 export interface Found extends LotIdentity {
@@ -28,6 +31,8 @@ export interface ShipLine extends FormLine {
   includeExpired: boolean;
   includeShort: boolean;
   found: Found[];
+  /** Scanned lots that the book has no stock of, with how much was scanned. The line waits for the owner's word on each. */
+  unbooked: (UnbookedLot & { qty: Quantity })[];
   /** The proposal stays that of this day, so that it never changes lots under the owner's hand at midnight. */
   proposedOn: Day;
   /** What an older shipment says of itself, kept through an amendment. */
@@ -57,29 +62,51 @@ function withPick(line: ShipLine, lotId: number | undefined, qty: Quantity): Shi
   return { ...line, picks: inHand, setRows: without(line.setRows, lotId) };
 }
 
+const fits = (lot: UnbookedLot, { lotNo, expiry }: UnbookedLot) =>
+  lot.lotNo === lotNo && (expiry === undefined || lot.expiry === expiry);
+
+/** A scan's lot: an id, one that the book lacks, or none. What this order has taken or found is on its shelf all the same. */
+function lotOf({ lotId, unbooked }: Scan, line: ShipLine, stocked: readonly Lot[]): number | UnbookedLot | undefined {
+  if (!unbooked) return lotId;
+  const place = line.found.findIndex((lot) => fits(lot, unbooked));
+  return stocked.find((lot) => fits(lot, unbooked))?.id ?? (place < 0 ? unbooked : foundLotId(place));
+}
+
+function withLot(line: ShipLine, lot: ReturnType<typeof lotOf>, qty: Quantity): ShipLine {
+  if (typeof lot !== 'object') return withPick(line, lot, qty);
+  const earlier = line.unbooked.find((other) => fits(other, lot));
+  const others = line.unbooked.filter((other) => other !== earlier);
+  return { ...line, unbooked: [{ ...lot, ...earlier, qty: qty + (earlier?.qty ?? 0) }, ...others] };
+}
+
 /** A scan on the line's own screen chooses a lot. It counts towards the quantity unless the owner has typed one. */
-export function pickScanned(line: ShipLine, { item, lotId, qty = 0 }: Scan): ShipLine {
-  if (!takesScannedQuantity(line)) return asScanned(withPick(line, lotId, 0));
-  return withScanned(withPick(line, lotId, qty), addedTo(line, item, qty));
+export function pickScanned(line: ShipLine, scan: Scan, stocked: readonly Lot[]): ShipLine {
+  const { item, qty = 0 } = scan;
+  const lot = lotOf(scan, line, stocked);
+  if (!takesScannedQuantity(line)) return asScanned(withLot(line, lot, 0));
+  return withScanned(withLot(line, lot, qty), addedTo(line, item, qty));
 }
 
 /** A scan into an order adds to its item's line. A label's second symbol only names the lot, or the weight, of the last scan. */
 export function addShipScan(
-  { lines, current, scannedQty }: Pick<RecordDraft<ShipLine, ItemFacts>, 'lines' | 'current' | 'scannedQty'>,
+  { lines, current, scannedQty, facts }: RecordDraft<ShipLine, ShipFacts>,
   scan: Scan,
   blank: ShipLine,
 ): Scanned<ShipLine> {
-  const { item, lotId } = scan;
+  const { item } = scan;
   const line = lines.find((other) => other.itemId === item.id) ?? blank;
+  const lot = lotOf(scan, line, facts.get(item.id)?.shelf.lots ?? []);
   const counted = scan.continues && line.number === current ? scannedQty : null;
   const qty = scan.qty ?? counted;
   const more = (qty ?? 0) - (counted ?? 0);
-  const namedBefore = counted !== null && line.picks.some((pick) => pick.lotId === lotId);
-  const picked = withPick(line, lotId, namedBefore ? more : (qty ?? 0));
-  const locked = line.locked && picked.picks.length === line.picks.length;
+  const isOnLine =
+    typeof lot === 'object' ? line.unbooked.some((other) => fits(other, lot)) : line.picks.some((pick) => pick.lotId === lot);
+  const namedBefore = counted !== null && isOnLine;
+  const picked = withLot(line, lot, namedBefore ? more : (qty ?? 0));
+  const locked = line.locked && picked.picks.length === line.picks.length && picked.unbooked.length === 0;
   const [total] = valueOrFault(readQuantityDraft(line, item, 0));
-  const before = line.picks.length === 0 ? (total ?? 0) : line.unpicked;
-  const unpicked = Math.max(0, before + (lotId === undefined ? more : namedBefore ? 0 : -(counted ?? 0)));
+  const before = line.picks.length + line.unbooked.length === 0 ? (total ?? 0) : line.unpicked;
+  const unpicked = Math.max(0, before + (lot === undefined ? more : namedBefore ? 0 : -(counted ?? 0)));
   return { line: withScanned({ ...picked, unpicked, locked }, addedTo(line, item, more)), qty };
 }
 
@@ -89,9 +116,17 @@ export function takeAllFrom(line: ShipLine, lot: Lot, item: Item, qty: Quantity 
 }
 
 /** A lot that the book lacks, and that is in hand for this order. It goes first. */
-export function pickFound(line: ShipLine, found: Found, stocked: readonly Lot[]): ShipLine {
+export function pickFound(line: ShipLine, found: Found, stocked: readonly Lot[], qty = found.qty): ShipLine {
   const lotId = stocked.find((lot) => sameIdentity(lot, found))?.id ?? foundLotId(line.found.length);
-  return withPick({ ...line, found: [...line.found, found] }, lotId, found.qty);
+  return withPick({ ...line, found: [...line.found, found] }, lotId, qty);
+}
+
+/** Settles the first unbooked lot: it is added as `found`, or without that its goods are left to FEFO. */
+export function settleUnbooked(line: ShipLine, found: Found | null, stocked: readonly Lot[]): ShipLine {
+  const [first, ...unbooked] = line.unbooked;
+  if (!first) return line;
+  const rest = { ...line, unbooked };
+  return found ? pickFound(rest, found, stocked, first.qty) : { ...rest, unpicked: line.unpicked + first.qty };
 }
 
 /** Only the last can go, since the rows know a found lot by its place. */

@@ -58,6 +58,14 @@ function asProposed(shelf: Shelf, { proposedOn }: ShipLine): Shelf {
   return since <= 0 ? shelf : { ...shelf, today: proposedOn, goodUntil: shelf.goodUntil && addToDay(shelf.goodUntil, -since) };
 }
 
+function notInBook({ unbooked: [first] }: ShipLine): Refusal | null {
+  if (!first) return null;
+  const lot = [first.lotNo && ` of ${lotName({ lotNo: first.lotNo })}`, first.expiry && ` dated ${formatExpiry(first.expiry)}`]
+    .filter(Boolean)
+    .join('');
+  return new Refusal('not-found', `The book has no stock${lot}. Add it as found, or take another lot.`);
+}
+
 /** Everything that Ship shows of a line, worked out by the rules that the command runs. */
 export function viewSplit(line: ShipLine, { item, shelf: stocked }: ShipFacts) {
   const { includeExpired, includeShort, picks, unpicked, locked } = line;
@@ -84,7 +92,8 @@ export function viewSplit(line: ShipLine, { item, shelf: stocked }: ShipFacts) {
   const chosenIds = [...picks.map((pick) => pick.lotId), ...fixed.flatMap((take) => (take.qty > 0 ? take.lotId : []))];
   const gone = chosenIds.some((lotId) => !lotsById.has(lotId)) ? new Refusal('stale', 'A chosen lot has no stock left.') : null;
   const unreadable = rows.map((row) => typed.get(row.lot.id));
-  const refusal = qty === null ? null : firstRefusal(...unreadable, gone, checkShipment(shelf, qty, takes, steering));
+  const refusal =
+    notInBook(line) ?? (qty === null ? null : firstRefusal(...unreadable, gone, checkShipment(shelf, qty, takes, steering)));
   const taken = rows.filter((row) => row.qty > 0);
   return {
     shelf,
@@ -157,5 +166,17 @@ export function viewShipLine(line: ShipLine, facts: ShipFacts, { today }: Terms)
     cost: null,
     request:
       takes && qty !== null ? { itemId: item.id, qty, takes, picks, locked, includeExpired, includeShort, found, memo } : null,
+  };
+}
+
+/** What finding more would be about: a scanned lot that the book lacks, else the lot that is short, else the last one taken. */
+export function shortLot({ unbooked: [scanned] }: ShipLine, { rows, qty, available }: SplitView): ShipLine['unbooked'][number] {
+  if (scanned) return { ...scanned, qty: scanned.qty || (qty ?? 0) };
+  const overdrawn = rows.find((row) => row.qty > row.lot.qty);
+  const lot = (overdrawn ?? rows.at(-1))?.lot;
+  return {
+    lotNo: lot?.lotNo ?? '',
+    expiry: lot?.expiry,
+    qty: overdrawn ? overdrawn.qty - overdrawn.lot.qty : (qty ?? 0) - available,
   };
 }

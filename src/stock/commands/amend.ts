@@ -1,2 +1,2 @@
-export { amendDelivery, planDeliveryAmendment } from './amendDelivery';
+export { amendDelivery, dateDeliveryToday, planDeliveryAmendment } from './amendDelivery';
 export { amendOrder, planOrderAmendment } from './amendOrder';

@@ -111,3 +111,17 @@ export async function amendDelivery(ledger: Ledger, request: DeliveryRequest & A
     return request.recordId;
   });
 }
+
+/** Gives a delivery today's date, and leaves its lines as they are. */
+export async function dateDeliveryToday(ledger: Ledger, recordId: number): Promise<void> {
+  const request = await ledger.transact(async (tx) => {
+    const standing = await tx.journal.standing(recordId);
+    const lots = new Map((await tx.lots.byIds(standing.map(({ lotId }) => lotId))).map((lot) => [lot.id, lot]));
+    const lines = standing.map(({ lotId, qty, unitCost, memo, source }) => {
+      const { itemId, lotNo, expiry } = required(lots.get(lotId), 'lot');
+      return { itemId, lotNo, expiry, qty, unitCost, memo, source };
+    });
+    return { recordId, day: tx.today, lines };
+  });
+  await amendDelivery(ledger, request);
+}

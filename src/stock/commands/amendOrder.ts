@@ -1,4 +1,4 @@
-import type { Day } from '@/shared/utils/day';
+import { formatDay, type Day } from '@/shared/utils/day';
 import { required } from '@/shared/utils/errors';
 
 import type { Ledger, StockRepository } from '../ports';
@@ -55,6 +55,14 @@ function belowReturns(projection: Projection, kept: ReadonlyMap<number, Kept>, r
   return refusals;
 }
 
+/** Goods cannot come back before they have gone out. */
+async function pastReturn({ records }: StockRepository, { record, timing, was }: Amendment): Promise<Refusal | null> {
+  const returnedOn = timing.day > was.day ? await records.firstReturnDay(record.id) : null;
+  if (returnedOn === null || timing.day <= returnedOn) return null;
+  const message = `Goods of this order came back on ${formatDay(returnedOn)}. Choose that day or an earlier one, or undo the return first.`;
+  return new Refusal('returned', message, { field: 'day' });
+}
+
 async function draftAmendment(repository: StockRepository, request: OrderRequest & Amending, amendment: Amendment) {
   const { timing, scope, redated } = amendment;
   const projection = await Projection.read(repository, { ...scope, ...scopeOfOrder(request.lines) });
@@ -83,7 +91,13 @@ async function draftAmendment(repository: StockRepository, request: OrderRequest
   ];
   const question = questionOf(draft, amendment, [...new Set(changedItems)]);
   const lineRefusals = [...planned, ...lines].map((line) => line.refusal);
-  const refusal = firstRefusal(amendment.refusal, question.refusal, ...lineRefusals, ...faults.values());
+  const refusal = firstRefusal(
+    amendment.refusal,
+    await pastReturn(repository, amendment),
+    question.refusal,
+    ...lineRefusals,
+    ...faults.values(),
+  );
   return {
     draft,
     changes,

@@ -40,6 +40,8 @@ export interface JournalStore {
   hasMovements(operationId: number): Promise<boolean>;
   /** The movements that count for the record now, after its amendments, in the order of its lines. */
   standing(recordId: number): Promise<Movement[]>;
+  /** A standing movement into the lot after `day`: its first delivery, if it has one. */
+  gainAfter(lot: { id: number; itemId: number }, day: Day): Promise<Movement | null>;
   /** What undoing the operation takes back: all that stands for it or for the records that it imported, with their late adjustments. */
   toUndo(operationId: number): Promise<Movement[]>;
   addCorrection(operationId: number, correction: Correction): Promise<void>;

@@ -3,10 +3,10 @@ import { expect, test, vi } from 'vitest';
 
 import { readShipScan } from '@/features/ship/data/ship.repository';
 import { ORDER } from '@/features/ship/orderKind';
-import { pickFound, pickScanned, swapLot, takeAllFrom, withoutLastFound } from '@/features/ship/shipLine';
-import { viewSplit } from '@/features/ship/splitView';
+import { pickFound, pickScanned, settleUnbooked, swapLot, takeAllFrom, withoutLastFound } from '@/features/ship/shipLine';
+import { shortLot, viewSplit } from '@/features/ship/splitView';
 import { lookUp } from '@/features/scan/lookUp';
-import { amendOrder } from '@/stock/commands/amend';
+import { amendOrder, dateDeliveryToday } from '@/stock/commands/amend';
 import { hold } from '@/stock/commands/holds';
 import { order } from '@/stock/commands/order';
 import { saveParty } from '@/stock/commands/parties';
@@ -39,7 +39,7 @@ function withSplit(shop, form) {
       const scan = await shop.read(async (sql) =>
         readShipScan(sql, await lookUp(sql, { type: 'typed', text }, TODAY), form.now().facts.get(1).item),
       );
-      form.edit((line) => pickScanned(line, scan));
+      form.edit((line, { shelf }) => pickScanned(line, scan, shelf.lots));
     },
   };
 }
@@ -229,11 +229,13 @@ test('an order dated before its stock came says so', async () => {
   expect(form.views()[0].fault).toMatch(/as of 1 Mar; the book has 5 ea now.*amend the day/);
 });
 
-test('stock that came in under a clock that ran ahead can be shipped today', async () => {
+test('stock that came in under a clock that ran ahead is proposed, and ships once its delivery is dated today', async () => {
   const { shop, form } = await shipping([5]);
   shop.setDay('2027-03-01');
   await form.refresh();
   form.edit({ qty: '1' });
+  const { details } = await form.save().catch((refusal) => refusal);
+  await dateDeliveryToday(shop.ledger, details.deliveryId);
   await form.save();
   expect(await quantitiesIn(shop)).toEqual([4]);
 });
@@ -248,4 +250,31 @@ test('a lot that the book lacks is shipped in place of the proposed one, and can
   form.edit(pick);
   await form.save();
   expect(await quantitiesIn(shop)).toEqual([5, 1]);
+});
+
+test('a scanned lot that the book lacks holds its line until it is added as found, and then goes out as scanned', async () => {
+  const { shop, form, split, taken } = await shipping([20, 3], {});
+  const unknown = `${JAR}(17)271201(10)Z`;
+  await form.scan(JAR, unknown, `${JAR}(10)B`, unknown);
+  expect(form.views()).toMatchObject([{ qty: 4, request: null, fault: expect.stringContaining('no stock of lot Z') }]);
+  const short = shortLot(form.now().lines[0], split());
+  expect(short).toEqual({ lotNo: 'Z', expiry: '2027-12-01', qty: 2 });
+  form.edit((line) => settleUnbooked(line, { ...short, qty: 6 }, split().shelf.lots));
+  await form.scan(unknown);
+  expect(taken()).toEqual({ A: 1, B: 1, Z: 3 });
+  await form.save();
+  expect(await quantitiesIn(shop)).toEqual([19, 2, 3]);
+});
+
+test('the label of an emptied lot leads to adding it as found, or to FEFO, and is no news to its own order', async () => {
+  const { shop } = await shipping([2, 9]);
+  const recordId = await order(shop.ledger, { lines: [{ itemId: 1, qty: 2 }] });
+  const { form, split, taken } = withSplit(shop, await openForm(shop, ORDER, { itemId: '1', lockedLotId: '1', qty: '1' }));
+  expect(shortLot(form.now().lines[0], split())).toEqual({ lotNo: 'A', expiry: '2027-04-01', qty: 1 });
+  form.edit((line) => settleUnbooked(line, null, []));
+  expect(taken()).toEqual({ B: 1 });
+
+  const amending = await openForm(shop, ORDER, { amend: String(recordId) });
+  await amending.scan(`${JAR}(17)270401(10)A`);
+  expect(amending.now().lines[0].unbooked).toEqual([]);
 });

@@ -76,9 +76,20 @@ test.each([
   expect(read(type, text)).toBe(code);
 });
 
-test.each(['B711260101', 'B713270301', 'B71126010117270531', 'B71126010121S9', 'B721S10', 'B7211234', 'M772100004567', 'A 21 9'])(
-  'a typed lot that may run into another field asks for brackets: %s',
-  (rest) => expect(readCode({ type: 'typed', text: `01${GTIN}10${rest}` }, TODAY).message).toContain('with its brackets'),
+test.each([
+  'B711260101',
+  'B713270301',
+  'B71126010117270531',
+  'B71126010121S9',
+  'B721S10',
+  'B7211234',
+  'M772100004567',
+  'A 21 9',
+  'B7215',
+  'L24072112',
+  'B721AB',
+])('a typed lot that may run into another field asks for brackets: %s', (rest) =>
+  expect(readCode({ type: 'typed', text: `01${GTIN}10${rest}` }, TODAY).message).toContain('with its brackets'),
 );
 
 test.each([

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { repositoryOn } from '@/database/repository';
 import { addToDay } from '@/shared/utils/day';
-import { amendDelivery, amendOrder, planDeliveryAmendment } from '@/stock/commands/amend';
+import { amendDelivery, amendOrder, dateDeliveryToday, planDeliveryAmendment } from '@/stock/commands/amend';
 import { applyCount } from '@/stock/commands/applyCount';
 import { correctLot } from '@/stock/commands/correctLot';
 import { enterCount } from '@/stock/commands/countEntry';
@@ -14,6 +14,7 @@ import { editRecord, saveParty } from '@/stock/commands/parties';
 import { returnGoods } from '@/stock/commands/returnGoods';
 import { ship } from '@/stock/commands/ship';
 import { planUndo, undo } from '@/stock/commands/undo';
+import { writeOff } from '@/stock/commands/writeOff';
 
 import { openShop, TODAY } from '../../support/shop';
 
@@ -192,28 +193,59 @@ test('a count made while the clock was a year ahead does not swallow later sales
   expect(await shop.quantities()).toEqual([5, 10]);
 });
 
-test('goods received while the clock was a year ahead can be shipped today, and their days can be put right', async () => {
+test('goods received while the clock was a year ahead go out once their delivery has today’s date', async () => {
   const shop = await stockedShop();
   shop.setDay(day(365));
-  const lines = [{ ...B, qty: 30 }];
-  const deliveryId = await deliver(shop.ledger, { lines });
+  const deliveryId = await deliver(shop.ledger, { party: 'Mill', lines: [{ ...B, qty: 30, unitCost: 2 }] });
   const orderId = await shop.sell(4, { includeExpired: true });
   shop.setDay(TODAY);
   await expect(shop.sell(21, { day: day(-1) })).rejects.toThrow();
-  await shop.sell(46);
-  await amendDelivery(shop.ledger, { recordId: deliveryId, day: TODAY, lines });
+  await shop.sell(15);
+  const takings = [
+    () => shop.sell(2),
+    () => writeOff(shop.ledger, { lotId: 2, qty: 2, reason: 'DAMAGED' }),
+    () => shop.count(B, 29),
+  ];
+  for (const take of takings) await expect(take()).rejects.toMatchObject({ code: 'future', details: { deliveryId } });
+
+  await dateDeliveryToday(shop.ledger, deliveryId);
+  await shop.sell(31);
   await amendOrder(shop.ledger, { recordId: orderId, day: TODAY, lines: [{ itemId: 1, qty: 4 }] });
   expect(await shop.quantities()).toEqual([0, 0]);
-  expect(await shop.rows('SELECT max(day) AS day FROM standing_movements')).toEqual([{ day: TODAY }]);
+  expect(await shop.rows('SELECT max(day) AS day, max(unit_cost) AS cost FROM standing_movements')).toEqual([
+    { day: TODAY, cost: 2 },
+  ]);
+});
+
+test('a clock that is set back cannot take goods out before they came in', async () => {
+  const shop = await stockedShop();
+  shop.setDay(day(-8));
+  await expect(shop.sell(1)).rejects.toThrow('is booked in on 3 Mar 2027, but the phone’s clock says 2 Mar 2027');
+  shop.setDay(day(-7));
+  await shop.sell(1);
+  expect(await shop.quantities()).toEqual([9, 10]);
+});
+
+test('an order can be dated up to the day of its return, and no later while that stands', async () => {
+  const shop = await stockedShop();
+  const recordId = await shop.sell(3, { day: day(-2) });
+  const returnId = await returnGoods(shop.ledger, { orderId: recordId, lines: [{ lotId: 1, qty: 1 }] });
+  shop.setDay(day(2));
+  const redate = (days) => amendOrder(shop.ledger, { recordId, day: day(days), lines: [{ itemId: 1, qty: 3 }] });
+  await expect(redate(1)).rejects.toMatchObject({ code: 'returned' });
+  await redate(0);
+  await undo(shop.ledger, returnId);
+  await redate(1);
+  expect(await shop.quantities()).toEqual([7, 10]);
 });
 
 test('what comes back to a merged lot goes on to the lot that took it over', async () => {
   const shop = await stockedShop();
   const recordId = await shop.sell(6);
   await correctLot(shop.ledger, { lotId: 1, to: B, confirmed: true });
+  shop.setDay(day(1));
   await returnGoods(shop.ledger, { orderId: recordId, lines: [{ lotId: 1, qty: 1 }] });
   await amendOrder(shop.ledger, { recordId, lines: [{ itemId: 1, qty: 4 }] });
-  shop.setDay(day(1));
   await amendOrder(shop.ledger, { recordId, day: day(1), lines: [{ itemId: 1, qty: 4 }] });
   expect(await shop.rows('SELECT qty, merged_into FROM lots')).toEqual([
     { qty: 0, merged_into: 2 },

@@ -12,7 +12,7 @@ const OUTCOMES = Object.entries({
   deliver: ['future', 'counted'],
   order: ['future', 'counted', 'insufficient', 'held', 'expired'],
   amendDelivery: ['already-used', 'already-undone', 'counted'],
-  amendOrder: ['insufficient', 'too-many', 'counted'],
+  amendOrder: ['insufficient', 'too-many', 'counted', 'returned'],
   returnGoods: ['too-many', 'already-undone'],
   importRecords: ['counted'],
   undo: ['settled', 'returned', 'already-used'],

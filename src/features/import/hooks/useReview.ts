@@ -1,6 +1,7 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
+import { askingAboutClock } from '@/features/history/clockQuestion';
 import { useToday } from '@/providers/CalendarProvider';
 import { useLedger } from '@/providers/LedgerProvider';
 import { useRead } from '@/providers/reads';
@@ -57,7 +58,7 @@ export function useReview(open: OpenList) {
   const apply = useAction(async () => {
     const onProgress = showingProgress(setSaved);
     await onProgress(0);
-    await importList(ledger, { key, list, source, choices, onProgress })
+    await askingAboutClock(ledger, () => importList(ledger, { key, list, source, choices, onProgress }))
       .then(setOutcome)
       .finally(() => setSaved(null));
     // The list is booked by now, so a failure to remember its direction must not read as a failed import.

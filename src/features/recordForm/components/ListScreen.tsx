@@ -138,6 +138,7 @@ export function ListScreen({ form, chooserHeader, offer, onNewItem }: Props) {
       {sheet && <HeadingSheets form={form} sheet={sheet} onClose={() => setSheet(null)} />}
       {codes.unknown && focused && (
         <UnknownBarcodeSheet
+          key={codes.unknown.gtin}
           match={codes.unknown}
           onLinked={codes.retryUnknown}
           onNewItem={onNewItem && ((destination) => (codes.dropUnknown(), onNewItem(destination)))}

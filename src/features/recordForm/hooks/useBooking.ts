@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { repositoryOn } from '@/database/repository';
+import { askingAboutClock } from '@/features/history/clockQuestion';
 import { useUndo } from '@/features/history/hooks/useUndo';
 import { useLedger } from '@/providers/LedgerProvider';
 import { useRead } from '@/providers/reads';
@@ -56,7 +57,7 @@ export function useBooking<Line extends FormLine, Facts extends ItemFacts, Reque
 
   const save = useSaving(async () => {
     const request = { key, party, reference, note, day, counted, source, lines } as const;
-    const id = await kind.book(ledger, request, terms).catch((error) => {
+    const id = await askingAboutClock(ledger, () => kind.book(ledger, request, terms)).catch((error) => {
       throw new Error(named(error) ?? error.message, { cause: error });
     });
     onBooked();

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { Sql } from '@/database/connection';
 import { repositoryOn } from '@/database/repository';
+import { hasItemMatch } from '@/features/items/data/items.repository';
 import { readCode } from '@/features/scan/codes/readCode';
 import type { ScanReply } from '@/features/scan/hooks/useCodes';
 import { isUnclaimed, lookUp, type Match, type UnclaimedMatch } from '@/features/scan/lookUp';
@@ -16,18 +17,27 @@ import type { AnyForm } from './useRecordForm';
 /** Takes codes into a list, from the camera or from the search field, which is where a hand scanner types. */
 export function useCodeEntry({ terms: { today }, scan, addOne }: AnyForm) {
   const { database } = useLedger();
-  const [unknown, setUnknown] = useState<{ text: string; match: UnclaimedMatch } | null>(null);
-  // They pile up, since a hand scanner goes on to the next code without a look at the screen.
+  // Both pile up, since a hand scanner goes on to the next code without a look at the screen.
+  const [unknowns, setUnknowns] = useState<{ text: string; match: UnclaimedMatch }[]>([]);
   const [faults, setFaults] = useState<string[]>([]);
   const report = (text: string) => (error: unknown) => setFaults((last) => [...last, `${text}: ${messageOf(error)}`]);
+  const [unknown] = unknowns;
+  const ofSameBarcode = unknowns.filter(({ match }) => match.gtin === unknown?.match.gtin);
+  const dropUnknown = () => setUnknowns((last) => last.filter((other) => !ofSameBarcode.includes(other)));
 
-  /** Tells whether the text was a SKU or a code. Any other text stays a search. */
+  /** Text that is no code is a search, unless it has a digit and finds nothing: that is a code which could not be read. */
+  async function isSearch(sql: Sql, code: ScannedCode): Promise<boolean> {
+    const reading = readCode(code, today);
+    if (!(reading instanceof Refusal && reading.code === 'malformed')) return false;
+    return !/\d/.test(code.text) || hasItemMatch(sql, { filter: 'active', search: code.text });
+  }
+
+  /** Tells whether the text was a SKU or a code. */
   const enter = (text: string) =>
     database.read(async (sql) => {
       const code = { type: 'typed', text } as const;
       const [item] = await repositoryOn(sql).items.activeByCodes([cleanLine(text)], []);
-      const reading = readCode(code, today);
-      if (!item && reading instanceof Refusal && reading.code === 'malformed') return false;
+      if (!item && (await isSearch(sql, code))) return false;
       const remark = await (item ? addOne(sql, item) : takeTyped(sql, code)).catch(messageOf);
       if (remark) report(text)(remark);
       return true;
@@ -36,7 +46,7 @@ export function useCodeEntry({ terms: { today }, scan, addOne }: AnyForm) {
   async function takeTyped(sql: Sql, code: ScannedCode) {
     const match = await lookUp(sql, code, today);
     if (!isUnclaimed(match)) return scan(sql, match);
-    setUnknown({ text: code.text, match });
+    setUnknowns((last) => [...last, { text: code.text, match }]);
     return null;
   }
 
@@ -50,11 +60,11 @@ export function useCodeEntry({ terms: { today }, scan, addOne }: AnyForm) {
     clearFaults: () => setFaults([]),
     /** A typed barcode that no item has. */
     unknown: unknown?.match,
-    dropUnknown: () => setUnknown(null),
-    /** It has been given to an item, so the code can be taken after all. */
+    dropUnknown,
+    /** It has been given to an item, so its codes can be taken after all. */
     retryUnknown() {
-      setUnknown(null);
-      if (unknown) enter(unknown.text).catch(report(unknown.text));
+      dropUnknown();
+      for (const { text } of ofSameBarcode) enter(text).catch(report(text));
     },
   };
 }

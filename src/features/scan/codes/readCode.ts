@@ -33,19 +33,22 @@ function asProduct({ type, text }: ScannedCode): GoodsReading | Refusal {
 }
 
 /** iOS and browsers do not say whether a symbol is GS1, and any number that starts with 10 would pass for a lot. So a lot alone is taken only `forItem`. */
-function readUnmarked({ type, text }: ScannedCode, today: Day, forItem: boolean): GoodsReading | Refusal {
+function readUnmarked({ type, text }: ScannedCode, today: Day, forItem: boolean, isKnownLot: boolean): GoodsReading | Refusal {
   const product = asProduct({ type, text });
   const hasGtinLength = !(product instanceof Refusal && product.code === 'malformed');
   if (type === 'typed' && hasGtinLength) return product;
-  const gs1 = asGs1(type === 'typed' ? fieldsOfTyped(text, today) : fieldsOfSymbol(text), today);
+  const gs1 = asGs1(type === 'typed' ? fieldsOfTyped(text, today, isKnownLot) : fieldsOfSymbol(text), today);
   if (!(gs1 instanceof Refusal) && (gs1.gtin ?? gs1.expiry) !== null) return gs1;
   if (!(product instanceof Refusal)) return product;
   if (GS1_START.test(text) || (forItem && !(gs1 instanceof Refusal))) return gs1;
   return type === 'typed' && /^\d+$/.test(text) ? product : foreign();
 }
 
-/** What a code says, before any of it is looked up. Any text gives a reading or a refusal. `forItem` is set in a form that is open on an item. */
-export function readCode(code: ScannedCode, today: Day, forItem = false): CodeReading | Refusal {
+/**
+ * What a code says, before any of it is looked up. Any text gives a reading or a refusal. `forItem` is set in a form that is open on
+ * an item. With `isKnownLot`, a lot that was typed without brackets is not suspected of holding another field.
+ */
+export function readCode(code: ScannedCode, today: Day, forItem = false, isKnownLot = false): CodeReading | Refusal {
   if (code.text.length > MAX_CODE_LENGTH) return foreign();
   const text = (code.type === 'typed' ? code.text.normalize('NFKC') : code.text).trim();
   if (PRODUCT_TYPES.includes(code.type)) return asProduct({ type: code.type, text });
@@ -56,5 +59,5 @@ export function readCode(code: ScannedCode, today: Day, forItem = false): CodeRe
   const body = text.replace(GS1_MARK, '');
   if (isPrintedForm(body)) return asGs1(fieldsOfPrint(body), today);
   if (body !== text || text.includes(GS)) return asGs1(fieldsOfSymbol(body), today);
-  return readUnmarked({ type: code.type, text }, today, forItem);
+  return readUnmarked({ type: code.type, text }, today, forItem, isKnownLot);
 }

@@ -9,8 +9,8 @@ const WEIGHT = /^3[12]0[0-5]\d{6}/;
 const MAX_COUNT_DIGITS = 3;
 const MADE_OR_PACKED = /^(1[13])(\d\d)(0[1-9]|1[0-2])([0-2]\d|3[01])/;
 const OLDEST_GOODS_YEARS = 10;
-/** Many lots hold a 21, so only one with a likely lot before it and a likely serial number behind counts. 210327 is a date. */
-const SERIAL_IN_LOT = /..21(?!(0[1-9]|1[0-2])([0-2]\d|3[01])[A-Z]?$)(.{4}|[A-Z].*\d)/i;
+/** A 21 with room for a lot before it and a serial number behind. 210327 is a date, and so is the 21 in 270121A. */
+const SERIAL_IN_LOT = /..21(?!(0[1-9]|1[0-2])([0-2]\d|3[01])[A-Z]?$)(\d|..)/i;
 
 const isDate = ([ai]: Gs1Field) => ai === '15' || ai === '17';
 
@@ -39,15 +39,15 @@ function mayHoldPastDate(lot: string, has: (ai: string) => boolean, today: Day):
   });
 }
 
-/** The fields of a code typed without its brackets. Nothing then marks where a lot or a count ends. */
-export function fieldsOfTyped(text: string, today: Day): Gs1Field[] | Refusal {
+/** The fields of a code typed without its brackets. Nothing then marks where a lot or a count ends, unless the lot is known. */
+export function fieldsOfTyped(text: string, today: Day, isKnownLot = false): Gs1Field[] | Refusal {
   const runTogether = fieldsOfSymbol(text.replace(/\s/g, ''));
   if (runTogether instanceof Refusal) return runTogether;
   const fields = runTogether.flatMap((field) => (field[0] === '10' ? splitLot(field[1], runTogether.some(isDate)) : [field]));
   const has = (wanted: string) => fields.some(([ai]) => ai === wanted);
   const lot = fields.find(([ai]) => ai === '10')?.[1] ?? '';
   const serialInLot = !has('21') && (SERIAL_IN_LOT.test(lot) || (/.21./.test(lot) && /\s21\s/.test(text)));
-  if (serialInLot || mayHoldPastDate(lot, has, today)) {
+  if (!isKnownLot && (serialInLot || mayHoldPastDate(lot, has, today))) {
     const other = serialInLot ? 'a serial number' : 'a production or packing date';
     return malformed(
       `The lot “${lot}” may have ${other} in it. Type this code with its brackets, so that it is clear where the lot ends.`,

@@ -82,7 +82,7 @@ export function LinkingScanPanel({
 
   return (
     <>
-      <ScanPanel active={active} paused={paused} onCode={act} />
+      <ScanPanel active={active} paused={paused} repeat={adding} onCode={act} />
       {unknown && active && (
         <UnknownBarcodeSheet
           match={unknown.match}

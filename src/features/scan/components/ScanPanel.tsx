@@ -11,6 +11,7 @@ import { Callout } from '@/shared/components/Callout';
 import { pageStyles } from '@/shared/components/Screen';
 import { Blank, Busy } from '@/shared/components/states';
 import { SPACE } from '@/shared/constants/theme';
+import { countOf } from '@/shared/utils/numbers';
 
 import { useCodes, type CodeAction } from '../hooks/useCodes';
 import { useScanner, type CameraState } from '../hooks/useScanner';
@@ -21,23 +22,36 @@ interface Props {
   active: boolean;
   /** Codes are not acted on: the last one's sheet is open. */
   paused?: boolean;
+  /** Code follows code, so the keys stay in the field, and the typed ones that failed stay named. */
+  repeat?: boolean;
   onCode: CodeAction;
 }
 
 /** The camera, and a field for a code that will not scan. It fills a `Screen` or a `Sheet` that has `list` set. */
-export function ScanPanel({ active, paused = false, onCode }: Props) {
+export function ScanPanel({ active, paused = false, repeat, onCode }: Props) {
   const [camera, reportFault] = useScanner(active);
   const scanner = active && camera.status === 'allowed' ? camera.scanner : null;
   const { reply, held, submit, forget, onCameraReady } = useCodes(scanner, paused, onCode);
   const [typed, setTyped] = useState('');
+  const [missed, setMissed] = useState<string[]>([]);
   if (!active && (reply || held)) forget();
 
-  async function enter() {
-    if (typed.trim() === '') return;
-    Keyboard.dismiss();
-    if (await submit({ type: 'typed', text: typed })) setTyped('');
+  // The field is cleared at once, since a hand scanner may already be typing the next code.
+  async function enter(text: string) {
+    if (text.trim() === '') return;
+    if (!repeat) Keyboard.dismiss();
+    setTyped('');
+    if (await submit({ type: 'typed', text })) return;
+    if (repeat) setMissed((earlier) => [...earlier, text]);
+    else setTyped((next) => next || text);
   }
 
+  function correct(text: string) {
+    setMissed((earlier) => earlier.slice(0, -1));
+    setTyped(text);
+  }
+
+  const lastMissed = missed.at(-1);
   const notices = (
     <Column style={[pageStyles.content, styles.notices]}>
       {scanner && held && (
@@ -46,6 +60,16 @@ export function ScanPanel({ active, paused = false, onCode }: Props) {
         </Callout>
       )}
       {reply && <Callout {...reply} />}
+      {lastMissed !== undefined && (
+        <Callout
+          inline
+          tone="warning"
+          message={`${countOf(missed.length, 'code')} not added`}
+          detail={missed.slice(-3).join('\n')}>
+          <Button compact variant="secondary" label="Correct" onPress={() => correct(lastMissed)} />
+          <Button compact variant="quiet" label="OK" onPress={() => setMissed([])} />
+        </Callout>
+      )}
     </Column>
   );
   return (
@@ -68,11 +92,12 @@ export function ScanPanel({ active, paused = false, onCode }: Props) {
           placeholder="Barcode, or (01)…(10)…(17)…"
           value={typed}
           onChangeText={setTyped}
-          onSubmitEditing={enter}
+          submitBehavior={repeat ? 'submit' : undefined}
+          onSubmitEditing={({ nativeEvent }) => enter(nativeEvent.text)}
           maxLength={MAX_CODE_LENGTH}
           autoCapitalize="none"
           enterKeyHint="go"
-          accessory={<IconButton icon="arrow-right" label="Look up" onPress={enter} />}
+          accessory={<IconButton icon="arrow-right" label="Look up" onPress={() => enter(typed)} />}
         />
       </View>
     </View>

@@ -22,6 +22,10 @@ export async function readItemByGtin(sql: Sql, gtin: string): Promise<Item | nul
   return archived && toItem(archived);
 }
 
+export async function hasLotNumber(sql: Sql, itemId: number, lotNo: string): Promise<boolean> {
+  return (await sql.first('SELECT 1 FROM lots WHERE item_id = :itemId AND lot_no = :lotNo LIMIT 1', { itemId, lotNo })) !== null;
+}
+
 /** The lot that a label leads to: the one that it names, or the one that took that over. */
 export async function readLabelledLot(sql: Sql, code: LotCodeReading): Promise<{ lot: Lot; item: Item } | null> {
   const condition = 'uuid' in code ? 'l.uuid = :uuid' : "l.id = :lotId AND l.uuid LIKE '%' || :uuidEnd";

@@ -2,7 +2,9 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { ScannedCode, Scanner } from '@/services/scanner/types';
 import type { Tone } from '@/shared/constants/theme';
+import { useStable } from '@/shared/hooks/useStable';
 import { messageOf } from '@/shared/utils/errors';
+import { turns } from '@/shared/utils/turns';
 import { Refusal, type RefusalCode } from '@/stock/refusal';
 
 import { codeWatcher } from '../watchCodes';
@@ -34,20 +36,21 @@ export function useCodes(scanner: Scanner | null, paused: boolean, action: CodeA
   const [watcher] = useState(() => codeWatcher(Date.now));
   const [reply, setReply] = useState<ScanReply | null>(null);
   const [held, setHeld] = useState<ScannedCode | null>(null);
-  const acting = useRef(false);
+  const [inTurn] = useState(turns);
+  const waiting = useRef(0);
+  const latest = useStable({ action });
 
-  /** Tells whether the code was dealt with. */
+  /** A hand scanner does not wait for the screen, so a code that comes early takes its turn. Tells whether it was dealt with. */
   async function submit(code: ScannedCode, beside: readonly string[] = []): Promise<boolean> {
-    if (acting.current) return false;
-    acting.current = true;
-    const outcome = await action(code, beside).catch(replyTo);
-    acting.current = false;
+    waiting.current++;
     setHeld(null);
+    const outcome = await inTurn(() => latest.action(code, beside)).catch(replyTo);
+    waiting.current--;
     setReply(outcome ?? null);
     return outcome?.tone !== 'danger';
   }
 
-  const isFree = useEffectEvent(() => !paused && !acting.current);
+  const isFree = useEffectEvent(() => !paused && waiting.current === 0);
   const onNew = useEffectEvent((code: ScannedCode, beside: string[]) => void submit(code, beside));
   const onHeld = useEffectEvent((code: ScannedCode) => {
     if (isFree() && !reply && held?.text !== code.text) setHeld(code);

@@ -17,33 +17,32 @@ import { BLANK_LOT, checkIdentity } from '@/stock/rules/lotIdentity';
 import type { Item } from '@/stock/types';
 
 import type { Found } from '../shipLine';
-import type { SplitView } from '../splitView';
+import type { shortLot } from '../splitView';
 
 const BLANK: IdentityDraft & QuantityDraft = { lotNo: '', expiry: UNSET_EXPIRY, qty: '', boxes: null };
 
-/** Starts on the lot that is short, or else on the last one taken, with what is lacking. */
-function firstDraft({ rows, qty, available }: SplitView, item: Item): IdentityDraft & QuantityDraft {
-  const overdrawn = rows.find((row) => row.qty > row.lot.qty);
-  const lot = (overdrawn ?? rows.at(-1))?.lot;
-  const lacking = overdrawn ? overdrawn.qty - overdrawn.lot.qty : (qty ?? 0) - available;
+type Short = ReturnType<typeof shortLot>;
+
+function firstDraft({ lotNo, expiry, qty }: Short, item: Item): IdentityDraft & QuantityDraft {
   return {
-    lotNo: lot?.lotNo ?? '',
-    expiry: lot ? draftOfExpiry(lot.expiry) : UNSET_EXPIRY,
-    ...(lacking > 0 ? typedQuantity(lacking, item) : { qty: '', boxes: null }),
+    ...BLANK,
+    lotNo,
+    ...(expiry !== undefined && { expiry: draftOfExpiry(expiry) }),
+    ...(qty > 0 && typedQuantity(qty, item)),
   };
 }
 
 interface Props {
   item: Item;
-  /** The split that is short. Without it, the sheet starts blank. */
-  split: SplitView | null;
+  /** The lot that is short, and by how much. Without it, the sheet starts blank. */
+  short: Short | null;
   onFound(found: Found): void;
   onClose(): void;
 }
 
 /** Takes stock that is on the shelf and not in the book, so that the order can go on. */
-export function FoundSheet({ item, split, onFound, onClose }: Props) {
-  const [initial] = useState(() => (split ? firstDraft(split, item) : BLANK));
+export function FoundSheet({ item, short, onFound, onClose }: Props) {
+  const [initial] = useState(() => (short ? firstDraft(short, item) : BLANK));
   const [draft, setDraft] = useState(initial);
   const change = (changes: Partial<typeof draft>) => setDraft((current) => ({ ...current, ...changes }));
   const close = useSheetGuard(draft !== initial, onClose);

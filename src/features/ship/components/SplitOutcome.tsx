@@ -17,10 +17,18 @@ export interface SplitProps {
 }
 
 /** Why Confirm is blocked or, since later rows may be out of view, what it will take. */
-export function SplitOutcome({ item, split, onFound }: SplitProps & { onFound(): void }) {
+export function SplitOutcome({ line, item, split, onFound, onOtherLot }: SplitProps & { onFound(): void; onOtherLot(): void }) {
   const cramped = useCramped();
   const today = useToday();
   const { refusal, taken, qty, qtyError } = split;
+  if (refusal && line.unbooked.length > 0) {
+    return (
+      <Callout tone="warning" message={refusal.message}>
+        <Button compact variant="secondary" label="Add it as found" onPress={onFound} />
+        <Button compact variant="quiet" label="Take another lot" onPress={onOtherLot} />
+      </Callout>
+    );
+  }
   if (refusal) {
     const short = refusal.code === 'insufficient';
     const detail = [short && leftOutWords(split, item), laterStockWords(split, item, today)].filter(Boolean).join(' ');

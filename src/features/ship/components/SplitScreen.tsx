@@ -13,8 +13,17 @@ import { formatAmount, quantityText } from '@/stock/rules/quantity';
 import type { Lot } from '@/stock/types';
 
 import { readShipScan, type ShipFacts } from '../data/ship.repository';
-import { AS_PROPOSED, pickFound, pickScanned, swapLot, takeAllFrom, type Found, type ShipLine } from '../shipLine';
-import { viewSplit, type SplitRow } from '../splitView';
+import {
+  AS_PROPOSED,
+  pickFound,
+  pickScanned,
+  settleUnbooked,
+  swapLot,
+  takeAllFrom,
+  type Found,
+  type ShipLine,
+} from '../shipLine';
+import { shortLot, viewSplit, type SplitRow } from '../splitView';
 import { FoundSheet } from './FoundSheet';
 import { LeftOutChoices } from './LeftOutChoices';
 import { LotChooser } from './LotChooser';
@@ -52,7 +61,9 @@ export function SplitScreen({ form, entry }: Props) {
   }
 
   function addFound(found: Found) {
-    edit((now) => (sheet === 'unlisted' ? pickFound(now, found, shelf.lots) : { ...now, found: [...now.found, found] }));
+    if (sheet === 'unlisted') edit((now) => pickFound(now, found, shelf.lots));
+    else if (line.unbooked.length > 0) edit((now) => settleUnbooked(now, found, shelf.lots));
+    else edit((now) => ({ ...now, found: [...now.found, found] }));
     setSheet(null);
   }
 
@@ -78,7 +89,7 @@ export function SplitScreen({ form, entry }: Props) {
             label="Scan a lot"
             itemId={item.id}
             resolve={(sql, match) => readShipScan(sql, match, item)}
-            onResult={(scan) => edit((now) => pickScanned(now, scan))}
+            onResult={(scan) => edit((now) => pickScanned(now, scan, facts.shelf.lots))}
           />
         )
       }
@@ -92,7 +103,15 @@ export function SplitScreen({ form, entry }: Props) {
           onChange={change}
         />
       }
-      outcome={<SplitOutcome line={line} item={item} split={split} onFound={() => openSheet('found')} />}>
+      outcome={
+        <SplitOutcome
+          line={line}
+          item={item}
+          split={split}
+          onFound={() => openSheet('found')}
+          onOtherLot={() => edit((now) => settleUnbooked(now, null, shelf.lots))}
+        />
+      }>
       {(rest) => (
         <>
           <PagedList
@@ -139,7 +158,12 @@ export function SplitScreen({ form, entry }: Props) {
             }
           />
           {sheet === 'found' || sheet === 'unlisted' ? (
-            <FoundSheet item={item} split={sheet === 'found' ? split : null} onFound={addFound} onClose={() => setSheet(null)} />
+            <FoundSheet
+              item={item}
+              short={sheet === 'found' ? shortLot(line, split) : null}
+              onFound={addFound}
+              onClose={() => setSheet(null)}
+            />
           ) : (
             sheet && (
               <LotChooser

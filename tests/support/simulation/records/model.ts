@@ -158,6 +158,7 @@ export function createModel() {
     const record = operations[request.recordId - 1];
     if (record.undone) return 'already-undone';
     if (request.day > model.today) return 'future';
+    if (standing().some((each) => each.day < request.day && each.moves.some((move) => move.order === record))) return 'returned';
     const was = { ...record };
     const redated = request.day !== undefined && request.day !== record.day;
     if (redated) Object.assign(record, { day: request.day, seq: operations.length + 1, late: true, answer: undefined });
