@@ -1,4 +1,5 @@
 import { BULK_ROWS } from '@/config/limits';
+import { required } from '@/shared/utils/errors';
 
 import type { Sql, SqlParams, SqlValue } from './connection';
 
@@ -34,10 +35,10 @@ export function insertedIds(rows: readonly { id: number }[]): number[] {
   return rows.map((row) => row.id).sort((a, b) => a - b);
 }
 
-/**
- * The rows of a query that gives them as one JSON value named `json`. For thousands of rows that crosses from SQLite many times
- * faster than the rows themselves.
- */
-export async function jsonResult<Row>(sql: Sql, statement: string, params: SqlParams): Promise<Row[]> {
-  return JSON.parse((await sql.first<{ json: string }>(statement, params))?.json ?? '[]') as Row[];
+/** The result of a query that gives one JSON value named `json`. That crosses from SQLite many times faster than thousands of rows. */
+export async function jsonValue<Value>(sql: Sql, statement: string, params: SqlParams): Promise<Value> {
+  return JSON.parse(required(await sql.first<{ json: string }>(statement, params), 'result').json) as Value;
 }
+
+/** The same, where the value is a list of rows. */
+export const jsonResult: <Row>(sql: Sql, statement: string, params: SqlParams) => Promise<Row[]> = jsonValue;

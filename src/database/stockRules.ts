@@ -9,3 +9,6 @@ export const expiredOn = (day: string) => `(l.qty > 0 AND ${pastDateOn(day)})`;
 
 /** Over `lots l`: it holds stock, and its `expiryStatus` is "due". `lastDue` is a parameter that gives `lastDueDay`. */
 export const dueOn = (day: string, lastDue: string) => `(l.qty > 0 AND l.due BETWEEN ${day} AND ${lastDue})`;
+
+/** An item's `fractional`, from the small index items_weighed. For many lots that spares reading a page of items for each. */
+export const isFractional = (itemId: string) => `${itemId} IN (SELECT id FROM items WHERE fractional = 1)`;

@@ -31,7 +31,7 @@ async function readStatements(sql) {
   return [...ofType('table'), ...(await readInserts(sql)), ...['index', 'view', 'trigger'].flatMap(ofType)];
 }
 
-// After a change to the schema: npx vitest run tests/unit/stock/snapshot.test.ts --update
+// After a change to the schema: npx vitest run snapshot -t holds --update
 test('the snapshot holds what the migrations make', async () => {
   const snapshot = { version: SCHEMA_VERSION, statements: await (await migrated()).read(readStatements) };
   await expect(`${JSON.stringify(snapshot, null, 2)}\n`).toMatchFileSnapshot('../../../src/database/schema/snapshot.json');

@@ -1,6 +1,7 @@
 export const ITEM_MEASURES = `
 ALTER TABLE items ADD COLUMN fractional INTEGER NOT NULL DEFAULT 0 CHECK (fractional = 0 OR fractional = 1);
 ALTER TABLE items ADD COLUMN category TEXT;
+CREATE INDEX items_weighed ON items (id) WHERE fractional = 1;
 CREATE INDEX items_by_category ON items (category) WHERE archived = 0 AND category IS NOT NULL;
 
 -- An item's packs and barcodes, beyond the two that its own row holds.

@@ -33,6 +33,7 @@ CREATE TABLE parties (
 
 DROP INDEX operations_undone;
 DROP INDEX lots_fefo;
+DROP INDEX lots_by_due;
 DROP TRIGGER movement_posts;
 DROP TRIGGER movement_stays_as_written;
 `;
@@ -102,6 +103,7 @@ DROP TABLE temp.day_starts;
 
 const INDEXES = `
 CREATE INDEX lots_fefo ON lots (item_id, due, received_on, id, lot_key) WHERE qty > 0;
+CREATE INDEX lots_by_due ON lots (due, id, item_id, qty, received_on) WHERE qty > 0; -- a forecast reads nothing else of a lot
 CREATE UNIQUE INDEX operations_by_uuid ON operations (uuid);
 CREATE INDEX operations_by_day ON operations (day);
 CREATE INDEX operations_by_kind ON operations (kind, day);

@@ -42,7 +42,7 @@ const FILTERS: Record<ListFilter, string> = {
 const COLUMNS = `${countLotColumns()}, ${FIGURE_COLUMNS}, ifnull(l.last_movement_id > s.after_movement_id, 0) AS changed,
   i.name_key AS nameKey`;
 
-const ITEM_MATCHES = `instr(i.search_key, :words ->> 0) > 0 AND ${matchesSearch(':words')}`;
+const ITEM_MATCHES = matchesSearch(':words');
 
 // One sweep of the lots' index is much quicker than looking into it for every item. The hint keeps it off the larger table.
 const MAY_MATCH = `(:search = '' OR ${ITEM_MATCHES}

@@ -4,7 +4,7 @@ import { FORECAST_DAYS, MIN_RATE_DAYS, RATE_DAYS } from '@/config/outlook';
 import { AtRiskRow } from '@/features/outlook/components/AtRiskRow';
 import { RiskWorking } from '@/features/outlook/components/RiskWorking';
 import type { AtRiskLot } from '@/features/outlook/data/atRisk.repository';
-import { useAtRisk } from '@/features/outlook/hooks/useOutlook';
+import { useAtRiskList } from '@/features/outlook/hooks/useOutlook';
 import { Column, SectionTitle } from '@/shared/components/layout';
 import { PagedList } from '@/shared/components/PagedList';
 import { Blank } from '@/shared/components/states';
@@ -32,13 +32,14 @@ export function AtRiskSheet({ lot, onClose }: { lot: AtRiskLot; onClose(): void 
 
 /** The lots that will not sell before their date, the most value first. */
 export function AtRiskList(list: ListProps) {
-  const atRisk = useAtRisk();
+  const { lots, hasRates, loadMore } = useAtRiskList(isNarrowed(list));
   const [chosen, setChosen] = useState<AtRiskLot | null>(null);
   const matches = (lot: AtRiskLot) => list.reduced !== !lot.reduced && list.words.every((word) => lot.searchKey.includes(word));
   return (
     <>
       <PagedList
-        rows={atRisk?.lots.filter(matches)}
+        rows={lots?.filter(matches)}
+        loadMore={loadMore}
         startOver={JSON.stringify(list.words)}
         header={list.header}
         keyOf={(lot) => lot.id}
@@ -49,13 +50,7 @@ export function AtRiskList(list: ListProps) {
           </Column>
         )}
         renderRow={(lot) => <AtRiskRow lot={lot} onPress={() => setChosen(lot)} />}
-        empty={
-          isNarrowed(list) ? (
-            <NothingFound />
-          ) : (
-            <Blank icon="chart-timeline-variant" {...(atRisk?.hasRates ? ALL_WELL : TOO_NEW)} />
-          )
-        }
+        empty={isNarrowed(list) ? <NothingFound /> : <Blank icon="chart-timeline-variant" {...(hasRates ? ALL_WELL : TOO_NEW)} />}
       />
       {chosen && <AtRiskSheet lot={chosen} onClose={() => setChosen(null)} />}
     </>

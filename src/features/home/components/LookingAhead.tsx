@@ -12,19 +12,19 @@ import { Card, SectionTitle } from '@/shared/components/layout';
 import { Row } from '@/shared/components/Row';
 import { useArrived } from '@/shared/hooks/useArrived';
 import { countOf } from '@/shared/utils/numbers';
-import { sumValued, valued } from '@/stock/rules/valueHistory';
+import { sumValued } from '@/stock/rules/valueHistory';
 
 const LOTS_SHOWN = 3;
+const NO_RISK = { lots: [], count: 0, total: sumValued([]) };
 
 /** What the outlook says needs doing. It is read after the rest of Home, and stands under what is in view first. */
 export function LookingAhead() {
   const money = useMoney();
   // A moment late, so that a tap straight after a save does not wait behind these reads.
   const settled = useArrived(useIsFocused());
-  const lots = useAtRisk(settled)?.lots ?? [];
+  const { lots, count, total } = useAtRisk(settled) ?? NO_RISK;
   const lines = useToOrder(settled)?.filter((line) => orderedQty(line) > 0 || line.allExpired) ?? [];
   const [chosen, setChosen] = useState<AtRiskLot | null>(null);
-  const total = sumValued(lots.map((lot) => valued(lot.value)));
   const worth = `About ${money.amount(total.value)} at cost${total.uncosted > 0 ? `, and ${countOf(total.uncosted, 'lot')} with no cost` : ''}`;
   if (lots.length + lines.length === 0) return null;
   return (
@@ -43,7 +43,7 @@ export function LookingAhead() {
           <Row
             icon="chart-timeline-variant"
             tone="warning"
-            title={`${countOf(lots.length, 'lot')} at risk`}
+            title={`${countOf(count, 'lot')} at risk`}
             meta={total.costed > 0 ? worth : 'Unlikely to sell before their date'}
             onPress={() => openExpiring('risk')}
           />

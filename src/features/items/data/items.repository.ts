@@ -44,14 +44,16 @@ type ListedRow = ItemRow & Pick<ListedItem, 'nearestExpiry' | 'expiredQty' | 'ha
 
 const toListed = (row: ListedRow): ListedItem => ({ ...row, ...toItem(row) });
 
-/** Over `items i`: every word of the search is somewhere in the name, SKU or barcodes. `words` is a parameter bound to `searchWords(…)`. */
+/**
+ * Over `items i`: every word of the search is somewhere in the name, SKU or barcodes. `words` is a parameter bound to `searchWords(…)`.
+ * The plain test of the first word spares most items the dearer test of them all.
+ */
 export const matchesSearch = (words: string) =>
-  `NOT EXISTS (SELECT 1 FROM json_each(${words}) WHERE instr(i.search_key, value) = 0)`;
+  `(instr(i.search_key, (SELECT ifnull(${words} ->> 0, ''))) AND NOT EXISTS (SELECT 1 FROM json_each(${words}) WHERE instr(i.search_key, value) = 0))`;
 
 export const searchWords = (search: string): string[] => foldText(search).split(/\s+/).filter(Boolean);
 
-// The plain test of the first word spares most items the dearer test of them all.
-const MATCHES = `instr(i.search_key, :firstWord) > 0 AND ${matchesSearch(':words')}`;
+const MATCHES = matchesSearch(':words');
 // The search key has a line for each name and code.
 const IS_EXACT = `(instr(i.search_key, :whole) AND instr(char(10) || i.search_key || char(10), char(10) || :whole || char(10))
   OR instr(i.search_key, :barcode))`;
@@ -61,7 +63,7 @@ function searchValues(search: string) {
   const [gtin] = valueOrFault(readGtin(search));
   // No key holds a tab, so other text matches no barcode.
   const barcode = gtin?.replace(/^0/, '') ?? '\t';
-  return { firstWord: words[0] ?? '', words: JSON.stringify(words), whole: foldText(search), barcode };
+  return { words: JSON.stringify(words), whole: foldText(search), barcode };
 }
 
 /** Items by name: those whose name, SKU or barcode is the search, or the others that match it. */

@@ -38,8 +38,9 @@ type Stock = [
 // "Barred" is all that may not be shipped: expired or held.
 const STOCKS = `
   WITH barred AS MATERIALIZED (
-    SELECT item_id, sum(iif(${expiredOn(':today')}, qty, 0)) AS expired, sum(qty) AS qty FROM lots l
-    WHERE id IN (SELECT id FROM lots l WHERE ${expiredOn(':today')} UNION ALL SELECT id FROM held_lots) GROUP BY +item_id)
+    SELECT item_id, sum(expired) AS expired, sum(qty) AS qty FROM (
+      SELECT item_id, qty AS expired, qty FROM lots l WHERE ${expiredOn(':today')}
+      UNION ALL SELECT item_id, 0, qty FROM lots l WHERE id IN held_lots AND NOT ${expiredOn(':today')}) GROUP BY item_id)
   SELECT json_group_array(json_array(i.id, i.safety_stock, i.units_per_box, i.on_hand, ifnull(b.expired, 0), ifnull(b.qty, 0), q.qty)) AS json
   FROM items i LEFT JOIN barred b ON b.item_id = i.id LEFT JOIN order_quantities q ON q.item_id = i.id AND q.day > :forgotten
   WHERE +i.archived = 0 AND i.id = ifnull(:itemId, i.id)`;

@@ -33,20 +33,27 @@ export interface TurnoverQuery {
   itemId?: number;
 }
 
-// Stock is worked back from what is on hand now, so a recent period reads only recent days.
+const ITS_DAYS = 'item_days d WHERE d.item_id = i.id AND d.day BETWEEN :from AND :to';
+const FLOWS = ['inbound', 'outbound', 'waste', 'counts'];
+const CHANGE = 'ifnull(sum(inbound - outbound - waste + counts), 0)';
+
+// Stock is worked back from what is on hand now, so a recent period reads only recent days. Every item is ranked on the two sums
+// that a turnover needs, and only the page gets the rest. Each OFFSET keeps SQLite from working a column out again at each use.
 const pageOf = (oneItem: boolean) => `
-  WITH sums AS MATERIALIZED (
-    SELECT i.id, i.name, i.name_key AS nameKey, i.unit, i.fractional, i.is_sample AS isSample,
-      ${['inbound', 'outbound', 'waste', 'counts'].map((sum) => `ifnull(sum(d.${sum}), 0) AS ${sum}`).join(', ')},
-      i.on_hand - (SELECT ifnull(sum(net), 0) FROM item_days WHERE item_id = i.id AND day > :to) AS closing
-    FROM items i LEFT JOIN item_days d ON d.item_id = i.id AND d.day BETWEEN :from AND :to
-    ${oneItem ? 'WHERE i.id = :itemId' : ''} GROUP BY i.id),
-  stocks AS (
-    SELECT *, closing - inbound + outbound + waste - counts AS opening FROM sums
-    WHERE ${oneItem} OR closing OR inbound OR outbound OR waste OR counts),
-  figures AS (SELECT *, iif(opening + closing > 0, outbound * 2.0 / (opening + closing), NULL) AS turnover FROM stocks)
-  SELECT *, ifnull(:sign * turnover, 1e15) AS rank FROM figures
-  WHERE :rank IS NULL OR (rank, nameKey, id) > (:rank, :nameKey, :id) ORDER BY rank, nameKey, id LIMIT ${PAGE_SIZE}`;
+  WITH stocks AS (
+    SELECT id, name_key, on_hand - (SELECT ifnull(sum(net), 0) FROM item_days WHERE item_id = i.id AND day > :to) AS closing
+    FROM items i ${oneItem ? 'WHERE id = :itemId' : ''} LIMIT -1 OFFSET 0),
+  turnovers AS (
+    SELECT *, (SELECT total(outbound) * 2 / max(2 * i.closing - ${CHANGE}, 0) FROM ${ITS_DAYS}) AS turnover FROM stocks i LIMIT -1 OFFSET 0),
+  page AS (
+    SELECT *, ifnull(:sign * turnover, 1e15) AS rank FROM turnovers i
+    WHERE (${oneItem} OR closing OR turnover IS NOT NULL OR (SELECT ${FLOWS.map((flow) => `sum(${flow})`).join(' OR ')} FROM ${ITS_DAYS}))
+      AND (:rank IS NULL OR (rank, name_key, id) > (:rank, :nameKey, :id))
+    ORDER BY rank, name_key, id LIMIT ${PAGE_SIZE})
+  SELECT i.id, i.name, i.name_key AS nameKey, i.unit, i.fractional, i.is_sample AS isSample, closing, turnover, rank,
+    closing - ${CHANGE} AS opening, ${FLOWS.map((flow) => `ifnull(sum(${flow}), 0) AS ${flow}`).join(', ')}
+  FROM page CROSS JOIN items i ON i.id = page.id LEFT JOIN item_days d ON d.item_id = i.id AND d.day BETWEEN :from AND :to
+  GROUP BY i.id ORDER BY rank, nameKey, i.id`;
 
 /** The chosen item, or else all that held or moved stock in the period. Equals are in order of name, and those without a figure last. */
 export function readTurnoverPage(sql: Sql, query: TurnoverQuery, after: ItemFigures | null): Promise<ItemFigures[]> {

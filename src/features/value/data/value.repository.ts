@@ -1,7 +1,7 @@
 import { PAGE_SIZE } from '@/config/limits';
 import { jsonResult } from '@/database/bulk';
 import type { Sql, SqlParams } from '@/database/connection';
-import { expiredOn, pastDateOn } from '@/database/stockRules';
+import { expiredOn, isFractional, pastDateOn } from '@/database/stockRules';
 import { readReceiptsOn } from '@/database/stores/costs';
 import { FEFO_ORDER, NEVER_DUE } from '@/database/stores/lots';
 import { VALUED_COLUMNS } from '@/database/sums/values';
@@ -51,10 +51,11 @@ async function readLots(sql: Sql, chosen: string, params: SqlParams & { day: Day
     sql,
     `WITH chosen AS MATERIALIZED (SELECT id, item_id FROM lots WHERE id IN (${chosen})),
      later AS MATERIALIZED (
-       SELECT lot_id, sum(qty) AS qty FROM movements WHERE item_id IN (SELECT item_id FROM chosen) AND day > :upTo GROUP BY +lot_id)
-     SELECT json_group_array(json_array(l.id, l.item_id, l.lot_no, l.expiry, l.qty - ifnull(later.qty, 0), i.fractional, l.id IN (${HELD_THEN}))
+       SELECT lot_id, sum(qty) AS qty FROM movements
+       WHERE :upTo < '${NEVER_DUE}' AND item_id IN (SELECT item_id FROM chosen) AND day > :upTo GROUP BY +lot_id)
+     SELECT json_group_array(json_array(l.id, l.item_id, l.lot_no, l.expiry, l.qty - ifnull(later.qty, 0), ${isFractional('l.item_id')}, l.id IN (${HELD_THEN}))
        ORDER BY ${FEFO_ORDER}) AS json
-     FROM chosen CROSS JOIN lots l ON l.id = chosen.id CROSS JOIN items i ON i.id = l.item_id LEFT JOIN later ON later.lot_id = l.id
+     FROM chosen CROSS JOIN lots l ON l.id = chosen.id LEFT JOIN later ON later.lot_id = l.id
      WHERE l.qty > ifnull(later.qty, 0)`,
     params,
   );
