@@ -6,7 +6,7 @@ import { applySteps, MIGRATIONS } from './migrations';
  * that is kept in snapshot.json. tests/unit/stock/snapshot.test.ts writes the file, and fails where the two differ.
  */
 export async function createSchema(sql: Sql, version: number): Promise<void> {
-  const { default: snapshot } = await import('./schema/snapshot.json');
+  const { default: snapshot } = await import('./schema/snapshot.cjs');
   if (version === snapshot.version) await sql.script(snapshot.statements.join(';'));
   else await applySteps(sql, MIGRATIONS.slice(0, version).flat());
 }
