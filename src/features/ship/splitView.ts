@@ -12,6 +12,7 @@ import {
   checkShipment,
   compareFefo,
   leftOutOf,
+  leftOutWords,
   mayShip,
   onlyAvailable,
   splitShipment,
@@ -126,17 +127,6 @@ export function splitParts(taken: readonly RowTake[], item: Item): string[] {
   return [...named, ...(taken.length > LOTS_NAMED ? [countOf(taken.length - LOTS_NAMED, 'more lot')] : [])];
 }
 
-/** "6 expired and 2 on hold are left out." */
-export function leftOutWords({ leftOut }: SplitView, item: Item): string | null {
-  const causes = [
-    [leftOut.expired, 'expired'],
-    [leftOut.shortDated, 'short-dated'],
-    [leftOut.held, 'on hold'],
-  ] as const;
-  const parts = causes.filter(([qty]) => qty > 0).map(([qty, cause]) => `${formatAmount(qty, item)} ${cause}`);
-  return parts.length > 0 ? `Left out: ${parts.join(', ')}.` : null;
-}
-
 /** For an order that is dated before some of today's stock. Adding that stock as found would book it twice. */
 export function laterStockWords({ shelf, refusal }: SplitView, item: Item, today: Day): string | null {
   const isLess = item.onHand > sumOf(shelf.lots, (lot) => lot.qty - (shelf.kept?.get(lot.id)?.qty ?? 0));
@@ -154,14 +144,18 @@ export function viewShipLine(line: ShipLine, facts: ShipFacts, { today }: Terms)
   return {
     qty,
     summary:
-      !item.lotTracking || !only ? [] : another ? splitParts(taken, item) : [lotTitle(only.lot), formatExpiry(only.lot.expiry)],
+      !item.lotTracking || !only || line.unbooked.length > 0
+        ? []
+        : another
+          ? splitParts(taken, item)
+          : [lotTitle(only.lot), formatExpiry(only.lot.expiry)],
     missing: qty === null && !qtyError ? 'Type the quantity.' : null,
     fault: qtyError ?? (refusal && [refusal.message, laterStockWords(split, item, today)].filter(Boolean).join('. ')),
     warning:
       includeExpired && split.expiredTaken > 0
         ? `Takes ${formatAmount(split.expiredTaken, item)} of expired stock.`
         : split.leftOut.shortDated > 0
-          ? leftOutWords(split, item)
+          ? leftOutWords(split.leftOut, item)
           : null,
     cost: null,
     request:

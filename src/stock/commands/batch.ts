@@ -11,7 +11,7 @@ import { draftShipment, type Terms } from '../records/shipments';
 import { LastShipped } from '../records/tillReturns';
 import type { Absorbed, CountEffects, DeliveryLine, OrderLine } from '../records/types';
 import { firstRefusal, onLine, Refusal } from '../refusal';
-import { earliestExpiry, type Take } from '../rules/fefo';
+import { earliestExpiry, leftOutWords, type Take } from '../rules/fefo';
 import type { Booking, CountAnswer, Lot, OperationKind, Quantity, RecordDetails, Source } from '../types';
 
 export type BatchRecord = Partial<RecordDetails> & {
@@ -90,8 +90,9 @@ function draftSales(projection: Projection, lastShipped: LastShipped, lines: rea
   const results = lines.map((line, index): readonly Take[] | Refusal => {
     const back = returned[index];
     if (back) return back;
-    const { refusal, takes } = draftShipment(drafts.SHIP, line, index, terms);
-    return refusal ?? takes;
+    const { item, refusal, takes, leftOut } = draftShipment(drafts.SHIP, line, index, terms);
+    const cause = item && refusal?.code === 'insufficient' && leftOutWords(leftOut, item);
+    return cause ? new Refusal('insufficient', `${refusal.message}. ${cause}`, refusal.details) : (refusal ?? takes);
   });
   return {
     drafts,

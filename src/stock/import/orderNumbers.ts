@@ -1,6 +1,7 @@
 import { str as crc32 } from 'crc-32';
 
 import { groupedBy } from '@/shared/utils/groups';
+import { sumOf } from '@/shared/utils/numbers';
 import { foldText } from '@/shared/utils/text';
 
 import type { StockRepository } from '../ports';
@@ -39,6 +40,14 @@ export function orderMarks(list: ImportList, rows: readonly PlannedRow[]): Map<L
       return [record, markOf(record.reference, values, record.returns)];
     }),
   );
+}
+
+function goodsOf(rows: readonly PlannedRow[]): OutdatedOrder['goods'] {
+  if (rows.some((row) => row.status === 'error')) return null;
+  return [...groupedBy(rows.filter(isGood), (row) => row.item)].map(([item, own]) => ({
+    item,
+    qty: sumOf(own, (row) => row.shipped ?? 0),
+  }));
 }
 
 /** Orders with no row left but cancelled ones. */
@@ -87,6 +96,7 @@ export async function bookedOrders({ imports, records }: StockRepository, list: 
       return id === undefined ? [] : [[record, { id, differs: !hasGoodsOf(mark, ofSameDay(mark)) }] as const];
     }),
   );
+  const rowsOf = groupedBy(rows, (row) => row.record);
   const reasonFor = (record: ListedRecord) =>
     booked.get(record)?.differs ? 'Already booked, with other goods.' : 'Already booked.';
   return {
@@ -102,11 +112,12 @@ export async function bookedOrders({ imports, records }: StockRepository, list: 
     outdated: [
       ...cancelled.flatMap(({ reference, mark }): OutdatedOrder[] => {
         const id = bookedId(mark, { reference });
-        return id === undefined ? [] : [{ id, reference, now: 'cancelled' }];
+        return id === undefined ? [] : [{ id, reference, now: 'cancelled', goods: [] }];
       }),
-      ...[...booked].flatMap(([{ reference = '', returns }, { id, differs }]): OutdatedOrder[] =>
-        differs ? [{ id, reference, now: returns ? 'refundChanged' : 'changed' }] : [],
-      ),
+      ...[...booked].flatMap(([record, { id, differs }]): OutdatedOrder[] => {
+        const now = record.returns ? 'refundChanged' : 'changed';
+        return differs ? [{ id, reference: record.reference ?? '', now, goods: goodsOf(rowsOf.get(record) ?? []) }] : [];
+      }),
     ],
   };
 }

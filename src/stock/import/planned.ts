@@ -112,6 +112,8 @@ export interface OutdatedOrder {
   id: number;
   reference: string;
   now: 'cancelled' | 'changed' | 'refundChanged';
+  /** What the list has for it now; null where a row could not be read. */
+  goods: { item: DraftItem; qty: Quantity }[] | null;
 }
 
 export interface ImportPlan {

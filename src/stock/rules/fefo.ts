@@ -2,10 +2,10 @@ import { addToDay, type Day } from '@/shared/utils/day';
 import { sumOf } from '@/shared/utils/numbers';
 
 import { firstRefusal, Refusal } from '../refusal';
-import type { Lot, LotIdentity, Quantity } from '../types';
+import type { Lot, LotIdentity, Measure, Quantity } from '../types';
 import { isExpired } from './expiry';
 import { lotName } from './lotIdentity';
-import { checkQuantity, formatQuantity, WHOLE, type Scale } from './quantity';
+import { checkQuantity, formatAmount, formatQuantity, WHOLE, type Scale } from './quantity';
 
 /** What an order that is being amended has from a lot, and how much of that has come back. */
 export interface Kept {
@@ -94,6 +94,17 @@ export interface LeftOut {
 export function leftOutOf(shelf: Shelf): LeftOut {
   const barred = (bar: Bar) => sumOf(shelf.lots, (lot) => (barOf(shelf, lot) === bar ? lot.qty - usableIn(shelf, lot) : 0));
   return { held: barred('held'), expired: barred('expired'), shortDated: barred('short-dated') };
+}
+
+/** "Left out: 6 jar expired, 2 jar on hold." */
+export function leftOutWords(leftOut: LeftOut, measure: Measure): string | null {
+  const causes = [
+    [leftOut.expired, 'expired'],
+    [leftOut.shortDated, 'short-dated'],
+    [leftOut.held, 'on hold'],
+  ] as const;
+  const parts = causes.filter(([qty]) => qty > 0).map(([qty, cause]) => `${formatAmount(qty, measure)} ${cause}`);
+  return parts.length > 0 ? `Left out: ${parts.join(', ')}.` : null;
 }
 
 /** The rows that the user set, with the rest of `qty` filled greedily. It comes up short where the shelf does. */

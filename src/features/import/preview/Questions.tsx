@@ -21,8 +21,8 @@ const REPEATS = [
 ] as const;
 
 const TOTALS = [
-  { value: 'leaveOut', label: 'The whole day: book the difference' },
-  { value: 'book', label: 'More sales: book them all' },
+  { value: 'leaveOut', label: 'Day’s totals' },
+  { value: 'book', label: 'More sales' },
 ] as const;
 
 /** What the list leaves to the owner. Each answer stays in view, and can be changed until Apply. */
@@ -51,7 +51,7 @@ export function Questions({ plan, choices, choose }: { plan: ImportPlan; choices
           message={totals ? 'Some of these items already have sales on this day.' : repeatWords(repeats)}
           detail={
             totals
-              ? 'Does this list give the whole day’s totals, or more sales on top of those?'
+              ? 'If this list has the day’s totals, only the difference is booked. If it has more sales, all of it is.'
               : 'Book them again only if the goods really moved again.'
           }>
           <ChipChoice

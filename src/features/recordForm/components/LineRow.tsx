@@ -11,12 +11,12 @@ import { Txt } from '@/shared/components/Txt';
 import { SPACE } from '@/shared/constants/theme';
 import { quantityText, stepsPerUnit } from '@/stock/rules/quantity';
 
-import { typedQuantity } from '../lines';
+import { addedTo } from '../lines';
 import type { FormLine, LineEntry } from '../types';
 
 export interface RowActions {
   open(number: number): void;
-  put(line: FormLine): void;
+  changeLine(number: number, change: (line: FormLine) => FormLine): void;
   remove(number: number): void;
 }
 
@@ -25,7 +25,9 @@ export const LineRow = memo(function LineRow({ entry, actions }: { entry: LineEn
   const { line, facts, view } = entry;
   const { item } = facts;
   const qty = view.qty ?? 0;
-  const step = (by: number) => actions.put({ ...line, ...typedQuantity(qty + by * stepsPerUnit(item), item) });
+  // A second tap can come before the first is drawn, so each goes by the line as it stands.
+  const step = (by: number) =>
+    actions.changeLine(line.number, (now) => ({ ...now, ...addedTo(now, item, by * stepsPerUnit(item)) }));
   const remark = view.fault ?? view.missing ?? view.warning;
   return (
     <Panel testID="record-line" style={styles.row}>
@@ -52,7 +54,7 @@ export const LineRow = memo(function LineRow({ entry, actions }: { entry: LineEn
               inputMode={keypadFor(item)}
               enterKeyHint="done"
               value={line.boxes ? (view.qty === null ? '' : quantityText(view.qty, item)) : line.qty}
-              onChangeText={(text) => actions.put({ ...line, qty: text, boxes: null })}
+              onChangeText={(text) => actions.changeLine(line.number, (now) => ({ ...now, qty: text, boxes: null }))}
             />
             <IconButton
               icon="plus"

@@ -55,7 +55,7 @@ export function ListScreen({ form, chooserHeader, offer, onNewItem }: Props) {
   const focused = useIsFocused();
   const [sheet, setSheet] = useState<HeadingSheet | null>(null);
   const codes = useCodeEntry(form);
-  const actions = useStable({ open: form.open, put: draft.put, remove: form.remove });
+  const actions = useStable({ open: form.open, changeLine: form.changeLine, remove: form.remove });
   const scanning = step === 'scan';
 
   // Newest first, so that a line that is added is in view. Under the camera, the one that was just scanned leads.

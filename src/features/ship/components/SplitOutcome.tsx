@@ -4,11 +4,12 @@ import { Callout } from '@/shared/components/Callout';
 import { useCramped } from '@/shared/components/KeyboardRoom';
 import { Txt } from '@/shared/components/Txt';
 import { sumOf } from '@/shared/utils/numbers';
+import { leftOutWords } from '@/stock/rules/fefo';
 import { formatQuantity } from '@/stock/rules/quantity';
 import type { Item } from '@/stock/types';
 
 import type { ShipLine } from '../shipLine';
-import { laterStockWords, leftOutWords, splitParts, type SplitView } from '../splitView';
+import { laterStockWords, splitParts, type SplitView } from '../splitView';
 
 export interface SplitProps {
   line: ShipLine;
@@ -31,7 +32,7 @@ export function SplitOutcome({ line, item, split, onFound, onOtherLot }: SplitPr
   }
   if (refusal) {
     const short = refusal.code === 'insufficient';
-    const detail = [short && leftOutWords(split, item), laterStockWords(split, item, today)].filter(Boolean).join(' ');
+    const detail = [short && leftOutWords(split.leftOut, item), laterStockWords(split, item, today)].filter(Boolean).join(' ');
     return (
       <Callout tone="danger" message={refusal.message} detail={detail || undefined}>
         {short && <Button compact variant="secondary" label="I found more on the shelf" onPress={onFound} />}
