@@ -10,7 +10,8 @@ import { Column } from '@/shared/components/layout';
 import { Callout } from '@/shared/components/Callout';
 import { pageStyles } from '@/shared/components/Screen';
 import { Blank, Busy } from '@/shared/components/states';
-import { SPACE } from '@/shared/constants/theme';
+import { SPACE, TEXT_SCALE } from '@/shared/constants/theme';
+import { MaxTextScale } from '@/shared/hooks/useTextSize';
 import { countOf } from '@/shared/utils/numbers';
 
 import { useCodes, type CodeAction } from '../hooks/useCodes';
@@ -53,24 +54,26 @@ export function ScanPanel({ active, paused = false, repeat, onCode }: Props) {
 
   const lastMissed = missed.at(-1);
   const notices = (
-    <Column style={[pageStyles.content, styles.notices]}>
-      {scanner && held && (
-        <Callout message="This code was just scanned.">
-          <Button compact label="Use it again" onPress={() => submit(held)} />
-        </Callout>
-      )}
-      {reply && <Callout {...reply} />}
-      {lastMissed !== undefined && (
-        <Callout
-          inline
-          tone="warning"
-          message={`${countOf(missed.length, 'code')} not added`}
-          detail={missed.slice(-3).join('\n')}>
-          <Button compact variant="secondary" label="Correct" onPress={() => correct(lastMissed)} />
-          <Button compact variant="quiet" label="OK" onPress={() => setMissed([])} />
-        </Callout>
-      )}
-    </Column>
+    <MaxTextScale value={TEXT_SCALE.pinned}>
+      <Column style={[pageStyles.content, styles.notices]}>
+        {scanner && held && (
+          <Callout inline message="This code was just scanned.">
+            <Button compact label="Use it again" onPress={() => submit(held)} />
+          </Callout>
+        )}
+        {reply && <Callout {...reply} />}
+        {lastMissed !== undefined && (
+          <Callout
+            inline
+            tone="warning"
+            message={`${countOf(missed.length, 'code')} not added`}
+            detail={missed.slice(-3).join('\n')}>
+            <Button compact variant="secondary" label="Correct" onPress={() => correct(lastMissed)} />
+            <Button compact variant="quiet" label="OK" onPress={() => setMissed([])} />
+          </Callout>
+        )}
+      </Column>
+    </MaxTextScale>
   );
   return (
     <View style={styles.panel}>
@@ -89,7 +92,7 @@ export function ScanPanel({ active, paused = false, repeat, onCode }: Props) {
       <View style={[pageStyles.content, styles.entry]}>
         <Field
           label="Type a code"
-          placeholder="Barcode, or (01)…(10)…(17)…"
+          placeholder="Barcode or (01)…"
           value={typed}
           onChangeText={setTyped}
           submitBehavior={repeat ? 'submit' : undefined}
