@@ -42,3 +42,22 @@ export async function jsonValue<Value>(sql: Sql, statement: string, params: SqlP
 
 /** The same, where the value is a list of rows. */
 export const jsonResult: <Row>(sql: Sql, statement: string, params: SqlParams) => Promise<Row[]> = jsonValue;
+
+/** The SQL for each field of a row. */
+export type Fields<Row> = Record<keyof Row, string>;
+
+export const asColumns = (fields: Record<string, string>) =>
+  Object.entries(fields)
+    .map(([name, value]) => `${value} AS ${name}`)
+    .join(', ');
+
+/** In place of `asColumns`, for `jsonResult`. */
+export const asJson = (fields: Record<string, string>) =>
+  `json_group_array(json_object(${Object.entries(fields)
+    .map(([name, value]) => `'${name}', ${value}`)
+    .join(', ')})) AS json`;
+
+/** As `inBulk`, for a statement that selects `asJson`. */
+export async function jsonInBulk<Row>(sql: Sql, statement: string, values: readonly (BulkRow | SqlValue)[]): Promise<Row[]> {
+  return (await inBulk<{ json: string }>(sql, statement, values)).flatMap(({ json }) => JSON.parse(json) as Row[]);
+}

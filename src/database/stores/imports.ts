@@ -2,9 +2,9 @@ import { sortKey } from '@/shared/utils/text';
 import type { ListedDetails } from '@/stock/import/planned';
 import type { ImportStore } from '@/stock/ports/imports';
 
-import { inBulk, jsonRows, type BulkRow } from '../bulk';
+import { inBulk, jsonInBulk, jsonRows, type BulkRow } from '../bulk';
 import type { Sql } from '../connection';
-import { ITEM_COLUMNS, toItem, type ItemRow } from './items';
+import { ITEM_COLUMNS, ITEMS_AS_JSON, toItem, type ItemRow } from './items';
 import { GIVEN_IDENTITIES, HAS_GIVEN_IDENTITY, identityValues } from './lots';
 
 const STORED_KINDS = { items: 'ITEMS', in: 'RECEIPTS', out: 'SHIPMENTS', opening: 'OPENING' };
@@ -64,7 +64,7 @@ const MARK_UNUSED = `
 
 export function importStore(sql: Sql): ImportStore {
   const itemsWhere = (condition: string, values: readonly (string | number)[]) =>
-    inBulk<ItemRow>(sql, `SELECT ${ITEM_COLUMNS} FROM items i WHERE ${condition} AND ${NOT_TAKEN_BACK}`, values);
+    jsonInBulk<ItemRow>(sql, `SELECT ${ITEMS_AS_JSON} FROM items i WHERE ${condition} AND ${NOT_TAKEN_BACK}`, values);
   const given = '(SELECT value FROM json_each(:rows))';
   const idsWhere = async (condition: string, ids: readonly number[]) =>
     (await inBulk<{ id: number }>(sql, `SELECT id FROM items i WHERE id IN ${given} AND (${condition})`, ids)).map(

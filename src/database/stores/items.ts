@@ -2,7 +2,7 @@ import { foldText, sortKey } from '@/shared/utils/text';
 import type { ItemStore } from '@/stock/ports/items';
 import type { Item, ItemDetails, Pack } from '@/stock/types';
 
-import { inBulk, insertedIds, jsonRows, type BulkRow } from '../bulk';
+import { asColumns, asJson, inBulk, insertedIds, jsonInBulk, jsonRows, type BulkRow, type Fields } from '../bulk';
 import type { Sql } from '../connection';
 
 /** The packs of `items i`, as JSON for `packsIn`. */
@@ -11,9 +11,30 @@ export const PACKS = `(SELECT json_group_array(json_object('name', name, 'size',
 
 export const packsIn = (json: string) => JSON.parse(json) as Pack[];
 
+const ITEM_FIELDS: Fields<ItemRow> = {
+  id: 'i.id',
+  name: 'i.name',
+  sku: 'i.sku',
+  ean13: 'i.ean13',
+  gtin14: 'i.gtin14',
+  unit: 'i.unit',
+  fractional: 'i.fractional',
+  unitsPerBox: 'i.units_per_box',
+  safetyStock: 'i.safety_stock',
+  lotTracking: 'i.lot_tracking',
+  photo: 'i.photo',
+  note: 'i.note',
+  archived: 'i.archived',
+  isSample: 'i.is_sample',
+  onHand: 'i.on_hand',
+  category: 'i.category',
+  // Joined to nothing, it stays text inside other JSON too.
+  packs: `${PACKS} || ''`,
+};
+
 /** Selects an `ItemRow` from `items i`. */
-export const ITEM_COLUMNS = `i.id, i.name, i.sku, i.ean13, i.gtin14, i.unit, i.fractional, i.units_per_box AS unitsPerBox, i.safety_stock AS safetyStock,
-  i.lot_tracking AS lotTracking, i.photo, i.note, i.archived, i.is_sample AS isSample, i.on_hand AS onHand, i.category, ${PACKS} AS packs`;
+export const ITEM_COLUMNS = asColumns(ITEM_FIELDS);
+export const ITEMS_AS_JSON = asJson(ITEM_FIELDS);
 
 type Flag = 'fractional' | 'lotTracking' | 'archived' | 'isSample';
 export type ItemRow = Omit<Item, Flag | 'packs'> & Record<Flag, number> & { packs: string };
@@ -58,7 +79,11 @@ function detailValues(item: ItemDetails): BulkRow {
 export function itemStore(sql: Sql): ItemStore {
   const where = async (condition: string, values: readonly (string | number)[]) =>
     (
-      await inBulk<ItemRow>(sql, `SELECT ${ITEM_COLUMNS} FROM json_each(:rows) j CROSS JOIN items i WHERE ${condition}`, values)
+      await jsonInBulk<ItemRow>(
+        sql,
+        `SELECT ${ITEMS_AS_JSON} FROM json_each(:rows) j CROSS JOIN items i WHERE ${condition}`,
+        values,
+      )
     ).map(toItem);
 
   async function addPacks(items: readonly { id: number; packs: readonly Pack[] }[]): Promise<void> {

@@ -1,13 +1,24 @@
 import { foldText } from '@/shared/utils/text';
 import type { LotStore } from '@/stock/ports/lots';
-import type { ItemLotIdentity } from '@/stock/types';
+import type { ItemLotIdentity, Lot } from '@/stock/types';
 
-import { inBulk, insertedIds, jsonRows, type BulkRow } from '../bulk';
+import { asColumns, asJson, inBulk, insertedIds, jsonInBulk, jsonResult, jsonRows, type BulkRow, type Fields } from '../bulk';
 import type { Sql } from '../connection';
 
+const LOT_FIELDS: Fields<Lot> = {
+  id: 'l.id',
+  itemId: 'l.item_id',
+  lotNo: 'l.lot_no',
+  expiry: 'l.expiry',
+  qty: 'l.qty',
+  receivedOn: 'l.received_on',
+  mergedInto: 'l.merged_into',
+  held: 'l.id IN held_lots',
+};
+
 /** Selects a `Lot` from `lots l`. */
-export const LOT_COLUMNS = `l.id, l.item_id AS itemId, l.lot_no AS lotNo, l.expiry, l.qty, l.received_on AS receivedOn,
-  l.merged_into AS mergedInto, l.id IN held_lots AS held`;
+export const LOT_COLUMNS = asColumns(LOT_FIELDS);
+const LOTS_AS_JSON = asJson(LOT_FIELDS);
 
 /** `compareFefo` in SQL, over `lots l`. The index lots_fefo holds it. */
 export const FEFO_ORDER = 'l.due, l.received_on, l.id';
@@ -35,7 +46,7 @@ const LAST_NEEDED = `(
 const AROUND = `
   WITH RECURSIVE named (id) AS (
     SELECT value FROM json_each(:lotIds) UNION SELECT merged_into FROM named CROSS JOIN lots USING (id) WHERE merged_into IS NOT NULL)
-  SELECT ${LOT_COLUMNS} FROM (
+  SELECT ${LOTS_AS_JSON} FROM (
     SELECT id FROM named UNION SELECT l.id FROM ${jsonRows('item_id, qty')} given CROSS JOIN ${IN_STOCK}
       ON l.item_id = given.item_id AND l.qty > 0 AND l.due <= ifnull(iif(given.qty IS NULL, NULL, ${LAST_NEEDED}), '${NEVER_DUE}')
   ) wanted CROSS JOIN lots l ON l.id = wanted.id`;
@@ -89,11 +100,11 @@ const keyedValues = (lot: ItemLotIdentity): BulkRow => [...identityValues(lot), 
 
 export function lotStore(sql: Sql): LotStore {
   return {
-    byIds: (ids) => inBulk(sql, `SELECT ${LOT_COLUMNS} FROM json_each(:rows) j CROSS JOIN lots l ON l.id = j.value`, ids),
+    byIds: (ids) => jsonInBulk(sql, `SELECT ${LOTS_AS_JSON} FROM json_each(:rows) j CROSS JOIN lots l ON l.id = j.value`, ids),
     byIdentities: (identities) =>
-      inBulk(
+      jsonInBulk(
         sql,
-        `SELECT ${LOT_COLUMNS} FROM ${GIVEN_IDENTITIES} CROSS JOIN lots l ON ${HAS_GIVEN_IDENTITY}`,
+        `SELECT ${LOTS_AS_JSON} FROM ${GIVEN_IDENTITIES} CROSS JOIN lots l ON ${HAS_GIVEN_IDENTITY}`,
         identities.map(identityValues),
       ),
     inStock: (itemId, limit = -1) =>
@@ -102,7 +113,7 @@ export function lotStore(sql: Sql): LotStore {
         limit,
       }),
     around: (itemIds, lotIds, enough) =>
-      sql.all(AROUND, {
+      jsonResult(sql, AROUND, {
         rows: JSON.stringify(itemIds.map((id) => [id, enough?.wanted.get(id)])),
         lotIds: JSON.stringify(lotIds),
         goodOn: enough?.goodOn ?? '',
