@@ -109,7 +109,8 @@ function draftGoodsIn(projection: Projection, kind: OperationKind, lines: readon
   return { drafts: { [kind]: draft } as Drafts, lineRefusals: planned.map((line) => line.refusal), takes: lines.map(() => []) };
 }
 
-async function draftBatch(repository: StockRepository, { records, counted, source }: Batch, today: Day) {
+/** The plan of a batch, with what `postBatch` would write. */
+export async function draftBatch(repository: StockRepository, { records, counted, source }: Batch, today: Day) {
   const steps = records
     .map((record, index) => ({ record, index, heading: headingOf({ ...record, counted, source }, today) }))
     .sort(({ heading: { timing: a } }, { heading: { timing: b } }) => (a.day === b.day ? 0 : a.day < b.day ? -1 : 1));
@@ -157,6 +158,8 @@ async function draftBatch(repository: StockRepository, { records, counted, sourc
   return { postings, plan: { records: planned, refusals, countedOn, absorbed: absorbed.flat() } };
 }
 
+export type DraftedBatch = Awaited<ReturnType<typeof draftBatch>>;
+
 /** What booking many records would do, by the rules for one, in the order of their days. A refused record takes nothing. */
 export async function planBatch(repository: StockRepository, batch: Batch, today: Day): Promise<BatchPlan> {
   return (await draftBatch(repository, batch, today)).plan;
@@ -168,10 +171,17 @@ export interface BatchOutcome extends BatchPlan {
   operationIds: (number | null)[];
 }
 
-/** Books the records that `planBatch` does not refuse, in a number of statements that does not depend on how many there are. */
-export async function postBatch(tx: Transaction, batch: Batch & Booking & { isSample?: boolean }): Promise<BatchOutcome> {
+/**
+ * Books the records that `planBatch` does not refuse, in a number of statements that does not depend on how many there are.
+ * `drafted` spares drafting them again, where this transaction has done so and has written nothing since.
+ */
+export async function postBatch(
+  tx: Transaction,
+  batch: Batch & Booking & { isSample?: boolean },
+  drafted?: DraftedBatch,
+): Promise<BatchOutcome> {
   const { key, isSample } = batch;
-  const { postings, plan } = await draftBatch(tx, batch, tx.today);
+  const { postings, plan } = drafted ?? (await draftBatch(tx, batch, tx.today));
   const refusal = unanswered(plan.countedOn, batch);
   if (refusal) throw refusal;
   const importId = batch.source === 'IMPORT' ? await post(tx, { kind: 'IMPORT', key, isSample }, []) : undefined;

@@ -15,7 +15,7 @@ import type { ImportList, ImportSource } from '../import/types';
 import type { Ledger, Transaction } from '../ports';
 import { Refusal } from '../refusal';
 import type { Booking } from '../types';
-import { postBatch } from './batch';
+import { draftBatch, postBatch, type Batch, type DraftedBatch } from './batch';
 
 interface ImportRequest extends Booking {
   list: ImportList;
@@ -78,13 +78,26 @@ function salesBooked(
   });
 }
 
+/** A plan tries its records on the ledger. Where it then leaves none out, drafting thousands of lines again would give the same. */
+function trialIn(tx: Transaction) {
+  let tried: { records: string; drafted: DraftedBatch } | undefined;
+  return {
+    async run(batch: Batch) {
+      tried = { records: JSON.stringify(batch.records), drafted: await draftBatch(tx, batch, tx.today) };
+      return tried.drafted.plan;
+    },
+    draftOf: ({ records }: Batch) => (tried?.records === JSON.stringify(records) ? tried.drafted : undefined),
+  };
+}
+
 /** Stores a list's valid rows in one transaction. It plans them afresh, since the preview may be out of date. */
 export function importList(ledger: Ledger, request: ImportRequest): Promise<ImportOutcome> {
   const { list, source, choices = {}, onProgress } = request;
   return ledger.transact(async (tx) => {
     const uuid = request.key ?? tx.newId();
     if (await tx.imports.hasBatch(uuid)) throw new Refusal('duplicate', 'This import has already been applied.');
-    const plan = await planImport(tx, list, choices, tx.today);
+    const trial = trialIn(tx);
+    const plan = await planImport(tx, list, choices, tx.today, trial.run);
     const question = openQuestion(plan, choices);
     if (question) throw question;
     const tally = tallyOf(plan.rows);
@@ -95,11 +108,8 @@ export function importList(ledger: Ledger, request: ImportRequest): Promise<Impo
     const { storedId, items } = await storeItems(tx, good);
     await onProgress?.(ITEMS_STORED);
     const records = recordsOf(list.kind, good, storedId);
-    const posted = await postBatch(tx, {
-      records: records.map(({ record }) => record),
-      counted: choices.counted,
-      source: 'IMPORT',
-    });
+    const batch: Batch = { records: records.map(({ record }) => record), counted: choices.counted, source: 'IMPORT' };
+    const posted = await postBatch(tx, batch, items.length === 0 ? trial.draftOf(batch) : undefined);
     const refusal = posted.records.flatMap((record) => [record.refusal, ...record.lineRefusals]).find(Boolean);
     if (refusal) throw refusal;
 

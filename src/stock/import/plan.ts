@@ -1,7 +1,7 @@
 import { formatDay, type Day } from '@/shared/utils/day';
 import { required } from '@/shared/utils/errors';
 
-import { planBatch } from '../commands/batch';
+import { planBatch, type Batch, type BatchPlan } from '../commands/batch';
 import type { StockRepository } from '../ports';
 import { Refusal } from '../refusal';
 import { formatAmount } from '../rules/quantity';
@@ -29,7 +29,7 @@ function refusedByLedger(row: GoodRow, refusal: Refusal, today: Day): UnusedRow 
 
 /** Runs the ledger's own rule over the rows' records. An item that the list creates has no past that could refuse a line. */
 async function tryRecords(
-  repository: StockRepository,
+  tryBatch: (batch: Batch) => Promise<BatchPlan>,
   list: ImportList,
   rows: readonly PlannedRow[],
   choices: ImportChoices,
@@ -45,7 +45,7 @@ async function tryRecords(
     counted: choices.counted ?? 'before',
     source: 'IMPORT',
   } as const;
-  const { records: planned, countedOn, absorbed } = await planBatch(repository, request, today);
+  const { records: planned, countedOn, absorbed } = await tryBatch(request);
   const drops = records.flatMap(({ rows: own }, index) => {
     const { refusal: whole, lineRefusals } = required(planned[index], 'planned record');
     return own.flatMap((row, line) => {
@@ -62,6 +62,7 @@ export async function planImport(
   list: ImportList,
   choices: ImportChoices,
   today: Day,
+  tryBatch = (batch: Batch) => planBatch(repository, batch, today),
 ): Promise<ImportPlan> {
   const { kind } = list;
   const mended = list.rows.map((row) => mendedRow(row, choices.mends?.[row.line]));
@@ -102,7 +103,7 @@ export async function planImport(
   const holdOrdersBack = () => kind === 'out' && drop(heldBack(rows));
   holdOrdersBack();
   while (drop(await placeReceipts(repository, rows.filter(hasReceipt), kind === 'opening')));
-  const { drops, countedOn, absorbed } = await tryRecords(repository, list, rows, choices, today);
+  const { drops, countedOn, absorbed } = await tryRecords(tryBatch, list, rows, choices, today);
   if (drop(drops)) await placeReceipts(repository, rows.filter(hasReceipt), kind === 'opening');
   holdOrdersBack();
 
