@@ -127,3 +127,24 @@ test('a cheese is received by its weight with a scan and one tap, and sold in th
   await expect(page.getByTestId('lots').getByText('Lot B1')).toHaveCount(0);
   expect(await (await app.stored()).lots()).toEqual([['B1', '2027-04-01', 0]]);
 });
+
+test('a hand scanner and a quick thumb lose nothing, and a lot that the book lacks is added as found', async ({ app, page }) => {
+  await app.seed(stockGoods);
+  await app.open('/ship');
+  await app.tap('Scan a code');
+  const [anchovies, capers] = GOODS.map(({ ean13 }) => ean13);
+  await app.field('Type a code').focus();
+  await page.keyboard.type([capers, capers, '9521234543214', `(01)0${anchovies}(17)280301(10)NEW`, capers, ''].join('\n'));
+  await expect(total(page)).toContainText('4 jar');
+  await expect(app.text('1 code not added')).toBeVisible();
+  await app.tap('Close scanner');
+  await app.button('One more: Capers').evaluate((button) => [button.click(), button.click()]);
+  await app.tap(/^Line 2, Anchovies: The book has no stock of lot NEW/);
+  await app.tap('Add it as found');
+  await app.field('More than the book has').fill('6');
+  await app.tap('Add it and go on');
+  await app.tap('Done');
+  await app.tap('Confirm');
+  await expect(app.toast()).toContainText('Shipped 2 lines');
+  expect(await onHand(app)).toEqual([15, 5, 10, 10, 10, 10]);
+});
