@@ -46,7 +46,7 @@ export function ItemChooser({ onChoose, blind, accessory, header, onEnter, child
         <SearchField
           ref={field}
           label="Search items"
-          placeholder="Name, SKU or barcode"
+          placeholder="Name or code"
           value={search}
           onChangeText={setSearch}
           accessory={accessory}

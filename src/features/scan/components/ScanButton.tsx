@@ -6,7 +6,8 @@ import { Button, IconButton } from '@/shared/components/Button';
 import { attempt } from '@/shared/components/dialog';
 import { Column } from '@/shared/components/layout';
 import { Sheet } from '@/shared/components/Sheet';
-import { SPACE } from '@/shared/constants/theme';
+import { SPACE, TEXT_SCALE } from '@/shared/constants/theme';
+import { MaxTextScale } from '@/shared/hooks/useTextSize';
 
 import type { NewItemDestination } from '../destinations';
 import type { ScanReply } from '../hooks/useCodes';
@@ -75,7 +76,7 @@ export function ScanButton<Result>({
         <Sheet list title={label} onClose={() => setOpen(false)}>
           {children && (
             <Column gap="sm" style={styles.above}>
-              {children}
+              <MaxTextScale value={TEXT_SCALE.pinned}>{children}</MaxTextScale>
             </Column>
           )}
           <LinkingScanPanel itemId={itemId} adding={repeat} onMatch={take} onNewItem={onNewItem && openNewItem} />
