@@ -7,7 +7,7 @@ import { identityKey, lotName } from '@/stock/rules/lotIdentity';
 export type FigureQueue = ReturnType<typeof figureQueue>;
 
 /** Keys that come this soon after a write share the next one. A write for every key would leave a slow phone no time to draw. */
-const REST_MS = 150;
+const REST_MS = 250;
 
 /**
  * Stores what is typed in one place. One write is under way at a time, and the next takes the latest text of every lot that is

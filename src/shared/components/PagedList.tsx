@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, type ViewToken } from 'react-native';
 
 import { SPACE } from '../constants/theme';
 import { CardSlice, Column } from './layout';
+import { CellFrame, ROWS_STYLE } from './listFrame';
 import { pageStyles } from './Screen';
 import { Busy } from './states';
 
@@ -21,8 +22,8 @@ interface Props<Entry> {
   empty?: ReactElement;
   /** The list returns to its top whenever this changes: give it the search or filter. */
   startOver?: string;
-  /** For rows under a tall header, on a screen that every save returns to: fewer are drawn ahead, so there is less to lay out. */
-  lean?: boolean;
+  /** For a list that is laid out again at every key or save: the rows of its first screenful. It then draws fewer ahead. */
+  firstRows?: number;
   /** Told which rows are wholly in view. It must stay the same function. */
   onInView?(change: { viewableItems: ViewToken<Entry>[] }): void;
   ref?: Ref<FlatList<Entry> | null>;
@@ -61,7 +62,7 @@ export function PagedList<Entry>({
   footer,
   empty,
   startOver,
-  lean,
+  firstRows,
   onInView,
   ref,
 }: Props<Entry>) {
@@ -70,7 +71,7 @@ export function PagedList<Entry>({
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [startOver]);
   const sameCard = (row: Entry, other: Entry | undefined) => other !== undefined && groupOf?.(row) === groupOf?.(other);
   return (
-    <FlatList
+    <FlatList<Entry>
       ref={list}
       data={rows}
       keyExtractor={(row) => String(keyOf(row))}
@@ -93,12 +94,13 @@ export function PagedList<Entry>({
       viewabilityConfig={onInView && WHOLLY}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
-      initialNumToRender={lean ? 4 : 10}
-      windowSize={lean ? 3 : 5}
+      initialNumToRender={firstRows ?? 10}
+      windowSize={firstRows ? 3 : 5}
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
-      contentContainerStyle={pageStyles.content}
+      CellRendererComponent={CellFrame}
+      contentContainerStyle={[pageStyles.content, ROWS_STYLE]}
     />
   );
 }

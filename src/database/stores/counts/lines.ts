@@ -43,17 +43,18 @@ const MAKE_READABLE = `
   UPDATE count_figures SET qty = given.qty, unreadable = NULL FROM ${jsonRows('line_id, place_id, qty')} given
   WHERE count_figures.line_id = given.line_id AND count_figures.place_id = given.place_id`;
 
-/** One script, since each statement of its own would be several more trips to SQLite for every key. */
-const afterFiguresChange = (lineIds: readonly number[]) => `
+const SUM_FIGURES = `
   UPDATE count_lines SET (counted_qty, after_operation_id, counted_on) = (
     SELECT sum(f.qty), min(f.after_operation_id), max(f.counted_on) FROM count_figures f
     WHERE f.line_id = count_lines.id AND f.qty IS NOT NULL)
-  WHERE id IN (${lineIds.join()});
-  DELETE FROM count_answers WHERE line_id IN (${lineIds.join()});`;
+  WHERE id IN (SELECT value FROM json_each(:rows))`;
 
 export function countLines(sql: Sql): CountLines {
   /** Every change to a figure ends here, so that its line's sum follows and no answer outlives it. */
-  const figuresChanged = (lineIds: readonly number[]) => sql.script(afterFiguresChange(lineIds));
+  async function figuresChanged(lineIds: readonly number[]) {
+    await inBulk(sql, SUM_FIGURES, lineIds);
+    await inBulk(sql, 'DELETE FROM count_answers WHERE line_id IN (SELECT value FROM json_each(:rows))', lineIds);
+  }
 
   const store: CountLines = {
     async lineFor(identity) {

@@ -81,7 +81,6 @@ export function CountList({ progress, firstLotId }: { progress: CountProgress; f
     next,
     show,
     strayKey: (line) => halt(`A key came too soon after ${fullName(line)}, and was not entered. Check the lot below it.`),
-    cutOff: (line) => halt(`${fullName(line)} left the screen while you were typing. Check its figure.`),
     startAdding: (line) => whenStored('The lot could not be opened', () => setAdding(latest(line))),
     answerRetyped: (line, retyped) =>
       whenStored('The answer was not saved', async () => queue.show([await answerRetyped(ledger, line, retyped)])),

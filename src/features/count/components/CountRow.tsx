@@ -1,4 +1,4 @@
-import { memo, useEffect, useEffectEvent, useRef, useState, useSyncExternalStore } from 'react';
+import { memo, useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
 import { keypadFor } from '@/features/lots/components/BoxFields';
@@ -35,8 +35,6 @@ export interface RowActions {
   next(index: number): void;
   /** A key reached the row after its Next, before the focus had moved on. */
   strayKey(line: PlacedLine): void;
-  /** The list stopped drawing the row while its figure was being typed. */
-  cutOff(line: PlacedLine): void;
   startAdding(line: PlacedLine): void;
   answerRetyped(line: PlacedLine, retyped: RetypedAs): void;
   remove(line: PlacedLine): void;
@@ -75,9 +73,6 @@ export const CountRow = memo(function CountRow({ listed, index, shows, queue, ac
   const input = useRef<TextInput>(null);
   const submitted = useRef(false);
   useEffect(() => (input.current ? actions.register(input.current, key, lotId) : undefined), [actions, key, lotId]);
-
-  const onGone = useEffectEvent(() => midFigure && actions.cutOff(line));
-  useEffect(() => () => void onGone(), []);
 
   function type(next: string) {
     if (submitted.current) return actions.strayKey(line);

@@ -38,6 +38,7 @@ export const CountRows = memo(function CountRows({ rows, view, shows, queue, act
   const { filter, search, atLotId } = view;
   return (
     <PagedList<ListedLine>
+      firstRows={8}
       ref={listRef}
       rows={rows}
       loadMore={actions.loadMore}
