@@ -12,16 +12,27 @@ export interface Action<Args extends unknown[]> {
   clear(): void;
 }
 
-export function useAction<Args extends unknown[]>(work: (...args: Args) => Promise<unknown>): Action<Args> {
+/** As `useAction`, but it is `busy` only from when `work` says so. */
+export function useQuietAction<Args extends unknown[]>(
+  work: (showBusy: () => void, ...args: Args) => Promise<unknown>,
+): Action<Args> {
   const running = useRef(false);
-  const [state, setState] = useState<{ busy: boolean; error: string | null }>({ busy: false, error: null });
+  const [busy, setBusy] = useState(false);
+  const [error, setError] = useState<string | null>(null);
   async function run(...args: Args) {
     if (running.current) return;
     running.current = true;
-    setState({ busy: true, error: null });
-    const error = await work(...args).then(() => null, messageOf);
+    setError(null);
+    setError(await work(() => setBusy(true), ...args).then(() => null, messageOf));
     running.current = false;
-    setState({ busy: false, error });
+    setBusy(false);
   }
-  return { run, ...state, clear: () => setState((current) => (current.error ? { ...current, error: null } : current)) };
+  return { run, busy, error, clear: () => setError(null) };
+}
+
+export function useAction<Args extends unknown[]>(work: (...args: Args) => Promise<unknown>): Action<Args> {
+  return useQuietAction<Args>((showBusy, ...args) => {
+    showBusy();
+    return work(...args);
+  });
 }
