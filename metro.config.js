@@ -5,6 +5,13 @@ const config = getDefaultConfig(__dirname);
 // The web build loads SQLite and the barcode decoder as WebAssembly files of its own.
 config.resolver.assetExts.push('wasm');
 
+// A module runs when it is first used, so the start does not pay for screens that are not open.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = async (...args) => {
+  const options = await getTransformOptions(...args);
+  return { ...options, transform: { ...options.transform, inlineRequires: true } };
+};
+
 const REPLACED = new Map([
   // The web build's SQLite must be told of a full disk; sqliteStorage.js says why.
   ['./wa-sqlite/AccessHandlePoolVFS', { type: 'sourceFile', filePath: require.resolve('./tools/build/sqliteStorage.js') }],

@@ -4,13 +4,15 @@ import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
 import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { SqlLedger } from '@/database/repository';
+import { keepStorage } from '@/services/keepStorage';
 import { ICON_FONT } from '@/shared/components/Icon';
 
 import { CalendarProvider } from './CalendarProvider';
 import { LedgerProvider } from './LedgerProvider';
-import { openLedger } from './openLedger';
+import { openLedger, upgradeProgress } from './openLedger';
 import { UpgradeScreen } from './UpgradeScreen';
 
 void SplashScreen.preventAutoHideAsync();
@@ -22,31 +24,38 @@ interface Props {
   children: ReactNode;
 }
 
-/** Holds the splash until the database is open, so that no screen can show figures that are not yet there. */
+/** Holds the splash until the database is open. The navigators are set up meanwhile, with their screens inside `WhenOpen`. */
 export function AppProviders({ prepare, Failure, children }: Props) {
+  const [hasFonts, setHasFonts] = useState(false);
   const [opened, setOpened] = useState<PromiseSettledResult<SqlLedger>>();
   const [upgraded, setUpgraded] = useState<number>();
   useEffect(() => {
-    // The database goes first, since it takes longest and opens on another thread.
-    const opening = openLedger(showUpgrade).then((ledger) => prepare(ledger).then(() => ledger));
+    keepStorage();
+    const opening = openLedger().then((ledger) => prepare(ledger).then(() => ledger));
+    void Promise.allSettled([opening]).then(([ledger]) => setOpened(ledger));
     const fonts = loadAsync({ Figtree_400Regular, Figtree_600SemiBold, Figtree_700Bold, ...ICON_FONT });
-    function showUpgrade(share: number) {
-      void Promise.allSettled([fonts]).then(() => {
-        setUpgraded(share);
-        SplashScreen.hide();
-      });
-    }
-    void Promise.allSettled([opening, fonts]).then(([ledger]) => {
-      setOpened(ledger);
-      SplashScreen.hide();
-    });
+    void Promise.allSettled([fonts]).then(() => setHasFonts(true));
+    return upgradeProgress.listen(setUpgraded);
   }, [prepare]);
+  const upgrading = !opened && upgraded !== undefined;
+  const ready = hasFonts && (upgrading || opened !== undefined);
+  useEffect(() => void (ready && SplashScreen.hide()), [ready]);
 
-  if (!opened) return upgraded === undefined ? null : <UpgradeScreen share={upgraded} />;
-  if (opened.status === 'rejected') return <Failure error={opened.reason} />;
+  // On a phone, text that is drawn before its font has loaded keeps the wrong one.
+  if (!hasFonts) return null;
+  if (opened?.status === 'rejected') return <Failure error={opened.reason} />;
   return (
-    <LedgerProvider ledger={opened.value}>
-      <CalendarProvider>{children}</CalendarProvider>
+    <LedgerProvider ledger={opened?.value ?? null}>
+      {/* It stays through an upgrade, so that a link that started the app still opens afterwards. */}
+      <View style={opened ? styles.fill : styles.hidden}>
+        <CalendarProvider>{children}</CalendarProvider>
+      </View>
+      {upgrading && <UpgradeScreen share={upgraded} />}
     </LedgerProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
+});

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
@@ -6,7 +6,8 @@ import { readSettings, type Settings } from '@/database/stores/settings';
 import { localDay, type Day } from '@/shared/utils/day';
 import { required } from '@/shared/utils/errors';
 
-import { useLedger } from './LedgerProvider';
+import { LedgerContext } from './LedgerProvider';
+import { systemClock } from './openLedger';
 
 const MINUTE_MS = 60_000;
 
@@ -18,21 +19,32 @@ export function useToday(): Day {
   return required(use(TodayContext), 'CalendarProvider');
 }
 
+/** Null until the ledger is open. */
+export const useSettingsOnceOpen = (): Settings | null => use(SettingsContext);
+
 export function useSettings(): Settings {
-  return required(use(SettingsContext), 'CalendarProvider');
+  return required(useSettingsOnceOpen(), 'WhenOpen');
+}
+
+/** Draws its children once the ledger is open and its settings are read. `useLedger` and `useSettings` need one above them. */
+export function WhenOpen({ children }: { children: ReactNode }) {
+  return useSettingsOnceOpen() && children;
 }
 
 /** Holds what every expiry status depends on: the day and the settings. */
 export function CalendarProvider({ children }: { children: ReactNode }) {
-  const { clock, database } = useLedger();
-  const [today, setToday] = useState(() => localDay(clock.now()));
-  const { data: settings } = useQuery({ queryKey: ['settings'], queryFn: () => database.read(readSettings) });
+  const database = use(LedgerContext)?.database;
+  const [today, setToday] = useState(() => localDay(systemClock.now()));
+  const { data: settings = null } = useQuery({
+    queryKey: ['settings'],
+    queryFn: database ? () => database.read(readSettings) : skipToken,
+  });
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     // Looking on each full minute, and not only at midnight, also follows a change of clock or time zone.
     function look() {
-      const now = clock.now();
+      const now = systemClock.now();
       setToday(localDay(now));
       clearTimeout(timer);
       timer = setTimeout(look, MINUTE_MS - (now.getTime() % MINUTE_MS));
@@ -43,9 +55,8 @@ export function CalendarProvider({ children }: { children: ReactNode }) {
       clearTimeout(timer);
       subscription.remove();
     };
-  }, [clock]);
+  }, []);
 
-  if (!settings) return null;
   return (
     <TodayContext value={today}>
       <SettingsContext value={settings}>{children}</SettingsContext>

@@ -2,9 +2,10 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 
 import type { SqlLedger } from '@/database/repository';
+import { afterSaving } from '@/shared/hooks/useSaving';
 import { required } from '@/shared/utils/errors';
 
-const LedgerContext = createContext<SqlLedger | null>(null);
+export const LedgerContext = createContext<SqlLedger | null>(null);
 
 export function useLedger(): SqlLedger {
   return required(use(LedgerContext), 'LedgerProvider');
@@ -14,10 +15,11 @@ export function useLedger(): SqlLedger {
 // their screen has gone. One that fails takes its screen down, which is better than a figure that may be old.
 const READ_OPTIONS = { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false, throwOnError: true } as const;
 
-/** Gives screens the open ledger, and reads their data again after every change to it. */
-export function LedgerProvider({ ledger, children }: { ledger: SqlLedger; children: ReactNode }) {
+/** Gives screens the ledger once it is open, and reads their data again after every change to it. */
+export function LedgerProvider({ ledger, children }: { ledger: SqlLedger | null; children: ReactNode }) {
   const [reads] = useState(() => new QueryClient({ defaultOptions: { queries: READ_OPTIONS } }));
-  useEffect(() => ledger.database.onChange(() => void reads.invalidateQueries()), [ledger, reads]);
+  // A form that has just been saved would be drawn again before its confirmation.
+  useEffect(() => ledger?.database.onChange(() => void afterSaving().then(() => reads.invalidateQueries())), [ledger, reads]);
   return (
     <LedgerContext value={ledger}>
       <QueryClientProvider client={reads}>{children}</QueryClientProvider>

@@ -3,17 +3,19 @@ import { uuid } from 'expo-modules-core';
 import { openExpoDriver } from '@/database/expoDriver';
 import { openDatabase, UpgradeError } from '@/database/open';
 import { ledgerOn, type SqlLedger } from '@/database/repository';
-import { keepStorage } from '@/services/keepStorage';
+import { signal } from '@/shared/utils/signal';
 
-const systemClock = { now: () => new Date() };
+export const systemClock = { now: () => new Date() };
+
+/** While a stored ledger is upgraded: the share that is done. */
+export const upgradeProgress = signal<number>();
 
 let opening: Promise<SqlLedger> | undefined;
 
 /** The app's one ledger. Every caller shares the first call's connection. */
-export function openLedger(onUpgrade: (share: number) => void): Promise<SqlLedger> {
-  keepStorage();
+export function openLedger(): Promise<SqlLedger> {
   opening ??= openExpoDriver()
-    .then((driver) => openDatabase(driver, onUpgrade))
+    .then((driver) => openDatabase(driver, upgradeProgress.send))
     .then((database) => ledgerOn(database, systemClock, uuid.v4));
   return opening;
 }

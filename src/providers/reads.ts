@@ -1,11 +1,11 @@
-import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 
 import { PAGE_SIZE } from '@/config/limits';
 import type { Sql } from '@/database/connection';
 
-import { useLedger } from './LedgerProvider';
+import { LedgerContext, useLedger } from './LedgerProvider';
 
 /** Names a read: a word, then every value that its result depends on. */
 type ReadKey = readonly [string, ...unknown[]];
@@ -25,11 +25,11 @@ export function useRead<T>(
   read: (sql: Sql) => Promise<T>,
   { keepPrevious = false, wanted = true } = {},
 ): T | undefined {
-  const { database } = useLedger();
+  const database = use(LedgerContext)?.database;
   const enabled = useIsFocused() && wanted;
   return useQuery({
     queryKey: key,
-    queryFn: ({ signal }) => database.read(unlessDropped(signal, read)),
+    queryFn: database ? ({ signal }) => database.read(unlessDropped(signal, read)) : skipToken,
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   }).data;

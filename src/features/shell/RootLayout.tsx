@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { KeptFormOpener } from '@/features/items/KeptFormOpener';
 import { NoticeKeeper } from '@/features/notifications/NoticeKeeper';
 import { AppProviders } from '@/providers/AppProviders';
+import { WhenOpen } from '@/providers/CalendarProvider';
 import { FailureScreen } from '@/providers/FailureScreen';
 import { ThemeProvider } from '@/providers/ThemeProvider';
 import { DialogHost } from '@/shared/components/dialog';
@@ -18,7 +19,12 @@ import { tidyUp } from './tidyUp';
 watchBrowserExit();
 
 function Screens() {
-  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: useHue().page } }} />;
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: useHue().page } }}
+      screenLayout={({ route, children }) => (route.name === ROOT_SETTINGS.anchor ? children : <WhenOpen>{children}</WhenOpen>)}
+    />
+  );
 }
 
 export function RootLayout() {
@@ -30,9 +36,11 @@ export function RootLayout() {
         <ToastArea>
           <Screens />
         </ToastArea>
-        <NoticeKeeper />
-        <KeptFormOpener />
-        <RareScreensLoader />
+        <WhenOpen>
+          <NoticeKeeper />
+          <KeptFormOpener />
+          <RareScreensLoader />
+        </WhenOpen>
         <DialogHost />
       </AppProviders>
     </ThemeProvider>

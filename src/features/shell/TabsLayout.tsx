@@ -1,27 +1,30 @@
 import { Tabs } from 'expo-router/js-tabs';
 
 import { useHomeCounts } from '@/features/home/hooks/useHomeCounts';
-import { FloatingTabs, type TabLook } from '@/shared/components/FloatingTabs';
+import { WhenOpen } from '@/providers/CalendarProvider';
+import { FloatingTabs, type BarProps, type TabLook } from '@/shared/components/FloatingTabs';
+
+const TABS: TabLook[] = [
+  { route: 'index', label: 'Home', hue: 'indigo', icon: 'home-outline', activeIcon: 'home' },
+  { route: 'items', label: 'Items', hue: 'sky', icon: 'archive-outline', activeIcon: 'archive' },
+  { route: 'scan', label: 'Scan', hue: 'slate', icon: 'line-scan', activeIcon: 'barcode-scan' },
+  { route: 'expiring', label: 'Expiring', hue: 'violet', icon: 'clock-alert-outline', activeIcon: 'clock-alert' },
+  { route: 'settings', label: 'Settings', hue: 'blue', icon: 'cog-outline', activeIcon: 'cog' },
+];
+
+function TabBar(bar: BarProps) {
+  const counts = useHomeCounts();
+  const badges: Record<string, number> = counts ? { items: counts.lowItems, expiring: counts.expiredLots + counts.dueLots } : {};
+  return <FloatingTabs {...bar} looks={TABS.map((tab) => ({ ...tab, badge: badges[tab.route] }))} />;
+}
 
 export function TabsLayout() {
-  const counts = useHomeCounts();
-  const looks: TabLook[] = [
-    { route: 'index', label: 'Home', hue: 'indigo', icon: 'home-outline', activeIcon: 'home' },
-    { route: 'items', label: 'Items', hue: 'sky', icon: 'archive-outline', activeIcon: 'archive', badge: counts?.lowItems },
-    { route: 'scan', label: 'Scan', hue: 'slate', icon: 'line-scan', activeIcon: 'barcode-scan' },
-    {
-      route: 'expiring',
-      label: 'Expiring',
-      hue: 'violet',
-      icon: 'clock-alert-outline',
-      activeIcon: 'clock-alert',
-      badge: counts && counts.expiredLots + counts.dueLots,
-    },
-    { route: 'settings', label: 'Settings', hue: 'blue', icon: 'cog-outline', activeIcon: 'cog' },
-  ];
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <FloatingTabs {...bar} looks={looks} />}>
-      {looks.map(({ route }) => (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => (route.name === 'index' ? children : <WhenOpen>{children}</WhenOpen>)}
+      tabBar={(bar) => <TabBar {...bar} />}>
+      {TABS.map(({ route }) => (
         <Tabs.Screen key={route} name={route} />
       ))}
     </Tabs>

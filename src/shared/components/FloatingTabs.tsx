@@ -18,7 +18,7 @@ export interface TabLook {
   badge?: number;
 }
 
-type BarProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>>[0];
+export type BarProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>>[0];
 
 /** The bar looks afloat but takes its own room, so it can cover nothing. */
 export function FloatingTabs({ state, navigation, insets, looks }: BarProps & { looks: readonly TabLook[] }) {
