@@ -25,7 +25,7 @@ export function LotSheet({ match: { item, lot }, onGo, onClose }: Props) {
         <Button grow variant="secondary" icon="tray-arrow-down" label="Receive" onPress={() => onGo(to.receive)} />
         <Button grow variant="secondary" hue="sky" icon="clipboard-list-outline" label="Count" onPress={() => onGo(to.count)} />
       </Cluster>
-      <Button hue="emerald" icon="tray-arrow-up" label="Ship" disabled={lot.qty === 0} onPress={() => onGo(to.ship)} />
+      <Button hue="emerald" icon="tray-arrow-up" label="Ship" onPress={() => onGo(to.ship)} />
     </>
   );
   return (
@@ -36,7 +36,7 @@ export function LotSheet({ match: { item, lot }, onGo, onClose }: Props) {
       <Callout
         icon="lock-outline"
         message={`Locked to ${lotName(lot)}`}
-        detail={lot.qty === 0 ? 'It holds no stock, so there is nothing to ship.' : undefined}
+        detail={lot.qty === 0 ? 'The book has none of it. Ship or Count can add what you found.' : undefined}
       />
     </Sheet>
   );
