@@ -26,4 +26,9 @@ const REPLACED = new Map([
 config.resolver.resolveRequest = (context, name, platform) =>
   REPLACED.get(name) ?? context.resolveRequest(context, name, platform);
 
+config.transformer.minifierPath = require.resolve('./tools/build/minifier.js');
+// This pass gives each module's parameters short names, which the minifier does too, and far more quickly.
+config.transformer.unstable_disableNormalizePseudoGlobals = true;
+if (process.env.BOTH_PHONES) config.transformerPath = require.resolve('./tools/build/phoneTransformer.js');
+
 module.exports = config;

@@ -1,10 +1,10 @@
 import { writeFileSync } from 'node:fs';
 
 import { runCommand } from '../command';
-import { exportBundles } from '../run';
+import { runExpo } from '../run';
 import { pcToolPage } from './pcTool';
 
 runCommand(async () => {
-  exportBundles(['--platform', 'web', '--output-dir', 'dist']);
+  runExpo(['export', '--platform', 'web', '--output-dir', 'dist']);
   writeFileSync('dist/pc-tool.html', await pcToolPage());
 });
