@@ -22,7 +22,14 @@ function driverOn(database: SqlJsDatabase): MemoryDriver {
       try {
         statement.bind([...params]);
         const rows = [];
-        while (statement.step()) rows.push(statement.getAsObject());
+        // getAsObject() would decode the names again for every row.
+        for (let names: string[] | undefined; statement.step();) {
+          names ??= statement.getColumnNames();
+          const values = statement.get();
+          const row: Record<string, unknown> = {};
+          names.forEach((name, column) => (row[name] = values[column]));
+          rows.push(row);
+        }
         return rows;
       } finally {
         statement.reset();

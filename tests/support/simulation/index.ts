@@ -51,16 +51,25 @@ const outcomeOf = (running) =>
     (error) => (error instanceof Refusal ? error.code : Promise.reject(error)),
   );
 
+/** One statement that gives each table's values as one text, which is far quicker than fetching their rows. */
+async function selectEverything(sql) {
+  const tables = await sql.all(`
+    SELECT t.name, group_concat('quote("' || c.name || '")') AS columns
+    FROM sqlite_master t, pragma_table_xinfo(t.name) c WHERE t.type = 'table' GROUP BY t.name`);
+  return tables.map(({ name, columns }) => `SELECT group_concat(concat_ws(',', ${columns})) FROM ${name}`).join(' UNION ALL ');
+}
+
 /** Fails the command at its first statement, then its second and so on, until it gets through. Each failure must change nothing. */
 async function runThroughFaults(shop, faults, run, seen) {
-  const before = JSON.stringify(await shop.dump());
+  const everything = await shop.read(selectEverything);
+  const before = await shop.rows(everything);
   for (let statement = 0; ; statement++) {
     faults.failAfter(statement);
     const outcome = await outcomeOf(run()).catch((error) => error);
     faults.heal();
     if (!(outcome instanceof Error)) return outcome;
     assert.ok(outcome instanceof StorageError && /storage is full/.test(outcome.message), outcome);
-    assert.equal(JSON.stringify(await shop.dump()), before);
+    assert.deepEqual(await shop.rows(everything), before);
     seen.add('failed write');
   }
 }
