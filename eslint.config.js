@@ -103,6 +103,21 @@ module.exports = defineConfig([
   // Playwright's fixtures call a function named `use`, which is no React hook.
   { files: ['tests/browser/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   {
+    files: ['tests/browser/*.spec.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['page', 'context'].map((object) => ({
+          object,
+          property: 'clock',
+          message: 'Tests share a browser. Use the clock fixture.',
+        })),
+      ],
+    },
+  },
+  // The type check finds the same faults here, and this rule would parse every imported library to do so.
+  { files: ['src/**/*.{ts,tsx}', 'tools/**/*.ts'], rules: { 'import/namespace': 'off' } },
+  {
     files: ['src/**'],
     rules: {
       'no-restricted-properties': [

@@ -1,23 +1,31 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { test as base, expect } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { DOUBLE_TAP_MS } from '@/shared/hooks/useArrived';
 
 import { readStoredDatabase, replaceStoredDatabase } from '../../tools/browser/storedDatabase';
-import { serve } from '../../server/server.mjs';
 import { openShop, TODAY } from '../support/shop';
+import { shiftDate, watchGuards } from './pageTime';
+import { test as base } from './sharedBrowser';
 import { expectSoundScreen } from './soundScreen';
 
 export { expect };
 
 const isLocal = (url) => ['127.0.0.1', ''].includes(url.hostname);
+const noonOf = (day) => Date.parse(`${day}T12:00:00Z`);
 
 function driverOf(page, appUrl, today, testInfo) {
   // Screens under the current one stay in the page, hidden; roles skip them, and so must text.
   const shown = (locator) => locator.and(page.locator(':visible:not([aria-hidden="true"] *)'));
   const exactly = (name) => ({ name, exact: typeof name === 'string' });
+  /** Ends the guard against double taps, in place of waiting for it. */
+  async function press(target) {
+    await target.waitFor();
+    await page.evaluate('passGuards()');
+    await target.click();
+  }
   const app = {
     url: appUrl,
     async open(route = '/') {
@@ -42,18 +50,13 @@ function driverOf(page, appUrl, today, testInfo) {
     heading: (name) => page.getByRole('heading', exactly(name)),
     text: (text) => shown(page.getByText(text)),
     toast: () => page.getByTestId('toast'),
-    /** Moves the clock past the guard against double taps, in place of waiting for it. */
-    async tap(name) {
-      await app.button(name).waitFor();
-      await page.clock.fastForward(DOUBLE_TAP_MS);
-      await app.button(name).click();
-    },
+    tap: (name) => press(app.button(name)),
     /** Taps Undo, and agrees to what it says that it will move. */
     async undo() {
       await app.tap('Undo');
       await app.tap(/^Undo (?!this )[a-z]/);
     },
-    choose: (name) => page.getByRole('radio', exactly(name)).click(),
+    choose: (name) => press(page.getByRole('radio', exactly(name))),
     tab: (name) => page.getByRole('tab', { name }).click(),
     /** Checks the screen for accessibility faults and for clipping at 320 wide. With SHOTS=folder, also saves its picture there. */
     async check(name) {
@@ -67,21 +70,27 @@ function driverOf(page, appUrl, today, testInfo) {
 /** Every test gets the built app with empty storage. It fails if the page throws, or tries to reach anything beyond loopback. */
 export const test = base.extend({
   today: [TODAY, { option: true }],
-  appUrl: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern
-    async ({}, use) => {
-      const server = await serve(path.resolve('dist'), 0);
-      await use(server.url);
-      server.close();
-    },
-    { scope: 'worker' },
-  ],
-  app: async ({ page, context, appUrl, today }, use, testInfo) => {
+  dateScript: async ({ context, today }, use) => {
+    const script = await context.addInitScript(shiftDate, noonOf(today) - Date.now());
+    await use(script);
+    await script.dispose();
+  },
+  /** Playwright's clock, for a test that stops time or jumps in it. It cannot be removed, so the next test gets a new browser. */
+  clock: async ({ context, dateScript, profile, today }, use) => {
+    profile.spent = true;
+    await dateScript.dispose();
+    await context.clock.install({ time: noonOf(today) });
+    await use(context.clock);
+  },
+  app: async ({ page, context, dateScript: _, appUrl, today }, use, testInfo) => {
     const faults = [];
-    context.on('request', (request) => isLocal(new URL(request.url())) || faults.push(`request to ${request.url()}`));
+    const noteRequest = (request) => isLocal(new URL(request.url())) || faults.push(`request to ${request.url()}`);
+    context.on('request', noteRequest);
     page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
-    await context.clock.install({ time: new Date(`${today}T12:00:00Z`) });
+    const guardScript = await context.addInitScript(watchGuards, DOUBLE_TAP_MS);
     await use(driverOf(page, appUrl, today, testInfo));
+    await guardScript.dispose();
+    context.off('request', noteRequest);
     expect(faults).toEqual([]);
   },
 });

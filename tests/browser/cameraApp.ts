@@ -2,7 +2,6 @@ import { rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { chromiumOptions } from '../../tools/browser/chromium';
 import { barcodePicture, fakeCamera } from '../support/fakeCamera';
 import { test as base } from './app';
 
@@ -10,11 +9,13 @@ export { expect } from './app';
 
 const FILM = path.join(tmpdir(), `lot-tracker-camera-${process.pid}.y4m`);
 const camera = fakeCamera(FILM);
-const launch = chromiumOptions();
 
 /** The `app` fixture in a browser that has a camera: `camera.show(...pngs)`, or `camera.showCode('ean13', digits)`. */
 export const test = base.extend({
-  launchOptions: [{ ...launch, args: [...launch.args, ...camera.args] }, { scope: 'worker' }],
+  launchOptions: [
+    ({ launchOptions }, use) => use({ ...launchOptions, args: [...launchOptions.args, ...camera.args] }),
+    { scope: 'worker' },
+  ],
   camera: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern
     async ({}, use) => {

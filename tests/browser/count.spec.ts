@@ -212,6 +212,7 @@ test('in a long list, figures stay with their lots through scrolling, search and
 test('figures typed faster than the list is drawn land on their own lots or nowhere, and the screen says so', async ({
   app,
   page,
+  clock,
 }) => {
   await app.seed(async (shop) => {
     const itemId = await shop.stock('Olive oil');
@@ -222,10 +223,10 @@ test('figures typed faster than the list is drawn land on their own lots or nowh
   await app.open('/count');
   await counted(app, 'N0').click();
   // The list draws further rows on a timer, so with the clock stopped the typing is sure to outrun it.
-  await page.clock.pauseAt(new Date('2027-03-10T13:00:00Z'));
+  await clock.pauseAt(new Date('2027-03-10T13:00:00Z'));
   const figures = Array.from({ length: 200 }, (_, index) => 100 + index);
   await page.keyboard.type(figures.slice(0, 60).join('\n'));
-  await page.clock.resume();
+  await clock.resume();
   const halt = await app.text(/^The list could not keep up/).textContent();
   const entered = Number(/Lot N(\d+) /.exec(halt)[1]) + 1;
   await page.keyboard.type('99\n');

@@ -20,7 +20,7 @@ test('8 on the shelf and 2 × 12 in the back room apply as 32, across a restart,
   });
   await app.open('/count');
   await counted(app, 'A1').waitFor();
-  expect(await rowsInView(page)).toBeGreaterThanOrEqual(6);
+  await expect.poll(() => rowsInView(page)).toBeGreaterThanOrEqual(6);
   await app.tap('Count options');
   await app.tap(/Add a place/);
   await app.field('Name of the place').fill('Back room');
@@ -42,7 +42,7 @@ test('8 on the shelf and 2 × 12 in the back room apply as 32, across a restart,
   await expect(counted(app, 'A1')).toHaveValue('24');
   await expect(rowOf(page, 'A1')).toContainText('8 elsewhere');
   await expect(rowOf(page, 'A1')).not.toContainText(/short|over/);
-  expect(await rowsInView(page)).toBeGreaterThanOrEqual(6);
+  await expect.poll(() => rowsInView(page)).toBeGreaterThanOrEqual(6);
   await app.check('count-places');
 
   await app.open('/count/review');

@@ -46,6 +46,7 @@ test('each count on Home opens the list that it counts', async ({ app }) => {
 
   await app.tab('Settings');
   await app.choose('7 days');
+  await expect.poll(async () => (await app.stored()).rows('SELECT 1 FROM settings WHERE warn_days = 7')).toHaveLength(1);
   await app.check('settings');
   await app.open();
   await expect(app.button('2 Due in 7 days')).toBeVisible();
@@ -105,20 +106,20 @@ test('a sample item that was only edited is kept without its made-up stock, and 
   await expect(app.button('Add item')).toBeVisible();
 });
 
-test('counts and D-values roll over at midnight, and on return to the app', async ({ app, page }) => {
+test('counts and D-values roll over at midnight, and on return to the app', async ({ app, page, clock }) => {
   await app.seed((shop) => shop.stock('Feta', ['F1', '2027-03-10', 4], ['F2', '2027-03-12', 4]));
   await app.open();
   await expect(app.text('Last day today')).toBeVisible();
   await expect(app.button('0 Expired lots')).toBeVisible();
-  await page.clock.fastForward('12:00:30');
+  await clock.fastForward('12:00:30');
   await expect(app.button('1 Expired lots')).toBeVisible();
   await expect(app.text('1 day left')).toBeVisible();
 
-  await page.clock.pauseAt(new Date('2027-03-11T01:00:10Z'));
-  await page.clock.setSystemTime(new Date('2027-03-13T09:00:00Z'));
+  await clock.pauseAt(new Date('2027-03-11T01:00:10Z'));
+  await clock.setSystemTime(new Date('2027-03-13T09:00:00Z'));
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(app.text('Saturday 13 March 2027')).toBeVisible();
-  await page.clock.resume();
+  await clock.resume();
   await expect(app.button('2 Expired lots')).toBeVisible();
 });
 

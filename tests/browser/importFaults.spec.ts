@@ -1,10 +1,9 @@
 import { readStoredDatabase } from '../../tools/browser/storedDatabase';
 import { longList } from '../support/lists';
 import { openShop } from '../support/shop';
-import { expect } from './app';
+import { expect, test } from './app';
 import { chooseList } from './importing';
 import { killAt } from './killing';
-import { test } from './onDisk';
 
 const ROWS = 3000;
 

@@ -1,10 +1,9 @@
 import { readStoredDatabase } from '../../tools/browser/storedDatabase';
 import { totals } from '../support/importing';
 import { openShop } from '../support/shop';
-import { expect } from './app';
+import { expect, test } from './app';
 import { chooseList, chooseNewList } from './importing';
 import { killAt } from './killing';
-import { test } from './onDisk';
 
 const FROM_HOME = { button: /^Import$/ };
 const HEADINGS =
@@ -12,7 +11,9 @@ const HEADINGS =
 const till = (...rows) =>
   [
     HEADINGS,
-    ...rows.map(([day, item, qty, id]) => `${day},09:10:00,London,Pantry,${item},${qty},Regular,,£1,£1,${id},Payment,VISA-4242`),
+    ...rows.map(
+      ([day, item, qty, id]) => `${day},09:10:00,London,Pantry,${item},${qty},Regular,,£1,£1,${id},Payment,VISA 4111111111111111`,
+    ),
   ].join('\n');
 
 async function stockShop(shop, salt = 30) {
@@ -66,7 +67,7 @@ test('the till’s file is mended once, then booked in four taps from Home, and 
   await app.tap('Done');
   const booked = await app.stored();
   expect(await totals(booked)).toEqual({ 'Olive oil': 6, 'Sea salt': 19 });
-  expect(JSON.stringify(await booked.dump())).not.toContain('4242');
+  expect(JSON.stringify(await booked.dump())).not.toMatch(/VISA|4111111111111111/);
 
   await chooseList(page, second, FROM_HOME);
   await expect(app.text('Nothing to import')).toBeVisible();

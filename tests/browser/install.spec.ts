@@ -67,6 +67,8 @@ for (const [route, makeSource] of Object.entries(SOURCES)) {
       writeFileSync(path.join(home, 'package.json'), '{}');
       await run('npm', ['install', '--prefer-offline', '--no-audit', '--no-fund', source], home);
 
+      const browser = await page.context().newCDPSession(page);
+      await browser.send('Storage.clearDataForOrigin', { origin: APP, storageTypes: 'all' });
       stop = await start(command);
       await page.goto(APP);
       await app.tap('Load sample stock');

@@ -63,7 +63,7 @@ test('with text at 200% on a small phone, no main screen clips, breaks a word or
     if (process.env.SHOTS) await page.screenshot({ path: path.join(process.env.SHOTS, `large-${name}.png`) });
     const faults = [...(await page.evaluate(layoutFaults)), ...(await page.evaluate(brokenText))];
     expect.soft(faults, name).toEqual([]);
-    await expect.soft(action, name).toBeInViewport({ ratio: 1, timeout: 1000 });
+    await expect.soft(action, name).toBeInViewport({ ratio: 1 });
     const scroller = await page.locator('div[tabindex="0"]:not([role]):not([aria-hidden="true"] *)').boundingBox();
     expect.soft(scroller.height, `${name}: room to scroll in`).toBeGreaterThanOrEqual(LEAST_ROOM);
   }

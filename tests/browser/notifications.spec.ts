@@ -15,7 +15,7 @@ const standIn = (page, permission) =>
 
 const stockFeta = (shop) => shop.stock({ name: 'Feta', safetyStock: 10 }, ['F1', '2027-03-15', 12]);
 
-test('a drop and an expiry are announced, and each opens its list', async ({ app, page }) => {
+test('a drop and an expiry are announced, and each opens its list', async ({ app, page, clock }) => {
   await app.seed(stockFeta);
   await standIn(page, 'default');
   const shown = () => page.evaluate(() => window.notices.map(({ text }) => text));
@@ -35,7 +35,7 @@ test('a drop and an expiry are announced, and each opens its list', async ({ app
   await expect(page.getByRole('radio', { name: 'Low stock' })).toBeChecked();
 
   await expect(async () => {
-    await page.clock.fastForward('07:00:00');
+    await clock.fastForward('07:00:00');
     expect((await shown()).slice(1)).toEqual(['1 lot is near expiry. Newly due: Feta (F1) D-5']);
   }).toPass({ intervals: [500], timeout: 15_000 });
   await tapLatest();

@@ -142,6 +142,7 @@ test('a receipt of 100 for 10 is amended after 3 are sold, and cannot be removed
 test('a double tap on an item chooses no expiry, and Back goes by the chooser and asks before it drops work', async ({
   app,
   page,
+  clock,
 }) => {
   await app.seed((shop) => shop.stock(OIL));
   await app.open();
@@ -151,11 +152,11 @@ test('a double tap on an item chooses no expiry, and Back goes by the chooser an
   await app.tap('Back');
   await app.button(/Olive oil/).click({ trial: true });
   // With the clock held, the second touch is within the same double tap however slow the machine is.
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  await clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
   await app.button(/Olive oil/).tap();
-  while (!(await app.field('Lot number').isVisible())) await page.clock.runFor(5);
+  while (!(await app.field('Lot number').isVisible())) await clock.runFor(5);
   await page.touchscreen.tap(chip.x + 20, chip.y + 20);
-  await page.clock.resume();
+  await clock.resume();
   await expect(page.getByRole('radio', { name: 'No expiry' })).not.toBeChecked();
 
   await app.field('Lot number').fill('A1');

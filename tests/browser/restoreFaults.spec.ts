@@ -1,9 +1,8 @@
 import { deliver } from '@/stock/commands/deliver';
 
 import { stockedShop } from '../support/backup';
-import { expect } from './app';
+import { expect, test } from './app';
 import { killAt } from './killing';
-import { test } from './onDisk';
 import { chooseBackup, confirmRestore, seedOldData, storedContent } from './restoring';
 
 let backup, restored;
@@ -49,7 +48,10 @@ for (const [moment, point, survivor] of [
     const kill = await killAt(app, page, point);
     await confirmRestore(page);
     const next = await kill();
-    await expect.poll(() => storedContent(next)).toEqual(survivor === 'old' ? old : restored);
+    // The photos that nothing uses are removed after the start.
+    await expect(async () => expect(await storedContent(next)).toEqual(survivor === 'old' ? old : restored)).toPass({
+      timeout: 30_000,
+    });
   });
 }
 

@@ -171,7 +171,7 @@ test('where the book is short, what was found is added and the order goes on', a
   expect(await confirm(app)).toEqual([['P', -7, null]]);
 });
 
-test('a sale dated on a count’s day asks which came first, and says what the count has absorbed', async ({ app, page }) => {
+test('a sale dated on a count’s day asks which came first, and says what the count has absorbed', async ({ app, clock }) => {
   await app.seed(async (shop) => {
     shop.setDay('2026-06-30');
     const itemId = await shop.stock('Olive oil', Q);
@@ -191,7 +191,7 @@ test('a sale dated on a count’s day asks which came first, and says what the c
   await expect(app.toast()).toContainText('already includes this');
   expect((await (await app.stored()).lots())[0][2]).toBe(10);
 
-  await page.clock.setSystemTime(new Date('2026-06-29T12:00:00Z'));
+  await clock.setSystemTime(new Date('2026-06-29T12:00:00Z'));
   await app.open('/ship?itemId=1');
   await expect(app.text(/The clock says 29 Jun 2026, but the last entry was made on 1 Jul 2026/)).toBeVisible();
 });

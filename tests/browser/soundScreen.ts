@@ -33,6 +33,6 @@ export async function expectSoundScreen(page, name) {
 
   const usual = page.viewportSize();
   await page.setViewportSize(NARROW);
-  await expect.poll(() => page.evaluate(layoutFaults), { message: `${name}: layout at 320`, timeout: 3000 }).toEqual([]);
+  await expect.poll(() => page.evaluate(layoutFaults), { message: `${name}: layout at 320` }).toEqual([]);
   await page.setViewportSize(usual);
 }

@@ -24,18 +24,18 @@ async function countedThenShipped(shop) {
   await ship(shop.ledger, { itemId, qty: 5 });
 }
 
-test('a double tap on Review does not apply the count', async ({ app, page }) => {
+test('a double tap on Review does not apply the count', async ({ app, page, clock }) => {
   await app.seed((shop) => shop.stock(OIL, A1));
   await app.open('/count');
   await counted(app, 'A1').fill('18');
   const box = await app.button('Review').boundingBox();
   // With the clock held, the second touch is within the same double tap however slow the machine is.
   await app.button('Review').click({ trial: true });
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  await clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
   await page.touchscreen.tap(box.x + 20, box.y + 20);
-  while (!(await app.button('Apply').isVisible())) await page.clock.runFor(5);
+  while (!(await app.button('Apply').isVisible())) await clock.runFor(5);
   await page.touchscreen.tap(box.x + 20, box.y + 20);
-  await page.clock.resume();
+  await clock.resume();
   await app.tap('Back');
   await expect(counted(app, 'A1')).toHaveValue('18');
   expect(await (await app.stored()).lots()).toEqual([A1]);

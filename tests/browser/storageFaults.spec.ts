@@ -3,9 +3,8 @@ import { startCount } from '@/stock/commands/countSession';
 
 import { readStoredDatabase } from '../../tools/browser/storedDatabase';
 import { openShop } from '../support/shop';
-import { expect } from './app';
+import { expect, test } from './app';
 import { killAt } from './killing';
-import { test } from './onDisk';
 
 const LOTS = [
   ['P', '2027-08-01', 5],

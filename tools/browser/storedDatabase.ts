@@ -12,7 +12,9 @@ async function readPooled({ folder, headerBytes, path, header }: typeof POOL & {
     if (!(await file.slice(0, 512).text()).includes(path)) continue;
     const reader = new FileReader();
     const part = header ? file.slice(0, headerBytes) : file.slice(headerBytes);
-    await new Promise((resolve, reject) => Object.assign(reader, { onload: resolve, onerror: reject }).readAsDataURL(part));
+    await new Promise((resolve, reject) =>
+      Object.assign(reader, { onload: resolve, onerror: () => reject(reader.error) }).readAsDataURL(part),
+    );
     return String(reader.result).split(',')[1] ?? '';
   }
   throw new Error('The app has not created its database.');
@@ -36,9 +38,16 @@ async function writePooled({ folder, header }: { folder: string; header: string 
   await new Blob([Uint8Array.from(atob(header), (letter) => letter.charCodeAt(0)), database]).stream().pipeTo(stream);
 }
 
+/** The browser breaks off the reading of a file that the app writes to meanwhile. */
+function readSettled(page: Page, header: boolean): Promise<string> {
+  return page
+    .evaluate(readPooled, { ...POOL, header })
+    .catch((error: unknown) => (String(error).includes('NotReadableError') ? readSettled(page, header) : Promise.reject(error)));
+}
+
 /** The database file as the app has stored it. */
 export async function readStoredDatabase(page: Page): Promise<Uint8Array> {
-  return new Uint8Array(Buffer.from(await page.evaluate(readPooled, { ...POOL, header: false }), 'base64'));
+  return new Uint8Array(Buffer.from(await readSettled(page, false), 'base64'));
 }
 
 /** The header is the same in every storage, so the app is started for it only once in a process. */
@@ -49,7 +58,7 @@ export async function replaceStoredDatabase(page: Page, appUrl: string, file: st
   if (header === undefined) {
     await page.goto(appUrl);
     await page.getByRole('heading').first().waitFor();
-    header = await page.evaluate(readPooled, { ...POOL, header: true });
+    header = await readSettled(page, true);
   }
   await page.goto(`${appUrl}/outside.txt`);
   await page.setContent('<input type="file">');
