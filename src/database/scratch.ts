@@ -14,7 +14,9 @@ export interface Scratch {
 }
 
 // Nothing here has to survive a crash, so it keeps no journal. Foreign keys are checked once all rows are in.
+// It is written and read in long runs, for which large pages take fewer calls to the storage.
 const SCRATCH_SETTINGS = `
+  PRAGMA page_size = 16384;
   PRAGMA journal_mode = OFF;
   PRAGMA synchronous = OFF;
   PRAGMA foreign_keys = OFF;

@@ -1,7 +1,7 @@
 import { required } from '@/shared/utils/errors';
 
 import { jsonRows } from './bulk';
-import type { Sql, SqlValue } from './connection';
+import type { Sql, SqlParams } from './connection';
 
 /** A table as the schema itself describes it, so that a new one is backed up without being listed anywhere. */
 export interface Table {
@@ -34,7 +34,7 @@ const SHAPES = `
   FROM (${TABLES}) t CROSS JOIN pragma_table_xinfo(t.name, 'main') c
   GROUP BY t.name ORDER BY t.name = 'sqlite_sequence', t.name`;
 
-async function rowsIn(sql: Sql, tables: readonly { name: string }[]): Promise<Map<string, number>> {
+export async function rowsIn(sql: Sql, tables: readonly { name: string }[]): Promise<Map<string, number>> {
   if (tables.length === 0) return new Map();
   const counts = tables.map(({ name }) => `SELECT '${name}' AS name, count(*) AS rows FROM ${quoted(name)}`);
   return new Map(
@@ -53,26 +53,39 @@ export async function readTables(sql: Sql): Promise<Table[]> {
   return shapes.map((shape) => ({ ...shape, rows: required(rows.get(shape.name), 'row count') }));
 }
 
-/** A table's rows as JSON lists of lists, `size` rows to each. SQLite writes the JSON, so no row becomes a JavaScript object. */
+/**
+ * A table's rows as JSON lists of lists, `size` rows to each. SQLite writes the JSON, so no row becomes a JavaScript object, and its
+ * thread makes the next list while the caller stores the last.
+ */
 export async function* dumpTable(sql: Sql, table: Table, size: number): AsyncGenerator<string> {
-  const key = quotedList(table.key);
-  // Without a name of its own, a rowid would come back under that of the table's integer key.
-  const namedKey = table.key.map((column) => `${quoted(column)} AS ${quoted(column)}`).join(', ');
-  const columns = quotedList(table.columns);
-  const firstKey = `SELECT ${namedKey} FROM ${quoted(table.name)} ORDER BY ${key} LIMIT 1`;
-  const fromKey = `FROM ${quoted(table.name)} WHERE (${key}) >= (${table.key.map((column) => `:${column}`).join(', ')}) ORDER BY ${key}`;
-  const part = `SELECT json_group_array(json_array(${columns})) AS json FROM (SELECT ${columns} ${fromKey} LIMIT ${size})`;
-  for (let start = await sql.first<Record<string, SqlValue>>(firstKey); start;) {
-    yield required(await sql.first<{ json: string }>(part, start), 'rows').json;
-    start = await sql.first(`SELECT ${namedKey} ${fromKey} LIMIT 1 OFFSET ${size}`, start);
+  const [key, columns] = [quotedList(table.key), quotedList(table.columns)];
+  const keyObject = `json_object(${table.key.map((column) => `'${column}', ${quoted(column)}`).join(', ')})`;
+  function readPart(start?: SqlParams) {
+    const rest = start ? `WHERE (${key}) >= (${table.key.map((column) => `:${column}`).join(', ')})` : '';
+    const from = `FROM ${quoted(table.name)} ${rest} ORDER BY ${key}`;
+    const part = sql.first<{ json: string; nextKey: string | null }>(
+      `SELECT json_group_array(json_array(${columns})) AS json, (SELECT ${keyObject} ${from} LIMIT 1 OFFSET ${size}) AS nextKey
+       FROM (SELECT ${columns} ${from} LIMIT ${size})`,
+      start,
+    );
+    return { part, settled: part.catch(() => undefined) };
+  }
+  for (let ahead = table.rows > 0 ? readPart() : null; ahead;) {
+    const { json, nextKey } = required(await ahead.part, 'rows');
+    ahead = nextKey === null ? null : readPart(JSON.parse(nextKey) as SqlParams);
+    try {
+      yield json;
+    } finally {
+      // A caller that stops must not give up the connection with a statement still running.
+      await ahead?.settled;
+    }
   }
 }
 
-/** Adds rows in the form that `dumpTable` gives, and tells how many there were. */
-export async function loadRows(sql: Sql, table: Table, json: string): Promise<number> {
+/** Adds rows in the form that `dumpTable` gives. */
+export function loadRows(sql: Sql, table: Table, json: string): Promise<void> {
   const columns = quotedList(table.columns);
-  await sql.run(`INSERT INTO ${quoted(table.name)} (${columns}) SELECT * FROM ${jsonRows(columns)}`, { rows: json });
-  return required(await sql.first<{ rows: number }>('SELECT changes() AS rows'), 'row count').rows;
+  return sql.run(`INSERT INTO ${quoted(table.name)} (${columns}) SELECT * FROM ${jsonRows(columns)}`, { rows: json });
 }
 
 /** Drops the parts of the schema that meet a condition, and makes them again after `work`. If that fails, the rollback does. */

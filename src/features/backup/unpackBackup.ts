@@ -1,5 +1,5 @@
 import { StorageError, type Sql } from '@/database/connection';
-import { loadRows, quoted, withoutIndexes, type Table } from '@/database/tables';
+import { loadRows, quoted, rowsIn, withoutIndexes, type Table } from '@/database/tables';
 
 import { isPhotoName, photoLine, rowsLine, type Manifest } from './file/format';
 import type { LineReader } from './file/lines';
@@ -19,13 +19,12 @@ export async function unpackTables(reader: LineReader, manifest: Manifest, sql: 
     await sql.script(`DELETE FROM ${quoted(table.name)}`);
     if (rows === 0) continue;
     await withoutIndexes(sql, table.name, async () => {
-      for (let missing = rows; missing !== 0;) {
-        const json = rowsLine(table.name).inside(await reader.line());
-        if (json === null) throw badRows();
-        const loading = loadRows(sql, table, json);
-        reader.readAhead();
-        missing -= await loading;
+      for (let json; (json = rowsLine(table.name).inside(await reader.peek())) !== null;) {
+        await reader.line();
+        // The next line is got ready while SQLite's thread loads this one. If that fails, the next look says so.
+        await Promise.all([loadRows(sql, table, json), reader.peek().catch(() => undefined)]);
       }
+      if ((await rowsIn(sql, [table])).get(table.name) !== rows) throw badRows();
     }).catch((error: unknown) => {
       throw error instanceof StorageError && REFUSED_ROWS.test(error.detail) ? badRows() : error;
     });

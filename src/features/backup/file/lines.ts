@@ -72,10 +72,8 @@ export function lineReader(file: PickedFile, onProgress: OnProgress) {
   }
   return {
     line,
-    /** Gets the next line ready while SQLite's thread works on the last one. If that fails, `line` says so. */
-    readAhead(): void {
-      (ahead ??= readNext()).catch(() => undefined);
-    },
+    /** What `line` will give next. */
+    peek: async () => (await (ahead ??= readNext())).text,
     /** Refuses a file that does not end here, with the checksum of all that was read. */
     async finish() {
       const expected = checksumLine(read.crc);
