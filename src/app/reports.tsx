@@ -1,3 +1,1 @@
-import { rareScreen } from '@/features/shell/rareScreen';
-
-export default rareScreen('ReportsScreen');
+export { ReportsScreen as default } from '@/features/reports/ReportsScreen';

@@ -1,3 +1,4 @@
+import { COUNT_PAGE_SIZE } from '@/config/limits';
 import { enterCount } from '@/stock/commands/countEntry';
 import { startCount } from '@/stock/commands/countSession';
 import { deliver } from '@/stock/commands/deliver';
@@ -209,31 +210,42 @@ test('in a long list, figures stay with their lots through scrolling, search and
   await expect(counted(app, 'N0')).toHaveValue('100');
 });
 
-test('figures typed faster than the list is drawn land on their own lots or nowhere, and the screen says so', async ({
+test('fast figures land on their own lots, also out of view, and nowhere once they outrun the rows read', async ({
   app,
   page,
   clock,
 }) => {
+  const lots = Array.from({ length: COUNT_PAGE_SIZE + 10 }, (_, index) => ({ lotNo: `N${index}`, expiry: null, qty: 500 }));
   await app.seed(async (shop) => {
     const itemId = await shop.stock('Olive oil');
-    await deliver(shop.ledger, {
-      lines: Array.from({ length: 200 }, (_, index) => ({ itemId, lotNo: `N${index}`, expiry: null, qty: 500 })),
-    });
+    await deliver(shop.ledger, { lines: lots.map((lot) => ({ ...lot, itemId })) });
   });
   await app.open('/count');
   await counted(app, 'N0').click();
-  // The list draws further rows on a timer, so with the clock stopped the typing is sure to outrun it.
+  await page.keyboard.type('1\n2\n3\n4\n5\n6\n7\n8\n9\n10\n1');
+  await page.mouse.move(100, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    expect(await counted(app, 'N25').count()).toBe(0);
+    expect(
+      await page
+        .getByTestId('count-row')
+        .filter({ hasText: /Lot N[5-9]\d / })
+        .count(),
+    ).toBeGreaterThan(0);
+  }).toPass({ intervals: [100], timeout: 15_000 });
+  await expect(counted(app, 'N10')).toBeFocused();
+
+  // With the clock stopped, the next page cannot arrive.
   await clock.pauseAt(new Date('2027-03-10T13:00:00Z'));
-  const figures = Array.from({ length: 200 }, (_, index) => 100 + index);
-  await page.keyboard.type(figures.slice(0, 60).join('\n'));
+  await page.keyboard.type(`1${'\n'.repeat(COUNT_PAGE_SIZE - 11)}240\n241\n`);
   await clock.resume();
-  const halt = await app.text(/^The list could not keep up/).textContent();
-  const entered = Number(/Lot N(\d+) /.exec(halt)[1]) + 1;
+  await expect(app.text(/^The list could not keep up.*Lot N239 /)).toBeVisible();
   await page.keyboard.type('99\n');
   await app.tap('Review');
   await expect(app.button('Apply')).toBeEnabled();
   const lines = await (await app.stored()).rows('SELECT lot_id AS lotId, counted_qty AS qty FROM count_lines ORDER BY lot_id');
-  expect(lines).toEqual(figures.slice(0, entered).map((qty, index) => ({ lotId: index + 1, qty })));
+  expect(lines).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 240].map((qty) => ({ lotId: qty, qty })));
 });
 
 test('asking for another count offers to resume, widen or discard', async ({ app }) => {

@@ -12,9 +12,8 @@ async function readPooled({ folder, headerBytes, path, header }: typeof POOL & {
     if (!(await file.slice(0, 512).text()).includes(path)) continue;
     const reader = new FileReader();
     const part = header ? file.slice(0, headerBytes) : file.slice(headerBytes);
-    await new Promise((resolve, reject) =>
-      Object.assign(reader, { onload: resolve, onerror: () => reject(reader.error) }).readAsDataURL(part),
-    );
+    await new Promise((resolve) => Object.assign(reader, { onloadend: resolve }).readAsDataURL(part));
+    if (reader.error) throw reader.error;
     return String(reader.result).split(',')[1] ?? '';
   }
   throw new Error('The app has not created its database.');

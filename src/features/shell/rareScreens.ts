@@ -4,5 +4,4 @@ export { ImportScreen } from '@/features/import/ImportScreen';
 export { LabelsScreen } from '@/features/labels/LabelsScreen';
 export { PartiesScreen } from '@/features/parties/PartiesScreen';
 export { ReturnScreen } from '@/features/recordPage/ReturnScreen';
-export { ReportsScreen } from '@/features/reports/ReportsScreen';
 export { TraceScreen } from '@/features/trace/TraceScreen';
