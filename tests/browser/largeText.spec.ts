@@ -130,6 +130,7 @@ test('with text at 200% on a small phone, no main screen clips, breaks a word or
     ['/reports', 'Most wasted', app.heading('Reports')],
     ['/expiring?group=risk', /will be left/, app.heading('Expiring')],
     ['/labels?itemId=2', 'Lots and copies', app.button(/^Print/)],
+    ['/scan', 'Type a code', app.button('Look up')],
     ['/receive?itemId=2', 'Expiry', app.button('Save')],
     ['/item/edit', 'Safety stock', app.button('Save and receive')],
   ]) {

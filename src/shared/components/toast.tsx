@@ -25,13 +25,13 @@ function dismissToast(): void {
   useToast.setState({ current: null });
 }
 
-let raisedAt = 0;
-/** The toast that was up when the user last touched a screen. */
+/** The toast that has been up for longer than a double tap, whose second touch on Save is not the user moving on. */
+let settled: Toast | null = null;
+/** The settled toast when the user last touched a screen. */
 let seen: Toast | null = null;
 
 function noteTouch(): false {
-  // The second touch of a double tap on Save is not the user moving on.
-  if (Date.now() - raisedAt >= DOUBLE_TAP_MS) seen = useToast.getState().current;
+  seen = settled;
   return false;
 }
 
@@ -51,7 +51,7 @@ export function ToastArea({ children }: { children: ReactNode }) {
 /** Says that something was done. It follows to the screen that a save leads to, and ends when the user leaves that. */
 export function toast(message: string, action?: Toast['action']): void {
   const current = { message, action };
-  raisedAt = Date.now();
+  setTimeout(() => (settled = current), DOUBLE_TAP_MS);
   useToast.setState({ current });
   AccessibilityInfo.announceForAccessibility(message);
   setTimeout(() => useToast.getState().current === current && dismissToast(), SHOWN_MS);

@@ -91,6 +91,7 @@ test.each([
   ['1 box + 2 trays + 1 jar', PESTO, 25],
   ['8 + 2 × 12', PESTO, 32],
   ['2x2.5 + 350 g', CHEESE, 5350],
+  ['350\u00A0g', CHEESE, 350],
   ['2 crates', PESTO, expect.stringMatching(/no pack called “crates”/)],
   ['1.5 cases', PESTO, expect.stringMatching(/whole numbers/)],
   ['2 cases +', PESTO, expect.stringMatching(/both sides/)],

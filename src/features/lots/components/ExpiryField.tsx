@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type Ref } from 'react';
-import type { TextInput } from 'react-native';
+import { useWindowDimensions, type TextInput } from 'react-native';
 
 import { useToday } from '@/providers/CalendarProvider';
 import { useRead } from '@/providers/reads';
@@ -19,6 +19,9 @@ import { expiryWarning, formatExpiry } from '@/stock/rules/expiry';
 import { readRecentExpiries } from '../data/lots.repository';
 import { draftOfExpiry, expiryOfDraft, readExpiryDraft, type ExpiryDraft } from '../expiryDraft';
 import { ExpiryPill } from './ExpiryPill';
+
+/** The least width of the screen, at the usual text size, at which both date patterns fit the field. */
+const WIDTH_FOR_TWO_PATTERNS = 340;
 
 interface Props {
   itemId: number;
@@ -48,8 +51,8 @@ export function ExpiryField({ itemId, value, onChange, onDone, warns = true, ref
   const moveOn = useEffectEvent(() => onDone?.());
   useEffect(() => void (timesGiven > 0 && moveOn()), [timesGiven]);
 
-  // With larger text, only one pattern fits the field.
-  const patterns = useTextScale() > 1 ? 'YYYYMMDD' : `${DATE_STYLES[order].pattern} or YYYYMMDD`;
+  const isNarrow = useWindowDimensions().width / useTextScale() < WIDTH_FOR_TWO_PATTERNS;
+  const patterns = isNarrow ? 'YYYYMMDD' : `${DATE_STYLES[order].pattern} or YYYYMMDD`;
 
   // Typing never moves the focus: a date has no fixed length, and one key too many would land in the next field.
   function choose(day: Day | null) {
