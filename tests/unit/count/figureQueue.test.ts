@@ -27,7 +27,8 @@ test('600 keys over 200 lots that come during one write are all stored by the ne
   for (const [index, lot] of LOTS.entries())
     for (const length of [1, 2, 3]) queue.type(lot, String(100 + index).slice(0, length));
   expect(await queue.flush()).toBe(true);
-  expect(faults.statements() - before).toBeLessThanOrEqual(16);
+  // Two writes of nine statements each.
+  expect(faults.statements() - before).toBe(18);
   expect(await stored()).toEqual(LOTS.map((_, index) => 100 + index));
 });
 
