@@ -1,5 +1,5 @@
 import { required } from '@/shared/utils/errors';
-import { foldText } from '@/shared/utils/text';
+import { foldText, sortKey } from '@/shared/utils/text';
 import type { PartyStore } from '@/stock/ports/records';
 
 import { inBulk, jsonRows } from '../bulk';
@@ -13,11 +13,11 @@ export const keyOf = (text: string | null | undefined): string | null => (text ?
 
 /** Adds the parties that these records name for the first time. */
 export async function addParties(sql: Sql, records: readonly { party?: string | null; isSample?: boolean }[]): Promise<void> {
-  const columns = 'name, name_key, is_sample';
+  const columns = 'name, name_key, sort_key, is_sample';
   await inBulk(
     sql,
     `INSERT INTO parties (${columns}) SELECT * FROM ${jsonRows(columns)} WHERE true ON CONFLICT DO NOTHING`,
-    records.flatMap(({ party, isSample = false }) => (party ? [[party, keyOf(party), isSample]] : [])),
+    records.flatMap(({ party, isSample = false }) => (party ? [[party, keyOf(party), sortKey(party), isSample]] : [])),
   );
 }
 
@@ -45,9 +45,10 @@ export function partyStore(sql: Sql): PartyStore {
     async save({ id = null, name, minDays }) {
       if (id !== null) await renameInDrafts(sql, id, name);
       const saved = await sql.first<{ id: number }>(
-        `INSERT INTO parties (id, name, name_key, min_days) VALUES (:id, :name, :key, :minDays)
-         ON CONFLICT (id) DO UPDATE SET name = :name, name_key = :key, min_days = :minDays, is_sample = 0 RETURNING id`,
-        { id, name, key: keyOf(name), minDays },
+        `INSERT INTO parties (id, name, name_key, sort_key, min_days) VALUES (:id, :name, :key, :sortKey, :minDays)
+         ON CONFLICT (id) DO UPDATE SET name = :name, name_key = :key, sort_key = :sortKey, min_days = :minDays, is_sample = 0
+         RETURNING id`,
+        { id, name, key: keyOf(name), sortKey: sortKey(name), minDays },
       );
       return required(saved, 'saved party').id;
     },

@@ -25,11 +25,13 @@ CREATE TABLE parties (
   id INTEGER PRIMARY KEY AUTOINCREMENT,
   name TEXT NOT NULL CHECK (name <> ''),
   name_key TEXT NOT NULL UNIQUE, -- the name without case or accents
+  sort_key TEXT NOT NULL, -- the same, with numbers in their order
   min_days INTEGER CHECK (min_days >= 0), -- the least shelf life that this customer takes
   last_delivery_id INTEGER NOT NULL DEFAULT 0, -- these two put the most recent first; 0 is never
   last_order_id INTEGER NOT NULL DEFAULT 0,
   is_sample INTEGER NOT NULL DEFAULT 0 CHECK (is_sample = 0 OR is_sample = 1)
 ) STRICT;
+CREATE INDEX parties_by_name ON parties (sort_key);
 
 DROP INDEX operations_undone;
 DROP INDEX lots_fefo;

@@ -1,7 +1,7 @@
 import { PAGE_SIZE } from '@/config/limits';
 import type { Sql } from '@/database/connection';
 import { PARTY_COLUMNS, partyStore } from '@/database/stores/parties';
-import { foldText } from '@/shared/utils/text';
+import { foldText, sortKey } from '@/shared/utils/text';
 import type { Party } from '@/stock/types';
 
 export interface ListedParty extends Party {
@@ -13,8 +13,8 @@ export interface ListedParty extends Party {
 export function readPartyPage(sql: Sql, search: string, after: Party | null): Promise<ListedParty[]> {
   return sql.all(
     `SELECT ${PARTY_COLUMNS}, p.last_delivery_id > 0 AS isSupplier, p.last_order_id > 0 AS isCustomer FROM parties p
-     WHERE p.name_key > :after AND instr(p.name_key, :key) > 0 ORDER BY p.name_key LIMIT ${PAGE_SIZE}`,
-    { after: foldText(after?.name ?? ''), key: foldText(search) },
+     WHERE (p.sort_key, p.id) > (:after, :id) AND instr(p.name_key, :key) > 0 ORDER BY p.sort_key, p.id LIMIT ${PAGE_SIZE}`,
+    { after: sortKey(after?.name ?? ''), id: after?.id ?? 0, key: foldText(search) },
   );
 }
 

@@ -12,7 +12,7 @@ const LAST_RECORD: Record<PartyRole, string> = { supplier: 'last_delivery_id', c
 export function readPartyChoices(sql: Sql, role: PartyRole, search: string): Promise<Party[]> {
   return sql.all(
     `SELECT ${PARTY_COLUMNS} FROM parties p WHERE instr(p.name_key, :key) > 0
-     ORDER BY p.name_key = :key DESC, p.${LAST_RECORD[role]} DESC, p.name_key LIMIT ${PAGE_SIZE}`,
+     ORDER BY p.name_key = :key DESC, p.${LAST_RECORD[role]} DESC, p.sort_key LIMIT ${PAGE_SIZE}`,
     { key: foldText(search) },
   );
 }
