@@ -1,4 +1,5 @@
 // Deliveries and orders of many lines, with the taps that each takes from Home.
+import { CODE_AWAY_MS } from '@/config/scan';
 import { deliver } from '@/stock/commands/deliver';
 import { checkDigit } from '@/stock/rules/gtin';
 
@@ -42,6 +43,10 @@ test('a five-line order by scanner takes 3 taps', async ({ app, page, camera }) 
     await camera.showCode('ean13', ean13);
     await expect(total(page)).toContainText(`${index + 1} jar`);
   }
+  // The app freezes with the last code still in sight, which must not count it again.
+  await page.evaluate((ms) => {
+    for (const end = Date.now() + ms; Date.now() <= end;);
+  }, CODE_AWAY_MS);
   await app.check('ship-scanning');
   await app.tap('Confirm');
   await expect(app.toast()).toContainText('Shipped 5 lines.');

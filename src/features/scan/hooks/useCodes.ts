@@ -7,6 +7,7 @@ import { messageOf } from '@/shared/utils/errors';
 import { turns } from '@/shared/utils/turns';
 import { Refusal, type RefusalCode } from '@/stock/refusal';
 
+import { awakeClock } from '../awakeClock';
 import { codeWatcher } from '../watchCodes';
 
 /** What the scanner says about a code that did not lead anywhere yet. */
@@ -33,7 +34,8 @@ function replyTo(error: unknown): ScanReply {
 
 /** Runs `action` once for each code that `scanner` sees, one at a time, and not while `paused`. */
 export function useCodes(scanner: Scanner | null, paused: boolean, action: CodeAction) {
-  const [watcher] = useState(() => codeWatcher(Date.now));
+  const [clock] = useState(awakeClock);
+  const [watcher] = useState(() => codeWatcher(clock.now));
   const [reply, setReply] = useState<ScanReply | null>(null);
   const [held, setHeld] = useState<ScannedCode | null>(null);
   const [inTurn] = useState(turns);
@@ -55,6 +57,7 @@ export function useCodes(scanner: Scanner | null, paused: boolean, action: CodeA
   const onHeld = useEffectEvent((code: ScannedCode) => {
     if (isFree() && !reply && held?.text !== code.text) setHeld(code);
   });
+  useEffect(() => (scanner ? clock.start() : undefined), [scanner, clock]);
   useEffect(() => {
     if (!scanner) return;
     return watcher.watch(scanner, {
