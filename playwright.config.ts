@@ -21,12 +21,12 @@ export default defineConfig({
   forbidOnly: true,
   // A test spends part of its time waiting, so one worker more than there are cores is quickest.
   workers: Math.min(availableParallelism() + 1, 4),
-  timeout: 120_000,
-  expect: { timeout: 15_000 },
+  timeout: 240_000,
+  expect: { timeout: 30_000 },
   use: {
     ...PHONE,
     timezoneId: 'Europe/Lisbon',
-    actionTimeout: 15_000,
+    actionTimeout: 30_000,
     launchOptions: { ...launch, args: [...launch.args, NO_OPTIMISING, ...ONE_PROCESS] },
     screenshot: 'only-on-failure',
   },

@@ -8,7 +8,7 @@ const files = readdirSync('tests/unit', { recursive: true })
   .map((file) => `tests/unit/${file.replaceAll('\\', '/')}`);
 
 // A new process has to compile SQLite again, so only files that replace modules, globals or the time zone get their own.
-const changesProcess = (file) => /\bvi\.|process\.env/.test(readFileSync(file, 'utf8'));
+const changesProcess = (file) => /\bvi\.(?!fn\b|spyOn\b)|process\.env\.\w+ =/.test(readFileSync(file, 'utf8'));
 
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
