@@ -17,6 +17,7 @@ export interface OutlookQuery {
 const daysFrom = (from: string, to: string) => `CAST(julianday(${to}) - julianday(${from}) AS INTEGER)`;
 
 // Lists of plain numbers cross faster than rows. Script adds up the days, since SQLite would first sort them by item.
+// Any age from RATE_DAYS on gives the same rate, so only a younger one is worked out.
 const ratesOf = (ofItems: string) => `
   SELECT format('[%s,%s,%s,%s]', sold.ids, sold.qtys, started.ids, started.ages) AS json
   FROM (SELECT json_group_array(item_id) AS ids, json_group_array(outbound) AS qtys FROM item_days
