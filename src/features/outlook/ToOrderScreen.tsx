@@ -67,6 +67,7 @@ export function ToOrderScreen() {
   return (
     <Screen list hue="orange" icon="cart-outline" title="To order" subtitle="By last supplier">
       <PagedList
+        firstRows={8}
         rows={lines}
         header={
           <Card flush>

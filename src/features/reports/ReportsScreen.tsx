@@ -80,6 +80,7 @@ export function ReportsScreen() {
   return (
     <Screen hue="indigo" icon="chart-bar" title="Reports" subtitle="In, out, waste and turnover" list>
       <PagedList
+        firstRows={4}
         {...turnover}
         rows={turnover.rows}
         header={header}

@@ -75,6 +75,7 @@ export function ValueScreen() {
         <Button icon="share-variant-outline" label="Share as xlsx" disabled={!hasStock} onPress={() => setSharing(true)} />
       }>
       <PagedList
+        firstRows={7}
         rows={rows}
         loadMore={items.loadMore}
         header={

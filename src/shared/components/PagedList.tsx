@@ -22,8 +22,10 @@ interface Props<Entry> {
   empty?: ReactElement;
   /** The list returns to its top whenever this changes: give it the search or filter. */
   startOver?: string;
-  /** For a list that is laid out again at every key or save: the rows of its first screenful. It then draws fewer ahead. */
+  /** The rows of its first screenful, where they are tall or stand under a header. The rest follow a moment later. */
   firstRows?: number;
+  /** Draws fewer rows ahead, for a list that is laid out again at every key or save. */
+  lean?: boolean;
   /** Told which rows are wholly in view. It must stay the same function. */
   onInView?(change: { viewableItems: ViewToken<Entry>[] }): void;
   ref?: Ref<FlatList<Entry> | null>;
@@ -62,13 +64,18 @@ export function PagedList<Entry>({
   footer,
   empty,
   startOver,
-  firstRows,
+  firstRows = 10,
+  lean,
   onInView,
   ref,
 }: Props<Entry>) {
   const list = useRef<FlatList<Entry>>(null);
   useImperativeHandle<FlatList<Entry> | null, FlatList<Entry> | null>(ref, () => list.current);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [startOver]);
+  const started = useRef(startOver);
+  useEffect(() => {
+    if (started.current !== startOver) list.current?.scrollToOffset({ offset: 0, animated: false });
+    started.current = startOver;
+  }, [startOver]);
   const sameCard = (row: Entry, other: Entry | undefined) => other !== undefined && groupOf?.(row) === groupOf?.(other);
   return (
     <FlatList<Entry>
@@ -92,10 +99,10 @@ export function PagedList<Entry>({
       onScrollToIndexFailed={() => undefined}
       onViewableItemsChanged={onInView}
       viewabilityConfig={onInView && WHOLLY}
-      onEndReached={loadMore}
+      onEndReached={rows && loadMore}
       onEndReachedThreshold={1.5}
-      initialNumToRender={firstRows ?? 10}
-      windowSize={firstRows ? 3 : 5}
+      initialNumToRender={firstRows}
+      windowSize={lean ? 3 : 5}
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}

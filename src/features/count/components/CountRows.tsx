@@ -38,6 +38,7 @@ export const CountRows = memo(function CountRows({ rows, view, shows, queue, act
   const { filter, search, atLotId } = view;
   return (
     <PagedList<ListedLine>
+      lean
       firstRows={8}
       ref={listRef}
       rows={rows}

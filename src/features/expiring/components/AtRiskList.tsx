@@ -38,6 +38,7 @@ export function AtRiskList(list: ListProps) {
   return (
     <>
       <PagedList
+        firstRows={6}
         rows={lots?.filter(matches)}
         loadMore={loadMore}
         startOver={JSON.stringify(list.words)}

@@ -26,6 +26,7 @@ export function HistoryList({ scope, scale, children }: Props) {
   return (
     <PagedList
       {...history}
+      lean
       firstRows={4}
       header={
         <>

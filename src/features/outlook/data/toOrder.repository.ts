@@ -53,7 +53,7 @@ const NAMES = `
       SELECT o.party_id FROM standing_movements m CROSS JOIN operations o ON o.id = m.record_id
       WHERE m.item_id = i.id AND m.type = 'RECEIVE' AND o.party_id IS NOT NULL ORDER BY m.day DESC, m.record_id DESC LIMIT 1) AS party_id
     FROM json_each(:itemIds) j CROSS JOIN items i ON i.id = j.value)
-  SELECT json_group_array(json_array(n.place, n.name, n.sku, n.unit, n.fractional, p.name) ORDER BY p.id IS NULL, p.name_key, n.name_key) AS json
+  SELECT json_group_array(json_array(n.place, n.name, n.sku, n.unit, n.fractional, p.name) ORDER BY p.id IS NULL, p.sort_key, p.id, n.name_key) AS json
   FROM named n LEFT JOIN parties p ON p.id = n.party_id`;
 
 /** The items that need ordering, or that the owner has set a quantity for, by supplier and name. Those without a supplier come last. */
