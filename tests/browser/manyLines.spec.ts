@@ -153,3 +153,45 @@ test('a hand scanner and a quick thumb lose nothing, and a lot that the book lac
   await expect(app.toast()).toContainText('Shipped 2 lines');
   expect(await onHand(app)).toEqual([15, 5, 10, 10, 10, 10]);
 });
+
+test('new barcodes among a hand scanner’s codes wait for their items, and none of the codes is lost', async ({ app, page }) => {
+  await app.seed(stockGoods);
+  await app.open('/receive');
+  const [known, linked, made] = [GOODS[0].ean13, withCheck('952123459990'), withCheck('952123459991')];
+  const pack = (ean13, lotNo) => `(01)0${ean13}(17)280131(10)${lotNo}\n`;
+  await app.field('Search items').focus();
+  await page.keyboard.type(`${pack(known, 'K')}${pack(made, 'M')}${linked}\n(17)280131(10)L\n${pack(known, 'K')}`);
+  await app.tap('Scan a code');
+  await app.field('Type a code').focus();
+  await page.keyboard.type(pack(made, 'N') + pack(known, 'K'));
+  await expect(total(page)).toContainText('1 line · 3 jar');
+  await expect(app.text('4 codes not added yet')).toBeVisible();
+  await app.tap('Close scanner');
+  await app.check('new-barcodes');
+
+  await app.tap('Add the new barcode');
+  await expect(app.heading('New barcode')).toBeVisible();
+  // A scanner's Enter does not close a sheet.
+  await page.keyboard.type(pack(known, 'K'));
+  await app.tap('New item');
+  await app.field('Name').fill('Miso');
+  await app.tap('Save and receive');
+  await app.tap('Done');
+  await app.tap('Add the new barcode');
+  await app.tap('Link to an item');
+  await app.tap(/Capers/);
+  await app.field('It holds').fill('1');
+  await app.tap('Link barcode');
+  await expect(app.text('1 code not added yet')).toBeVisible();
+  await app.tap('Add the new barcode');
+  await expect(total(page)).toContainText('4 lines');
+  await app.tap('Save');
+  await expect(app.toast()).toContainText('Received 4 lines');
+  const booked = await (await app.stored()).rows("SELECT item_id, lot_no, qty FROM lots WHERE lot_no <> 'OLD' ORDER BY lot_no");
+  expect(booked.map(Object.values)).toEqual([
+    [1, 'K', 3],
+    [2, 'L', 1],
+    [7, 'M', 1],
+    [7, 'N', 1],
+  ]);
+});

@@ -19,6 +19,7 @@ export function lineActions<Line extends FormLine, Facts extends ItemFacts>(
   const now = store.getState;
   const blankLine = (item: Item) => kind.blankLine(baseLine(now().nextNumber, item), item, now().lines, terms);
   const open = (number: number) => now().change({ step: 'line', current: number, scannedQty: null });
+  const asList = () => ({ many: true, step: now().step === 'scan' ? 'scan' : 'list' }) as const;
 
   const readFacts = async (sql: Sql, itemId: number) => found((await kind.readFacts(sql, [itemId], terms))[0], 'item');
 
@@ -35,12 +36,13 @@ export function lineActions<Line extends FormLine, Facts extends ItemFacts>(
     const { line, merged, qty } = kind.addScan(now(), scan, blankLine(scan.item));
     if (merged !== undefined) now().remove(merged);
     now().put(line);
-    now().change({ many: true, current: line.number, scannedQty: qty, step: now().step === 'scan' ? 'scan' : 'list' });
+    now().change({ ...asList(), current: line.number, scannedQty: qty });
     return qty === null ? `No quantity was added to ${scan.item.name}, since the code gives none. Type the line’s total.` : null;
   }
 
   return {
     open,
+    showList: () => now().change(asList()),
     /** Changes a line as it stands now, which may be newer than the last render. */
     changeLine(number: number, change: (line: Line) => Line) {
       const line = now().lines.find((other) => other.number === number);

@@ -48,7 +48,9 @@ export function SheetFrame({ title, onClose, list, footer, children }: SheetProp
   return (
     <KeyboardRoom style={[styles.scrim, { paddingTop: insets.top + SPACE.xl }]}>
       <LeaveFieldBehind />
+      {/* A browser gives the focus to the first thing that takes it. Were that Close, a hand scanner's next Enter would press it. */}
       <View
+        tabIndex={-1}
         style={[styles.sheet, list && styles.fill, { backgroundColor: color.surface, paddingBottom: insets.bottom + SPACE.lg }]}>
         <Line style={styles.inset}>
           <Txt variant="figure" role="heading" aria-level={2} style={styles.fill} maxFontSizeMultiplier={1.5}>
@@ -75,6 +77,8 @@ const styles = StyleSheet.create({
   outside: { position: 'absolute', inset: 0, zIndex: -1 },
   sheet: {
     flexShrink: 1,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     width: '100%',
     maxWidth: SIZE.page,
     alignSelf: 'center',

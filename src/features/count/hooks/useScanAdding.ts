@@ -81,8 +81,9 @@ export function useScanAdding(queue: FigureQueue, placeId: number) {
         show();
       }),
     async take(scan: CountScan): Promise<ScanReply | void> {
-      if (scan.qty === null && scan.continues && last?.line.itemId === scan.item.id) {
-        if (sameIdentity(last.line, scan.lot)) return;
+      const before = additions.current.at(-1)?.line;
+      if (scan.qty === null && scan.continues && before?.itemId === scan.item.id) {
+        if (sameIdentity(before, scan.lot)) return;
         return {
           tone: 'warning',
           message: `This code names ${lotCaption(scan.lot)}. If the last pack is of that lot, undo its scan.`,

@@ -15,8 +15,8 @@ import { Tap } from '@/shared/components/Tap';
 import { Txt } from '@/shared/components/Txt';
 import { useStable } from '@/shared/hooks/useStable';
 import { countOf } from '@/shared/utils/numbers';
+import { printedBarcode } from '@/stock/rules/gtin';
 
-import { useCodeEntry } from '../hooks/useCodeEntry';
 import type { AnyForm } from '../hooks/useRecordForm';
 import { lineName } from '../lines';
 import { FormFooter } from './FormFooter';
@@ -50,11 +50,10 @@ function Blocker({ form: { entries, open } }: { form: AnyForm }) {
 
 /** A record's lines with their total, and the three ways to add one: choosing an item, typing a code, and the camera. */
 export function ListScreen({ form, chooserHeader, offer, onNewItem }: Props) {
-  const { draft, look, entries, terms, save } = form;
+  const { draft, look, entries, terms, save, codes } = form;
   const { step, many, current, change } = draft;
   const focused = useIsFocused();
   const [sheet, setSheet] = useState<HeadingSheet | null>(null);
-  const codes = useCodeEntry(form);
   const actions = useStable({ open: form.open, changeLine: form.changeLine, remove: form.remove });
   const scanning = step === 'scan';
 
@@ -107,6 +106,15 @@ export function ListScreen({ form, chooserHeader, offer, onNewItem }: Props) {
                 <Button compact variant="secondary" label="OK" onPress={codes.clearFaults} />
               </Callout>
             )}
+            {codes.waiting[0] && (
+              <Callout
+                tone="warning"
+                message={`${countOf(codes.waiting.length, 'code')} not added yet`}
+                detail={`New barcode: ${printedBarcode(codes.waiting[0].gtin)}`}>
+                <Button compact variant="secondary" label="Add" spoken="Add the new barcode" onPress={codes.addWaiting} />
+                <Button compact variant="quiet" label="Leave out" onPress={codes.dropWaiting} />
+              </Callout>
+            )}
             {!scanning && <Blocker form={form} />}
             {entries.length > 0 && <Total entries={entries} />}
           </FormFooter>
@@ -120,6 +128,7 @@ export function ListScreen({ form, chooserHeader, offer, onNewItem }: Props) {
               active={focused}
               paused={save.busy}
               afterCode={current !== null}
+              setAside={codes.setAside}
               onMatch={codes.take}
               onNewItem={onNewItem}
             />
@@ -138,11 +147,10 @@ export function ListScreen({ form, chooserHeader, offer, onNewItem }: Props) {
       {sheet && <HeadingSheets form={form} sheet={sheet} onClose={() => setSheet(null)} />}
       {codes.unknown && focused && (
         <UnknownBarcodeSheet
-          key={codes.unknown.gtin}
           match={codes.unknown}
-          onLinked={codes.retryUnknown}
-          onNewItem={onNewItem && ((destination) => (codes.dropUnknown(), onNewItem(destination)))}
-          onClose={codes.dropUnknown}
+          onLinked={codes.addWaiting}
+          onNewItem={onNewItem && ((destination) => (codes.passToNewItem(), onNewItem(destination)))}
+          onClose={codes.closeUnknown}
         />
       )}
     </Screen>

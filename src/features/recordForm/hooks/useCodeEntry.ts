@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { Sql } from '@/database/connection';
 import { repositoryOn } from '@/database/repository';
@@ -8,22 +8,42 @@ import type { ScanReply } from '@/features/scan/hooks/useCodes';
 import { isUnclaimed, lookUp, type Match, type UnclaimedMatch } from '@/features/scan/lookUp';
 import { useLedger } from '@/providers/LedgerProvider';
 import type { ScannedCode } from '@/services/scanner/types';
+import { useQuietAction } from '@/shared/hooks/useAction';
+import type { Day } from '@/shared/utils/day';
 import { messageOf } from '@/shared/utils/errors';
 import { cleanLine } from '@/shared/utils/text';
 import { Refusal } from '@/stock/refusal';
 
-import type { AnyForm } from './useRecordForm';
+import type { lineActions } from '../lineActions';
+
+/** A typed code that waits for an item to have the barcode `gtin`. */
+interface Waiting {
+  text: string;
+  gtin: string;
+}
+
+type Actions = Pick<ReturnType<typeof lineActions>, 'scan' | 'addOne' | 'showList'>;
 
 /** Takes codes into a list, from the camera or from the search field, which is where a hand scanner types. */
-export function useCodeEntry({ terms: { today }, scan, addOne }: AnyForm) {
+export function useCodeEntry({ scan, addOne, showList }: Actions, today: Day) {
   const { database } = useLedger();
-  // Both pile up, since a hand scanner goes on to the next code without a look at the screen.
-  const [unknowns, setUnknowns] = useState<{ text: string; match: UnclaimedMatch }[]>([]);
+  // Both pile up, since a hand scanner goes on without a look at the screen. A sheet would take the keys of its next codes.
+  const [waiting, setWaiting] = useState<Waiting[]>([]);
   const [faults, setFaults] = useState<string[]>([]);
+  const [unknown, setUnknown] = useState<UnclaimedMatch | null>(null);
+  /** The barcode that the last code waits for. */
+  const awaited = useRef<string | null>(null);
   const report = (text: string) => (error: unknown) => setFaults((last) => [...last, `${text}: ${messageOf(error)}`]);
-  const [unknown] = unknowns;
-  const ofSameBarcode = unknowns.filter(({ match }) => match.gtin === unknown?.match.gtin);
-  const dropUnknown = () => setUnknowns((last) => last.filter((other) => !ofSameBarcode.includes(other)));
+
+  /** Tells whether a typed code has to wait. A label's second symbol waits with its first, or it would go to another item's line. */
+  function setAside(text: string, match: Match): boolean {
+    const continues = match.kind !== 'label' && match.gtin === null;
+    const gtin = (awaited.current = isUnclaimed(match) ? match.gtin : continues ? awaited.current : null);
+    if (gtin === null) return false;
+    setWaiting((last) => [...last, { text, gtin }]);
+    showList();
+    return true;
+  }
 
   /** Text that is no code is a search, unless it has a digit and finds nothing: that is a code which could not be read. */
   async function isSearch(sql: Sql, code: ScannedCode): Promise<boolean> {
@@ -32,39 +52,65 @@ export function useCodeEntry({ terms: { today }, scan, addOne }: AnyForm) {
     return !/\d/.test(code.text) || hasItemMatch(sql, { filter: 'active', search: code.text });
   }
 
+  async function takeTyped(sql: Sql, text: string, forItem = false): Promise<void> {
+    const match = await lookUp(sql, { type: 'typed', text }, today, forItem);
+    const remark = !setAside(text, match) && (await scan(sql, match));
+    if (remark) report(text)(remark);
+  }
+
   /** Tells whether the text was a SKU or a code. */
   const enter = (text: string) =>
     database.read(async (sql) => {
-      const code = { type: 'typed', text } as const;
       const [item] = await repositoryOn(sql).items.activeByCodes([cleanLine(text)], []);
-      if (!item && (await isSearch(sql, code))) return false;
-      const remark = await (item ? addOne(sql, item) : takeTyped(sql, code)).catch(messageOf);
+      if (!item && (await isSearch(sql, { type: 'typed', text }))) return false;
+      if (item) awaited.current = null;
+      const remark = await (item ? addOne(sql, item) : takeTyped(sql, text)).catch(messageOf);
       if (remark) report(text)(remark);
       return true;
     });
 
-  async function takeTyped(sql: Sql, code: ScannedCode) {
-    const match = await lookUp(sql, code, today);
-    if (!isUnclaimed(match)) return scan(sql, match);
-    setUnknowns((last) => [...last, { text: code.text, match }]);
-    return null;
-  }
+  const [first] = waiting;
+  const drop = (codes: readonly Waiting[]) => setWaiting((last) => last.filter((code) => !codes.includes(code)));
+
+  /** Takes the codes of the first barcode that waits, or asks for its item. */
+  const { run: addWaiting } = useQuietAction(async () => {
+    if (!first) return;
+    setUnknown(null);
+    const own = waiting.filter(({ gtin }) => gtin === first.gtin);
+    await database
+      .read(async (sql) => {
+        const match = await lookUp(sql, { type: 'typed', text: first.text }, today, true);
+        if (isUnclaimed(match)) return setUnknown(match);
+        drop(own);
+        awaited.current = null;
+        for (const { text } of own) await takeTyped(sql, text, true).catch(report(text));
+      })
+      .catch(report(first.text));
+  });
 
   return {
     async take(match: Match): Promise<ScanReply | void> {
+      awaited.current = null;
       const message = await database.read((sql) => scan(sql, match));
       if (message) return { tone: 'warning', message };
     },
     enter,
     faults,
     clearFaults: () => setFaults([]),
-    /** A typed barcode that no item has. */
-    unknown: unknown?.match,
-    dropUnknown,
-    /** It has been given to an item, so its codes can be taken after all. */
-    retryUnknown() {
-      dropUnknown();
-      for (const { text } of ofSameBarcode) enter(text).catch(report(text));
+    setAside,
+    waiting,
+    addWaiting,
+    dropWaiting() {
+      awaited.current = null;
+      setWaiting([]);
+    },
+    /** The barcode whose item is being asked for. */
+    unknown,
+    closeUnknown: () => setUnknown(null),
+    /** The first code goes along to its new item, and comes back as a line. The others wait on. */
+    passToNewItem() {
+      setUnknown(null);
+      drop(waiting.slice(0, 1));
     },
   };
 }

@@ -13,6 +13,7 @@ import { lineActions } from '../lineActions';
 import { FORM_LOOKS } from '../looks';
 import type { FormKind, FormLine } from '../types';
 import { useBooking } from './useBooking';
+import { useCodeEntry } from './useCodeEntry';
 import { useEntries, useFreshFacts } from './useEntries';
 import { useLeaving } from './useLeaving';
 
@@ -32,6 +33,8 @@ export function useRecordForm<Line extends FormLine, Facts extends ItemFacts, Re
   const { finish, ...leaving } = useLeaving(kind.kind, store, draft, origin);
   const booking = useBooking(kind, draft, entries, terms, finish);
   const actions = lineActions(database, kind, store, terms);
+  // Here, and not in the list, so that codes which were not added are still named after a line has been opened.
+  const codes = useCodeEntry(actions, terms.today);
   useFreshFacts(kind, store, terms, booking.save.busy);
 
   const forgetFailure = useEffectEvent(booking.save.clear);
@@ -51,7 +54,7 @@ export function useRecordForm<Line extends FormLine, Facts extends ItemFacts, Re
     toast(`${item.name} was taken off the list.`, { label: 'Put back', onPress: putBack });
   }
 
-  return { look: FORM_LOOKS[kind.kind], draft, terms, entries, ...leaving, ...booking, ...actions, choose, remove };
+  return { look: FORM_LOOKS[kind.kind], draft, terms, entries, ...leaving, ...booking, ...actions, codes, choose, remove };
 }
 
 export type RecordForm<Line extends FormLine, Facts extends ItemFacts> = ReturnType<typeof useRecordForm<Line, Facts, unknown>>;

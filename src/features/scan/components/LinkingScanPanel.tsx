@@ -14,6 +14,10 @@ import { UnknownBarcodeSheet } from './UnknownBarcodeSheet';
 const SHEET_CLOSING_MS = 150;
 
 const SAME_PACK: ScanReply = { tone: 'neutral', message: 'That is another code on the same pack, so it was not added again.' };
+const NOT_LINKED: ScanReply = {
+  tone: 'danger',
+  message: 'No item has this barcode. Turn off adding, and scan it again to link it.',
+};
 
 /** iOS will not present or dismiss a sheet while another is still closing. */
 export function afterSheetCloses(work: () => void): void {
@@ -30,6 +34,8 @@ interface Props {
   afterCode?: boolean;
   /** Each code adds its pack to a figure, so two codes on one pack must not both do so. */
   adding?: boolean;
+  /** Tells whether it keeps a typed code for later. A hand scanner does not wait for a sheet, which would take its next codes. */
+  setAside?(text: string, match: Match): boolean;
   /** Gets only codes whose barcode, if they have one, is an active item's. What it throws is shown, and scanning goes on. */
   onMatch(match: Match): Promise<ScanReply | void>;
   /** Offers "New item" for an unknown barcode, and is to open the form at this address. */
@@ -45,6 +51,7 @@ export function LinkingScanPanel({
   itemId,
   afterCode,
   adding,
+  setAside,
   onMatch,
   onNewItem,
   intercept,
@@ -65,7 +72,9 @@ export function LinkingScanPanel({
     const reply = intercept?.(code);
     if (reply) return reply === 'done' ? undefined : reply;
     const match = await find(code);
+    if (code.type === 'typed' && setAside?.(code.text, match)) return void (last.current = null);
     if (!isUnclaimed(match)) return take(code, match, beside);
+    if (code.type === 'typed' && adding) return NOT_LINKED;
     const linked = await new Promise<boolean>((settle) => setUnknown({ match, settle }));
     if (linked) return take(code, await find(code), beside);
   }
