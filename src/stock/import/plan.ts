@@ -11,7 +11,7 @@ import { placeReceipts, repeatedReceipts, type ReceiptRow } from './goodsIn';
 import { heldBack, repeatedSales } from './goodsOut';
 import { withRecords } from './listedRecords';
 import { bookedOrders } from './orderNumbers';
-import { isGood, refused, type GoodRow, type ImportPlan, type PlannedRow, type Repeat, type UnusedRow } from './planned';
+import { isGood, refused, unused, type GoodRow, type ImportPlan, type PlannedRow, type Repeat, type UnusedRow } from './planned';
 import { isUndated, knownItems, planRows } from './planRows';
 import { withoutRepeat } from './repeats';
 import type { ImportList } from './types';
@@ -88,11 +88,17 @@ export async function planImport(
     kind === 'opening' ? (choices.undated ? planAll({ ...choices, undated: undefined }) : rows).filter(isUndated) : [];
   const booked = kind === 'out' ? await bookedOrders(repository, list, rows) : undefined;
   drop(booked?.drops ?? []);
+  const isApplied = ({ line }: PlannedRow) => (kind === 'in' || kind === 'out') && choices.applied?.[line];
+  const applied = rows.filter(isApplied);
+  // The applied rows go first, so that what they booked is not taken for an equal row that has only now been mended.
+  const compared = [...applied, ...rows.filter((row) => !isApplied(row))];
   const repeats =
     kind === 'in'
-      ? await repeatedReceipts(repository, rows.filter(hasReceipt))
-      : await repeatedSales(repository, list, kind === 'out' ? rows.filter(isGood) : [], today);
+      ? await repeatedReceipts(repository, compared.filter(hasReceipt))
+      : await repeatedSales(repository, list, kind === 'out' ? compared.filter(isGood) : [], today);
   for (const [line, repeat] of booked?.repeats ?? []) repeats.set(line, repeat);
+  for (const { line } of applied) repeats.delete(line);
+  drop(applied.filter(isGood).map((row) => unused(row, 'leftOut', 'This row is booked already.')));
   if (choices.repeats !== 'book' && repeats.size > 0) {
     leftOut = repeats;
     const rest = rows.map((row) => withoutRepeat(row, repeats.get(row.line)));
@@ -118,6 +124,14 @@ export async function planImport(
     },
     absorbed,
     outdated: booked?.outdated ?? [],
+  };
+}
+
+/** The choices with which the rest of a list is mended, once `rows` have been applied. The owner's answers stay as given. */
+export function afterApplying(choices: ImportChoices, rows: readonly PlannedRow[]): ImportChoices {
+  return {
+    ...choices,
+    applied: { ...choices.applied, ...Object.fromEntries(rows.filter(isGood).map(({ line }) => [line, true])) },
   };
 }
 

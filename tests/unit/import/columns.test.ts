@@ -158,6 +158,20 @@ test('headings that have been booked both ways are asked about each time, and a 
   }
 });
 
+test('a column that was a delivery’s expiry is confirmed again before the list may be read as sales', async () => {
+  const shop = await openShop();
+  const text = 'Item,Qty,Date\nMiso,1,2027-03-01';
+  const source = await readSource(file(text));
+  for (const [kind, role] of [
+    ['out', 'day'],
+    ['in', 'expiry'],
+  ]) {
+    const layout = assign({ ...layoutUnder(source, 0), kind }, 2, role);
+    await remember(shop.ledger, source, { layout, answers: {}, settled: false }, true);
+  }
+  expect(await suggestionOn(shop, text)).toMatchObject({ asksDirection: false, settled: false, layout: { kind: null } });
+});
+
 test.each([
   ['the till', 'Date,Item,Qty sold\n03/02/2027,Miso,1', 'dayOrder', { rows: [{ values: { day: '2027-03-02' } }] }],
   ['a supplier', 'Best before,Item,Qty\n03/02/2028,Miso,1', 'dateOrder', { id: 'dateOrder' }],

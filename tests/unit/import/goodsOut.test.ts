@@ -9,6 +9,7 @@ import { order } from '@/stock/commands/order';
 import { editRecord } from '@/stock/commands/parties';
 import { undo } from '@/stock/commands/undo';
 import { namingKey } from '@/stock/import/choices';
+import { afterApplying } from '@/stock/import/plan';
 
 import { runScenario } from '../../../tools/replay/runScenario';
 import { apply, listed, planOf, previewOf, totals } from '../../support/importing';
@@ -285,6 +286,27 @@ describe('exports that overlap', () => {
     // Two of these totals happen to be yesterday's.
     await apply(shop, summary(6, 4, 3), { repeats: 'leaveOut' });
     expect(await totals(shop)).toEqual({ Oil: 4, Salt: 18, Miso: 5 });
+  });
+
+  test.each([
+    ['book', { Oil: 5, Salt: 23 }],
+    ['leaveOut', { Oil: 7, Salt: 26 }],
+  ])('a row that is mended after Apply follows the answer “%s”, and the others are booked once', async (repeats, left) => {
+    const shop = await stockedShop();
+    await apply(shop, sales(['Salt', 3], ['Oil', 2]));
+    const later = sales(['Salt', 4], ['OLIO', 5]);
+    const { rows } = await apply(shop, later, { repeats });
+    await apply(shop, later, { ...afterApplying({ repeats }, rows), items: { [namingKey({ name: 'OLIO' })]: 1 } });
+    expect(await totals(shop)).toEqual(left);
+  });
+
+  test('a row that is mended after Apply is not taken for an equal one that was booked', async () => {
+    const shop = await stockedShop();
+    const list = sales(['OLIO', 1], ['Oil', 1], ['Salt', 1], ['Salt', 1]);
+    const { rows } = await apply(shop, list);
+    const mended = await apply(shop, list, { ...afterApplying({}, rows), items: { [namingKey({ name: 'OLIO' })]: 1 } });
+    expect(statuses(mended)).toEqual(['update', 'leftOut', 'leftOut', 'leftOut']);
+    expect(await totals(shop)).toEqual({ Oil: 10, Salt: 28 });
   });
 
   test('without numbers, each day is compared by itself, however little of it the earlier export had', async () => {

@@ -88,6 +88,9 @@ const BARE_ROLES: readonly (Role | undefined)[] = [...NAMING_ROLES, ...QUANTITY_
 const isBare = (layout: Layout) =>
   layout.headings.every((heading, column) => !heading || BARE_ROLES.includes(roleAt(layout, column)));
 
+/** A column taken for one of these may mean something else the other way: “Date” is a delivery's expiry, and a sale's day. */
+const ONE_WAY_ROLES: readonly Role[] = ['expiry', 'supplier', 'customer'];
+
 export interface Suggestion {
   layout: Layout;
   /** Those given for earlier lists with these headings. */
@@ -106,6 +109,7 @@ export function suggestLayout(source: Source, remembered: readonly Remembered[])
   const layout = { ...recalled.layout, kind: source.kind ? layoutUnder(source, at).kind : recalled.layout.kind };
   const said = layoutUnder(source, layout.headerAt).kind;
   const saysDirection = said !== null && said !== 'items';
-  const asksDirection = layout.kind === null || (layout.kind !== 'items' && !saysDirection && isBare(layout));
+  const asksDirection =
+    layout.kind === null ? !hasAny(layout.columns, ONE_WAY_ROLES) : layout.kind !== 'items' && !saysDirection && isBare(layout);
   return { layout, answers: recalled.answers, settled: !asksDirection && openPoint(layout) === null, asksDirection };
 }

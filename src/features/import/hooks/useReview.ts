@@ -10,6 +10,7 @@ import { useLeaveGuard } from '@/shared/hooks/useLeaveGuard';
 import { showingProgress } from '@/shared/utils/progress';
 import { importList, type ImportOutcome } from '@/stock/commands/importList';
 import type { ImportChoices } from '@/stock/import/choices';
+import { afterApplying } from '@/stock/import/plan';
 
 import { readIsUndone, readPlan } from '../data/plan.repository';
 import type { OpenList } from '../importFlow';
@@ -82,7 +83,7 @@ export function useReview(open: OpenList) {
     outcome,
     /** Back to the preview, for the rows that were errors. */
     mendTheRest() {
-      setDraft({ key: ledger.newId(), choices: { ...choices, repeats: 'leaveOut' }, revision: revision + 1 });
+      setDraft({ key: ledger.newId(), choices: afterApplying(choices, outcome?.rows ?? []), revision: revision + 1 });
       setOutcome(undefined);
     },
   };
