@@ -19,7 +19,12 @@ export async function askingAboutClock<Result>(ledger: SqlLedger, command: () =>
       cancel: 'No, the clock is wrong',
     });
     if (!isRight) throw error;
-    await dateDeliveryToday(ledger, id);
+    // Its refusal is about the delivery, and may be a question that only the delivery's own form can put.
+    await dateDeliveryToday(ledger, id).catch((cause: unknown) => {
+      throw cause instanceof Refusal
+        ? new Error(`The delivery of ${formatDay(day)} needs more than a new date. Amend its day in Activity.`, { cause })
+        : cause;
+    });
     return askingAboutClock(ledger, command);
   }
 }
