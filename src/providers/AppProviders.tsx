@@ -3,7 +3,7 @@ import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
 import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { useEffect, useState, useSyncExternalStore, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SqlLedger } from '@/database/repository';
@@ -28,14 +28,13 @@ interface Props {
 export function AppProviders({ prepare, Failure, children }: Props) {
   const [hasFonts, setHasFonts] = useState(false);
   const [opened, setOpened] = useState<PromiseSettledResult<SqlLedger>>();
-  const [upgraded, setUpgraded] = useState<number>();
+  const upgraded = useSyncExternalStore(upgradeProgress.listen, upgradeProgress.share);
   useEffect(() => {
     keepStorage();
     const opening = openLedger().then((ledger) => prepare(ledger).then(() => ledger));
     void Promise.allSettled([opening]).then(([ledger]) => setOpened(ledger));
     const fonts = loadAsync({ Figtree_400Regular, Figtree_600SemiBold, Figtree_700Bold, ...ICON_FONT });
     void Promise.allSettled([fonts]).then(() => setHasFonts(true));
-    return upgradeProgress.listen(setUpgraded);
   }, [prepare]);
   const upgrading = !opened && upgraded !== undefined;
   const ready = hasFonts && (upgrading || opened !== undefined);

@@ -7,15 +7,23 @@ import { signal } from '@/shared/utils/signal';
 
 export const systemClock = { now: () => new Date() };
 
-/** While a stored ledger is upgraded: the share that is done. */
-export const upgradeProgress = signal<number>();
+let upgraded: number | undefined;
+const upgrading = signal<void>();
+
+/** Once a stored ledger is being upgraded: the share that is done. That can begin before any screen listens. */
+export const upgradeProgress = { listen: upgrading.listen, share: () => upgraded };
+
+function noteUpgraded(share: number): void {
+  upgraded = share;
+  upgrading.send();
+}
 
 let opening: Promise<SqlLedger> | undefined;
 
 /** The app's one ledger. Every caller shares the first call's connection. */
 export function openLedger(): Promise<SqlLedger> {
   opening ??= openExpoDriver()
-    .then((driver) => openDatabase(driver, upgradeProgress.send))
+    .then((driver) => openDatabase(driver, noteUpgraded))
     .then((database) => ledgerOn(database, systemClock, uuid.v4));
   return opening;
 }

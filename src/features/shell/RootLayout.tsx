@@ -31,12 +31,12 @@ export function RootLayout() {
   return (
     <ThemeProvider>
       <AppProviders prepare={tidyUp} Failure={OpeningFailure}>
-        {/* It lies on the header, which is dark in both appearances. */}
-        <StatusBar style="light" />
         <ToastArea>
           <Screens />
         </ToastArea>
         <WhenOpen>
+          {/* It lies on the header, which is dark in both appearances. The upgrade's screen has none. */}
+          <StatusBar style="light" />
           <NoticeKeeper />
           <KeptFormOpener />
           <RareScreensLoader />
