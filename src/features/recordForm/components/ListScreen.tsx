@@ -126,7 +126,7 @@ export function ListScreen({ form, chooserHeader, offer, onNewItem }: Props) {
             <LinkingScanPanel
               adding
               active={focused}
-              paused={save.busy}
+              paused={save.busy || codes.unknown !== null}
               afterCode={current !== null}
               setAside={codes.setAside}
               onMatch={codes.take}
@@ -149,7 +149,7 @@ export function ListScreen({ form, chooserHeader, offer, onNewItem }: Props) {
         <UnknownBarcodeSheet
           match={codes.unknown}
           onLinked={codes.addWaiting}
-          onNewItem={onNewItem && ((destination) => (codes.passToNewItem(), onNewItem(destination)))}
+          onNewItem={onNewItem && ((destination) => (codes.closeUnknown(), onNewItem(destination)))}
           onClose={codes.closeUnknown}
         />
       )}

@@ -69,23 +69,23 @@ export function useCodeEntry({ scan, addOne, showList }: Actions, today: Day) {
       return true;
     });
 
-  const [first] = waiting;
-  const drop = (codes: readonly Waiting[]) => setWaiting((last) => last.filter((code) => !codes.includes(code)));
+  /** Looks again at the first code that waits, and hands `work` what it names now, with the way to take all of its barcode. */
+  async function withFirst<T>(work: (match: Match, takeAll: () => Promise<void>) => Promise<T> | T): Promise<T | undefined> {
+    const [first] = waiting;
+    if (!first) return undefined;
+    const own = waiting.filter(({ gtin }) => gtin === first.gtin);
+    return database.read(async (sql) =>
+      work(await lookUp(sql, { type: 'typed', text: first.text }, today), async () => {
+        setWaiting((last) => last.filter((code) => !own.includes(code)));
+        for (const { text } of own) await takeTyped(sql, text, true).catch(report(text));
+      }),
+    );
+  }
 
   /** Takes the codes of the first barcode that waits, or asks for its item. */
   const { run: addWaiting } = useQuietAction(async () => {
-    if (!first) return;
     setUnknown(null);
-    const own = waiting.filter(({ gtin }) => gtin === first.gtin);
-    await database
-      .read(async (sql) => {
-        const match = await lookUp(sql, { type: 'typed', text: first.text }, today, true);
-        if (isUnclaimed(match)) return setUnknown(match);
-        drop(own);
-        awaited.current = null;
-        for (const { text } of own) await takeTyped(sql, text, true).catch(report(text));
-      })
-      .catch(report(first.text));
+    await withFirst((match, takeAll) => (isUnclaimed(match) ? setUnknown(match) : takeAll())).catch(report('New barcode'));
   });
 
   return {
@@ -107,10 +107,7 @@ export function useCodeEntry({ scan, addOne, showList }: Actions, today: Day) {
     /** The barcode whose item is being asked for. */
     unknown,
     closeUnknown: () => setUnknown(null),
-    /** The first code goes along to its new item, and comes back as a line. The others wait on. */
-    passToNewItem() {
-      setUnknown(null);
-      drop(waiting.slice(0, 1));
-    },
+    /** Tells whether a new item was made for the first barcode that waits, whose codes are then taken. */
+    addWaitingOf: (itemId: number) => withFirst((match, takeAll) => match.item?.id === itemId && takeAll().then(() => true)),
   };
 }

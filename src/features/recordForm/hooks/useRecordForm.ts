@@ -41,12 +41,13 @@ export function useRecordForm<Line extends FormLine, Facts extends ItemFacts, Re
   useEffect(() => store.subscribe((now, last) => now.facts === last.facts && forgetFailure()), [store]);
 
   // A code that named no item has its lot and date in the link, for the item that is chosen first.
-  const choose = (itemId: number, given = draft.many ? {} : opened) =>
-    attempt('The line was not added', () => actions.choose(itemId, given));
+  const choose = (itemId: number) => attempt('The line was not added', () => actions.choose(itemId, draft.many ? {} : opened));
 
   // An item that was made in the middle of a delivery comes back to it in the link.
   const madeItem = params.itemId === opened.itemId ? undefined : idParam(params.itemId);
-  const addMade = useEffectEvent((itemId: number) => choose(itemId, params));
+  const addMade = useEffectEvent((itemId: number) =>
+    attempt('The line was not added', async () => (await codes.addWaitingOf(itemId)) || actions.choose(itemId, params)),
+  );
   useEffect(() => void (madeItem !== undefined && addMade(madeItem)), [madeItem]);
 
   function remove(number: number) {
