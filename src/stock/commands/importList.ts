@@ -5,7 +5,7 @@ import type { OnProgress } from '@/shared/utils/progress';
 
 import { recordsOf } from '../import/batch';
 import { namingKey, type ImportChoices } from '../import/choices';
-import { saleMarker } from '../import/goodsOut';
+import { saleMarker, withDeduction } from '../import/goodsOut';
 import { orderMarks } from '../import/orderNumbers';
 import { openQuestion, planImport } from '../import/plan';
 import { isGood, type GoodRow, type ImportPlan, type PlannedRow } from '../import/planned';
@@ -74,7 +74,10 @@ function salesBooked(
   return records.flatMap(({ rows }, index) => {
     const operationId = required(operationIds[index], 'imported order');
     const ofOrder = rows[0]?.record && numbered.get(rows[0].record);
-    return (ofOrder ? [ofOrder] : rows.map(markOf)).map((mark) => ({ ...mark, operationId }));
+    return (ofOrder ? [ofOrder] : rows.flatMap((row) => withDeduction(markOf(row), row))).map((mark) => ({
+      ...mark,
+      operationId,
+    }));
   });
 }
 

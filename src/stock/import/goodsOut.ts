@@ -32,37 +32,51 @@ function partsOf(key: string) {
   return { amount: Number(amount), what: [itemId, ...unit].join(' ') };
 }
 
-/** For each item, the marks of the latest import that had it. */
-function latestTotals(sales: readonly EarlierSale[]): Map<string, EarlierSale[]> {
-  const byItem = groupedBy(
+/** The scope of the marks that say how much of a row was not booked, since earlier imports had. */
+const deductedScope = (scope: string) => `less ${scope}`;
+
+/** A row's mark and, for a total of which only the difference was booked, one for the rest. An item's marks add up to what is booked. */
+export function withDeduction(mark: SaleMark, { shipped = 0, earlierTotal }: GoodRow): SaleMark[] {
+  if (!earlierTotal) return [mark];
+  const [itemId, amount, ...unit] = mark.key.split(' ');
+  const deducted = (-Number(amount) * earlierTotal) / (shipped + earlierTotal);
+  return [mark, { scope: deductedScope(mark.scope), key: [itemId, deducted, ...unit].join(' ') }];
+}
+
+/** Each item's marks, the latest first. */
+const byItem = (sales: readonly EarlierSale[]) =>
+  groupedBy(
     [...sales].sort((a, b) => b.importId - a.importId),
     ({ key }) => partsOf(key).what,
   );
-  return new Map([...byItem].map(([what, own]) => [what, own.filter(({ importId }) => importId === own[0]?.importId)]));
-}
+
+/** For each item, the marks of the latest import that had it. */
+const latestTotals = (sales: readonly EarlierSale[]) =>
+  [...byItem(sales).values()].flatMap((own) => own.filter(({ importId }) => importId === own[0]?.importId));
 
 /** A day with one row for each item is a summary, which a later export gives again with the rest of the day in it. */
 const isSummary = (rows: readonly GoodRow[]) => new Set(rows.map((row) => namingKey(row.values))).size === rows.length;
 
 /** The rows of a summary whose item has a total in `earlier`. */
 function knownTotals(rows: readonly GoodRow[], keyOf: (row: GoodRow) => string, earlier: readonly EarlierSale[]) {
-  const totals = latestTotals(earlier);
+  const totals = byItem(earlier);
   return [...groupedBy(rows, (row) => row.item.id).values()].flatMap(([row, another]): [GoodRow, Repeat][] => {
     if (!row || another) return [];
     const { what, amount } = partsOf(keyOf(row));
-    const latest = totals.get(what) ?? [];
-    const total = sumOf(latest, ({ key }) => partsOf(key).amount);
-    if (!latest[0] || total * amount <= 0) return [];
+    const marks = totals.get(what) ?? [];
+    // Weights that cancel leave a float's dust.
+    const total = Number(sumOf(marks, ({ key }) => partsOf(key).amount).toFixed(9));
+    if (!marks[0] || total * amount <= 0) return [];
     // A quantity that the owner has typed in the preview is booked as typed.
     const isMended = amount !== (row.values.qty ?? row.values.cases);
-    return isMended ? [] : [[row, { at: latest[0].at, share: total / amount }]];
+    return isMended ? [] : [[row, { at: marks[0].at, share: total / amount }]];
   });
 }
 
 /** An import marks only the totals that it changed. Gives each day's last summary whole, under an id that no import has. */
 function lastSummaries(sales: readonly EarlierSale[]): EarlierSale[] {
   return [...groupedBy(sales, ({ day }) => day).values()].flatMap((ofDay, index) =>
-    [...latestTotals(ofDay).values()].flat().map((sale) => ({ ...sale, importId: -1 - index })),
+    latestTotals(ofDay).map((sale) => ({ ...sale, importId: -1 - index })),
   );
 }
 
@@ -71,6 +85,7 @@ function repeatsAmong(
   rows: readonly GoodRow[],
   keyOf: (row: GoodRow) => string,
   earlier: readonly EarlierSale[],
+  deductions: readonly EarlierSale[],
   dated: boolean,
 ) {
   const equalTo = (sales: readonly EarlierSale[]) =>
@@ -85,10 +100,10 @@ function repeatsAmong(
   if (earlier.length === 0 || !isSummary(rows)) return [...equalTo(earlier)];
   const equal = equalTo(dated ? earlier : [...earlier, ...lastSummaries(earlier)]);
   // Totals without a day are those of the day on which they are booked, unless the whole list has been here before.
-  const sameDay = dated ? earlier : earlier.filter(({ day }) => day === rows[0]?.record?.day);
-  const totals = equal.size === rows.length ? [] : knownTotals(rows, keyOf, sameDay);
+  const isSameDay = ({ day }: EarlierSale) => dated || day === rows[0]?.record?.day;
+  const totals = equal.size === rows.length ? [] : knownTotals(rows, keyOf, [...earlier, ...deductions].filter(isSameDay));
   // An equal row comes last, so that it takes the place of a total.
-  return totals.length === 0 ? [...equal] : [...totals, ...equalTo(sameDay)];
+  return totals.length === 0 ? [...equal] : [...totals, ...equalTo(earlier.filter(isSameDay))];
 }
 
 /** The rows without a number that repeat an earlier import, by line. Each day is compared by itself. */
@@ -105,13 +120,16 @@ export async function repeatedSales(
   );
   const undated = Array.from({ length: UNDATED_REPEAT_MONTHS }, (_, months) => undatedScope(addToDay(today, -months, 'month')));
   const scopes = new Set([...byScope.keys(), ...(byScope.has(undatedScope(today)) ? undated : [])]);
-  const earlier = groupedBy(await imports.salesIn([...scopes]), ({ scope }) =>
-    undated.includes(scope) ? undatedScope(today) : scope,
-  );
+  const stored = groupedBy(await imports.salesIn([...scopes, ...[...scopes].map(deductedScope)]), ({ scope }) => scope);
+  const marksIn = (own: readonly string[]) => own.flatMap((scope) => stored.get(scope) ?? []);
   const keyOf = (row: GoodRow) => markOf(row).key;
   return new Map(
     [...byScope]
-      .flatMap(([scope, ofScope]) => repeatsAmong(ofScope, keyOf, earlier.get(scope) ?? [], !undated.includes(scope)))
+      .flatMap(([scope, ofScope]) => {
+        const dated = !undated.includes(scope);
+        const compared = dated ? [scope] : undated;
+        return repeatsAmong(ofScope, keyOf, marksIn(compared), marksIn(compared.map(deductedScope)), dated);
+      })
       .map(([row, repeat]) => [row.line, repeat]),
   );
 }

@@ -269,6 +269,21 @@ describe('exports that overlap', () => {
     expect(await shop.read(findFault)).toBeNull();
   });
 
+  test.each([TODAY, undefined])('a day’s totals are compared with all that stands booked for it: day %s', async (day) => {
+    const shop = await stockedShop();
+    const salt = async (qty, repeats) => (await apply(shop, sales(['Salt', qty, day]), { repeats })).importId;
+    const morning = await salt(3);
+    await salt(4, 'book');
+    await salt(10, 'leaveOut');
+    expect((await totals(shop)).Salt).toBe(20);
+    await undo(shop.ledger, morning);
+    await salt(12, 'leaveOut');
+    expect((await totals(shop)).Salt).toBe(18);
+    await salt(11, 'leaveOut');
+    await salt(13, 'leaveOut');
+    expect((await totals(shop)).Salt).toBe(17);
+  });
+
   test('a till’s running totals without a day are those of the day on which they are booked', async () => {
     const shop = await stockedShop();
     await shop.stock('Miso', ['', null, 9]);
