@@ -239,6 +239,9 @@ test('fast figures land on their own lots, also out of view, and nowhere once th
   // With the clock stopped, the next page cannot arrive.
   await clock.pauseAt(new Date('2027-03-10T13:00:00Z'));
   await page.keyboard.type(`1${'\n'.repeat(COUNT_PAGE_SIZE - 11)}240\n241\n`);
+  // Nor can the pause between two writes end, as in a phone's background. Leaving the app stores what waits.
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect.poll(async () => (await app.stored()).rows('SELECT 1 FROM count_lines WHERE counted_qty = 240')).toHaveLength(1);
   await clock.resume();
   await expect(app.text(/^The list could not keep up.*Lot N239 /)).toBeVisible();
   await page.keyboard.type('99\n');

@@ -1,4 +1,5 @@
-import { useState, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
 
 import { useLedger } from '@/providers/LedgerProvider';
 import { useEditedPages } from '@/providers/reads';
@@ -25,6 +26,11 @@ export function useCountList(progress: CountProgress, firstLotId: number | undef
   const [queue] = useState(() => figureQueue((typed) => typeFigures(ledger, typed, placeId)));
   const failure = useSyncExternalStore(queue.subscribe, queue.failure);
   useLeaveGuard(failure !== null);
+  // A phone stops timers in the background, and may end the app there with the 1 of 18 stored.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', queue.flush);
+    return () => subscription.remove();
+  }, [queue]);
 
   const query = { ...view, scopeItemId, scopeCategory, placeId };
   const pages = useEditedPages<ListedLine>(
