@@ -58,6 +58,18 @@ function driverOf(page, appUrl, today, testInfo) {
     },
     choose: (name) => press(page.getByRole('radio', exactly(name))),
     tab: (name) => page.getByRole('tab', { name }).click(),
+    /** Scrolls the topmost list. A mouse wheel that starts at a list's end stays latched to the page behind it, so loops use this. */
+    scrollBy: (distance) =>
+      page
+        .locator('div[tabindex="0"]:not([role]):not([aria-hidden="true"] *)')
+        .last()
+        .evaluate((list, distance) => list.scrollBy(0, distance), distance),
+    async scrollTo(target) {
+      const scrollOn = async () => (await app.scrollBy(1500), target.count());
+      await expect.poll(scrollOn, { intervals: [100] }).toBe(1);
+      await target.scrollIntoViewIfNeeded();
+      await expect(target).toBeInViewport();
+    },
     /** Checks the screen for accessibility faults and for clipping at 320 wide. With SHOTS=folder, also saves its picture there. */
     async check(name) {
       if (process.env.SHOTS) await page.screenshot({ path: path.join(process.env.SHOTS, `${name}.png`) });

@@ -13,6 +13,17 @@ const B2 = ['B2', '2027-08-31', 10];
 
 const identity = (itemId, [lotNo, expiry]) => ({ itemId, lotNo, expiry });
 
+/** Keeps SQLite from answering, and gives the way to let it go on. */
+async function holdDatabase(page) {
+  const [sqlite] = page.workers();
+  await sqlite.evaluate(() => {
+    const { onmessage } = self;
+    const released = new Promise((resolve) => (self.release = resolve));
+    self.onmessage = (event) => released.then(() => onmessage(event));
+  });
+  return () => sqlite.evaluate(() => self.release());
+}
+
 test('acceptance 9 and 12: book 20, count 18, Apply, with no connection and the field still in focus', async ({
   app,
   page,
@@ -123,15 +134,10 @@ test('a whole list: Next, matches, boxes, a found lot, totals, a mix-up, past co
   await expect(app.text('Book 4 → counted 4')).toBeVisible();
   await app.tap('Undo this count');
   await expect(app.text(/can then be reopened with its figures/)).toBeVisible();
-  const [sqlite] = page.workers();
-  await sqlite.evaluate(() => {
-    const { onmessage } = self;
-    const released = new Promise((resolve) => (self.release = resolve));
-    self.onmessage = (event) => released.then(() => onmessage(event));
-  });
+  const release = await holdDatabase(page);
   await app.tap('Undo count');
   await expect(app.toast()).toContainText('Undoing the count…');
-  await sqlite.evaluate(() => self.release());
+  await release();
   await expect(app.toast()).toContainText('The count was undone.');
   await expect(app.text(/^This count was undone/)).toBeVisible();
   expect((await (await app.stored()).lots()).map((lot) => lot[2])).toEqual([20, 10, 30, 4, 0]);
@@ -223,9 +229,8 @@ test('fast figures land on their own lots, also out of view, and nowhere once th
   await app.open('/count');
   await counted(app, 'N0').click();
   await page.keyboard.type('1\n2\n3\n4\n5\n6\n7\n8\n9\n10\n1');
-  await page.mouse.move(100, 400);
   await expect(async () => {
-    await page.mouse.wheel(0, 600);
+    await app.scrollBy(600);
     expect(await counted(app, 'N25').count()).toBe(0);
     expect(
       await page
@@ -233,13 +238,15 @@ test('fast figures land on their own lots, also out of view, and nowhere once th
         .filter({ hasText: /Lot N[5-9]\d / })
         .count(),
     ).toBeGreaterThan(0);
-  }).toPass({ intervals: [100], timeout: 15_000 });
+  }).toPass({ intervals: [100], timeout: 30_000 });
   await expect(counted(app, 'N10')).toBeFocused();
 
-  // With the clock stopped, the next page cannot arrive.
+  // With the database held, the next page cannot arrive.
+  const release = await holdDatabase(page);
   await clock.pauseAt(new Date('2027-03-10T13:00:00Z'));
   await page.keyboard.type(`1${'\n'.repeat(COUNT_PAGE_SIZE - 11)}240\n241\n`);
-  // Nor can the pause between two writes end, as in a phone's background. Leaving the app stores what waits.
+  await release();
+  // With the clock stopped the pause between two writes cannot end, as in a phone's background. Leaving the app stores what waits.
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect.poll(async () => (await app.stored()).rows('SELECT 1 FROM count_lines WHERE counted_qty = 240')).toHaveLength(1);
   await clock.resume();

@@ -157,17 +157,13 @@ test('turning lot tracking on offers to name the blank lot', async ({ app, page 
   await expect(app.text('Lot tracking must stay on while lot S1 holds stock.').first()).toBeVisible();
 });
 
-test('history pages as it is scrolled, and holds only about a screenful', async ({ app, page }) => {
+test('history pages as it is scrolled, and holds only about a screenful', async ({ app }) => {
   await app.seed(async (shop) => {
     const itemId = await shop.stock('Tahini', ['T1', '2027-09-01', 500]);
     for (let shipment = 0; shipment < 130; shipment++) await ship(shop.ledger, { itemId, qty: 1 });
   });
   await app.open('/item/1');
-  await page.mouse.move(200, 400);
-  await expect(async () => {
-    await page.mouse.wheel(0, 1500);
-    await expect(app.text('+500')).toBeVisible({ timeout: 150 });
-  }).toPass({ intervals: [0], timeout: 60_000 });
+  await app.scrollTo(app.text('+500'));
   await expect(app.text('→ 499')).toBeVisible();
   await expect.poll(() => app.text(/^→ /).count()).toBeLessThan(50);
 });

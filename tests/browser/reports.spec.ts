@@ -90,17 +90,14 @@ test('a report narrows to one item and to any days', async ({ app, page }) => {
   await expect(app.heading('This item no longer exists')).toBeVisible();
 });
 
-test('the item filter scrolls through a long list', async ({ app, page }) => {
+test('the item filter scrolls through a long list', async ({ app }) => {
   await app.seed(async (shop) => {
     for (let number = 10; number < 60; number++) await shop.stock(`Spice ${number}`);
   });
   await app.open('/reports');
   await app.tap('All items');
-  await app.button(/Spice 10/).hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 2000);
-    await expect(app.button(/Spice 59/)).toBeInViewport({ timeout: 300 });
-  }).toPass({ timeout: 15_000 });
+  await app.button(/Spice 10/).waitFor();
+  await app.scrollTo(app.button(/Spice 59/));
   await app.tap(/Spice 59/);
   await expect(app.button(/turnover/)).toHaveText('Spice 59Stock 0 → 0 eaIn 0 · Out 0—turnover');
 });

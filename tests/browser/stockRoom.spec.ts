@@ -123,14 +123,17 @@ test('in a delivery, a new barcode becomes an item, and a second scan does not i
 }) => {
   await app.open('/receive?party=Delfino');
   await scan(app, 'Scan a code', '(01)09521234543213(17)270831(10)B2');
+  await app.tap('Add the new barcode');
   await page.getByRole('dialog').getByRole('button', { name: 'New item' }).click();
   await app.field('Name').fill('Olive oil');
   await app.tap('Save and receive');
+  await expect(app.heading('Delfino')).toBeVisible();
+  await app.tap(/^Olive oil.*Lot B2/);
   await expect(app.field('Expiry')).toHaveValue('20270831');
-  await expect(app.button('Delfino')).toBeVisible();
   await scan(app, 'Scan a code', '(01)09521234543213(10)B9');
   await expect(app.field('Lot number')).toHaveValue('B9');
-  await expect(app.button('Save')).toBeDisabled();
+  await expect(app.field('Expiry')).toHaveValue('');
+  await expect(app.button('Add another')).toBeDisabled();
   await scan(app, 'Scan a code', '(17)271201');
   await expect(app.field('Quantity')).toBeFocused();
   await expect(app.text('New lot: 1 ea · 1 Dec 2027')).toBeVisible();
