@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import { FlatList, StyleSheet, type ViewToken } from 'react-native';
+import { FlatList, StyleSheet, View, type ViewToken } from 'react-native';
 
 import { SPACE } from '../constants/theme';
 import { CardSlice, Column } from './layout';
@@ -42,13 +42,14 @@ interface CellProps<Entry> extends Pick<Props<Entry>, 'renderRow' | 'renderGroup
 
 /** The list asks for every drawn row again as it scrolls. As a component, which the compiler memoises, an unchanged row costs nothing. */
 function Cell<Entry>({ row, index, first, last, renderRow, renderGroupTitle }: CellProps<Entry>) {
+  const title = first && renderGroupTitle?.(row);
   return (
-    <Column gap="sm" style={last && styles.spaced}>
-      {first && renderGroupTitle?.(row)}
-      <CardSlice first={first} last={last}>
+    <>
+      {title ? <View style={styles.title}>{title}</View> : null}
+      <CardSlice first={first} last={last} style={last && styles.spaced}>
         {renderRow(row, index)}
       </CardSlice>
-    </Column>
+    </>
   );
 }
 
@@ -113,5 +114,6 @@ export function PagedList<Entry>({
 }
 
 const styles = StyleSheet.create({
+  title: { marginBottom: SPACE.sm },
   spaced: { marginBottom: SPACE.md },
 });

@@ -54,8 +54,8 @@ const styles = StyleSheet.create({
   padded: { padding: SPACE.lg, gap: SPACE.md },
   // The last row's own hairline closes the card.
   flush: { overflow: 'hidden', borderBottomWidth: 0 },
-  slice: { borderLeftWidth: 1, borderRightWidth: 1, overflow: 'hidden' },
-  firstSlice: { borderTopWidth: 1, borderTopLeftRadius: ROUND.card, borderTopRightRadius: ROUND.card },
-  lastSlice: { borderBottomLeftRadius: ROUND.card, borderBottomRightRadius: ROUND.card },
+  slice: { borderLeftWidth: 1, borderRightWidth: 1 },
+  firstSlice: { borderTopWidth: 1, borderTopLeftRadius: ROUND.card, borderTopRightRadius: ROUND.card, overflow: 'hidden' },
+  lastSlice: { borderBottomLeftRadius: ROUND.card, borderBottomRightRadius: ROUND.card, overflow: 'hidden' },
   sectionTitle: { marginTop: SPACE.sm },
 });

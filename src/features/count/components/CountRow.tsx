@@ -1,10 +1,8 @@
-import { memo, useEffect, useRef, useState, useSyncExternalStore } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { memo, useState, useSyncExternalStore } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { keypadFor } from '@/features/lots/components/BoxFields';
 import { Button } from '@/shared/components/Button';
 import { FieldError } from '@/shared/components/Field';
-import { FigureField } from '@/shared/components/FigureField';
 import { Cluster, Column, Line } from '@/shared/components/layout';
 import { Panel } from '@/shared/components/Panel';
 import { Pill } from '@/shared/components/Pill';
@@ -21,20 +19,9 @@ import type { FigureQueue } from '../figureQueue';
 import { fullName } from '../words';
 import { RetypedQuestion } from './RetypedQuestion';
 import { RowButton } from './RowButton';
+import { RowFigure, type FigureActions } from './RowFigure';
 
-/** Longer than any quantity, so that an oversized one is told so and not cut short. */
-const MAX_TYPED = 20;
-
-/** A figure is compared with the book after this pause, so that the 1 on the way to 18 is not called short. */
-const PAUSE_MS = 400;
-
-export interface RowActions {
-  /** Tells the list of a row's input, so that Next and a scan can find it. Gives the way to sign off. */
-  register(input: TextInput, key: string, lotId: number | null): () => void;
-  focused(index: number): void;
-  next(index: number): void;
-  /** A key reached the row after its Next, before the focus had moved on. */
-  strayKey(line: PlacedLine): void;
+export interface RowActions extends FigureActions {
   startAdding(line: PlacedLine): void;
   answerRetyped(line: PlacedLine, retyped: RetypedAs): void;
   remove(line: PlacedLine): void;
@@ -51,45 +38,24 @@ interface Props {
   actions: RowActions;
 }
 
-/** Memoised, so that a key draws one row and not the whole screenful. */
+/** Memoised, so that a write draws its own rows and not the whole screenful. What a row says is about its stored figure. */
 export const CountRow = memo(function CountRow({ listed, index, shows, queue, actions }: Props) {
   const key = identityKey(listed);
   const line = useSyncExternalStore(queue.subscribe, () => queue.storedLine(key)) ?? listed;
-  const waiting = useSyncExternalStore(queue.subscribe, () => queue.waitingText(key));
   const unsaved = useSyncExternalStore(queue.subscribe, () => queue.isUnsaved(key));
-  // Until the field is left it keeps what was typed, or "4." would be turned into "4" on the way to 4.35.
-  const [editing, setEditing] = useState<string | null>(null);
-  const text = editing ?? waiting ?? line.unreadable ?? (line.counted === null ? '' : quantityText(line.counted, line));
-  const [counted, fault] = valueOrFault(readQuantity(text, line, 0));
-  const [pausedAt, setPausedAt] = useState<string | null>(null);
-  useEffect(() => {
-    const timer = editing === null ? undefined : setTimeout(() => setPausedAt(editing), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [editing]);
-  const midFigure = editing !== null && editing !== pausedAt;
+  const waiting = useSyncExternalStore(queue.subscribe, () => queue.waitingText(key) !== undefined);
+  const [midFigure, setMidFigure] = useState(false);
+  const stored = line.unreadable ?? (line.counted === null ? '' : quantityText(line.counted, line));
+  const [counted, fault] = valueOrFault(readQuantity(stored, line, 0));
   const { lotId, retyped, moved } = line;
   const name = fullName(line);
-
-  const input = useRef<TextInput>(null);
-  const submitted = useRef(false);
-  useEffect(() => (input.current ? actions.register(input.current, key, lotId) : undefined), [actions, key, lotId]);
-
-  function type(next: string) {
-    if (submitted.current) return actions.strayKey(line);
-    setEditing(next);
-    queue.type(line, next);
-  }
-
-  function match() {
-    setEditing(null);
-    queue.type(line, quantityText(line.bookQty, line));
-  }
+  const match = () => queue.type(line, quantityText(line.bookQty, line));
 
   return (
     <Panel testID="count-row" style={styles.row}>
       <Cluster spread gap="xs" style={styles.title}>
         <Txt variant="label">{line.itemName}</Txt>
-        <Standing line={line} counted={midFigure ? null : counted} shows={shows} unsaved={unsaved} />
+        <Standing line={line} counted={midFigure || waiting ? null : counted} shows={shows} unsaved={unsaved} />
       </Cluster>
       <Cluster gap="xs">
         <Column style={styles.facts}>
@@ -98,7 +64,7 @@ export const CountRow = memo(function CountRow({ listed, index, shows, queue, ac
         </Column>
         <Line gap="xs" style={styles.controls}>
           {/* Only on a blank row, so that it never replaces a figure. */}
-          {shows === 'difference' && text === '' && lotId !== null && (
+          {shows === 'difference' && stored === '' && !waiting && lotId !== null && (
             <RowButton icon="check" label="Match" spoken={`Match the book: ${name}`} onPress={match} />
           )}
           <RowButton
@@ -107,26 +73,7 @@ export const CountRow = memo(function CountRow({ listed, index, shows, queue, ac
             spoken={`Add boxes or units: ${name}`}
             onPress={() => actions.startAdding(line)}
           />
-          <FigureField
-            ref={input}
-            label={`Counted: ${name}`}
-            inputMode={keypadFor(line)}
-            enterKeyHint="next"
-            submitBehavior="submit"
-            maxLength={MAX_TYPED}
-            value={text}
-            onChangeText={type}
-            onFocus={() => {
-              submitted.current = false;
-              actions.focused(index);
-            }}
-            onBlur={() => setEditing(null)}
-            onSubmitEditing={() => {
-              if (submitted.current) return actions.strayKey(line);
-              submitted.current = true;
-              actions.next(index);
-            }}
-          />
+          <RowFigure line={line} stored={stored} index={index} queue={queue} actions={actions} onMidFigure={setMidFigure} />
         </Line>
       </Cluster>
       {fault && <FieldError>{fault}</FieldError>}
