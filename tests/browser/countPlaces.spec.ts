@@ -99,3 +99,36 @@ test('a blind count of one category takes a weight, and scans that each add a pa
   await expect(app.text('Short: 0.02 kg, 12 jar')).toBeVisible();
   expect((await (await apply(app)).lots()).map((lot) => lot[2])).toEqual([4330, 25, 4, 20]);
 });
+
+test('a hand scanner’s codes wait behind a question, and its Enter presses no button', async ({ app, page }) => {
+  const oil = '4006381333931';
+  await app.seed(async (shop) => {
+    await shop.stock({ name: 'Pesto', unit: 'jar', ean13: EAN }, ['P1', '2027-04-01', 37], ['P2', '2027-06-01', 4]);
+    await shop.stock({ name: 'Olive oil', unit: 'tin', ean13: oil }, ['A1', '2027-05-31', 20]);
+  });
+  const scan = (...codes) => page.keyboard.type(`${codes.join('\n')}\n`);
+  const question = app.heading('Which lot of Pesto?');
+  await app.open('/count');
+  await app.tap('Scan a lot');
+  await page.getByRole('switch', { name: /Each scan adds/ }).click();
+  await app.field('Type a code').focus();
+  await scan(EAN);
+  await expect(question).toBeVisible();
+  await scan(oil, oil);
+  await app.check('count-scan-question');
+  await app.tap(/^Lot P1/);
+  await expect(app.text('Added 1 tin: 2 counted')).toBeVisible();
+  await app.tap('Add another');
+  await scan(EAN);
+  await expect(question).toBeVisible();
+  await expect(app.field('Type a code')).toBeFocused();
+  await scan(oil, '9521234543214');
+  await expect(app.text('2 more codes will be taken after this.')).toBeVisible();
+
+  await app.tap('Close');
+  await expect(app.field('Type a code')).toBeHidden();
+  await app.tap(/^Lot P2/);
+  await expect(app.text(/9521234543214 could not be used/)).toBeVisible();
+  await app.tap('OK');
+  for (const [lot, figure] of Object.entries({ A1: '4', P1: '1', P2: '1' })) await expect(counted(app, lot)).toHaveValue(figure);
+});

@@ -1,3 +1,4 @@
+import type { Ask } from '@/features/scan/hooks/useScanQuestion';
 import { confirm } from '@/shared/components/dialog';
 import { countOf } from '@/shared/utils/numbers';
 import type { CountLot, Figure } from '@/stock/rules/count';
@@ -24,10 +25,10 @@ export function confirmClearing(lines: readonly (CountLot & Figure)[], title: st
 }
 
 /** For a scanned lot of an item that the count does not cover. */
-export function confirmOutsider(itemName: string, { scopeName }: CountProgress): Promise<boolean> {
-  return confirm({
+export function confirmOutsider(itemName: string, { scopeName }: CountProgress, ask: Ask): Promise<true | null> {
+  return ask({
     title: `Count ${itemName} too?`,
     message: `This count is of ${scopeName}. Only the scanned lot would join it.`,
-    action: 'Add this lot',
+    choices: [{ value: true, label: 'Add this lot' }],
   });
 }

@@ -9,7 +9,7 @@ import { Button } from './Button';
 import { SheetFrame, SheetWindow } from './SheetFrame';
 import { Txt } from './Txt';
 
-interface Question<Value> {
+export interface Question<Value> {
   title: string;
   message: string;
   /** Under the message: the rows that an answer would change, mostly. */

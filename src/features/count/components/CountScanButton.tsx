@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { ScanButton } from '@/features/scan/components/ScanButton';
+import type { Ask } from '@/features/scan/hooks/useScanQuestion';
 import { Button } from '@/shared/components/Button';
 import { Callout } from '@/shared/components/Callout';
 import { Toggle } from '@/shared/components/Toggle';
@@ -26,10 +27,10 @@ export function CountScanButton({ progress, queue, onLot, onFound }: Props) {
   const [adding, setAdding] = useState(false);
   const { last, failure, addAnother, undoLast, take, forget } = useScanAdding(queue, progress.placeId);
 
-  async function use(scan: CountScan) {
+  async function use(scan: CountScan, ask: Ask) {
     const { item, lot, qty } = scan;
-    if (scan.isOutsider && !(await confirmOutsider(item.name, progress))) return;
-    if (adding) return take(scan);
+    if (scan.isOutsider && !(await confirmOutsider(item.name, progress, ask))) return;
+    if (adding) return take(scan, ask);
     return 'id' in lot ? onLot(lot.id) : onFound({ ...lot, qty: qty === null ? undefined : quantityText(qty, item) });
   }
 

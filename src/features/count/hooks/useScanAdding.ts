@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 
 import type { ScanReply } from '@/features/scan/hooks/useCodes';
+import type { Ask } from '@/features/scan/hooks/useScanQuestion';
 import { useLedger } from '@/providers/LedgerProvider';
-import { ask } from '@/shared/components/dialog';
 import { messageOf } from '@/shared/utils/errors';
 import { turns } from '@/shared/utils/turns';
 import { addToCount, takeBackAddition } from '@/stock/commands/countEntry';
@@ -26,7 +26,7 @@ const unusable = (cause: string) =>
   new Refusal('invalid-input', `${cause} Turn off adding, and scan it again to type its figure.`);
 
 /** The lot is never guessed: a pack on the wrong lot would be two wrong figures. */
-async function lotOf({ item, lot, candidates }: CountScan): Promise<ItemLotIdentity | null> {
+async function lotOf({ item, lot, candidates }: CountScan, ask: Ask): Promise<ItemLotIdentity | null> {
   const isNew = (other: ItemLotIdentity) => other === lot && !('id' in lot);
   const [only = lot] = candidates;
   if ([only, ...candidates].some(isNew) && item.lotTracking && lot.expiry === null) {
@@ -80,17 +80,17 @@ export function useScanAdding(queue: FigureQueue, placeId: number) {
         additions.current = [];
         show();
       }),
-    async take(scan: CountScan): Promise<ScanReply | void> {
+    async take(scan: CountScan, ask: Ask): Promise<ScanReply | void> {
       const before = additions.current.at(-1)?.line;
       if (scan.qty === null && scan.continues && before?.itemId === scan.item.id) {
         if (sameIdentity(before, scan.lot)) return;
         return {
-          tone: 'warning',
+          tone: 'danger',
           message: `This code names ${lotCaption(scan.lot)}. If the last pack is of that lot, undo its scan.`,
         };
       }
       if (scan.qty === null) throw unusable('This code does not say how much.');
-      const lot = await lotOf(scan);
+      const lot = await lotOf(scan, ask);
       if (!lot) return { tone: 'neutral', message: 'Nothing was added.' };
       const { qty } = scan;
       await inTurn(() => add(lot, qty));

@@ -8,6 +8,7 @@ import { SearchField } from '@/shared/components/Field';
 import { PagedList } from '@/shared/components/PagedList';
 import { pageStyles } from '@/shared/components/Screen';
 import { Blank } from '@/shared/components/states';
+import { useStrayKeys } from '@/shared/hooks/useStrayKeys';
 import type { Item } from '@/stock/types';
 
 import { readItemPage, type ListedItem } from '../data/items.repository';
@@ -31,6 +32,7 @@ interface Props {
 export function ItemChooser({ onChoose, blind, accessory, header, onEnter, children }: Props) {
   const [search, setSearch] = useState('');
   const field = useRef<TextInput>(null);
+  useStrayKeys(field, onEnter !== undefined);
 
   // The field is cleared at once, since a hand scanner may already be typing the next code.
   async function enter(text: string) {

@@ -6,6 +6,7 @@ import type { ScannedCode } from '@/services/scanner/types';
 import type { NewItemDestination } from '../destinations';
 import type { ScanReply } from '../hooks/useCodes';
 import { useLookUp } from '../hooks/useLookUp';
+import type { OpenQuestion } from '../hooks/useScanQuestion';
 import { isUnclaimed, type Match, type UnclaimedMatch } from '../lookUp';
 import { afterPack, type LastPack } from '../samePack';
 import { ScanPanel } from './ScanPanel';
@@ -34,6 +35,7 @@ interface Props {
   afterCode?: boolean;
   /** Each code adds its pack to a figure, so two codes on one pack must not both do so. */
   adding?: boolean;
+  question?: OpenQuestion | null;
   /** Tells whether it keeps a typed code for later. A hand scanner does not wait for a sheet, which would take its next codes. */
   setAside?(text: string, match: Match): boolean;
   /** Gets only codes whose barcode, if they have one, is an active item's. What it throws is shown, and scanning goes on. */
@@ -51,6 +53,7 @@ export function LinkingScanPanel({
   itemId,
   afterCode,
   adding,
+  question,
   setAside,
   onMatch,
   onNewItem,
@@ -91,11 +94,12 @@ export function LinkingScanPanel({
 
   return (
     <>
-      <ScanPanel active={active} paused={paused} repeat={adding} onCode={act} />
+      <ScanPanel active={active} paused={paused} repeat={adding} question={question} onCode={act} />
       {unknown && active && (
         <UnknownBarcodeSheet
           match={unknown.match}
           openItemId={itemId}
+          adding={adding}
           onLinked={() => close(true)}
           onNewItem={onNewItem && openNewItem}
           onClose={() => close(false)}

@@ -1,22 +1,25 @@
-import { useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 
 import { MAX_CODE_LENGTH } from '@/config/scan';
 import { openSystemSettings } from '@/services/systemSettings';
 import { Button, IconButton } from '@/shared/components/Button';
-import { attempt } from '@/shared/components/dialog';
+import { attempt, tell } from '@/shared/components/dialog';
 import { Field } from '@/shared/components/Field';
 import { Column } from '@/shared/components/layout';
 import { Callout } from '@/shared/components/Callout';
 import { pageStyles } from '@/shared/components/Screen';
 import { Blank, Busy } from '@/shared/components/states';
 import { SPACE, TEXT_SCALE } from '@/shared/constants/theme';
+import { useStrayKeys } from '@/shared/hooks/useStrayKeys';
 import { MaxTextScale } from '@/shared/hooks/useTextSize';
 import { countOf } from '@/shared/utils/numbers';
 
 import { useCodes, type CodeAction } from '../hooks/useCodes';
 import { useScanner, type CameraState } from '../hooks/useScanner';
+import type { OpenQuestion } from '../hooks/useScanQuestion';
 import { CameraFrame } from './CameraFrame';
+import { ScanQuestion } from './ScanQuestion';
 
 interface Props {
   /** The camera runs only while this is true. */
@@ -25,16 +28,20 @@ interface Props {
   paused?: boolean;
   /** Code follows code, so the keys stay in the field, and the typed ones that failed stay named. */
   repeat?: boolean;
+  /** About the code whose turn it is. */
+  question?: OpenQuestion | null;
   onCode: CodeAction;
 }
 
 /** The camera, and a field for a code that will not scan. It fills a `Screen` or a `Sheet` that has `list` set. */
-export function ScanPanel({ active, paused = false, repeat, onCode }: Props) {
+export function ScanPanel({ active, paused = false, repeat = false, question, onCode }: Props) {
   const [camera, reportFault] = useScanner(active);
   const scanner = active && camera.status === 'allowed' ? camera.scanner : null;
-  const { reply, held, submit, forget, onCameraReady } = useCodes(scanner, paused, onCode);
+  const { reply, held, behind, submit, forget, onCameraReady } = useCodes(scanner, paused, onCode);
   const [typed, setTyped] = useState('');
   const [missed, setMissed] = useState<string[]>([]);
+  const field = useRef<TextInput>(null);
+  useStrayKeys(field, active && repeat);
   if (!active && (reply || held)) forget();
 
   // The field is cleared at once, since a hand scanner may already be typing the next code.
@@ -43,7 +50,9 @@ export function ScanPanel({ active, paused = false, repeat, onCode }: Props) {
     if (!repeat) Keyboard.dismiss();
     setTyped('');
     if (await submit({ type: 'typed', text })) return;
-    if (repeat) setMissed((earlier) => [...earlier, text]);
+    // The scanner may have been closed before this code's turn.
+    if (repeat && !field.current) await tell('A code was not added', `${text} could not be used. Scan it again to see why.`);
+    else if (repeat) setMissed((earlier) => [...earlier, text]);
     else setTyped((next) => next || text);
   }
 
@@ -77,20 +86,24 @@ export function ScanPanel({ active, paused = false, repeat, onCode }: Props) {
   );
   return (
     <View style={styles.panel}>
-      {scanner ? (
-        <CameraFrame scanner={scanner} onReady={onCameraReady} onFault={reportFault}>
-          {notices}
-        </CameraFrame>
-      ) : (
-        <>
-          <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={pageStyles.content}>
-            <NoCamera camera={camera} />
-          </ScrollView>
-          {notices}
-        </>
-      )}
+      <View style={styles.panel}>
+        {scanner ? (
+          <CameraFrame scanner={scanner} onReady={onCameraReady} onFault={reportFault}>
+            {notices}
+          </CameraFrame>
+        ) : (
+          <>
+            <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={pageStyles.content}>
+              <NoCamera camera={camera} />
+            </ScrollView>
+            {notices}
+          </>
+        )}
+        {question && <ScanQuestion key={question.number} question={question} behind={behind} />}
+      </View>
       <View style={[pageStyles.content, styles.entry]}>
         <Field
+          ref={field}
           label="Type a code"
           placeholder="Barcode or (01)…"
           value={typed}

@@ -23,13 +23,15 @@ interface Props {
   match: UnclaimedMatch;
   /** The item that the form is open on. */
   openItemId?: number;
+  /** It interrupts a run of codes. */
+  adding?: boolean;
   onLinked(item: Item): void;
   onNewItem?(destination: NewItemDestination): void;
   onClose(): void;
 }
 
 /** For a barcode that no active item has. Whichever way is chosen, the code's lot and date go along. */
-export function UnknownBarcodeSheet({ match, openItemId, onLinked, onNewItem, onClose }: Props) {
+export function UnknownBarcodeSheet({ match, openItemId, adding, onLinked, onNewItem, onClose }: Props) {
   const [choosing, setChoosing] = useState(false);
   const { offered, sizing, choose, leaveSizing, link } = useLinking(match, openItemId, onLinked);
   const { gtin, item: archived, likelyItem, lotNo, expiry } = match;
@@ -87,6 +89,7 @@ export function UnknownBarcodeSheet({ match, openItemId, onLinked, onNewItem, on
         {archived ? `This is the barcode of ${archived.name}, which is archived.` : 'No item has this barcode yet.'}
         {likelyItem && ` It looks like a case of ${likelyItem.name}.`}
       </Txt>
+      {adding && <Callout tone="warning" message="Scanning is paused. A code that you scan now is not added." />}
     </Sheet>
   );
 }

@@ -40,14 +40,18 @@ export function useCodes(scanner: Scanner | null, paused: boolean, action: CodeA
   const [held, setHeld] = useState<ScannedCode | null>(null);
   const [inTurn] = useState(turns);
   const waiting = useRef(0);
+  /** How many codes wait behind the one whose turn it is. */
+  const [behind, setBehind] = useState(0);
   const latest = useStable({ action });
 
   /** A hand scanner does not wait for the screen, so a code that comes early takes its turn. Tells whether it was dealt with. */
   async function submit(code: ScannedCode, beside: readonly string[] = []): Promise<boolean> {
+    setBehind(waiting.current);
     waiting.current++;
     setHeld(null);
     const outcome = await inTurn(() => latest.action(code, beside)).catch(replyTo);
     waiting.current--;
+    setBehind(Math.max(waiting.current - 1, 0));
     setReply(outcome ?? null);
     return outcome?.tone !== 'danger';
   }
@@ -72,5 +76,5 @@ export function useCodes(scanner: Scanner | null, paused: boolean, action: CodeA
     setHeld(null);
   }
 
-  return { reply, held, submit, forget, onCameraReady: watcher.holdAllInSight };
+  return { reply, held, behind, submit, forget, onCameraReady: watcher.holdAllInSight };
 }
