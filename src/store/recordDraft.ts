@@ -4,6 +4,12 @@ import type { Day } from '@/shared/utils/day';
 import type { DraftLine } from '@/stock/ports/drafts';
 import type { CountAnswer, Item, Quantity } from '@/stock/types';
 
+/** A typed code that waits for an item to have the barcode `gtin`. */
+export interface WaitingCode {
+  text: string;
+  gtin: string;
+}
+
 /** What a delivery or an order says beside its lines. */
 export interface Heading {
   party: string | null;
@@ -14,6 +20,7 @@ export interface Heading {
   /** The answer about a count of that day. */
   counted: CountAnswer | null;
   startedOn: Day;
+  waiting?: readonly WaitingCode[];
 }
 
 /** What the ledger holds on a line's item. */
@@ -78,5 +85,5 @@ export type RecordStore<Line extends DraftLine, Facts extends ItemFacts> = Retur
 /** Something has been typed, scanned or chosen that leaving would lose. */
 export function hasWork({ heading, lines, untouched }: RecordDraft<DraftLine, ItemFacts>): boolean {
   const headed = heading.party !== null || heading.day !== null || heading.reference !== '' || heading.note !== '';
-  return lines.some((line) => headed || line !== untouched);
+  return lines.some((line) => headed || heading.waiting?.length || line !== untouched);
 }

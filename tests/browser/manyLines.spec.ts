@@ -1,6 +1,7 @@
 // Deliveries and orders of many lines, with the taps that each takes from Home.
 import { CODE_AWAY_MS } from '@/config/scan';
 import { deliver } from '@/stock/commands/deliver';
+import { hold } from '@/stock/commands/holds';
 import { checkDigit } from '@/stock/rules/gtin';
 
 import { expect, test } from './cameraApp';
@@ -134,7 +135,10 @@ test('a cheese is received by its weight with a scan and one tap, and sold in th
 });
 
 test('a hand scanner and a quick thumb lose nothing, and a lot that the book lacks is added as found', async ({ app, page }) => {
-  await app.seed(stockGoods);
+  await app.seed(async (shop) => {
+    await stockGoods(shop);
+    await hold(shop.ledger, 1);
+  });
   await app.open('/ship');
   await app.tap('Scan a code');
   const [anchovies, capers] = GOODS.map(({ ean13 }) => ean13);
@@ -147,6 +151,10 @@ test('a hand scanner and a quick thumb lose nothing, and a lot that the book lac
   await app.tap(/^Line 2, Anchovies: The book has no stock of lot NEW/);
   await app.tap('Add it as found');
   await app.field('More than the book has').fill('6');
+  await app.field('Lot number').fill('old');
+  await expect(app.text(/^This lot is on hold/)).toBeVisible();
+  await expect(app.button('Add it and go on')).toBeDisabled();
+  await app.field('Lot number').fill('NEW');
   await app.tap('Add it and go on');
   await app.tap('Done');
   await app.tap('Confirm');
@@ -160,19 +168,26 @@ test('new barcodes among a hand scanner’s codes wait for their items, and none
   const [known, linked, made] = [GOODS[0].ean13, withCheck('952123459990'), withCheck('952123459991')];
   const pack = (ean13, lotNo) => `(01)0${ean13}(17)280131(10)${lotNo}\n`;
   await app.field('Search items').focus();
+  await page.keyboard.type(`${withCheck('952123459992')}\n`);
   await page.keyboard.type(`${pack(known, 'K')}${pack(made, 'M')}${linked}\n(17)280131(10)L\n${pack(known, 'K')}`);
   await app.tap('Scan a code');
   await app.field('Type a code').focus();
   await page.keyboard.type(pack(made, 'N') + pack(known, 'K'));
   await expect(total(page)).toContainText('1 line · 3 jar');
-  await expect(app.text('4 codes not added yet')).toBeVisible();
+  await expect(app.text('5 codes not added yet')).toBeVisible();
   await app.tap('Close scanner');
+  await app.tap('Back');
+  await app.tap('Finish later');
+  await app.tap(/Unfinished delivery/);
+  await app.tap('Leave out');
+  await expect(app.text('4 codes not added yet')).toBeVisible();
   await app.check('new-barcodes');
 
   await app.tap('Add the new barcode');
   await expect(app.heading('New barcode')).toBeVisible();
   // A scanner's Enter does not close a sheet.
   await page.keyboard.type(pack(known, 'K'));
+  await expect(app.text(/^Scanning is paused/)).toBeVisible();
   await app.tap('New item');
   await app.field('Name').fill('Miso');
   await app.tap('Save and receive');

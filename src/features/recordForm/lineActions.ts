@@ -4,7 +4,7 @@ import { required } from '@/shared/utils/errors';
 import { found } from '@/stock/refusal';
 import { onePiece } from '@/stock/rules/packs';
 import type { Item } from '@/stock/types';
-import type { ItemFacts, RecordStore } from '@/store/recordDraft';
+import type { ItemFacts, RecordStore, WaitingCode } from '@/store/recordDraft';
 
 import { baseLine } from './lines';
 import type { FormKind, FormLine, LineParams, Scan, Terms } from './types';
@@ -43,6 +43,8 @@ export function lineActions<Line extends FormLine, Facts extends ItemFacts>(
   return {
     open,
     showList: () => now().change(asList()),
+    setWaiting: (change: (last: readonly WaitingCode[]) => WaitingCode[]) =>
+      now().changeHeading({ waiting: change(now().heading.waiting ?? []) }),
     /** Changes a line as it stands now, which may be newer than the last render. */
     changeLine(number: number, change: (line: Line) => Line) {
       const line = now().lines.find((other) => other.number === number);

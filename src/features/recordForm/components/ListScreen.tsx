@@ -147,6 +147,7 @@ export function ListScreen({ form, chooserHeader, offer, onNewItem }: Props) {
       {sheet && <HeadingSheets form={form} sheet={sheet} onClose={() => setSheet(null)} />}
       {codes.unknown && focused && (
         <UnknownBarcodeSheet
+          adding
           match={codes.unknown}
           onLinked={codes.addWaiting}
           onNewItem={onNewItem && ((destination) => (codes.closeUnknown(), onNewItem(destination)))}

@@ -79,7 +79,8 @@ export async function readStart<Line extends FormLine, Facts extends ItemFacts>(
   const read = await kind.readFacts(sql, itemIds, termsOf(start.heading, today, amending));
   const facts = new Map(read.map((one) => [one.item.id, one]));
   const { lines } = start;
-  const only = lines.length === 1 && params.lines === undefined && amending === null ? lines[0] : undefined;
+  const isList = params.lines !== undefined || amending !== null || start.heading.waiting?.length;
+  const only = lines.length === 1 && !isList ? lines[0] : undefined;
   const many = !only && (lines.length > 0 || amending !== null);
   return {
     heading: start.heading,

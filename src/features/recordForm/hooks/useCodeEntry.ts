@@ -13,22 +13,16 @@ import type { Day } from '@/shared/utils/day';
 import { messageOf } from '@/shared/utils/errors';
 import { cleanLine } from '@/shared/utils/text';
 import { Refusal } from '@/stock/refusal';
+import type { Heading } from '@/store/recordDraft';
 
 import type { lineActions } from '../lineActions';
 
-/** A typed code that waits for an item to have the barcode `gtin`. */
-interface Waiting {
-  text: string;
-  gtin: string;
-}
-
-type Actions = Pick<ReturnType<typeof lineActions>, 'scan' | 'addOne' | 'showList'>;
+type Actions = Pick<ReturnType<typeof lineActions>, 'scan' | 'addOne' | 'showList' | 'setWaiting'>;
 
 /** Takes codes into a list, from the camera or from the search field, which is where a hand scanner types. */
-export function useCodeEntry({ scan, addOne, showList }: Actions, today: Day) {
+export function useCodeEntry({ scan, addOne, showList, setWaiting }: Actions, { waiting = [] }: Heading, today: Day) {
   const { database } = useLedger();
-  // Both pile up, since a hand scanner goes on without a look at the screen. A sheet would take the keys of its next codes.
-  const [waiting, setWaiting] = useState<Waiting[]>([]);
+  // Faults and waiting codes pile up, since a hand scanner goes on without a look at the screen. A sheet would take its keys.
   const [faults, setFaults] = useState<string[]>([]);
   const [unknown, setUnknown] = useState<UnclaimedMatch | null>(null);
   /** The barcode that the last code waits for. */
@@ -100,9 +94,11 @@ export function useCodeEntry({ scan, addOne, showList }: Actions, today: Day) {
     setAside,
     waiting,
     addWaiting,
+    /** Leaves out the codes of the first barcode that waits, which is the one that the screen names. */
     dropWaiting() {
-      awaited.current = null;
-      setWaiting([]);
+      const dropped = waiting[0]?.gtin;
+      if (awaited.current === dropped) awaited.current = null;
+      setWaiting((last) => last.filter(({ gtin }) => gtin !== dropped));
     },
     /** The barcode whose item is being asked for. */
     unknown,

@@ -33,6 +33,8 @@ export function useLeaving<Line extends FormLine, Facts extends ItemFacts>(
 
   const changed = origin === 'record' ? draft.lines !== first.lines || draft.heading !== first.heading : hasWork(draft);
   const { step, many, lines, current, untouched } = draft;
+  // A draft is stored only with a line.
+  const onlyCodes = !changed && Boolean(draft.heading.waiting?.length);
   const fromChooser = first.step === 'choose';
   const hasStepBack = many ? step !== 'list' : step === 'scan' || (step === 'line' && fromChooser);
 
@@ -46,6 +48,7 @@ export function useLeaving<Line extends FormLine, Facts extends ItemFacts>(
 
   async function mayLeave(): Promise<boolean> {
     if (!keeper) return !changed || confirmLeaving();
+    if (onlyCodes && !(await confirmLeaving())) return false;
     const fate = !changed
       ? 'discard'
       : await ask({
@@ -65,7 +68,7 @@ export function useLeaving<Line extends FormLine, Facts extends ItemFacts>(
   }
 
   // A draft that was emptied again is still stored, and is removed on the way out.
-  const release = useLeaveGuard(changed || hasStepBack || draft.lines !== first.lines, async (goingBack) => {
+  const release = useLeaveGuard(changed || onlyCodes || hasStepBack || draft.lines !== first.lines, async (goingBack) => {
     if (!goingBack || !hasStepBack) return mayLeave();
     await stepBack();
     return false;

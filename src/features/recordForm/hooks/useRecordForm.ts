@@ -34,7 +34,7 @@ export function useRecordForm<Line extends FormLine, Facts extends ItemFacts, Re
   const booking = useBooking(kind, draft, entries, terms, finish);
   const actions = lineActions(database, kind, store, terms);
   // Here, and not in the list, so that codes which were not added are still named after a line has been opened.
-  const codes = useCodeEntry(actions, terms.today);
+  const codes = useCodeEntry(actions, draft.heading, terms.today);
   useFreshFacts(kind, store, terms, booking.save.busy);
 
   const forgetFailure = useEffectEvent(booking.save.clear);

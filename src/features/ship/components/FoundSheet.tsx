@@ -16,6 +16,7 @@ import { valueOrFault } from '@/stock/refusal';
 import { BLANK_LOT, checkIdentity } from '@/stock/rules/lotIdentity';
 import type { Item } from '@/stock/types';
 
+import { useIsHeld } from '../hooks/useIsHeld';
 import type { Found } from '../shipLine';
 import type { shortLot } from '../splitView';
 
@@ -50,7 +51,8 @@ export function FoundSheet({ item, short, onFound, onClose }: Props) {
   const { lotNo, expiry } = item.lotTracking ? { lotNo: draft.lotNo, expiry: expiryOfDraft(draft.expiry) } : BLANK_LOT;
   const [identity, lotError] = valueOrFault(expiry === undefined ? null : checkIdentity({ lotNo, expiry }));
   const matches = useLotMatches(item.id, lotNo, expiry);
-  const found = identity && qty !== null ? { ...identity, qty } : null;
+  const held = useIsHeld(item.id, identity);
+  const found = identity && qty !== null && !held ? { ...identity, qty } : null;
   return (
     <Sheet
       title="Found on the shelf"
@@ -58,6 +60,7 @@ export function FoundSheet({ item, short, onFound, onClose }: Props) {
       footer={
         <>
           {lotError && <FieldError>{lotError}</FieldError>}
+          {held && <FieldError>This lot is on hold, and cannot be shipped. Enter what you found in a count.</FieldError>}
           <Button label="Add it and go on" disabled={!found} onPress={() => found && onFound(found)} />
         </>
       }>
