@@ -1,5 +1,5 @@
 import { readStoredDatabase } from '../../tools/browser/storedDatabase';
-import { totals } from '../support/importing';
+import { apply, listed, totals } from '../support/importing';
 import { openShop } from '../support/shop';
 import { expect, test } from './app';
 import { chooseList, chooseNewList } from './importing';
@@ -114,4 +114,23 @@ test('a page killed while it stores a till’s orders opens without any of them'
   await page.getByRole('button', { name: /^Apply/ }).click();
   await expect(page.getByText('1,000 orders')).toBeVisible();
   expect(await totals(await stored())).toMatchObject({ 'Sea salt': 5000 - 2 * ORDERS });
+});
+
+test('totals without a day that may be yesterday’s again are pointed out, and then book only the difference', async ({
+  app,
+  page,
+}) => {
+  await app.seed(async (shop) => {
+    await stockShop(shop);
+    shop.setDay('2027-03-09');
+    await apply(shop, listed('out', { name: 'Sea salt', qty: 3 }));
+  });
+  await app.open('/import');
+  await chooseNewList(app, page, 'Item,Qty sold\nSea salt,5\nOlive oil,2');
+  await expect(app.text(/^These may be the totals of 9 Mar 2027/)).toBeVisible();
+  await app.tap('Use that day');
+  await app.choose('Day’s totals');
+  await app.tap('Apply 2 rows');
+  await expect(app.text('Imported 2 rows')).toBeVisible();
+  expect(await totals(await app.stored())).toEqual({ 'Olive oil': 9, 'Sea salt': 25 });
 });

@@ -10,7 +10,7 @@ export interface ImportChoices {
   mends?: Readonly<Record<number, RowValues | undefined>>;
   /** Rows that are not to be imported this time, by their line. */
   skipped?: Readonly<Record<number, boolean>>;
-  /** Rows that an earlier Apply of this same preview has booked, by their line. No answer books them again. */
+  /** Rows that an earlier Apply of this same preview has booked or left out as booked, by their line. No answer books them again. */
   applied?: Readonly<Record<number, boolean>>;
   /** The item that rows mean, by their `namingKey`; null for what is not stock. Apply remembers these. */
   items?: Readonly<Record<string, number | null>>;

@@ -13,6 +13,8 @@ import { findRepeats } from './repeats';
 import type { ImportList } from './types';
 
 const undatedScope = (day: Day) => `undated ${day.slice(0, 7)}`;
+const undatedScopes = (today: Day) =>
+  Array.from({ length: UNDATED_REPEAT_MONTHS }, (_, months) => undatedScope(addToDay(today, -months, 'month')));
 
 /**
  * Gives what is stored of a booked row without a number, so that a later list is known to hold it again. It goes by what the list says, since
@@ -31,6 +33,11 @@ function partsOf(key: string) {
   const [itemId, amount, ...unit] = key.split(' ');
   return { amount: Number(amount), what: [itemId, ...unit].join(' ') };
 }
+
+/** Weights that cancel leave a float's dust. */
+const withoutDust = (amount: number) => Number(amount.toFixed(9));
+
+const totalOf = (marks: readonly SaleMark[]) => withoutDust(sumOf(marks, ({ key }) => partsOf(key).amount));
 
 /** The scope of the marks that say how much of a row was not booked, since earlier imports had. */
 const deductedScope = (scope: string) => `less ${scope}`;
@@ -57,19 +64,36 @@ const latestTotals = (sales: readonly EarlierSale[]) =>
 /** A day with one row for each item is a summary, which a later export gives again with the rest of the day in it. */
 const isSummary = (rows: readonly GoodRow[]) => new Set(rows.map((row) => namingKey(row.values))).size === rows.length;
 
-/** The rows of a summary whose item has a total in `earlier`. */
-function knownTotals(rows: readonly GoodRow[], keyOf: (row: GoodRow) => string, earlier: readonly EarlierSale[]) {
+interface KnownTotal {
+  row: GoodRow;
+  repeat: Repeat;
+  /** The row is one of several that make up its item's total. */
+  shared: boolean;
+  /** The latest import gave this very total, but one that it had built on has been undone. */
+  short: boolean;
+}
+
+/** The rows of a summary whose item has a total in `earlier`. Where a till has several names for an item, they fill up in turn. */
+function knownTotals(rows: readonly GoodRow[], keyOf: (row: GoodRow) => string, earlier: readonly EarlierSale[]): KnownTotal[] {
   const totals = byItem(earlier);
-  return [...groupedBy(rows, (row) => row.item.id).values()].flatMap(([row, another]): [GoodRow, Repeat][] => {
-    if (!row || another) return [];
-    const { what, amount } = partsOf(keyOf(row));
+  const amountOf = (row: GoodRow) => partsOf(keyOf(row)).amount;
+  // A quantity that the owner has typed in the preview is booked as typed.
+  const isMended = (row: GoodRow) => amountOf(row) !== (row.values.qty ?? row.values.cases);
+  return [...groupedBy(rows, (row) => partsOf(keyOf(row)).what)].flatMap(([what, own]) => {
     const marks = totals.get(what) ?? [];
-    // Weights that cancel leave a float's dust.
-    const total = Number(sumOf(marks, ({ key }) => partsOf(key).amount).toFixed(9));
-    if (!marks[0] || total * amount <= 0) return [];
-    // A quantity that the owner has typed in the preview is booked as typed.
-    const isMended = amount !== (row.values.qty ?? row.values.cases);
-    return isMended ? [] : [[row, { at: marks[0].at, share: total / amount }]];
+    const [latest] = marks;
+    const total = totalOf(marks);
+    // A mark does not say which pack its row named, so cases and single ones cannot be added up.
+    const packs = new Set(own.map((row) => withoutDust((row.shipped ?? 0) / amountOf(row))));
+    if (!latest || packs.size > 1 || own.some((row) => total * amountOf(row) <= 0 || isMended(row))) return [];
+    const isLatest = (row: GoodRow) => marks.some(({ key, importId }) => importId === latest.importId && key === keyOf(row));
+    const short = own.every(isLatest) && total / withoutDust(sumOf(own, amountOf)) < 1;
+    let rest = total;
+    return [...own.filter(isLatest), ...own.filter((row) => !isLatest(row))].map((row, index) => {
+      const share = Math.min(rest / amountOf(row), index === own.length - 1 ? Infinity : 1);
+      rest = withoutDust(rest - share * amountOf(row));
+      return { row, repeat: { at: latest.at, share }, shared: own.length > 1, short };
+    });
   });
 }
 
@@ -101,9 +125,13 @@ function repeatsAmong(
   const equal = equalTo(dated ? earlier : [...earlier, ...lastSummaries(earlier)]);
   // Totals without a day are those of the day on which they are booked, unless the whole list has been here before.
   const isSameDay = ({ day }: EarlierSale) => dated || day === rows[0]?.record?.day;
-  const totals = equal.size === rows.length ? [] : knownTotals(rows, keyOf, [...earlier, ...deductions].filter(isSameDay));
-  // An equal row comes last, so that it takes the place of a total.
-  return totals.length === 0 ? [...equal] : [...totals, ...equalTo(earlier.filter(isSameDay))];
+  const isKnown = equal.size === rows.length;
+  const totals = knownTotals(rows, keyOf, [...earlier, ...deductions].filter(isSameDay)).filter(({ short }) => short || !isKnown);
+  const repeats = isKnown || totals.length === 0 ? equal : equalTo(earlier.filter(isSameDay));
+  for (const { row, repeat, shared, short } of totals) {
+    if (shared || short || !repeats.has(row)) repeats.set(row, repeat);
+  }
+  return [...repeats].filter(([, { share }]) => share !== 0);
 }
 
 /** The rows without a number that repeat an earlier import, by line. Each day is compared by itself. */
@@ -118,7 +146,7 @@ export async function repeatedSales(
     rows.filter((row) => !isNumbered(row)),
     (row) => markOf(row).scope,
   );
-  const undated = Array.from({ length: UNDATED_REPEAT_MONTHS }, (_, months) => undatedScope(addToDay(today, -months, 'month')));
+  const undated = undatedScopes(today);
   const scopes = new Set([...byScope.keys(), ...(byScope.has(undatedScope(today)) ? undated : [])]);
   const stored = groupedBy(await imports.salesIn([...scopes, ...[...scopes].map(deductedScope)]), ({ scope }) => scope);
   const marksIn = (own: readonly string[]) => own.flatMap((scope) => stored.get(scope) ?? []);
@@ -132,6 +160,24 @@ export async function repeatedSales(
       })
       .map(([row, repeat]) => [row.line, repeat]),
   );
+}
+
+/** The last day with imported totals, where a summary without a day may be a later export of it: it has them all, and more. */
+export async function continuedDay(
+  { imports }: StockRepository,
+  list: ImportList,
+  rows: readonly GoodRow[],
+  today: Day,
+): Promise<Day | undefined> {
+  if (rows.some((row) => isNumbered(row) || row.values.day) || !isSummary(rows)) return undefined;
+  const earlier = await imports.salesIn(undatedScopes(today));
+  const day = [...new Set(earlier.map((sale) => sale.day))].sort().at(-1);
+  if (day === undefined || day >= today) return undefined;
+  const before = latestTotals(earlier.filter((sale) => sale.day === day));
+  const marks = rows.map(saleMarker(list, today));
+  const now = groupedBy(marks, ({ key }) => partsOf(key).what);
+  const hasAll = [...byItem(before)].every(([what, own]) => totalOf(now.get(what) ?? []) >= totalOf(own));
+  return hasAll && totalOf(marks) > totalOf(before) ? day : undefined;
 }
 
 /** The sound rows of numbered orders that have a bad one. An order is booked whole or not at all. */

@@ -8,7 +8,7 @@ import { formatAmount } from '../rules/quantity';
 import { recordsOf } from './batch';
 import { mendedRow, type ImportChoices } from './choices';
 import { placeReceipts, repeatedReceipts, type ReceiptRow } from './goodsIn';
-import { heldBack, repeatedSales } from './goodsOut';
+import { continuedDay, heldBack, repeatedSales } from './goodsOut';
 import { withRecords } from './listedRecords';
 import { bookedOrders } from './orderNumbers';
 import { isGood, refused, unused, type GoodRow, type ImportPlan, type PlannedRow, type Repeat, type UnusedRow } from './planned';
@@ -96,6 +96,8 @@ export async function planImport(
     kind === 'in'
       ? await repeatedReceipts(repository, compared.filter(hasReceipt))
       : await repeatedSales(repository, list, kind === 'out' ? compared.filter(isGood) : [], today);
+  const isDayOpen = kind === 'out' && !choices.record?.day && applied.length === 0;
+  const likelyDay = isDayOpen ? await continuedDay(repository, list, rows.filter(isGood), today) : undefined;
   for (const [line, repeat] of booked?.repeats ?? []) repeats.set(line, repeat);
   for (const { line } of applied) repeats.delete(line);
   drop(applied.filter(isGood).map((row) => unused(row, 'leftOut', 'This row is booked already.')));
@@ -123,15 +125,17 @@ export async function planImport(
       counted: countedOn ?? undefined,
     },
     absorbed,
+    likelyDay,
     outdated: booked?.outdated ?? [],
   };
 }
 
 /** The choices with which the rest of a list is mended, once `rows` have been applied. The owner's answers stay as given. */
 export function afterApplying(choices: ImportChoices, rows: readonly PlannedRow[]): ImportChoices {
+  const booked = rows.filter((row) => isGood(row) || (row.status === 'leftOut' && row.repeatOf !== undefined));
   return {
     ...choices,
-    applied: { ...choices.applied, ...Object.fromEntries(rows.filter(isGood).map(({ line }) => [line, true])) },
+    applied: { ...choices.applied, ...Object.fromEntries(booked.map(({ line }) => [line, true])) },
   };
 }
 

@@ -120,6 +120,8 @@ export interface ImportPlan {
   rows: PlannedRow[];
   questions: ImportQuestions;
   absorbed: Absorbed[];
+  /** An earlier day whose totals the list may be, though it names no day and so would be booked in full today. */
+  likelyDay?: Day;
   outdated: OutdatedOrder[];
 }
 

@@ -324,6 +324,51 @@ describe('exports that overlap', () => {
     expect(await totals(shop)).toEqual({ Oil: 10, Salt: 28 });
   });
 
+  test('rows that were left out as repeats stay out when the rest is mended', async () => {
+    const shop = await stockedShop();
+    await apply(shop, sales(['Salt', 1], ['Salt', 2], ['Oil', 2]));
+    const list = sales(['Salt', 1], ['Salt', 2], ['Salt', 3], ['Salt', 4], ['OLIO', 1]);
+    const choices = { repeats: 'leaveOut' };
+    const { rows } = await apply(shop, list, choices);
+    await apply(shop, list, { ...afterApplying(choices, rows), items: { [namingKey({ name: 'OLIO' })]: 1 } });
+    expect(await totals(shop)).toEqual({ Oil: 9, Salt: 20 });
+  });
+
+  test.each([TODAY, undefined])('the same totals again make up for an earlier import that was undone: day %s', async (day) => {
+    const shop = await stockedShop();
+    const morning = await apply(shop, sales(['Salt', 3, day], ['Oil', 1, day]));
+    const evening = sales(['Salt', 5, day], ['Oil', 4, day]);
+    await apply(shop, evening, { repeats: 'leaveOut' });
+    await undo(shop.ledger, morning.importId);
+    await apply(shop, evening, { repeats: 'leaveOut' });
+    expect(await totals(shop)).toEqual({ Oil: 8, Salt: 25 });
+    expect(await apply(shop, evening)).toMatchObject({ importId: null });
+  });
+
+  test('an item that the till has under two names has one total for the day', async () => {
+    const shop = await stockedShop();
+    const summary = (oil, olio) => sales(['Oil', oil, TODAY], ['OLIO', olio, TODAY]);
+    await apply(shop, summary(1, 2), { items: { [namingKey({ name: 'OLIO' })]: 1 } });
+    await expect(apply(shop, summary(3, 4))).rejects.toMatchObject({ code: 'question' });
+    await apply(shop, summary(4, 2), { repeats: 'leaveOut' });
+    expect((await totals(shop)).Oil).toBe(6);
+    await apply(shop, summary(5, 3), { repeats: 'leaveOut' });
+    expect((await totals(shop)).Oil).toBe(4);
+    expect(await apply(shop, summary(5, 3))).toMatchObject({ importId: null });
+  });
+
+  test('totals without a day may be the last booked day’s only where none of those has fallen', async () => {
+    const shop = await stockedShop();
+    await apply(shop, sales(['Salt', 3], ['Oil', 2]));
+    shop.setDay('2027-03-12');
+    const dayFor = async (list, choices) => (await planOf(shop, list, choices)).likelyDay;
+    expect(await dayFor(sales(['Salt', 5], ['Oil', 3]))).toBe(TODAY);
+    expect(await dayFor(sales(['Salt', 5], ['Oil', 3]), { record: { day: '2027-03-12' } })).toBeUndefined();
+    expect(await dayFor(sales(['Salt', 5], ['Oil', 1]))).toBeUndefined();
+    expect(await dayFor(sales(['Salt', 3], ['Oil', 2]))).toBeUndefined();
+    expect(await dayFor(sales(['Salt', 5]))).toBeUndefined();
+  });
+
   test('without numbers, each day is compared by itself, however little of it the earlier export had', async () => {
     const shop = await stockedShop();
     await apply(shop, sales(['Salt', 1, '2027-03-08'], ['Salt', 1, '2027-03-09']));

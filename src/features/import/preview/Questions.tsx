@@ -1,7 +1,9 @@
 import { CountQuestion } from '@/features/lots/components/CountQuestion';
 import { absorbedWords } from '@/features/lots/lateEntry';
+import { Button } from '@/shared/components/Button';
 import { Callout } from '@/shared/components/Callout';
 import { ChipChoice } from '@/shared/components/Chip';
+import { formatDay } from '@/shared/utils/day';
 import { countOf } from '@/shared/utils/numbers';
 import type { ImportChoices } from '@/stock/import/choices';
 import type { ImportPlan } from '@/stock/import/planned';
@@ -32,6 +34,14 @@ export function Questions({ plan, choices, choose }: { plan: ImportPlan; choices
   return (
     <>
       <OutdatedOrders orders={plan.outdated} />
+      {plan.likelyDay && (
+        <Callout
+          tone="warning"
+          message={`These may be the totals of ${formatDay(plan.likelyDay)} again.`}
+          detail="The list names no day, so it counts as today’s. If it is that day’s, some sales would be booked twice.">
+          <Button compact variant="secondary" label="Use that day" onPress={() => choose({ record: { day: plan.likelyDay } })} />
+        </Callout>
+      )}
       {undated && (
         <Callout
           tone="warning"
