@@ -116,7 +116,7 @@ test('a page killed while it stores a till’s orders opens without any of them'
   expect(await totals(await stored())).toMatchObject({ 'Sea salt': 5000 - 2 * ORDERS });
 });
 
-test('totals without a day that may be yesterday’s again are pointed out, and then book only the difference', async ({
+test('totals without a day that may be yesterday’s again wait for their day, and then book only the difference', async ({
   app,
   page,
 }) => {
@@ -128,6 +128,8 @@ test('totals without a day that may be yesterday’s again are pointed out, and 
   await app.open('/import');
   await chooseNewList(app, page, 'Item,Qty sold\nSea salt,5\nOlive oil,2');
   await expect(app.text(/^These may be the totals of 9 Mar 2027/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Answer above to apply' })).toBeDisabled();
+  await app.check('import-which-day');
   await app.tap('Use that day');
   await app.choose('Day’s totals');
   await app.tap('Apply 2 rows');

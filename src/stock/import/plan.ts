@@ -120,12 +120,12 @@ export async function planImport(
     questions: {
       undated:
         undated.length > 0 ? { rows: undated.length, all: mended.every(({ values }) => values.expiry === undefined) } : undefined,
+      likelyDay,
       repeats: repeats.size > 0 ? [...repeats.values()].map(({ at }) => at) : undefined,
       totals: [...repeats.values()].some(({ share = 1 }) => share !== 1) || undefined,
       counted: countedOn ?? undefined,
     },
     absorbed,
-    likelyDay,
     outdated: booked?.outdated ?? [],
   };
 }
@@ -146,6 +146,8 @@ export function openQuestion({ questions, rows }: ImportPlan, choices: ImportCho
   if (questions.undated?.all && !choices.undated) {
     return question('This opening stock has no expiry dates. Choose between “No expiry” and items only.');
   }
+  if (questions.likelyDay)
+    return question('These totals name no day, and may be an earlier day’s again. Say which day they are for.');
   if (questions.repeats && !choices.repeats && rows.some((row) => row.status === 'new' || row.status === 'update')) {
     return question('Some of these rows were booked before. Say whether to leave them out.');
   }

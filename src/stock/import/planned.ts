@@ -99,6 +99,8 @@ export type PlannedRow = GoodRow | UnusedRow;
 export interface ImportQuestions {
   /** How many rows of opening stock lack a date, and whether the list has none at all. */
   undated?: { rows: number; all: boolean };
+  /** An earlier day whose totals the list may be, though it names no day and so would be booked in full today. */
+  likelyDay?: Day;
   /** When each repeated row was first booked. */
   repeats?: string[];
   /** Some of those are a day's totals that have changed. */
@@ -120,8 +122,6 @@ export interface ImportPlan {
   rows: PlannedRow[];
   questions: ImportQuestions;
   absorbed: Absorbed[];
-  /** An earlier day whose totals the list may be, though it names no day and so would be booked in full today. */
-  likelyDay?: Day;
   outdated: OutdatedOrder[];
 }
 

@@ -361,12 +361,13 @@ describe('exports that overlap', () => {
     const shop = await stockedShop();
     await apply(shop, sales(['Salt', 3], ['Oil', 2]));
     shop.setDay('2027-03-12');
-    const dayFor = async (list, choices) => (await planOf(shop, list, choices)).likelyDay;
+    const dayFor = async (list, choices) => (await planOf(shop, list, choices)).questions.likelyDay;
     expect(await dayFor(sales(['Salt', 5], ['Oil', 3]))).toBe(TODAY);
     expect(await dayFor(sales(['Salt', 5], ['Oil', 3]), { record: { day: '2027-03-12' } })).toBeUndefined();
     expect(await dayFor(sales(['Salt', 5], ['Oil', 1]))).toBeUndefined();
     expect(await dayFor(sales(['Salt', 3], ['Oil', 2]))).toBeUndefined();
     expect(await dayFor(sales(['Salt', 5]))).toBeUndefined();
+    await expect(apply(shop, sales(['Salt', 5], ['Oil', 3]))).rejects.toMatchObject({ code: 'question' });
   });
 
   test('without numbers, each day is compared by itself, however little of it the earlier export had', async () => {

@@ -1,5 +1,6 @@
 import { CountQuestion } from '@/features/lots/components/CountQuestion';
 import { absorbedWords } from '@/features/lots/lateEntry';
+import { useToday } from '@/providers/CalendarProvider';
 import { Button } from '@/shared/components/Button';
 import { Callout } from '@/shared/components/Callout';
 import { ChipChoice } from '@/shared/components/Chip';
@@ -29,17 +30,19 @@ const TOTALS = [
 
 /** What the list leaves to the owner. Each answer stays in view, and can be changed until Apply. */
 export function Questions({ plan, choices, choose }: { plan: ImportPlan; choices: ImportChoices; choose: Choose }) {
-  const { undated, repeats, totals, counted } = plan.questions;
+  const { undated, likelyDay, repeats, totals, counted } = plan.questions;
+  const today = useToday();
   const absorbed = (!counted || choices.counted) && absorbedWords({ absorbed: plan.absorbed, countedOn: null });
   return (
     <>
       <OutdatedOrders orders={plan.outdated} />
-      {plan.likelyDay && (
+      {likelyDay && (
         <Callout
           tone="warning"
-          message={`These may be the totals of ${formatDay(plan.likelyDay)} again.`}
-          detail="The list names no day, so it counts as today’s. If it is that day’s, some sales would be booked twice.">
-          <Button compact variant="secondary" label="Use that day" onPress={() => choose({ record: { day: plan.likelyDay } })} />
+          message={`These may be the totals of ${formatDay(likelyDay)} again.`}
+          detail="The list names no day. Say which it is for, so that no sale is booked twice.">
+          <Button compact variant="secondary" label="Use that day" onPress={() => choose({ record: { day: likelyDay } })} />
+          <Button compact variant="secondary" label="They are today’s" onPress={() => choose({ record: { day: today } })} />
         </Callout>
       )}
       {undated && (
