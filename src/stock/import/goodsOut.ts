@@ -69,7 +69,7 @@ interface KnownTotal {
   repeat: Repeat;
   /** The row is one of several that make up its item's total. */
   shared: boolean;
-  /** The latest import gave this very total, but one that it had built on has been undone. */
+  /** The item's rows look like repeats, but less than their total is booked: after an undo, for one. */
   short: boolean;
 }
 
@@ -87,7 +87,9 @@ function knownTotals(rows: readonly GoodRow[], keyOf: (row: GoodRow) => string, 
     const packs = new Set(own.map((row) => withoutDust((row.shipped ?? 0) / amountOf(row))));
     if (!latest || packs.size > 1 || own.some((row) => total * amountOf(row) <= 0 || isMended(row))) return [];
     const isLatest = (row: GoodRow) => marks.some(({ key, importId }) => importId === latest.importId && key === keyOf(row));
-    const short = own.every(isLatest) && total / withoutDust(sumOf(own, amountOf)) < 1;
+    // A mark does not say which name its row had either, so one name's new figure may equal another's old one.
+    const isSeen = (row: GoodRow) => marks.some(({ key }) => key === keyOf(row));
+    const short = own.every(own.length > 1 ? isSeen : isLatest) && total / withoutDust(sumOf(own, amountOf)) < 1;
     let rest = total;
     return [...own.filter(isLatest), ...own.filter((row) => !isLatest(row))].map((row, index) => {
       const share = Math.min(rest / amountOf(row), index === own.length - 1 ? Infinity : 1);

@@ -357,6 +357,26 @@ describe('exports that overlap', () => {
     expect(await apply(shop, summary(5, 3))).toMatchObject({ importId: null });
   });
 
+  test.each([TODAY, undefined])('a total under two names may rise to figures that were seen before: day %s', async (day) => {
+    const shop = await stockedShop();
+    const summary = (oil, olio) => sales(['Oil', oil, day], ['OLIO', olio, day]);
+    await apply(shop, summary(1, 2), { items: { [namingKey({ name: 'OLIO' })]: 1 } });
+    await apply(shop, summary(1, 4), { repeats: 'leaveOut' });
+    await apply(shop, summary(2, 4), { repeats: 'leaveOut' });
+    expect((await totals(shop)).Oil).toBe(6);
+    for (const again of [summary(2, 4), summary(1, 2)]) expect(await apply(shop, again)).toMatchObject({ importId: null });
+  });
+
+  test.each([TODAY, undefined])('a second name that is mended after Apply adds to its item’s total: day %s', async (day) => {
+    const shop = await stockedShop();
+    await apply(shop, sales(['Oil', 2, day]));
+    const evening = sales(['Oil', 3, day], ['OLIO', 2, day]);
+    const choices = { repeats: 'leaveOut' };
+    const { rows } = await apply(shop, evening, choices);
+    await apply(shop, evening, { ...afterApplying(choices, rows), items: { [namingKey({ name: 'OLIO' })]: 1 } });
+    expect((await totals(shop)).Oil).toBe(7);
+  });
+
   test('totals without a day may be the last booked day’s only where none of those has fallen', async () => {
     const shop = await stockedShop();
     await apply(shop, sales(['Salt', 3], ['Oil', 2]));
