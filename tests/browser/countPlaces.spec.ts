@@ -112,8 +112,9 @@ test('a hand scanner’s codes wait behind a question, and its Enter presses no 
   await app.tap('Scan a lot');
   await page.getByRole('switch', { name: /Each scan adds/ }).click();
   await app.field('Type a code').focus();
-  await scan(EAN);
+  await scan('5000112637922', EAN);
   await expect(question).toBeVisible();
+  await expect(app.text('1 code before this one not added')).toBeVisible();
   await scan(oil, oil);
   await app.check('count-scan-question');
   await app.tap(/^Lot P1/);

@@ -99,7 +99,7 @@ export function ScanPanel({ active, paused = false, repeat = false, question, on
             {notices}
           </>
         )}
-        {question && <ScanQuestion key={question.number} question={question} behind={behind} />}
+        {question && <ScanQuestion key={question.number} question={question} behind={behind} missed={missed} />}
       </View>
       <View style={[pageStyles.content, styles.entry]}>
         <Field

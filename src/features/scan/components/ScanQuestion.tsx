@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/shared/components/Button';
+import { Callout } from '@/shared/components/Callout';
 import { DoubleTapCover } from '@/shared/components/DoubleTapCover';
 import { Column } from '@/shared/components/layout';
 import { pageStyles } from '@/shared/components/Screen';
@@ -12,8 +13,16 @@ import { countOf } from '@/shared/utils/numbers';
 
 import type { OpenQuestion } from '../hooks/useScanQuestion';
 
-/** Lies over the camera until it is answered. `behind` is the number of codes that wait for that. */
-export function ScanQuestion({ question, behind }: { question: OpenQuestion; behind: number }) {
+interface Props {
+  question: OpenQuestion;
+  /** How many codes wait for the answer. */
+  behind: number;
+  /** Earlier codes that were not added. The question covers their notice, and the scanner may be closed from here. */
+  missed: readonly string[];
+}
+
+/** Lies over the camera until it is answered. */
+export function ScanQuestion({ question, behind, missed }: Props) {
   const { title, message, choices, cancel = 'Cancel', settle } = question;
   const { color } = useTheme();
   // The focus stays in the field, so a screen reader would not come upon it.
@@ -21,6 +30,13 @@ export function ScanQuestion({ question, behind }: { question: OpenQuestion; beh
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: color.surface }]}>
       <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={[pageStyles.content, styles.content]}>
+        {missed.length > 0 && (
+          <Callout
+            tone="warning"
+            message={`${countOf(missed.length, 'code')} before this one not added`}
+            detail={missed.slice(-3).join('\n')}
+          />
+        )}
         <Column gap="xxs">
           <Txt variant="heading" role="heading" aria-level={3}>
             {title}
