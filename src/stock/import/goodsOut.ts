@@ -168,18 +168,22 @@ export async function repeatedSales(
 export async function continuedDay(
   { imports }: StockRepository,
   list: ImportList,
-  rows: readonly GoodRow[],
+  planned: readonly PlannedRow[],
   today: Day,
 ): Promise<Day | undefined> {
-  if (rows.some((row) => isNumbered(row) || row.values.day) || !isSummary(rows)) return undefined;
+  const rows = planned.filter(isGood);
+  if (rows.length === 0 || rows.some((row) => isNumbered(row) || row.values.day) || !isSummary(rows)) return undefined;
   const earlier = await imports.salesIn(undatedScopes(today));
   const day = [...new Set(earlier.map((sale) => sale.day))].sort().at(-1);
   if (day === undefined || day >= today) return undefined;
   const before = latestTotals(earlier.filter((sale) => sale.day === day));
   const marks = rows.map(saleMarker(list, today));
   const now = groupedBy(marks, ({ key }) => partsOf(key).what);
-  const hasAll = [...byItem(before)].every(([what, own]) => totalOf(now.get(what) ?? []) >= totalOf(own));
-  return hasAll && totalOf(marks) > totalOf(before) ? day : undefined;
+  const fallen = [...byItem(before)].filter(([what, own]) => totalOf(now.get(what) ?? []) < totalOf(own));
+  // A row with an error may be an item that seems to be missing.
+  const errors = planned.filter(({ status }) => status === 'error').length;
+  const mayHaveAll = fallen.length <= errors && fallen.every(([what]) => !now.has(what));
+  return mayHaveAll && (fallen.length > 0 || totalOf(marks) > totalOf(before)) ? day : undefined;
 }
 
 /** The sound rows of numbered orders that have a bad one. An order is booked whole or not at all. */

@@ -97,7 +97,7 @@ export async function planImport(
       ? await repeatedReceipts(repository, compared.filter(hasReceipt))
       : await repeatedSales(repository, list, kind === 'out' ? compared.filter(isGood) : [], today);
   const isDayOpen = kind === 'out' && !choices.record?.day && applied.length === 0;
-  const likelyDay = isDayOpen ? await continuedDay(repository, list, rows.filter(isGood), today) : undefined;
+  const likelyDay = isDayOpen ? await continuedDay(repository, list, rows, today) : undefined;
   for (const [line, repeat] of booked?.repeats ?? []) repeats.set(line, repeat);
   for (const { line } of applied) repeats.delete(line);
   drop(applied.filter(isGood).map((row) => unused(row, 'leftOut', 'This row is booked already.')));

@@ -387,6 +387,8 @@ describe('exports that overlap', () => {
     expect(await dayFor(sales(['Salt', 5], ['Oil', 1]))).toBeUndefined();
     expect(await dayFor(sales(['Salt', 3], ['Oil', 2]))).toBeUndefined();
     expect(await dayFor(sales(['Salt', 5]))).toBeUndefined();
+    expect(await dayFor(sales(['Salt', 5], ['OLIO', 3]))).toBe(TODAY);
+    expect(await dayFor(sales(['Salt', 2], ['OLIO', 3]))).toBeUndefined();
     await expect(apply(shop, sales(['Salt', 5], ['Oil', 3]))).rejects.toMatchObject({ code: 'question' });
   });
 
