@@ -181,6 +181,7 @@ test('new barcodes among a hand scanner’s codes wait for their items, and none
   await app.tap(/Unfinished delivery/);
   await app.tap('Leave out');
   await expect(app.text('4 codes not added yet')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Save', exact: true })).toBeDisabled();
   await app.check('new-barcodes');
 
   await app.tap('Add the new barcode');

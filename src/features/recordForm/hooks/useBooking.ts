@@ -77,7 +77,8 @@ export function useBooking<Line extends FormLine, Facts extends ItemFacts, Reque
 
   return {
     save,
-    canSave: complete && !refusal,
+    // A scanned code that still waits for its item must be added or left out first.
+    canSave: complete && !refusal && !heading.waiting?.length,
     refusal: refusal ? (named(refusal) ?? refusal.message) : null,
     countedOn,
     absorbed: plan && complete ? absorbedWords(plan) : null,
